@@ -1,0 +1,1 @@
+//! Decodes, orients, resizes and encodes uploaded photos.
