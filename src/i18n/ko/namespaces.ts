@@ -1,0 +1,26 @@
+import { auth } from '@/i18n/ko/auth';
+import { brands } from '@/i18n/ko/brands';
+import { collabs } from '@/i18n/ko/collabs';
+import { common } from '@/i18n/ko/common';
+import { feed } from '@/i18n/ko/feed';
+import { legal } from '@/i18n/ko/legal';
+import { notifications } from '@/i18n/ko/notifications';
+import { photos } from '@/i18n/ko/photos';
+import { profile } from '@/i18n/ko/profile';
+import { settings } from '@/i18n/ko/settings';
+import { studio } from '@/i18n/ko/studio';
+import type { Translations } from '@/i18n/types';
+
+export const ko: Translations = {
+  auth,
+  brands,
+  collabs,
+  common,
+  feed,
+  legal,
+  notifications,
+  photos,
+  profile,
+  settings,
+  studio,
+};

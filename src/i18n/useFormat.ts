@@ -1,0 +1,67 @@
+import { differenceInHours } from 'date-fns/differenceInHours';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+
+import { useLanguage } from '@/i18n/i18n';
+import {
+  countKoreaDays,
+  formatDate,
+  formatDateRange,
+  formatDateTime,
+  formatDateTimeRange,
+  type Instant,
+} from '@/lib/dates';
+import type { Language } from '@/lib/language';
+import { formatCompactCount } from '@/lib/numbers';
+
+interface Formatters {
+  /** `48.2K` */
+  formatCompactCount: (count: number) => string;
+  /** `Jan 15` */
+  formatDate: (instant: Instant) => string;
+  /** `Jan 15, 11:00 KST` */
+  formatDateTime: (instant: Instant) => string;
+  /** `Jan 10 – 15` */
+  formatDateRange: (start: Instant, end: Instant) => string;
+  /** `Jan 8 – Jan 13, 23:59 KST` */
+  formatDateTimeRange: (start: Instant, end: Instant) => string;
+  /** `Today`, `Yesterday` or the date. */
+  formatRelativeDay: (instant: Instant) => string;
+  /** `Now`, `12 min ago`, `3 hours ago`, `2 days ago`, and the date after a week. */
+  formatRelativeTime: (instant: Instant) => string;
+}
+
+function formatRelativeDay(instant: Instant, language: Language, t: TFunction): string {
+  const now = Date.now();
+  const dayCount = countKoreaDays(instant, now);
+  if (dayCount === 0) return t('time.today');
+  if (dayCount === 1) return t('time.yesterday');
+  return formatDate(instant, language, now);
+}
+
+function formatRelativeTime(instant: Instant, language: Language, t: TFunction): string {
+  const now = Date.now();
+  const minuteCount = differenceInMinutes(now, instant);
+  if (minuteCount < 1) return t('time.now');
+  if (minuteCount < 60) return t('time.minutesAgo', { count: minuteCount });
+  const hourCount = differenceInHours(now, instant);
+  if (hourCount < 24) return t('time.hoursAgo', { count: hourCount });
+  const dayCount = Math.floor(hourCount / 24);
+  return dayCount < 7 ? t('time.daysAgo', { count: dayCount }) : formatDate(instant, language, now);
+}
+
+/** The formatters that depend on the language. Every date is in Korea time. */
+export function useFormat(): Formatters {
+  const language = useLanguage();
+  const { t } = useTranslation();
+  return {
+    formatCompactCount: (count) => formatCompactCount(count, language),
+    formatDate: (instant) => formatDate(instant, language, Date.now()),
+    formatDateTime: (instant) => formatDateTime(instant, language, Date.now()),
+    formatDateRange: (start, end) => formatDateRange(start, end, language, Date.now()),
+    formatDateTimeRange: (start, end) => formatDateTimeRange(start, end, language, Date.now()),
+    formatRelativeDay: (instant) => formatRelativeDay(instant, language, t),
+    formatRelativeTime: (instant) => formatRelativeTime(instant, language, t),
+  };
+}

@@ -1,0 +1,75 @@
+import { tz } from '@date-fns/tz';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { isSameMonth } from 'date-fns/isSameMonth';
+import { isSameYear } from 'date-fns/isSameYear';
+
+import type { Language } from '@/lib/language';
+
+/** An ISO 8601 string, epoch milliseconds or a Date. */
+export type Instant = string | number | Date;
+
+/** A fixed offset: Korea has no daylight saving, and Hermes may lack named time zones. */
+export const koreaTimeZone = tz('+09:00');
+
+const IN_KOREA = { in: koreaTimeZone };
+
+const DATE_PATTERNS = {
+  en: { day: 'd', monthDay: 'MMM d', full: 'MMM d, yyyy' },
+  ko: { day: 'd일', monthDay: 'M월 d일', full: 'yyyy년 M월 d일' },
+};
+
+const TIME_SEPARATORS = { en: ', ', ko: ' ' };
+
+/** Calendar days in Korea from `start` to `end`; negative when `end` is on an earlier day. */
+export function countKoreaDays(start: Instant, end: Instant): number {
+  return differenceInCalendarDays(end, start, IN_KOREA);
+}
+
+/** `14:02`, in Korea time. */
+export function formatTime(instant: Instant): string {
+  return format(instant, 'HH:mm', IN_KOREA);
+}
+
+/** `Jan 15`, in Korea time, with the year when it differs from the year of `now`. */
+export function formatDate(instant: Instant, language: Language, now: Instant): string {
+  const { monthDay, full } = DATE_PATTERNS[language];
+  return format(instant, isSameYear(instant, now, IN_KOREA) ? monthDay : full, IN_KOREA);
+}
+
+function formatDateWithTime(instant: Instant, language: Language, now: Instant): string {
+  return `${formatDate(instant, language, now)}${TIME_SEPARATORS[language]}${formatTime(instant)}`;
+}
+
+/** `Jan 15, 11:00 KST` */
+export function formatDateTime(instant: Instant, language: Language, now: Instant): string {
+  return `${formatDateWithTime(instant, language, now)} KST`;
+}
+
+/** `Jan 10 – 15` or `Jan 28 – Feb 3`, in Korea time. */
+export function formatDateRange(
+  start: Instant,
+  end: Instant,
+  language: Language,
+  now: Instant,
+): string {
+  const startText = formatDate(start, language, now);
+  if (countKoreaDays(start, end) === 0) return startText;
+  const canOmitMonth = isSameMonth(start, end, IN_KOREA) && isSameYear(start, now, IN_KOREA);
+  const endText = canOmitMonth
+    ? format(end, DATE_PATTERNS[language].day, IN_KOREA)
+    : formatDate(end, language, now);
+  return `${startText} – ${endText}`;
+}
+
+/** `Jan 8 – Jan 13, 23:59 KST`, or `Jan 8, 10:00 – 18:00 KST` within one day. */
+export function formatDateTimeRange(
+  start: Instant,
+  end: Instant,
+  language: Language,
+  now: Instant,
+): string {
+  return countKoreaDays(start, end) === 0
+    ? `${formatDateWithTime(start, language, now)} – ${formatTime(end)} KST`
+    : `${formatDate(start, language, now)} – ${formatDateTime(end, language, now)}`;
+}

@@ -1,0 +1,17 @@
+import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
+
+/** Trims `text` and converts it to NFC, as the server does before it validates. */
+export function normalizeText(text: string): string {
+  return text.trim().normalize('NFC');
+}
+
+/** The length that the server's limits apply to: grapheme clusters of the normalized `text`. */
+export function countCharacters(text: string): number {
+  return countGraphemes(normalizeText(text));
+}
+
+/** The first grapheme cluster of `name` in upper case, or an empty string for a blank `name`. */
+export function getInitial(name: string): string {
+  const [firstGrapheme = ''] = splitGraphemes(normalizeText(name));
+  return firstGrapheme.toUpperCase();
+}
