@@ -1,0 +1,27 @@
+import path from 'node:path';
+
+import { execa } from 'execa';
+import which from 'which';
+
+import { SetupError } from './command';
+import { serverDirectory } from './paths';
+
+export type BuildProfile = 'debug' | 'release';
+
+/** Builds twofold-server and returns the path of its executable. */
+export async function buildServer(profile: BuildProfile = 'debug'): Promise<string> {
+  if (!(await which('cargo', { nothrow: true }))) {
+    throw new SetupError('cargo is not on PATH. Install Rust from https://rustup.rs.');
+  }
+  const profileArguments = profile === 'release' ? ['--release'] : [];
+  const build = await execa('cargo', ['build', '--bin', 'twofold-server', ...profileArguments], {
+    cwd: serverDirectory,
+    stdio: ['ignore', 'inherit', 'inherit'],
+    reject: false,
+  });
+  if (build.failed) {
+    throw new SetupError('The server did not compile. Fix the errors above.');
+  }
+  const targetDirectory = path.resolve(serverDirectory, process.env.CARGO_TARGET_DIR ?? 'target');
+  return path.join(targetDirectory, profile, 'twofold-server');
+}
