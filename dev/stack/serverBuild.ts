@@ -13,8 +13,9 @@ export async function buildServer(profile: BuildProfile = 'debug'): Promise<stri
   if (!(await which('cargo', { nothrow: true }))) {
     throw new SetupError('cargo is not on PATH. Install Rust from https://rustup.rs.');
   }
-  const profileArguments = profile === 'release' ? ['--release'] : [];
-  const build = await execa('cargo', ['build', '--bin', 'twofold-server', ...profileArguments], {
+  // --examples enables the features of dev-dependencies, so `cargo test` shares this build.
+  const profileArgument = profile === 'release' ? '--release' : '--examples';
+  const build = await execa('cargo', ['build', '--bin', 'twofold-server', profileArgument], {
     cwd: serverDirectory,
     stdio: ['ignore', 'inherit', 'inherit'],
     reject: false,

@@ -5,7 +5,7 @@ import { execa } from 'execa';
 
 import { runCommand } from '../dev/stack/command';
 import { serverDirectory } from '../dev/stack/paths';
-import { buildServer } from '../dev/stack/server-build';
+import { buildServer } from '../dev/stack/serverBuild';
 
 runCommand(async () => {
   const { stdout } = await execa(await buildServer(), ['export-openapi']);
