@@ -1,0 +1,40 @@
+import { photos } from '@/services/photos';
+import type { Keychain, NetworkMonitor, Services } from '@/services/types';
+
+import { DateTimePicker } from './DateTimePicker';
+import { photoFiles } from './photoFiles';
+
+const keychain: Keychain = {
+  getItem: async (key) => localStorage.getItem(`keychain:${key}`),
+  setItem: async (key, value) => localStorage.setItem(`keychain:${key}`, value),
+  removeItem: async (key) => localStorage.removeItem(`keychain:${key}`),
+};
+
+const network: NetworkMonitor = {
+  subscribe(listener) {
+    const controller = new AbortController();
+    const reportState = (): void => listener(navigator.onLine);
+    window.addEventListener('online', reportState, { signal: controller.signal });
+    window.addEventListener('offline', reportState, { signal: controller.signal });
+    reportState();
+    return () => controller.abort();
+  },
+};
+
+/** The device services of the browser preview. */
+export function createBrowserServices(apiUrl: string): Services {
+  return {
+    apiUrl,
+    keychain,
+    photos,
+    photoFiles,
+    network,
+    shareLink: ({ url }) => navigator.clipboard.writeText(url),
+    openSettings: async () =>
+      window.alert("Change this permission in the browser's site settings."),
+    async openWebPage(url) {
+      window.open(url, '_blank', 'noopener');
+    },
+    DateTimePicker,
+  };
+}

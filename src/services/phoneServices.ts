@@ -1,0 +1,30 @@
+import { openBrowserAsync } from 'expo-web-browser';
+import { Linking, Platform, Share } from 'react-native';
+
+import { DateTimePicker } from './DateTimePicker';
+import { keychain } from './keychain';
+import { network } from './network';
+import { photoFiles } from './photoFiles';
+import { photos } from './photos';
+import type { Services } from './types';
+
+export function createPhoneServices(apiUrl: string): Services {
+  return {
+    apiUrl: apiUrl.replace(/\/+$/, ''),
+    keychain,
+    photos,
+    photoFiles,
+    network,
+    async shareLink({ title, url }) {
+      // Android shares `message` only.
+      await Share.share(
+        Platform.OS === 'ios' ? { message: title, url } : { title, message: `${title}\n${url}` },
+      );
+    },
+    openSettings: () => Linking.openSettings(),
+    async openWebPage(url) {
+      await openBrowserAsync(url);
+    },
+    DateTimePicker,
+  };
+}

@@ -1,0 +1,71 @@
+import type { ComponentType } from 'react';
+
+/** Encrypted storage for session tokens. */
+export interface Keychain {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export type PhotoSource = 'library' | 'camera';
+
+/** `uris` is empty when the user cancels. */
+export type PhotoSelection = { isDenied: true } | { isDenied: false; uris: string[] };
+
+export interface JpegFile {
+  uri: string;
+  width: number;
+  height: number;
+}
+
+export interface PhotoService {
+  selectPhotos(source: PhotoSource, maxCount: number): Promise<PhotoSelection>;
+  /** Writes a temporary JPEG whose long edge is at most 2048 px. Rejects an undecodable file. */
+  convertToJpeg(uri: string): Promise<JpegFile>;
+}
+
+/** Durable copies of the photos in drafts, addressed by file name. */
+export interface PhotoFileStore {
+  saveFile(fileName: string, sourceUri: string): Promise<void>;
+  getFileUri(fileName: string): Promise<string>;
+  listFileNames(): Promise<string[]>;
+  deleteFile(fileName: string): Promise<void>;
+  /** Appends the file to `formData` as the multipart part `partName`. */
+  appendFilePart(formData: FormData, partName: string, fileName: string): Promise<void>;
+}
+
+export interface NetworkMonitor {
+  /** Reports the current state and each change. Returns the unsubscribe function. */
+  subscribe(listener: (isConnected: boolean) => void): () => void;
+}
+
+/**
+ * The picker is presented while it is mounted, inline or as a dialog, and shows Korea time in any
+ * device time zone.
+ */
+export interface DateTimePickerProps {
+  label: string;
+  value: Date;
+  minimumDate?: Date;
+  onChange: (value: Date) => void;
+  /** Called when a dialog closes itself. An inline picker stays until its field unmounts it. */
+  onClose: () => void;
+}
+
+/** Everything that the app needs from the device. Each entry point supplies its own. */
+export interface Services {
+  /** Base URL of the HTTP API, without a trailing slash. */
+  apiUrl: string;
+  keychain: Keychain;
+  photos: PhotoService;
+  photoFiles: PhotoFileStore;
+  network: NetworkMonitor;
+  shareLink(link: { title: string; url: string }): Promise<void>;
+  /** Opens the app's page in the system settings. */
+  openSettings(): Promise<void>;
+  /** Opens `url` in the in-app browser. */
+  openWebPage(url: string): Promise<void>;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  /** Rendered on the sign-in screen, below the form. */
+  SignInAccessory?: ComponentType;
+}
