@@ -3,11 +3,13 @@ import { brands } from '@/i18n/ko/brands';
 import { collabs } from '@/i18n/ko/collabs';
 import { common } from '@/i18n/ko/common';
 import { feed } from '@/i18n/ko/feed';
+import { forms } from '@/i18n/ko/forms';
 import { legal } from '@/i18n/ko/legal';
 import { notifications } from '@/i18n/ko/notifications';
 import { photos } from '@/i18n/ko/photos';
 import { profile } from '@/i18n/ko/profile';
 import { settings } from '@/i18n/ko/settings';
+import { shell } from '@/i18n/ko/shell';
 import { studio } from '@/i18n/ko/studio';
 import type { Translations } from '@/i18n/types';
 
@@ -17,10 +19,12 @@ export const ko: Translations = {
   collabs,
   common,
   feed,
+  forms,
   legal,
   notifications,
   photos,
   profile,
   settings,
+  shell,
   studio,
 };

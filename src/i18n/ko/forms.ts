@@ -1,0 +1,24 @@
+import type { Translation } from '@/i18n/types';
+
+export const forms: Translation<'forms'> = {
+  errors: {
+    required: '내용을 입력해 주세요.',
+    selectionRequired: '항목을 선택해 주세요.',
+    tooShort: '{{min, number}}자 이상 입력해 주세요.',
+    tooLong: '{{max, number}}자까지 입력할 수 있어요.',
+    priceRange: '{{min, number}}원부터 {{max, number}}원까지 입력할 수 있어요.',
+    priceStep: '{{step, number}}원 단위로 입력해 주세요.',
+    numberRange: '{{min, number}}부터 {{max, number}}까지 입력할 수 있어요.',
+    dateTimeRequired: '날짜와 시간을 선택해 주세요.',
+    photoRequired: '사진을 추가해 주세요.',
+    tooManyPhotos: '사진은 {{max}}장까지 추가할 수 있어요.',
+  },
+  dateTimePlaceholder: '날짜와 시간 선택',
+  discard: {
+    title: '작성을 그만둘까요?',
+    message: '지금까지 입력한 내용은 저장되지 않아요.',
+    confirm: '나가기',
+    cancel: '계속 작성',
+  },
+  draftRestored: '작성 중이던 내용을 불러왔어요.',
+};
