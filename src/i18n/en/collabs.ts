@@ -1,1 +1,26 @@
-export const collabs = {} as const;
+export const collabs = {
+  limited: 'Limited',
+  drops: 'Drops {{date}}',
+  released: 'Released {{date}}',
+  priceUnknown: 'Price TBA',
+  picker: {
+    title: 'Choose a collab',
+    search: 'Search by product or brand',
+    noResults: { title: 'No matches', message: 'Try the product’s name, or one of its brands.' },
+  },
+  detail: {
+    about: 'About this collab',
+    category: 'Category',
+    release: 'Release',
+    retailPrice: 'Retail price',
+    remind: 'Remind me',
+    reminderOn: 'Reminder on',
+    reminderSet: 'We’ll remind you on {{date}}',
+    shop: 'Go to shop',
+    preview: {
+      draft: 'Preview of a draft. Only its partners’ managers can see it.',
+      scheduled: 'Preview. Members will see it on {{date}}.',
+      unpublished: 'Unpublished. Only its partners’ managers can see it.',
+    },
+  },
+} as const;

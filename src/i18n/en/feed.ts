@@ -1,1 +1,17 @@
-export const feed = {} as const;
+export const feed = {
+  collabs: 'Collabs',
+  following: 'Following',
+  discover: 'Discover',
+  emptyCollabs: {
+    title: 'The first drops are on their way',
+    message: 'Follow brands now and hear the moment they announce one.',
+  },
+  emptyFollowing: {
+    title: 'Follow brands to see drops here',
+    message: 'We’ll tell you the moment they announce something new.',
+  },
+  quietFollowing: {
+    title: 'No drops from them yet',
+    message: 'We’ll tell you the moment they announce something. Until then, find more to follow.',
+  },
+} as const;

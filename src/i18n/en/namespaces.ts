@@ -2,9 +2,12 @@ import { auth } from '@/i18n/en/auth';
 import { brands } from '@/i18n/en/brands';
 import { collabs } from '@/i18n/en/collabs';
 import { common } from '@/i18n/en/common';
+import { discover } from '@/i18n/en/discover';
 import { feed } from '@/i18n/en/feed';
+import { follows } from '@/i18n/en/follows';
 import { forms } from '@/i18n/en/forms';
 import { legal } from '@/i18n/en/legal';
+import { likes } from '@/i18n/en/likes';
 import { notifications } from '@/i18n/en/notifications';
 import { photos } from '@/i18n/en/photos';
 import { profile } from '@/i18n/en/profile';
@@ -17,9 +20,12 @@ export const en = {
   brands,
   collabs,
   common,
+  discover,
   feed,
+  follows,
   forms,
   legal,
+  likes,
   notifications,
   photos,
   profile,

@@ -2,9 +2,12 @@ import { auth } from '@/i18n/ko/auth';
 import { brands } from '@/i18n/ko/brands';
 import { collabs } from '@/i18n/ko/collabs';
 import { common } from '@/i18n/ko/common';
+import { discover } from '@/i18n/ko/discover';
 import { feed } from '@/i18n/ko/feed';
+import { follows } from '@/i18n/ko/follows';
 import { forms } from '@/i18n/ko/forms';
 import { legal } from '@/i18n/ko/legal';
+import { likes } from '@/i18n/ko/likes';
 import { notifications } from '@/i18n/ko/notifications';
 import { photos } from '@/i18n/ko/photos';
 import { profile } from '@/i18n/ko/profile';
@@ -18,9 +21,12 @@ export const ko: Translations = {
   brands,
   collabs,
   common,
+  discover,
   feed,
+  follows,
   forms,
   legal,
+  likes,
   notifications,
   photos,
   profile,

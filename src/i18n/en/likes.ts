@@ -1,0 +1,5 @@
+export const likes = {
+  like: 'Like {{name}}',
+  count_one: '{{count, compact}} like',
+  count_other: '{{count, compact}} likes',
+} as const;
