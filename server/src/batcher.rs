@@ -1,0 +1,78 @@
+//! Serves concurrent requests with one set-based statement.
+//!
+//! A batch is whatever queued while the previous batch ran. There is no timer and no cache, so an
+//! idle server adds no latency, and a batch starts only after all of its requests have arrived.
+
+use std::time::Duration;
+
+use anyhow::{Context, anyhow};
+use tokio::sync::{mpsc, oneshot};
+
+use crate::error::{ApiResult, SERVICE_UNAVAILABLE};
+
+const MAX_BATCH_SIZE: usize = 512;
+const QUEUE_CAPACITY: usize = 8192;
+/// Keeps a stalled connection from blocking every later batch.
+const BATCH_TIMEOUT: Duration = Duration::from_secs(30);
+
+type Request<Input, Output> = (Input, oneshot::Sender<ApiResult<Output>>);
+
+pub struct Batcher<Input, Output> {
+    queue: mpsc::Sender<Request<Input, Output>>,
+}
+
+impl<Input: Send + 'static, Output: Send + 'static> Batcher<Input, Output> {
+    /// Starts a task that runs until the batcher is dropped. `process` returns one output per
+    /// input, in order. Its error fails the whole batch; to refuse a single input, make `Output`
+    /// an `ApiResult`.
+    pub fn spawn<Batch>(process: impl Fn(Vec<Input>) -> Batch + Send + 'static) -> Self
+    where
+        Batch: Future<Output = ApiResult<Vec<Output>>> + Send + 'static,
+    {
+        let (queue, mut receiver) = mpsc::channel::<Request<Input, Output>>(QUEUE_CAPACITY);
+        tokio::spawn(async move {
+            let mut requests = Vec::new();
+            while receiver.recv_many(&mut requests, MAX_BATCH_SIZE).await > 0 {
+                let (inputs, replies): (Vec<_>, Vec<_>) = requests.drain(..).unzip();
+                let results: Vec<_> = match run_batch(process(inputs), replies.len()).await {
+                    Ok(outputs) => outputs.into_iter().map(Ok).collect(),
+                    Err(error) => replies.iter().map(|_| Err(error.clone())).collect(),
+                };
+                for (reply, result) in replies.into_iter().zip(results) {
+                    // Sending fails only when the caller was cancelled.
+                    let _ = reply.send(result);
+                }
+            }
+        });
+        Self { queue }
+    }
+
+    /// Adds `input` to the next batch and returns its output.
+    pub async fn submit(&self, input: Input) -> ApiResult<Output> {
+        let (reply, result) = oneshot::channel();
+        let request = (input, reply);
+        self.queue
+            .send(request)
+            .await
+            .map_err(|_| SERVICE_UNAVAILABLE)?;
+        result.await.map_err(|_| SERVICE_UNAVAILABLE)?
+    }
+}
+
+/// Runs `batch` in its own task, so that a panic fails this batch only.
+async fn run_batch<Output: Send + 'static>(
+    batch: impl Future<Output = ApiResult<Vec<Output>>> + Send + 'static,
+    input_count: usize,
+) -> ApiResult<Vec<Output>> {
+    let outputs = tokio::spawn(tokio::time::timeout(BATCH_TIMEOUT, batch))
+        .await
+        .context("the batch panicked")?
+        .map_err(|elapsed| SERVICE_UNAVAILABLE.with_cause(elapsed))??;
+    if outputs.len() != input_count {
+        let output_count = outputs.len();
+        return Err(
+            anyhow!("the batch returned {output_count} outputs for {input_count} inputs").into(),
+        );
+    }
+    Ok(outputs)
+}

@@ -1,0 +1,65 @@
+//! PostgreSQL connections and migrations.
+
+use std::time::Duration;
+
+use anyhow::{Context, anyhow, ensure};
+use chrono::{DateTime, Utc};
+use sqlx::migrate::Migrator;
+use sqlx::postgres::PgPoolOptions;
+use sqlx::{Connection, PgConnection, PgExecutor, PgPool};
+
+use crate::config::{Config, DatabaseUrl};
+
+pub static MIGRATOR: Migrator = sqlx::migrate!();
+
+/// Shorter than the app's request timeout, so that an overloaded server answers 503 in time.
+const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(8);
+const CONNECT_TIMEOUT: Duration = Duration::from_secs(30);
+
+/// Opens one connection. Unlike a pool, which retries until it times out, it reports the cause of
+/// a failure.
+pub async fn connect(url: &DatabaseUrl) -> anyhow::Result<PgConnection> {
+    tokio::time::timeout(CONNECT_TIMEOUT, PgConnection::connect_with(&url.0))
+        .await
+        .context("cannot connect to DATABASE_URL")?
+        .map_err(|error| anyhow!("cannot connect to DATABASE_URL: {error}"))
+}
+
+/// Checks the database's encoding and applies pending migrations.
+pub async fn migrate(url: &DatabaseUrl) -> anyhow::Result<()> {
+    let mut connection = connect(url).await?;
+    let encoding =
+        sqlx::query_scalar!(r#"SELECT current_setting('server_encoding') AS "encoding!""#)
+            .fetch_one(&mut connection)
+            .await?;
+    ensure!(
+        encoding == "UTF8",
+        "the database at DATABASE_URL has the encoding {encoding}; create it with ENCODING 'UTF8'"
+    );
+    MIGRATOR
+        .run(&mut connection)
+        .await
+        .map_err(|error| anyhow!("cannot migrate the database: {error}"))?;
+    Ok(connection.close().await?)
+}
+
+/// Creates a pool that connects on demand. SQL functions build URLs from its
+/// `twofold.public_url` setting.
+pub fn create_pool(config: &Config) -> PgPool {
+    let settings = [
+        ("twofold.public_url", config.public_url.as_str()),
+        // JIT compilation takes longer than the short statements that it would optimize.
+        ("jit", "off"),
+    ];
+    PgPoolOptions::new()
+        .max_connections(config.database_pool_size.get())
+        .acquire_timeout(ACQUIRE_TIMEOUT)
+        .test_before_acquire(false)
+        .connect_lazy_with(config.database_url.0.clone().options(settings))
+}
+
+pub async fn get_current_time(executor: impl PgExecutor<'_>) -> sqlx::Result<DateTime<Utc>> {
+    sqlx::query_scalar!(r#"SELECT now() AS "now!""#)
+        .fetch_one(executor)
+        .await
+}

@@ -1,0 +1,12 @@
+//! The HTTP server, and the extractors and responses that handlers share.
+
+mod client_ip;
+mod extractors;
+mod middleware;
+mod responses;
+mod server;
+
+pub use client_ip::ClientIp;
+pub use extractors::{Json, Query};
+pub use responses::{Created, NoContent};
+pub use server::start_server;

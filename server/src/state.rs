@@ -1,0 +1,41 @@
+//! The infrastructure that handlers, socket events and jobs share.
+
+use sqlx::PgPool;
+use tokio_util::sync::CancellationToken;
+use tokio_util::task::TaskTracker;
+use uuid::Uuid;
+
+use crate::config::Config;
+use crate::database;
+use crate::rate_limit::{Quota, RateLimiter};
+use crate::session::Sessions;
+
+pub struct AppState {
+    pub config: Config,
+    /// For HTTP handlers only: a connection closes with the Actix worker that opened it.
+    pub pool: PgPool,
+    /// For socket events, jobs and batchers, which run on the main runtime.
+    pub background_pool: PgPool,
+    pub sessions: Sessions,
+    /// Limits the writes of each user.
+    pub write_limiter: RateLimiter<Uuid>,
+    /// Cancelled after the HTTP server has stopped. Background tasks then return.
+    pub shutdown: CancellationToken,
+    /// Shutdown waits for the tasks spawned here.
+    pub tasks: TaskTracker,
+}
+
+impl AppState {
+    pub fn new(config: Config) -> anyhow::Result<Self> {
+        let background_pool = database::create_pool(&config);
+        Ok(Self {
+            pool: database::create_pool(&config),
+            sessions: Sessions::new(&config.session_secret, background_pool.clone())?,
+            write_limiter: RateLimiter::new(Quota::per_minute(config.write_limit_per_minute)),
+            shutdown: CancellationToken::new(),
+            tasks: TaskTracker::new(),
+            background_pool,
+            config,
+        })
+    }
+}

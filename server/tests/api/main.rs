@@ -1,0 +1,8 @@
+//! Tests of the real server over HTTP and Socket.IO, each with its own database.
+
+// Clippy allows `unwrap` in helper functions only under this attribute.
+#![cfg(test)]
+
+pub mod support;
+
+mod foundation;
