@@ -12,8 +12,12 @@ export const fixedColors = {
   photoBadge: 'rgba(10, 11, 20, 0.72)',
   photoControl: 'rgba(10, 11, 20, 0.46)',
   scrimStart: 'rgba(0, 0, 0, 0)',
+  scrimLight: 'rgba(0, 0, 0, 0.14)',
   scrimMiddle: 'rgba(0, 0, 0, 0.56)',
   scrimEnd: 'rgba(0, 0, 0, 0.84)',
+  statusBarScrim: 'rgba(0, 0, 0, 0.28)',
+  toast: '#262A3A',
+  toastShadow: 'rgba(0, 0, 0, 0.24)',
   backdrop: 'rgba(0, 0, 0, 0.56)',
   viewerBackground: '#000000',
 };
@@ -39,6 +43,8 @@ const lightColors = {
   danger: '#D0263B',
   dangerMuted: '#FEEFF1',
   skeleton: '#E9EBF3',
+  illustrationMuted: '#C3C8D9',
+  illustrationStrong: '#262A3A',
   tabBar: 'rgba(255, 255, 255, 0.97)',
   tabBarOverBlur: 'rgba(255, 255, 255, 0.78)',
   shadow: 'rgba(10, 11, 20, 0.16)',
@@ -69,6 +75,8 @@ const darkColors: Colors = {
   danger: '#FF7A88',
   dangerMuted: '#36141B',
   skeleton: '#212534',
+  illustrationMuted: '#555B73',
+  illustrationStrong: '#3A4058',
   tabBar: 'rgba(24, 26, 38, 0.98)',
   tabBarOverBlur: 'rgba(24, 26, 38, 0.8)',
   shadow: 'rgba(0, 0, 0, 0.5)',
@@ -92,3 +100,9 @@ export const toneColorNames = {
 } as const satisfies Record<string, ColorName>;
 
 export type Tone = keyof typeof toneColorNames;
+
+/** A background color and the tone of the content drawn on it. */
+export interface ColorPair {
+  fill: ColorName;
+  tone: Tone;
+}

@@ -22,6 +22,9 @@ export const radii = {
   pill: 999,
 } as const;
 
+/** The corner radius of an avatar, as a fraction of its side. */
+export const AVATAR_RADIUS_RATIO = 0.3;
+
 export const sizes = {
   touchTarget: 44,
   button: 52,
@@ -35,6 +38,7 @@ export const sizes = {
 /** Animation durations in milliseconds. */
 export const durations = {
   press: 80,
+  toggle: 160,
   imageFade: 180,
   sheet: 240,
 } as const;

@@ -34,6 +34,7 @@ export const typography = {
   button: { ...bold, fontSize: 16, lineHeight: 22, letterSpacing: -0.1 },
   body: { ...inputTypography, lineHeight: 22 },
   bodyStrong: { ...bold, fontSize: 15, lineHeight: 22, letterSpacing: -0.1 },
+  tab: { ...bold, fontSize: 14, lineHeight: 20, letterSpacing: -0.1 },
   label: { ...medium, fontSize: 13, lineHeight: 18 },
   labelStrong: { ...bold, fontSize: 13, lineHeight: 18 },
   caption: { ...medium, fontSize: 12, lineHeight: 16 },

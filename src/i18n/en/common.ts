@@ -37,6 +37,7 @@ export const common = {
   },
   loading: 'Loading',
   optional: 'Optional',
+  clearField: 'Clear {{label}}',
   seeAllOf: 'See all: {{title}}',
   labelWithUnread: '{{label}}, {{count, number}} unread',
   photoPosition: 'Photo {{position}} of {{total}}',

@@ -39,6 +39,7 @@ export const common: Translation<'common'> = {
   },
   loading: '불러오는 중',
   optional: '선택',
+  clearField: '{{label}} 지우기',
   seeAllOf: '{{title}} 전체 보기',
   labelWithUnread: '{{label}}, 읽지 않음 {{count, number}}개',
   photoPosition: '사진 {{total}}장 중 {{position}}번째',

@@ -1,0 +1,68 @@
+import { Image } from 'expo-image';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { createStyles } from '@/theme/createStyles';
+import { durations } from '@/theme/tokens';
+
+/** An image as the API describes it, or `{ url }` for a local file. */
+export interface PhotoSource {
+  url: string;
+  thumbnailUrl?: string;
+  thumbhash?: string | null;
+  width?: number;
+  height?: number;
+}
+
+interface PhotoProps {
+  /** Without a photo only the background shows. */
+  photo: PhotoSource | null | undefined;
+  /** `thumbnail` is enough up to half the screen's width. */
+  size?: 'thumbnail' | 'full';
+  /** The alternative text. Without it the photo is decorative. */
+  label?: string;
+  /** Request headers, for a private image. */
+  headers?: Record<string, string>;
+  /** Sets the dimensions and corner radius. */
+  style?: StyleProp<ViewStyle>;
+  /** Drawn over the photo: a Scrim, badges, text. */
+  children?: ReactNode;
+}
+
+export function Photo({
+  photo,
+  size = 'thumbnail',
+  label,
+  headers,
+  style,
+  children,
+}: PhotoProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.frame, style]}>
+      {photo && (
+        <View aria-hidden={label === undefined} style={StyleSheet.absoluteFill}>
+          <Image
+            source={{
+              uri: size === 'full' ? photo.url : (photo.thumbnailUrl ?? photo.url),
+              headers,
+            }}
+            placeholder={photo.thumbhash ? { thumbhash: photo.thumbhash } : undefined}
+            placeholderContentFit="cover"
+            recyclingKey={photo.url}
+            transition={durations.imageFade}
+            cachePolicy="memory-disk"
+            accessible={label !== undefined}
+            accessibilityLabel={label}
+            style={StyleSheet.absoluteFill}
+          />
+        </View>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  frame: { overflow: 'hidden', backgroundColor: colors.skeleton },
+}));

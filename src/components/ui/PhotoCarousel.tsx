@@ -1,0 +1,100 @@
+import { createContext, use, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Pressable,
+  ScrollView,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import { Photo, type PhotoSource } from '@/components/ui/Photo';
+import { showPhotoViewer } from '@/components/ui/PhotoViewer';
+import { createStyles } from '@/theme/createStyles';
+import { radii, spacing } from '@/theme/tokens';
+
+/** How much of a carousel's bottom edge is covered; the dots are drawn above that. */
+export const CarouselBottomInset = createContext(0);
+
+interface PhotoCarouselProps {
+  photos: readonly PhotoSource[];
+  /** Replaces the default, which opens the full-screen viewer. */
+  onPhotoPress?: (index: number) => void;
+  /** Sets the dimensions. By default the carousel fills its parent. */
+  style?: StyleProp<ViewStyle>;
+}
+
+export function PhotoCarousel({ photos, onPhotoPress, style }: PhotoCarouselProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const bottomInset = use(CarouselBottomInset);
+  const windowWidth = useWindowDimensions().width;
+  const [measuredWidth, setMeasuredWidth] = useState(0);
+  const [activeIndex, setActiveIndex] = useState(0);
+  const pageWidth = measuredWidth || windowWidth;
+
+  function handlePress(index: number): void {
+    if (onPhotoPress) onPhotoPress(index);
+    else showPhotoViewer({ photos, initialIndex: index });
+  }
+
+  return (
+    <View
+      onLayout={(event) => setMeasuredWidth(event.nativeEvent.layout.width)}
+      style={[styles.carousel, style ?? styles.fill]}
+    >
+      <ScrollView
+        horizontal
+        pagingEnabled
+        bounces={false}
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={32}
+        onScroll={(event) =>
+          setActiveIndex(Math.round(event.nativeEvent.contentOffset.x / pageWidth))
+        }
+      >
+        {photos.map((photo, index) => (
+          <Pressable
+            key={index}
+            role="button"
+            aria-label={t('photoPosition', { position: index + 1, total: photos.length })}
+            onPress={() => handlePress(index)}
+            style={{ width: pageWidth }}
+          >
+            {/* Only the current page and the adjacent ones hold a decoded image. */}
+            <Photo
+              photo={Math.abs(index - activeIndex) <= 1 ? photo : null}
+              size="full"
+              style={styles.fill}
+            />
+          </Pressable>
+        ))}
+      </ScrollView>
+      {photos.length > 1 && (
+        <View style={[styles.dots, { bottom: bottomInset + spacing.sm }]}>
+          {photos.map((_, index) => (
+            <View key={index} style={[styles.dot, index === activeIndex && styles.activeDot]} />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  carousel: { overflow: 'hidden' },
+  fill: { flex: 1 },
+  dots: {
+    position: 'absolute',
+    alignSelf: 'center',
+    flexDirection: 'row',
+    gap: spacing.xs,
+    padding: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.scrimLight,
+    pointerEvents: 'none',
+  },
+  dot: { width: 6, height: 6, borderRadius: radii.pill, backgroundColor: colors.onPhotoMuted },
+  activeDot: { width: 18, backgroundColor: colors.onPhoto },
+}));

@@ -1,0 +1,35 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+
+import { useBottomClearance } from '@/components/ui/bottomClearance';
+import { useScreenStyles } from '@/components/ui/screenStyles';
+import { useRefreshControl } from '@/components/ui/useRefreshControl';
+import { spacing } from '@/theme/tokens';
+
+interface ScreenScrollProps {
+  /** The distance between children. */
+  gap?: number;
+  /** Enables pull to refresh. */
+  onRefresh?: () => Promise<unknown>;
+  children: ReactNode;
+}
+
+/** The scrolling body of a Screen or TabScreen, with gutters and bottom clearance. */
+export function ScreenScroll({
+  gap = spacing.sectionGap,
+  onRefresh,
+  children,
+}: ScreenScrollProps): ReactElement {
+  const styles = useScreenStyles();
+  const paddingBottom = useBottomClearance();
+  const refreshControl = useRefreshControl(onRefresh);
+  return (
+    <ScrollView
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.scrollContent, { gap, paddingBottom }]}
+    >
+      {children}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { toneColorNames, type Tone } from '@/theme/colors';
+import { useTheme } from '@/theme/ThemeProvider';
+import { maxFontScales, typography, type TextVariant } from '@/theme/typography';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  tone?: Tone;
+  align?: 'center' | 'right';
+}
+
+export function Text({
+  variant = 'body',
+  tone = 'default',
+  align,
+  style,
+  ...textProps
+}: TextProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      lineBreakStrategyIOS="hangul-word"
+      maxFontSizeMultiplier={maxFontScales.default}
+      style={[
+        typography[variant],
+        { color: colors[toneColorNames[tone]], textAlign: align },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
