@@ -76,3 +76,47 @@ async fn run_batch<Output: Send + 'static>(
     }
     Ok(outputs)
 }
+
+#[cfg(test)]
+mod tests {
+    use futures_util::future::try_join_all;
+
+    use super::*;
+    use crate::error::NOT_FOUND;
+
+    #[tokio::test]
+    async fn concurrent_inputs_share_one_batch() {
+        let batcher = Batcher::spawn(|inputs: Vec<char>| async move {
+            Ok(inputs.iter().map(|input| (*input, inputs.len())).collect())
+        });
+
+        let outputs = try_join_all(['a', 'b', 'c'].map(|input| batcher.submit(input))).await;
+
+        assert_eq!(outputs.unwrap(), [('a', 3), ('b', 3), ('c', 3)]);
+    }
+
+    #[tokio::test]
+    async fn an_error_reaches_every_caller_of_the_batch() {
+        let batcher = Batcher::<u8, u8>::spawn(|_| async { Err(NOT_FOUND) });
+
+        let (first, second) = tokio::join!(batcher.submit(1), batcher.submit(2));
+
+        assert_eq!(first.unwrap_err().code, "not_found");
+        assert_eq!(second.unwrap_err().code, "not_found");
+    }
+
+    #[tokio::test]
+    async fn a_panic_fails_only_its_batch() {
+        let batcher = Batcher::spawn(|divisors: Vec<u8>| async move { Ok(vec![6 / divisors[0]]) });
+
+        assert_eq!(batcher.submit(0).await.unwrap_err().code, "internal_error");
+        assert_eq!(batcher.submit(2).await.unwrap(), 3);
+    }
+
+    #[tokio::test]
+    async fn a_wrong_output_count_is_an_internal_error() {
+        let batcher = Batcher::<u8, u8>::spawn(|_| async { Ok(vec![1, 2]) });
+
+        assert_eq!(batcher.submit(1).await.unwrap_err().code, "internal_error");
+    }
+}

@@ -48,3 +48,19 @@ fn get_constraint(error: &ApiError) -> Option<&str> {
     let cause: &sqlx::Error = error.get_cause()?.downcast_ref()?;
     cause.as_database_error()?.constraint()
 }
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[test]
+    fn a_pool_timeout_is_503() {
+        assert_eq!(ApiError::from(sqlx::Error::PoolTimedOut).status, 503);
+    }
+
+    #[test]
+    fn a_pool_timeout_with_context_is_503() {
+        let error = anyhow::Error::from(sqlx::Error::PoolTimedOut).context("cannot enqueue");
+        assert_eq!(ApiError::from(error).status, 503);
+    }
+}

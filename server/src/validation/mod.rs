@@ -6,6 +6,8 @@ mod integer;
 mod list;
 mod parse;
 mod patch;
+#[cfg(test)]
+mod tests;
 mod text;
 mod timestamp;
 

@@ -1,1 +1,11 @@
+mod command_line;
+mod errors;
+mod fixture;
+mod idempotency;
+mod openapi;
+mod pagination;
+mod rate_limit;
+mod search;
 mod service;
+mod sessions;
+mod visibility;

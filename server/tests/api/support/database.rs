@@ -46,7 +46,7 @@ impl Drop for TestDatabase {
     }
 }
 
-pub(super) fn build_runtime() -> tokio::runtime::Runtime {
+pub fn build_runtime() -> tokio::runtime::Runtime {
     let mut builder = tokio::runtime::Builder::new_current_thread();
     builder.enable_all().build().unwrap()
 }
