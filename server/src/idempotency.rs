@@ -51,7 +51,7 @@ impl IdempotencyKey {
 
     /// Stores `new_id` under the key unless it holds an unexpired ID, and returns the stored ID.
     /// A concurrent repeat waits on the row until the first transaction ends.
-    async fn reserve_id(
+    pub async fn reserve_id(
         &self,
         connection: &mut PgConnection,
         user_id: Uuid,

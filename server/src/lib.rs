@@ -8,28 +8,48 @@ pub mod database;
 pub mod error;
 pub mod http;
 pub mod idempotency;
+pub mod jobs;
 pub mod language;
+pub mod mail;
+pub mod media;
 pub mod openapi;
 pub mod pagination;
+pub mod pg_listener;
 pub mod rate_limit;
+pub mod realtime;
 pub mod search;
 pub mod session;
 pub mod state;
+pub mod storage;
 pub mod validation;
 
 // Features
 pub mod service;
+pub mod users;
 
 use actix_web::web::Data;
 use utoipa_actix_web::service_config::ServiceConfig;
 
 use crate::application::{Application, Listeners};
 use crate::config::Config;
+use crate::jobs::JobRegistry;
+use crate::realtime::SocketHandlers;
 use crate::state::AppState;
 
 /// Registers every HTTP route, for the server and for the OpenAPI document.
 pub fn configure_routes(routes: &mut ServiceConfig) {
     service::configure_routes(routes);
+}
+
+fn build_job_registry() -> JobRegistry {
+    let mut registry = JobRegistry::default();
+    registry.add_job::<mail::Mail>();
+    media::register_jobs(&mut registry);
+    registry
+}
+
+fn build_socket_handlers() -> SocketHandlers {
+    SocketHandlers::default()
 }
 
 /// Applies pending migrations, then starts the servers and the background tasks.
@@ -40,6 +60,8 @@ pub async fn start_application(
     database::migrate(&config.database_url).await?;
     let state = Data::new(AppState::new(config)?);
 
+    realtime::start_server(listeners.socket, &state, build_socket_handlers()).await?;
+    jobs::start_workers(&state, build_job_registry()).await?;
     let http_server = http::start_server(listeners.http, state.clone(), move |routes| {
         configure_routes(routes);
     })?;

@@ -6,9 +6,12 @@ use tokio_util::task::TaskTracker;
 use uuid::Uuid;
 
 use crate::config::Config;
-use crate::database;
+use crate::mail::Mailer;
+use crate::media::{MediaStore, UploadProcessor};
 use crate::rate_limit::{Quota, RateLimiter};
+use crate::realtime::Realtime;
 use crate::session::Sessions;
+use crate::{database, storage};
 
 pub struct AppState {
     pub config: Config,
@@ -17,6 +20,10 @@ pub struct AppState {
     /// For socket events, jobs and batchers, which run on the main runtime.
     pub background_pool: PgPool,
     pub sessions: Sessions,
+    pub mailer: Mailer,
+    pub media: MediaStore,
+    pub uploads: UploadProcessor,
+    pub realtime: Realtime,
     /// Limits the writes of each user.
     pub write_limiter: RateLimiter<Uuid>,
     /// Cancelled after the HTTP server has stopped. Background tasks then return.
@@ -28,9 +35,14 @@ pub struct AppState {
 impl AppState {
     pub fn new(config: Config) -> anyhow::Result<Self> {
         let background_pool = database::create_pool(&config);
+        let object_store = storage::open_store(&config.media_store_url, &config.environment)?;
         Ok(Self {
             pool: database::create_pool(&config),
             sessions: Sessions::new(&config.session_secret, background_pool.clone())?,
+            mailer: Mailer::new(config.smtp_url.as_str(), config.mail_from.clone())?,
+            media: MediaStore::new(object_store),
+            uploads: UploadProcessor::default(),
+            realtime: Realtime::new(background_pool.clone()),
             write_limiter: RateLimiter::new(Quota::per_minute(config.write_limit_per_minute)),
             shutdown: CancellationToken::new(),
             tasks: TaskTracker::new(),

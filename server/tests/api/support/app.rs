@@ -1,5 +1,6 @@
 use std::collections::HashMap;
 use std::path::Path;
+use std::sync::Arc;
 use std::thread::JoinHandle;
 
 use actix_web::web::Data;
@@ -14,11 +15,11 @@ use twofold_server::{database, start_application};
 use url::Url;
 
 use super::database::build_runtime;
-use super::{TestClient, TestDatabase};
+use super::{Mailbox, TestClient, TestDatabase};
 
 pub const SESSION_SECRET: &str = "a-session-secret-for-tests-only!";
 
-/// An app opens at most three pools of five connections and two listeners, so five apps fit
+/// An app opens at most three pools of five connections and three listeners, so five apps fit
 /// PostgreSQL's default limit of 100 connections.
 static RUNNING_APPS: Semaphore = Semaphore::const_new(5);
 
@@ -31,6 +32,8 @@ pub struct TestApp {
     /// For a test's own statements.
     pub pool: PgPool,
     pub state: Data<AppState>,
+    /// Receives the mail that the server sends.
+    pub mailbox: Arc<Mailbox>,
     // Fields drop in order, so the server stops before its directory and database are removed.
     pub server: ServerThread,
     pub media_directory: TempDir,
@@ -49,12 +52,17 @@ impl TestApp {
         initialize_logging();
         let database = TestDatabase::create_migrated().await;
         let media_directory = TempDir::new().unwrap();
+        let mailbox = Mailbox::start().await;
         let listeners = Listeners::bind("127.0.0.1:0", "127.0.0.1:0").unwrap();
         let url = format!("http://{}", listeners.http.local_addr().unwrap());
         let socket_url = format!("http://{}", listeners.socket.local_addr().unwrap());
 
         let mut variables = build_variables(&database.url, media_directory.path());
-        let addresses = [("PUBLIC_URL", &*url), ("PUBLIC_SOCKET_URL", &*socket_url)];
+        let addresses = [
+            ("PUBLIC_URL", &*url),
+            ("PUBLIC_SOCKET_URL", &*socket_url),
+            ("SMTP_URL", &*mailbox.smtp_url),
+        ];
         for (name, value) in addresses.iter().chain(overrides) {
             variables.insert(name.to_string(), value.to_string());
         }
@@ -67,6 +75,7 @@ impl TestApp {
             socket_url,
             pool,
             state,
+            mailbox,
             server,
             media_directory,
             database,
@@ -107,9 +116,10 @@ pub fn build_variables(database_url: &str, media_directory: &Path) -> HashMap<St
         ("PUBLIC_URL", "https://api.example.com"),
         ("PUBLIC_SOCKET_URL", "https://socket.example.com"),
         ("HTTP_WORKER_COUNT", "1"),
+        ("SCHEDULER_ENABLED", "false"),
         ("SESSION_SECRET", SESSION_SECRET),
         ("SHUTDOWN_TIMEOUT_SECONDS", "0"),
-        // No server can listen on port 0. A test that sends mail overrides this.
+        // No server can listen on port 0. `TestApp` overrides this.
         ("SMTP_URL", "smtp://127.0.0.1:0"),
         ("MAIL_FROM", "Twofold <no-reply@example.com>"),
         ("MEDIA_STORE_URL", media_store_url.as_str()),

@@ -3,15 +3,22 @@
 mod app;
 mod client;
 mod database;
+mod jobs;
+mod mailbox;
+mod media;
 mod response;
+mod socket;
 mod users;
 mod wait;
 
 pub use app::*;
 pub use client::*;
 pub use database::*;
+pub use mailbox::*;
+pub use media::*;
 pub use response::*;
 pub use serde_json::{Value, json};
+pub use socket::*;
 pub use users::*;
 pub use uuid::Uuid;
 pub use wait::*;

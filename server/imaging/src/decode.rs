@@ -1,0 +1,32 @@
+use std::io::Cursor;
+
+use image::metadata::Orientation;
+use image::{DynamicImage, ImageDecoder, ImageFormat, ImageReader, RgbImage};
+
+use crate::{ImagingError, MAX_EDGE, MAX_PIXEL_COUNT, color};
+
+/// Opaque pixels, with the metadata that determines how they are displayed.
+pub struct DecodedImage {
+    pub pixels: RgbImage,
+    pub orientation: Orientation,
+    pub icc_profile: Option<Vec<u8>>,
+}
+
+/// Detects the format of `content` and checks the header's dimensions before decoding any pixel.
+pub fn decode_image(content: &[u8]) -> Result<DecodedImage, ImagingError> {
+    let Ok(format @ (ImageFormat::Jpeg | ImageFormat::Png | ImageFormat::WebP)) =
+        image::guess_format(content)
+    else {
+        return Err(ImagingError::UnsupportedFormat);
+    };
+    let mut decoder = ImageReader::with_format(Cursor::new(content), format).into_decoder()?;
+    let (width, height) = decoder.dimensions();
+    if u64::from(width) * u64::from(height) > MAX_PIXEL_COUNT || width.max(height) > MAX_EDGE {
+        return Err(ImagingError::TooManyPixels { width, height });
+    }
+    Ok(DecodedImage {
+        orientation: decoder.orientation()?,
+        icc_profile: decoder.icc_profile()?,
+        pixels: color::flatten_on_white(DynamicImage::from_decoder(decoder)?),
+    })
+}

@@ -1,0 +1,75 @@
+//! Outgoing mail over SMTP.
+
+use std::time::Duration;
+
+use anyhow::Context;
+use lettre::message::{Mailbox, MultiPart, SinglePart};
+use lettre::{AsyncSmtpTransport, AsyncTransport, Message, Tokio1Executor};
+use serde::{Deserialize, Serialize};
+use uuid::Uuid;
+
+use crate::jobs::{Job, JobContext};
+
+/// Shorter than the app's request timeout, so that the app receives the failure.
+const SEND_TIMEOUT: Duration = Duration::from_secs(8);
+
+/// One message. Pass it to [`Mailer::send`], or enqueue it as a job to have it retried.
+#[derive(Serialize, Deserialize)]
+pub struct Mail {
+    /// One bare address, without a display name.
+    pub to: String,
+    /// May contain user text: control characters become spaces and the rest is encoded.
+    pub subject: String,
+    pub text: String,
+    pub html: Option<String>,
+}
+
+impl Job for Mail {
+    const KIND: &'static str = "send_mail";
+
+    async fn run(self, context: &JobContext) -> anyhow::Result<()> {
+        context.state.mailer.send(&self).await
+    }
+}
+
+#[derive(Clone)]
+pub struct Mailer {
+    transport: AsyncSmtpTransport<Tokio1Executor>,
+    sender: Mailbox,
+}
+
+impl Mailer {
+    pub fn new(smtp_url: &str, sender: Mailbox) -> anyhow::Result<Self> {
+        let transport = AsyncSmtpTransport::<Tokio1Executor>::from_url(smtp_url)
+            .context("SMTP_URL is invalid")?
+            .build();
+        Ok(Self { transport, sender })
+    }
+
+    /// Returns once the SMTP server has accepted `mail`.
+    pub async fn send(&self, mail: &Mail) -> anyhow::Result<()> {
+        tokio::time::timeout(SEND_TIMEOUT, self.transport.send(self.build_message(mail)?))
+            .await
+            .with_context(|| format!("the SMTP server did not answer within {SEND_TIMEOUT:?}"))?
+            .context("the SMTP server did not accept the mail")?;
+        Ok(())
+    }
+
+    fn build_message(&self, mail: &Mail) -> anyhow::Result<Message> {
+        let recipient = mail.to.parse().context("mail.to is not an email address")?;
+        let builder = Message::builder()
+            .message_id(Some(format!(
+                "<{}@{}>",
+                Uuid::new_v4(),
+                self.sender.email.domain()
+            )))
+            .from(self.sender.clone())
+            .to(Mailbox::new(None, recipient))
+            .subject(mail.subject.replace(char::is_control, " "));
+        let text = mail.text.clone();
+        Ok(match mail.html.clone() {
+            Some(html) => builder.multipart(MultiPart::alternative_plain_html(text, html))?,
+            None => builder.singlepart(SinglePart::plain(text))?,
+        })
+    }
+}

@@ -1,0 +1,110 @@
+use std::sync::Arc;
+use std::time::Duration;
+
+use actix_web::web::Data;
+use futures_util::StreamExt;
+use hyper::server::conn::http1;
+use hyper_util::rt::{TokioIo, TokioTimer};
+use socketioxide::extract::TryData;
+use socketioxide::handler::ConnectHandler;
+use tokio::net::{TcpListener, TcpStream};
+
+use super::connection::{Dispatcher, Handshake};
+use super::handlers::NotificationHandler;
+use super::{NAMESPACE, Socket, SocketHandlers, revocation};
+use crate::pg_listener::{NotificationStream, listen_on_channels};
+use crate::state::AppState;
+
+/// `accept` fails without blocking while the process has no free file descriptor.
+const ACCEPT_RETRY_DELAY: Duration = Duration::from_millis(100);
+
+/// Serves Socket.IO on `listener` in the background, until `state.shutdown`.
+pub async fn start_server(
+    listener: std::net::TcpListener,
+    state: &Data<AppState>,
+    mut handlers: SocketHandlers,
+) -> anyhow::Result<()> {
+    for (channel, handler) in handlers.listeners.drain(..) {
+        let notifications = listen_on_channels(&state.background_pool, &[channel]).await?;
+        spawn_until_shutdown(
+            state,
+            handle_notifications(state.clone(), notifications, handler),
+        );
+    }
+    open_namespace(state, handlers).await?;
+
+    let address = listener.local_addr()?;
+    listener.set_nonblocking(true)?;
+    spawn_until_shutdown(
+        state,
+        accept_connections(state.clone(), TcpListener::from_std(listener)?),
+    );
+    spawn_until_shutdown(state, revocation::disconnect_expired_sockets(state.clone()));
+    spawn_until_shutdown(state, revocation::disconnect_revoked_sockets(state.clone()));
+    state.tasks.spawn(close_sockets_at_shutdown(state.clone()));
+    tracing::info!(%address, "serving Socket.IO");
+    Ok(())
+}
+
+async fn open_namespace(state: &Data<AppState>, handlers: SocketHandlers) -> sqlx::Result<()> {
+    let dispatcher = Arc::new(Dispatcher {
+        state: state.clone(),
+        handlers,
+    });
+    let middleware = move |socket: Socket, TryData::<Handshake>(handshake)| {
+        dispatcher.accept_socket(socket, handshake.unwrap_or_default())
+    };
+    state
+        .realtime
+        .io
+        .ns(NAMESPACE, (async || {}).with(middleware))
+        .await
+}
+
+fn spawn_until_shutdown(state: &AppState, task: impl Future<Output = ()> + Send + 'static) {
+    state
+        .tasks
+        .spawn(state.shutdown.clone().run_until_cancelled_owned(task));
+}
+
+async fn close_sockets_at_shutdown(state: Data<AppState>) {
+    state.shutdown.cancelled().await;
+    state.realtime.io.close().await;
+}
+
+async fn handle_notifications(
+    state: Data<AppState>,
+    mut notifications: NotificationStream,
+    handler: NotificationHandler,
+) {
+    while let Some(notification) = notifications.next().await {
+        if let Err(error) = handler(state.clone(), notification.payload().to_owned()).await {
+            let (channel, error) = (notification.channel(), format!("{error:#}"));
+            tracing::error!(channel, error, "failed to handle a PostgreSQL notification");
+        }
+    }
+}
+
+async fn accept_connections(state: Data<AppState>, listener: TcpListener) {
+    loop {
+        match listener.accept().await {
+            Ok((stream, _)) => {
+                tokio::spawn(serve_connection(state.clone(), stream));
+            }
+            Err(error) => {
+                tracing::warn!(%error, "failed to accept a connection on SOCKET_ADDRESS");
+                tokio::time::sleep(ACCEPT_RETRY_DELAY).await;
+            }
+        }
+    }
+}
+
+/// Returns at the WebSocket upgrade. The timer enables hyper's timeout for request headers.
+#[tracing::instrument(skip_all, level = "debug", err(level = "debug"))]
+async fn serve_connection(state: Data<AppState>, stream: TcpStream) -> anyhow::Result<()> {
+    stream.set_nodelay(true)?;
+    let connection = http1::Builder::new()
+        .timer(TokioTimer::new())
+        .serve_connection(TokioIo::new(stream), state.realtime.service.clone());
+    Ok(connection.with_upgrades().await?)
+}

@@ -1,0 +1,3 @@
+//! Users as other members see them.
+
+pub mod models;
