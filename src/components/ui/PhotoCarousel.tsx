@@ -30,9 +30,9 @@ export function PhotoCarousel({ photos, onPhotoPress, style }: PhotoCarouselProp
   const styles = useStyles();
   const bottomInset = use(CarouselBottomInset);
   const windowWidth = useWindowDimensions().width;
-  const [measuredWidth, setMeasuredWidth] = useState(0);
+  const [layout, setLayout] = useState({ width: 0, height: 0 });
   const [activeIndex, setActiveIndex] = useState(0);
-  const pageWidth = measuredWidth || windowWidth;
+  const pageWidth = layout.width || windowWidth;
 
   function handlePress(index: number): void {
     if (onPhotoPress) onPhotoPress(index);
@@ -41,7 +41,7 @@ export function PhotoCarousel({ photos, onPhotoPress, style }: PhotoCarouselProp
 
   return (
     <View
-      onLayout={(event) => setMeasuredWidth(event.nativeEvent.layout.width)}
+      onLayout={(event) => setLayout(event.nativeEvent.layout)}
       style={[styles.carousel, style ?? styles.fill]}
     >
       <ScrollView
@@ -60,7 +60,7 @@ export function PhotoCarousel({ photos, onPhotoPress, style }: PhotoCarouselProp
             role="button"
             aria-label={t('photoPosition', { position: index + 1, total: photos.length })}
             onPress={() => handlePress(index)}
-            style={{ width: pageWidth }}
+            style={{ width: pageWidth, height: layout.height }}
           >
             {/* Only the current page and the adjacent ones hold a decoded image. */}
             <Photo
