@@ -1,9 +1,11 @@
 //! Creates that are safe to retry, by the `Idempotency-Key` header.
 
 use std::future::{Ready, ready};
+use std::time::Duration;
 
 use actix_web::dev::Payload;
 use actix_web::http::header::HeaderValue;
+use actix_web::web::Data;
 use actix_web::{FromRequest, HttpRequest};
 use sqlx::{PgConnection, PgPool};
 use utoipa::openapi::path::{Parameter, ParameterBuilder, ParameterIn};
@@ -11,9 +13,12 @@ use utoipa::{IntoParams, PartialSchema};
 use uuid::Uuid;
 
 use crate::error::{ApiError, ApiResult, StatusCode};
+use crate::jobs::JobRegistry;
+use crate::state::AppState;
 use crate::validation::Text;
 
 const HEADER_NAME: &str = "Idempotency-Key";
+const CLEANUP_INTERVAL: Duration = Duration::from_secs(600);
 
 const INVALID_IDEMPOTENCY_KEY: ApiError = ApiError::new(
     StatusCode::BAD_REQUEST,
@@ -105,4 +110,19 @@ impl IntoParams for IdempotencyKey {
             .schema(Some(KeyText::schema()));
         vec![parameter.build()]
     }
+}
+
+pub fn register_jobs(registry: &mut JobRegistry) {
+    registry.add_periodic_task(
+        "delete_expired_idempotency_keys",
+        CLEANUP_INTERVAL,
+        delete_expired_keys,
+    );
+}
+
+async fn delete_expired_keys(state: Data<AppState>) -> anyhow::Result<()> {
+    sqlx::query!("DELETE FROM idempotency_keys WHERE expires_at <= now()")
+        .execute(&state.background_pool)
+        .await?;
+    Ok(())
 }

@@ -44,6 +44,7 @@ pub fn configure_routes(routes: &mut ServiceConfig) {
 fn build_job_registry() -> JobRegistry {
     let mut registry = JobRegistry::default();
     registry.add_job::<mail::Mail>();
+    idempotency::register_jobs(&mut registry);
     media::register_jobs(&mut registry);
     registry
 }

@@ -95,6 +95,21 @@ async fn a_key_creates_again_after_24_hours() {
 }
 
 #[tokio::test]
+async fn the_cleanup_deletes_only_expired_keys() {
+    let app = spawn_notes_app(&[]).await;
+    let (early, late) = (app.create_member().await, app.create_member().await);
+    post_note_with_key(&early, "First").await.expect_status(201);
+    advance_one_day(&app).await;
+    post_note_with_key(&late, "Second").await.expect_status(201);
+
+    app.run_periodic_task("delete_expired_idempotency_keys")
+        .await;
+
+    let sql = "SELECT array_agg(user_id) FROM idempotency_keys";
+    assert_eq!(app.query_scalar::<Vec<Uuid>>(sql).await, [late.id]);
+}
+
+#[tokio::test]
 async fn a_key_over_255_characters_is_refused() {
     let app = spawn_notes_app(&[]).await;
     let member = app.create_member().await;
