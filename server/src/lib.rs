@@ -39,6 +39,7 @@ use crate::state::AppState;
 /// Registers every HTTP route, for the server and for the OpenAPI document.
 pub fn configure_routes(routes: &mut ServiceConfig) {
     service::configure_routes(routes);
+    media::configure_routes(routes);
 }
 
 fn build_job_registry() -> JobRegistry {
