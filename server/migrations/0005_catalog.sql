@@ -1,3 +1,9 @@
+-- Share links
+
+CREATE FUNCTION build_share_url(target_type text, target_id uuid) RETURNS text
+LANGUAGE sql STABLE PARALLEL SAFE
+RETURN current_setting('twofold.public_url') || '/share/' || target_type || '/' || target_id::text;
+
 -- Categories
 
 CREATE TABLE categories (
@@ -70,6 +76,21 @@ BEGIN
     RETURN to_jsonb(descriptions);
 END $$;
 
+-- 'Brand × Artist', in the order of brand_ids.
+CREATE FUNCTION join_brand_names(brand_ids uuid[]) RETURNS text
+LANGUAGE plpgsql STABLE STRICT AS $$
+BEGIN
+    RETURN (
+        SELECT string_agg(name, ' × ' ORDER BY array_position(brand_ids, id)) FROM brands WHERE id = ANY (brand_ids)
+    );
+END $$;
+
+CREATE FUNCTION list_manager_ids(brand_ids uuid[]) RETURNS uuid[]
+LANGUAGE plpgsql STABLE STRICT AS $$
+BEGIN
+    RETURN ARRAY(SELECT id FROM users WHERE brand_id = ANY (brand_ids) AND 'brand_manager' = ANY (roles));
+END $$;
+
 CREATE FUNCTION can_view_brand(viewer_id uuid, brand_id uuid) RETURNS boolean
 LANGUAGE plpgsql STABLE AS $$
 BEGIN
@@ -95,6 +116,8 @@ CREATE TABLE collabs (
     -- The partner whose managers edit and publish the collab.
     owner_brand_id uuid NOT NULL REFERENCES brands,
     partner_ids uuid[] NOT NULL,
+    -- The brands whose managers removed them from partner_ids.
+    detached_brand_ids uuid[] NOT NULL DEFAULT '{}',
     image_ids uuid[] NOT NULL,
     category_id uuid NOT NULL CONSTRAINT collabs_category_exists REFERENCES categories,
     release_at timestamptz NOT NULL,
@@ -113,6 +136,7 @@ CREATE TABLE collabs (
     search_grams text[] NOT NULL,
     CONSTRAINT collabs_partner_count CHECK (cardinality(partner_ids) BETWEEN 1 AND 4),
     CONSTRAINT collabs_owner_is_partner CHECK (owner_brand_id = ANY (partner_ids)),
+    CONSTRAINT collabs_partners_not_detached CHECK (NOT partner_ids && detached_brand_ids),
     CONSTRAINT collabs_published_have_partners CHECK (published_at IS NULL OR cardinality(partner_ids) >= 2),
     CONSTRAINT collabs_have_image CHECK (cardinality(image_ids) >= 1),
     CONSTRAINT collabs_like_count_not_negative CHECK (like_count >= 0)
@@ -212,7 +236,7 @@ BEGIN
         SELECT jsonb_build_object(
             'id', id,
             'title', title,
-            'image', describe_image(image_ids[1]),
+            'images', describe_images(image_ids[1:1]),
             'partners', describe_brands(partner_ids),
             'categoryId', category_id,
             'releaseAt', release_at,
@@ -262,6 +286,18 @@ CREATE FUNCTION is_following(viewer_id uuid, followed_id uuid) RETURNS boolean
 LANGUAGE plpgsql STABLE AS $$
 BEGIN
     RETURN EXISTS (SELECT FROM follows WHERE target_id = followed_id AND follower_id = viewer_id);
+END $$;
+
+-- The BrandCard of a brand.
+CREATE FUNCTION describe_brand_card(viewer_id uuid, brand_id uuid) RETURNS jsonb
+LANGUAGE plpgsql STABLE AS $$
+BEGIN
+    RETURN (
+        SELECT describe_brand(id)
+            || jsonb_build_object('followerCount', follower_count, 'isFollowing', is_following(viewer_id, id))
+        FROM brands
+        WHERE id = brand_id
+    );
 END $$;
 
 -- following_count includes followed brands.

@@ -22,9 +22,14 @@ pub mod session;
 pub mod state;
 pub mod storage;
 pub mod validation;
+pub mod visibility;
 
 // Features
+pub mod brands;
+pub mod categories;
+pub mod likes;
 pub mod service;
+pub mod share;
 pub mod users;
 
 use actix_web::web::Data;
@@ -38,8 +43,12 @@ use crate::state::AppState;
 
 /// Registers every HTTP route, for the server and for the OpenAPI document.
 pub fn configure_routes(routes: &mut ServiceConfig) {
+    brands::configure_routes(routes);
+    categories::configure_routes(routes);
+    likes::configure_routes(routes);
     service::configure_routes(routes);
     media::configure_routes(routes);
+    share::configure_routes(routes);
 }
 
 fn build_job_registry() -> JobRegistry {

@@ -1,6 +1,6 @@
 {#- The base of every HTML page. A template that extends it needs a `language` field. -#}
 <!doctype html>
-<html lang="{{ language }}">
+<html lang="{{ language.as_str() }}">
 <head>
   <meta charset="utf-8">
   <meta name="viewport" content="width=device-width, initial-scale=1">

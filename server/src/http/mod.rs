@@ -2,11 +2,13 @@
 
 mod client_ip;
 mod extractors;
+mod html;
 mod middleware;
 mod responses;
 mod server;
 
 pub use client_ip::ClientIp;
 pub use extractors::{Json, Query};
+pub use html::render_page;
 pub use responses::{Created, NoContent};
 pub use server::start_server;

@@ -1,0 +1,15 @@
+//! Likes of every target type. A trigger on `likes` maintains the target's `like_count`.
+
+mod models;
+mod queries;
+mod routes;
+
+use utoipa_actix_web::service_config::ServiceConfig;
+
+pub use queries::{delete_target_likes, list_liked_ids};
+
+pub fn configure_routes(config: &mut ServiceConfig) {
+    config
+        .service(routes::like_target)
+        .service(routes::unlike_target);
+}

@@ -1,0 +1,40 @@
+//! Each query checks visibility for an anonymous visitor, whose viewer ID is null.
+
+use sqlx::PgPool;
+use uuid::Uuid;
+
+use super::models::{SharePreview, ShareTarget, ShareTargetType};
+
+pub async fn find_preview(
+    pool: &PgPool,
+    target: &ShareTarget,
+) -> sqlx::Result<Option<SharePreview>> {
+    match target.target_type {
+        ShareTargetType::Brand => find_brand_preview(pool, target.id).await,
+        ShareTargetType::Collab => find_collab_preview(pool, target.id).await,
+    }
+}
+
+async fn find_brand_preview(pool: &PgPool, id: Uuid) -> sqlx::Result<Option<SharePreview>> {
+    sqlx::query_as!(
+        SharePreview,
+        r#"SELECT name AS title, bio AS description, 'brands/' || id AS "app_path!",
+               describe_image(coalesce(cover_id, logo_id)) AS "image: _"
+           FROM brands WHERE id = $1 AND can_view_brand(NULL, id)"#,
+        id,
+    )
+    .fetch_optional(pool)
+    .await
+}
+
+async fn find_collab_preview(pool: &PgPool, id: Uuid) -> sqlx::Result<Option<SharePreview>> {
+    sqlx::query_as!(
+        SharePreview,
+        r#"SELECT title, join_brand_names(partner_ids) AS "description!",
+               'collabs/' || id AS "app_path!", describe_image(image_ids[1]) AS "image: _"
+           FROM collabs WHERE id = $1 AND can_view_collab(NULL, id)"#,
+        id,
+    )
+    .fetch_optional(pool)
+    .await
+}
