@@ -12,9 +12,11 @@ pub mod jobs;
 pub mod language;
 pub mod mail;
 pub mod media;
+pub mod notifications;
 pub mod openapi;
 pub mod pagination;
 pub mod pg_listener;
+pub mod push;
 pub mod rate_limit;
 pub mod realtime;
 pub mod search;
@@ -47,6 +49,8 @@ pub fn configure_routes(routes: &mut ServiceConfig) {
     categories::configure_routes(routes);
     likes::configure_routes(routes);
     service::configure_routes(routes);
+    notifications::configure_routes(routes);
+    push::configure_routes(routes);
     media::configure_routes(routes);
     share::configure_routes(routes);
 }
@@ -56,11 +60,14 @@ fn build_job_registry() -> JobRegistry {
     registry.add_job::<mail::Mail>();
     idempotency::register_jobs(&mut registry);
     media::register_jobs(&mut registry);
+    notifications::register_jobs(&mut registry);
     registry
 }
 
 fn build_socket_handlers() -> SocketHandlers {
-    SocketHandlers::default()
+    let mut handlers = SocketHandlers::default();
+    notifications::register_socket_handlers(&mut handlers);
+    handlers
 }
 
 /// Applies pending migrations, then starts the servers and the background tasks.

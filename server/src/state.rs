@@ -8,6 +8,7 @@ use uuid::Uuid;
 use crate::config::Config;
 use crate::mail::Mailer;
 use crate::media::{MediaStore, UploadProcessor};
+use crate::push::PushRelay;
 use crate::rate_limit::{Quota, RateLimiter};
 use crate::realtime::Realtime;
 use crate::session::Sessions;
@@ -24,6 +25,7 @@ pub struct AppState {
     pub media: MediaStore,
     pub uploads: UploadProcessor,
     pub realtime: Realtime,
+    pub push_relay: Option<PushRelay>,
     /// Limits the writes of each user.
     pub write_limiter: RateLimiter<Uuid>,
     /// Cancelled after the HTTP server has stopped. Background tasks then return.
@@ -43,6 +45,7 @@ impl AppState {
             media: MediaStore::new(object_store),
             uploads: UploadProcessor::default(),
             realtime: Realtime::new(background_pool.clone()),
+            push_relay: PushRelay::from_environment(&config.environment)?,
             write_limiter: RateLimiter::new(Quota::per_minute(config.write_limit_per_minute)),
             shutdown: CancellationToken::new(),
             tasks: TaskTracker::new(),
