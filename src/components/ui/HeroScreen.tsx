@@ -16,7 +16,7 @@ import { BottomBar } from '@/components/ui/BottomBar';
 import { useBottomOffset } from '@/components/ui/bottomClearance';
 import { goBack } from '@/components/ui/goBack';
 import { Header } from '@/components/ui/Header';
-import { CarouselBottomInset } from '@/components/ui/PhotoCarousel';
+import { IsInHeroContext } from '@/components/ui/PhotoCarousel';
 import type { ScreenProps } from '@/components/ui/Screen';
 import { ScreenBannerContext } from '@/components/ui/ScreenBannerContext';
 import { useScreenStyles } from '@/components/ui/screenStyles';
@@ -80,7 +80,7 @@ export function HeroScreen({
         keyboardShouldPersistTaps="handled"
       >
         <View style={[styles.hero, { height: heroHeight + radii.sheet }]}>
-          <CarouselBottomInset value={radii.sheet}>{hero}</CarouselBottomInset>
+          <IsInHeroContext value>{hero}</IsInHeroContext>
         </View>
         <View style={[styles.sheet, { gap, paddingBottom }]}>{children}</View>
       </ScrollView>

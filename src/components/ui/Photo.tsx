@@ -14,11 +14,18 @@ export interface PhotoSource {
   height?: number;
 }
 
+/** Width divided by height, or 1 when the dimensions are unknown. */
+export function getAspectRatio({ width, height }: PhotoSource): number {
+  return width && height ? width / height : 1;
+}
+
 interface PhotoProps {
   /** Without a photo only the background shows. */
   photo: PhotoSource | null | undefined;
   /** `thumbnail` is enough up to half the screen's width. */
   size?: 'thumbnail' | 'full';
+  /** The part that stays visible when the frame crops the photo. */
+  cropAnchor?: 'center' | 'top';
   /** The alternative text. Without it the photo is decorative. */
   label?: string;
   /** Request headers, for a private image. */
@@ -32,6 +39,7 @@ interface PhotoProps {
 export function Photo({
   photo,
   size = 'thumbnail',
+  cropAnchor = 'center',
   label,
   headers,
   style,
@@ -41,7 +49,10 @@ export function Photo({
   return (
     <View style={[styles.frame, style]}>
       {photo && (
-        <View aria-hidden={label === undefined} style={StyleSheet.absoluteFill}>
+        <View
+          aria-hidden={label === undefined}
+          style={[StyleSheet.absoluteFill, styles.imageLayer]}
+        >
           <Image
             source={{
               uri: size === 'full' ? photo.url : (photo.thumbnailUrl ?? photo.url),
@@ -49,6 +60,7 @@ export function Photo({
             }}
             placeholder={photo.thumbhash ? { thumbhash: photo.thumbhash } : undefined}
             placeholderContentFit="cover"
+            contentPosition={cropAnchor}
             recyclingKey={photo.url}
             transition={durations.imageFade}
             cachePolicy="memory-disk"
@@ -65,4 +77,5 @@ export function Photo({
 
 const useStyles = createStyles(({ colors }) => ({
   frame: { overflow: 'hidden', backgroundColor: colors.skeleton },
+  imageLayer: { pointerEvents: 'none' },
 }));

@@ -9,13 +9,19 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { Photo, type PhotoSource } from '@/components/ui/Photo';
+import { getAspectRatio, Photo, type PhotoSource } from '@/components/ui/Photo';
 import { showPhotoViewer } from '@/components/ui/PhotoViewer';
 import { createStyles } from '@/theme/createStyles';
 import { radii, spacing } from '@/theme/tokens';
 
-/** How much of a carousel's bottom edge is covered; the dots are drawn above that. */
-export const CarouselBottomInset = createContext(0);
+/**
+ * A hero crops photos at the bottom, which keeps the subject clear of the status bar. A photo taller
+ * than this ratio would lose its subject that way, so it stays centered.
+ */
+const MIN_TOP_ANCHORED_RATIO = 3 / 4;
+
+/** True inside the hero of a HeroScreen, whose sheet covers the carousel's bottom edge. */
+export const IsInHeroContext = createContext(false);
 
 interface PhotoCarouselProps {
   photos: readonly PhotoSource[];
@@ -28,7 +34,7 @@ interface PhotoCarouselProps {
 export function PhotoCarousel({ photos, onPhotoPress, style }: PhotoCarouselProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const bottomInset = use(CarouselBottomInset);
+  const isInHero = use(IsInHeroContext);
   const windowWidth = useWindowDimensions().width;
   const [layout, setLayout] = useState({ width: 0, height: 0 });
   const [activeIndex, setActiveIndex] = useState(0);
@@ -66,13 +72,16 @@ export function PhotoCarousel({ photos, onPhotoPress, style }: PhotoCarouselProp
             <Photo
               photo={Math.abs(index - activeIndex) <= 1 ? photo : null}
               size="full"
+              cropAnchor={
+                isInHero && getAspectRatio(photo) >= MIN_TOP_ANCHORED_RATIO ? 'top' : 'center'
+              }
               style={styles.fill}
             />
           </Pressable>
         ))}
       </ScrollView>
       {photos.length > 1 && (
-        <View style={[styles.dots, { bottom: bottomInset + spacing.sm }]}>
+        <View style={[styles.dots, { bottom: spacing.sm + (isInHero ? radii.sheet : 0) }]}>
           {photos.map((_, index) => (
             <View key={index} style={[styles.dot, index === activeIndex && styles.activeDot]} />
           ))}

@@ -11,13 +11,14 @@ import { fitContainer, Gallery, type VerticalPullOptions } from 'react-native-zo
 import { Badge } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/IconButton';
 import { createOverlayChannel } from '@/components/ui/overlayChannel';
-import { Photo, type PhotoSource } from '@/components/ui/Photo';
+import { getAspectRatio, Photo, type PhotoSource } from '@/components/ui/Photo';
 import { useAndroidBack } from '@/components/ui/useAndroidBack';
 import { fixedColors } from '@/theme/colors';
 import { sizes, spacing } from '@/theme/tokens';
 
 /** Releasing a vertical drag beyond this distance closes the viewer. */
 const CLOSE_DISTANCE = 100;
+const MAX_ZOOM_SCALE = 3.5;
 
 interface PhotoViewerOptions {
   photos: readonly PhotoSource[];
@@ -71,6 +72,7 @@ function PhotoViewer({ photos, initialIndex = 0, headers }: PhotoViewerOptions):
       <Gallery
         data={[...photos]}
         initialIndex={initialIndex}
+        maxScale={MAX_ZOOM_SCALE}
         onIndexChange={setActiveIndex}
         onVerticalPull={handleVerticalPull}
         renderItem={(photo) => (
@@ -90,10 +92,6 @@ function PhotoViewer({ photos, initialIndex = 0, headers }: PhotoViewerOptions):
       </View>
     </View>
   );
-}
-
-function getAspectRatio({ width, height }: PhotoSource): number {
-  return width && height ? width / height : 1;
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,5 @@
-import { Portal } from '@gorhom/portal';
-import { useEffect, useId, useState, type ReactElement } from 'react';
+import { usePortal } from '@gorhom/portal';
+import { useEffect, useId, useLayoutEffect, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import { SheetPanel, type SheetProps } from '@/components/ui/SheetPanel';
@@ -12,8 +12,6 @@ import { durations } from '@/theme/tokens';
  */
 export function Sheet(props: SheetProps): ReactElement | null {
   const { isOpen } = props;
-  const sheetId = useId();
-  const { scheme } = useTheme();
   // The last open props stay rendered during the closing animation, so a caller may clear its data.
   const [openProps, setOpenProps] = useState<SheetProps | null>(null);
   const [transition, setTransition] = useState({ isOpen, openCount: 0 });
@@ -36,13 +34,24 @@ export function Sheet(props: SheetProps): ReactElement | null {
   }, [isOpen, openProps]);
 
   if (!openProps) return null;
-  // The portal host renders all sheets as one array, so the child needs the key too.
-  const key = `${sheetId}-${transition.openCount}`;
-  return (
-    <Portal key={key}>
-      <ThemeProvider key={key} scheme={scheme}>
-        <SheetPanel {...openProps} isOpen={isOpen} />
-      </ThemeProvider>
-    </Portal>
-  );
+  return <SheetPortal key={transition.openCount} {...openProps} isOpen={isOpen} />;
+}
+
+function SheetPortal(props: SheetProps): null {
+  const portalName = useId();
+  const { scheme } = useTheme();
+  const { addPortal, removePortal } = usePortal();
+
+  // The library's Portal component updates in a passive effect, late enough for a controlled input
+  // to lose keystrokes. A layout effect updates before the next event.
+  useLayoutEffect(() => {
+    addPortal(
+      portalName,
+      <ThemeProvider key={portalName} scheme={scheme}>
+        <SheetPanel {...props} />
+      </ThemeProvider>,
+    );
+  }, [addPortal, portalName, props, scheme]);
+  useLayoutEffect(() => (): void => removePortal(portalName), [removePortal, portalName]);
+  return null;
 }

@@ -86,7 +86,7 @@ export function SheetPanel({
           accessibilityLabel={null}
           animatedIndex={animatedIndex}
           animationConfigs={ANIMATION}
-          topInset={top + spacing.xl}
+          topInset={top + spacing.md}
           snapPoints={isFull ? FULL_SNAP_POINTS : undefined}
           enableDynamicSizing={!isFull}
           enableContentPanningGesture={!isFull}

@@ -44,7 +44,7 @@ export const common = {
   states: {
     empty: { title: 'Nothing here yet', message: 'Check back soon.' },
     error: { title: 'Something went wrong', message: 'We couldn’t load this. Please try again.' },
-    offline: { title: 'No connection', message: 'Check your Wi-Fi or mobile data and try again.' },
+    offline: { title: 'No connection', message: 'Check your network and try again.' },
     forbidden: {
       title: 'You don’t have access',
       message: 'Your account doesn’t have the role this page needs. Ask an admin for access.',

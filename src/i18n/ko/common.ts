@@ -38,7 +38,7 @@ export const common: Translation<'common'> = {
     me: '마이',
   },
   loading: '불러오는 중',
-  optional: '선택',
+  optional: '선택 사항',
   clearField: '{{label}} 지우기',
   seeAllOf: '{{title}} 전체 보기',
   labelWithUnread: '{{label}}, 읽지 않음 {{count, number}}개',
