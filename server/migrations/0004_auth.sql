@@ -1,8 +1,7 @@
 -- Nicknames are stored in NFKC, and ASCII letters are their only cased characters.
 CREATE UNIQUE INDEX users_nickname_unique ON users (lower(nickname COLLATE "C"));
 
-CREATE INDEX users_registered_index ON users (registered_at DESC, id DESC)
-    WHERE registered_at IS NOT NULL AND deleted_at IS NULL;
+CREATE INDEX users_created_index ON users (created_at DESC, id DESC);
 CREATE INDEX users_staff_index ON users (created_at DESC, id DESC) WHERE roles <> '{}';
 
 -- One row per requested code. Only the newest hashed row of an address is a valid code; the older

@@ -63,3 +63,14 @@ pub async fn get_current_time(executor: impl PgExecutor<'_>) -> sqlx::Result<Dat
         .fetch_one(executor)
         .await
 }
+
+/// Waits for the lock named `key` and holds it until the transaction of `connection` ends.
+pub async fn acquire_advisory_lock(connection: &mut PgConnection, key: &str) -> sqlx::Result<()> {
+    sqlx::query!(
+        "SELECT FROM pg_advisory_xact_lock(hashtextextended($1, 0))",
+        key
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}

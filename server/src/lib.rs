@@ -27,8 +27,11 @@ pub mod validation;
 pub mod visibility;
 
 // Features
+pub mod accounts;
+pub mod auth;
 pub mod brands;
 pub mod categories;
+pub mod legal;
 pub mod likes;
 pub mod service;
 pub mod share;
@@ -45,6 +48,9 @@ use crate::state::AppState;
 
 /// Registers every HTTP route, for the server and for the OpenAPI document.
 pub fn configure_routes(routes: &mut ServiceConfig) {
+    accounts::configure_routes(routes);
+    auth::configure_routes(routes);
+    legal::configure_routes(routes);
     brands::configure_routes(routes);
     categories::configure_routes(routes);
     likes::configure_routes(routes);
@@ -59,6 +65,7 @@ fn build_job_registry() -> JobRegistry {
     let mut registry = JobRegistry::default();
     registry.add_job::<mail::Mail>();
     idempotency::register_jobs(&mut registry);
+    auth::register_jobs(&mut registry);
     media::register_jobs(&mut registry);
     notifications::register_jobs(&mut registry);
     registry
@@ -75,12 +82,18 @@ pub async fn start_application(
     config: Config,
     listeners: Listeners,
 ) -> anyhow::Result<Application> {
+    let sign_in_codes = Data::new(auth::SignInCodes::new(&config)?);
+    let social_settings = Data::new(auth::SocialSettings::read(&config)?);
+    let operator = Data::new(legal::Operator::read(&config)?);
     database::migrate(&config.database_url).await?;
     let state = Data::new(AppState::new(config)?);
 
     realtime::start_server(listeners.socket, &state, build_socket_handlers()).await?;
     jobs::start_workers(&state, build_job_registry()).await?;
     let http_server = http::start_server(listeners.http, state.clone(), move |routes| {
+        routes.app_data(sign_in_codes.clone());
+        routes.app_data(social_settings.clone());
+        routes.app_data(operator.clone());
         configure_routes(routes);
     })?;
     Ok(Application { state, http_server })

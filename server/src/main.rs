@@ -5,6 +5,7 @@ use std::process::ExitCode;
 use anyhow::Context;
 use clap::Parser;
 use tracing_subscriber::EnvFilter;
+use twofold_server::accounts::roles::{RoleGrant, grant_role};
 use twofold_server::application::Listeners;
 use twofold_server::config::{Config, Environment};
 use twofold_server::{configure_routes, database, openapi, start_application};
@@ -19,6 +20,8 @@ enum Command {
     Migrate,
     /// Print the OpenAPI document
     ExportOpenapi,
+    /// Add a role to a user, such as the first admin
+    GrantRole(RoleGrant),
 }
 
 #[tokio::main]
@@ -38,6 +41,11 @@ async fn run_command(command: Command, environment: Environment) -> anyhow::Resu
         Command::Migrate => database::migrate(&environment.require("DATABASE_URL")?).await,
         Command::ExportOpenapi => {
             println!("{:#}", openapi::build_document(configure_routes)?);
+            Ok(())
+        }
+        Command::GrantRole(grant) => {
+            grant_role(&environment.require("DATABASE_URL")?, &grant).await?;
+            println!("granted the role to {}", grant.email.as_str());
             Ok(())
         }
     }

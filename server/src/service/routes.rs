@@ -4,6 +4,7 @@ use chrono::{DateTime, Utc};
 use serde::Serialize;
 use utoipa::ToSchema;
 
+use crate::auth::{SocialProvider, SocialSettings};
 use crate::database;
 use crate::error::ApiResult;
 use crate::http::Json;
@@ -19,7 +20,7 @@ struct Health {
 struct ServerConfig {
     socket_url: String,
     server_time: DateTime<Utc>,
-    social_providers: Vec<String>,
+    social_providers: Vec<SocialProvider>,
 }
 
 /// Checks that the server reaches its database.
@@ -33,10 +34,13 @@ pub async fn get_health(state: Data<AppState>) -> ApiResult<Json<Health>> {
 /// Returns the socket address, the server time and the configured sign-in providers.
 #[utoipa::path(security(()), responses((status = OK, body = ServerConfig)))]
 #[get("/config")]
-pub async fn get_config(state: Data<AppState>) -> ApiResult<Json<ServerConfig>> {
+pub async fn get_config(
+    state: Data<AppState>,
+    social_settings: Data<SocialSettings>,
+) -> ApiResult<Json<ServerConfig>> {
     Ok(Json(ServerConfig {
         socket_url: state.config.public_socket_url.to_string(),
         server_time: database::get_current_time(&state.pool).await?,
-        social_providers: Vec::new(),
+        social_providers: social_settings.list_providers(),
     }))
 }

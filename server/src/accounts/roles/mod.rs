@@ -1,0 +1,17 @@
+//! Staff roles: the admin's routes and the operator's `grant-role` command.
+
+mod command;
+mod models;
+mod queries;
+mod routes;
+
+use utoipa_actix_web::service_config::ServiceConfig;
+
+pub use command::{RoleGrant, grant_role};
+
+pub(super) fn configure_routes(config: &mut ServiceConfig) {
+    config
+        .service(routes::list_users)
+        .service(routes::list_staff)
+        .service(routes::set_user_roles);
+}

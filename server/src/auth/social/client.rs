@@ -1,0 +1,158 @@
+//! The authorization code flow of OpenID Connect, for one provider.
+
+use std::time::{Duration, Instant};
+
+use anyhow::{Context, ensure};
+use jsonwebtoken::DecodingKey;
+use jsonwebtoken::jwk::JwkSet;
+use serde::Deserialize;
+use serde::de::DeserializeOwned;
+use tokio::sync::{OnceCell, RwLock};
+use url::Url;
+
+use super::SocialProvider;
+use super::client_secret::ClientSecret;
+use super::id_token::{ExpectedClaims, verify_id_token};
+use crate::auth::identities::SocialIdentity;
+use crate::config::{BaseUrl, Config};
+
+const REQUEST_TIMEOUT: Duration = Duration::from_secs(10);
+const KEY_CACHE_LIFETIME: Duration = Duration::from_hours(1);
+
+/// The fields of the provider's discovery document.
+#[derive(Deserialize)]
+struct Endpoints {
+    authorization_endpoint: Url,
+    token_endpoint: Url,
+    jwks_uri: Url,
+}
+
+#[derive(Deserialize)]
+struct TokenResponse {
+    id_token: String,
+}
+
+struct KeyCache {
+    keys: JwkSet,
+    fetched_at: Instant,
+}
+
+pub struct OpenIdClient {
+    pub provider: SocialProvider,
+    issuer: BaseUrl,
+    client_id: String,
+    client_secret: ClientSecret,
+    callback_url: String,
+    http: reqwest::Client,
+    endpoints: OnceCell<Endpoints>,
+    key_cache: RwLock<Option<KeyCache>>,
+}
+
+impl OpenIdClient {
+    /// Returns `None` when `provider` has no client ID. It makes no request.
+    pub fn read(provider: SocialProvider, config: &Config) -> anyhow::Result<Option<Self>> {
+        let environment = &config.environment;
+        let client_id = environment.get_optional(&provider.build_variable_name("CLIENT_ID"))?;
+        let Some(client_id) = client_id else {
+            return Ok(None);
+        };
+        let default_issuer = provider.get_default_issuer().parse()?;
+        Ok(Some(Self {
+            provider,
+            issuer: environment.get_or(&provider.build_variable_name("ISSUER"), default_issuer)?,
+            client_id,
+            client_secret: ClientSecret::read(provider, environment)?,
+            callback_url: format!(
+                "{}/auth/social/{}/callback",
+                config.public_url,
+                provider.as_str()
+            ),
+            http: reqwest::Client::builder()
+                .timeout(REQUEST_TIMEOUT)
+                .build()?,
+            endpoints: OnceCell::new(),
+            key_cache: RwLock::new(None),
+        }))
+    }
+
+    pub async fn build_authorization_url(&self, state: &str, nonce: &str) -> anyhow::Result<Url> {
+        let mut url = self.get_endpoints().await?.authorization_endpoint.clone();
+        url.query_pairs_mut()
+            .append_pair("response_type", "code")
+            .append_pair("client_id", &self.client_id)
+            .append_pair("redirect_uri", &self.callback_url)
+            .append_pair("state", state)
+            .append_pair("nonce", nonce)
+            .extend_pairs(self.provider.get_authorization_parameters());
+        Ok(url)
+    }
+
+    /// Exchanges `authorization_code` for an ID token, and verifies that token.
+    pub async fn fetch_identity(
+        &self,
+        authorization_code: &str,
+        nonce: &str,
+    ) -> anyhow::Result<SocialIdentity> {
+        let id_token = self.fetch_id_token(authorization_code).await?;
+        let key_id = jsonwebtoken::decode_header(&id_token)?
+            .kid
+            .context("the ID token has no kid")?;
+        let expected = ExpectedClaims {
+            provider: self.provider,
+            issuer: self.issuer.as_str(),
+            client_id: &self.client_id,
+            nonce,
+        };
+        verify_id_token(&id_token, &self.get_signing_key(&key_id).await?, &expected)
+    }
+
+    async fn fetch_id_token(&self, authorization_code: &str) -> anyhow::Result<String> {
+        let client_secret = self
+            .client_secret
+            .build_parameter(&self.client_id, self.issuer.as_str())?;
+        let token_endpoint = self.get_endpoints().await?.token_endpoint.clone();
+        let request = self.http.post(token_endpoint).form(&[
+            ("grant_type", "authorization_code"),
+            ("code", authorization_code),
+            ("redirect_uri", &self.callback_url),
+            ("client_id", &self.client_id),
+            ("client_secret", &client_secret),
+        ]);
+        Ok(fetch_json::<TokenResponse>(request).await?.id_token)
+    }
+
+    async fn get_endpoints(&self) -> anyhow::Result<&Endpoints> {
+        let url = format!("{}/.well-known/openid-configuration", self.issuer);
+        self.endpoints
+            .get_or_try_init(|| fetch_json(self.http.get(url)))
+            .await
+    }
+
+    /// An unknown `key_id` refreshes the cache, since the provider may have rotated its keys.
+    async fn get_signing_key(&self, key_id: &str) -> anyhow::Result<DecodingKey> {
+        if let Some(cache) = &*self.key_cache.read().await
+            && cache.fetched_at.elapsed() < KEY_CACHE_LIFETIME
+            && let Some(key) = cache.keys.find(key_id)
+        {
+            return Ok(DecodingKey::from_jwk(key)?);
+        }
+        let jwks_uri = self.get_endpoints().await?.jwks_uri.clone();
+        let keys: JwkSet = fetch_json(self.http.get(jwks_uri)).await?;
+        let key = keys
+            .find(key_id)
+            .with_context(|| format!("the provider has no key {key_id}"))?;
+        let decoding_key = DecodingKey::from_jwk(key)?;
+        let fetched_at = Instant::now();
+        *self.key_cache.write().await = Some(KeyCache { keys, fetched_at });
+        Ok(decoding_key)
+    }
+}
+
+/// The error includes the body of a refusal, which names the misconfigured setting.
+async fn fetch_json<T: DeserializeOwned>(request: reqwest::RequestBuilder) -> anyhow::Result<T> {
+    let response = request.send().await?;
+    let (url, status) = (response.url().clone(), response.status());
+    let body = response.text().await?;
+    ensure!(status.is_success(), "{url} answered {status}: {body:.300}");
+    serde_json::from_str(&body).with_context(|| format!("{url} answered with unexpected JSON"))
+}

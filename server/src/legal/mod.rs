@@ -1,0 +1,19 @@
+//! The legal documents, as web pages and as JSON for the app.
+
+mod document;
+mod operator;
+mod routes;
+
+use utoipa_actix_web::service_config::ServiceConfig;
+
+pub use operator::Operator;
+
+/// The date on which the files in `documents/` took effect. Registration stores it with the
+/// consent, so change it whenever their text changes.
+pub const TERMS_VERSION: &str = "2027-01-01";
+
+pub fn configure_routes(config: &mut ServiceConfig) {
+    config
+        .service(routes::get_legal_page)
+        .service(routes::get_legal_document);
+}
