@@ -21,7 +21,7 @@ use utoipa_actix_web::service_config::ServiceConfig;
 pub use fan_out::{Audience, FanOutJob, start_fan_out, stop_fan_outs};
 pub use inbox::mark_target_read;
 pub use message::{Template, format_korea_time};
-pub use models::{NotificationKind, TargetType};
+pub use models::NotificationKind;
 pub use new_notification::NewNotification;
 pub use retention::withdraw_notifications;
 pub use send::{notify, notify_each};

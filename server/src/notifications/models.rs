@@ -8,6 +8,7 @@ use crate::language::Language;
 use crate::media::Image;
 use crate::users::models::UserSummary;
 use crate::validation::{List, Timestamp};
+use crate::visibility::TargetType;
 
 /// A group of notifications with one preference toggle.
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type)]
@@ -25,23 +26,6 @@ pub enum NotificationKind {
     Trade,
     ListingAlert,
     Moderation,
-}
-
-/// A type of record that the SQL function `can_view_target` accepts.
-#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema)]
-#[serde(rename_all = "snake_case")]
-#[schema(as = NotificationTargetType)]
-pub enum TargetType {
-    User,
-    Brand,
-    Collab,
-    Event,
-    Post,
-    Comment,
-    Listing,
-    Thread,
-    Trade,
-    Article,
 }
 
 /// Identifies a notification and its target. It is also the data of a remote push.

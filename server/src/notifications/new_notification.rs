@@ -4,7 +4,8 @@ use unicode_segmentation::UnicodeSegmentation;
 use uuid::Uuid;
 
 use super::message::{Message, Parameter};
-use super::{NotificationKind, TargetType, Template};
+use super::{NotificationKind, Template};
+use crate::visibility::TargetType;
 
 const MAX_TEXT_GRAPHEMES: usize = 120;
 /// Keeps a body with three texts within the 4 KB that APNs and FCM accept.

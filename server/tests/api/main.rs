@@ -6,3 +6,4 @@
 pub mod support;
 
 mod foundation;
+mod notifications;
