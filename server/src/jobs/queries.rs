@@ -64,13 +64,16 @@ pub async fn cancel<J: Job>(
     Ok(())
 }
 
-/// Leases the oldest due jobs: at most `limits[i]` of `kinds[i]`.
+/// Leases the oldest due jobs: at most `limits[i]` of `kinds[i]`. Never takes over one of
+/// `own_leases`, whose worker is alive even if a renewal was late.
 pub(super) async fn claim_jobs(
     pool: &PgPool,
     kinds: &[&str],
     limits: &[i64],
     lease_duration: Duration,
+    own_leases: &[Lease],
 ) -> sqlx::Result<Vec<ClaimedJob>> {
+    let own_lease_ids: Vec<Uuid> = own_leases.iter().map(|lease| lease.id).collect();
     sqlx::query!(
         r#"UPDATE jobs
            SET lease_id = gen_random_uuid(), lease_expires_at = now() + make_interval(secs => $3)
@@ -80,7 +83,7 @@ pub(super) async fn claim_jobs(
                LATERAL (
                    SELECT id FROM jobs
                    WHERE kind = capacity.kind AND run_at <= now()
-                       AND (lease_id IS NULL OR lease_expires_at < now())
+                       AND (lease_id IS NULL OR (lease_expires_at < now() AND lease_id <> ALL ($4)))
                    ORDER BY run_at, id
                    LIMIT capacity.job_limit
                    FOR UPDATE SKIP LOCKED
@@ -90,6 +93,7 @@ pub(super) async fn claim_jobs(
         kinds as _,
         limits,
         lease_duration.as_secs_f64(),
+        &own_lease_ids,
     )
     .map(|row| ClaimedJob {
         lease: Lease { job_id: row.id, id: row.lease_id },

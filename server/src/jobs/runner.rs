@@ -80,9 +80,8 @@ impl JobRunner {
             .iter()
             .map(|kind| self.count_idle_workers(kind))
             .collect();
-        match queries::claim_jobs(&self.state.background_pool, &kinds, &limits, LEASE_DURATION)
-            .await
-        {
+        let (pool, leases) = (&self.state.background_pool, self.list_leases());
+        match queries::claim_jobs(pool, &kinds, &limits, LEASE_DURATION, &leases).await {
             Ok(jobs) => jobs.into_iter().for_each(|job| self.start_worker(job)),
             Err(error) => tracing::warn!(%error, "failed to claim jobs"),
         }
@@ -126,8 +125,12 @@ impl JobRunner {
         self.running_jobs.remove(&task_id);
     }
 
+    fn list_leases(&self) -> Vec<Lease> {
+        self.running_jobs.values().map(|job| job.lease).collect()
+    }
+
     async fn renew_leases(&mut self) {
-        let leases: Vec<Lease> = self.running_jobs.values().map(|job| job.lease).collect();
+        let leases = self.list_leases();
         if !leases.is_empty()
             && let Err(error) =
                 queries::renew_leases(&self.state.background_pool, &leases, LEASE_DURATION).await

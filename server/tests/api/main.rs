@@ -6,4 +6,7 @@
 pub mod support;
 
 mod foundation;
+mod jobs;
+mod media;
 mod notifications;
+mod realtime;

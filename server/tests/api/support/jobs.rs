@@ -19,8 +19,13 @@ impl TestApp {
 
     /// Waits until a job has failed and awaits its retry.
     pub async fn wait_for_job_failure(&self) {
-        wait_until("a job fails", async || {
-            self.count_rows("jobs WHERE failure_count > 0").await > 0
+        self.wait_for_row("jobs WHERE failure_count > 0").await;
+    }
+
+    /// Waits until `count_rows(source)` is positive.
+    pub async fn wait_for_row(&self, source: &str) {
+        wait_until(&format!("a row exists in {source}"), async || {
+            self.count_rows(source).await > 0
         })
         .await;
     }

@@ -1,0 +1,4 @@
+mod fixture;
+mod mail;
+mod queue;
+mod scheduler;

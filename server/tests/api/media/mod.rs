@@ -1,0 +1,6 @@
+mod attachments;
+mod cleanup;
+mod fixture;
+mod serving;
+mod storage;
+mod upload;

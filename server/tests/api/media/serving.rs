@@ -1,0 +1,82 @@
+use twofold_server::media::{self, ImageField};
+
+use super::fixture::*;
+use crate::support::*;
+
+#[tokio::test]
+async fn a_public_image_is_cached_as_immutable() {
+    let (app, member) = spawn_app_with_member().await;
+
+    let response = app.anonymous.get(member.upload_image().await).await;
+
+    assert_eq!(response.get_header("content-type"), "image/jpeg");
+    assert_eq!(
+        response.get_header("cache-control"),
+        "public, max-age=31536000, immutable"
+    );
+}
+
+#[tokio::test]
+async fn an_unknown_file_is_an_uncached_404() {
+    let (_app, member) = spawn_app_with_member().await;
+    let unknown_size = member
+        .upload_image()
+        .await
+        .replace("full.jpg", "original.jpg");
+    let unknown_id = format!("/media/public/{}/full.jpg", Uuid::new_v4());
+
+    for url in [
+        &unknown_size,
+        &unknown_id,
+        "/media/public/..%2Fchat/full.jpg",
+    ] {
+        let response = member.get(url).await;
+
+        response.expect_status(404);
+        assert_eq!(response.get_header("cache-control"), "no-store");
+    }
+}
+
+#[tokio::test]
+async fn a_chat_image_is_never_cached() {
+    let (_app, member) = spawn_app_with_member().await;
+
+    let response = member.get(member.upload_chat_image().await).await;
+
+    response.expect_status(200);
+    assert_eq!(response.get_header("cache-control"), "private, no-store");
+}
+
+#[tokio::test]
+async fn a_chat_image_is_unreachable_without_a_session() {
+    let (app, member) = spawn_app_with_member().await;
+    let url = member.upload_chat_image().await;
+
+    app.anonymous.get(&url).await.expect_status(401);
+    app.anonymous
+        .get(url.replace("/chat/", "/public/"))
+        .await
+        .expect_status(404);
+}
+
+#[tokio::test]
+async fn the_owning_record_decides_who_else_reads_a_chat_image() {
+    let (app, sender) = spawn_app_with_member().await;
+    let (recipient, stranger) = (app.create_member().await, app.create_member().await);
+    let url = sender.upload_chat_image().await;
+    app.execute_sql(
+        "CREATE FUNCTION can_view_inbox_images(viewer_id uuid, owner_id uuid) RETURNS boolean
+         RETURN viewer_id = owner_id",
+    )
+    .await;
+    recipient.get(&url).await.expect_status(404);
+
+    let field = ImageField::chat("inbox", "imageUrl");
+    let mut connection = app.pool.acquire().await.unwrap();
+    media::replace_image(&mut connection, field, recipient.id, sender.id, Some(&url))
+        .await
+        .unwrap();
+
+    recipient.get(&url).await.expect_status(200);
+    stranger.get(&url).await.expect_status(404);
+}

@@ -1,0 +1,4 @@
+mod delivery;
+mod events;
+mod fixture;
+mod sessions;
