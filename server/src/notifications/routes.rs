@@ -66,7 +66,10 @@ pub async fn list_notification_preferences(
 }
 
 /// Enables or disables the alerts of one notification kind.
-#[utoipa::path(responses((status = OK, body = NotificationPreference)))]
+#[utoipa::path(
+    params(("kind" = NotificationKind, Path)),
+    responses((status = OK, body = NotificationPreference)),
+)]
 #[put("/notification-preferences/{kind}")]
 pub async fn set_notification_preference(
     member: Member,
