@@ -1,7 +1,7 @@
-use std::io::Cursor;
+use std::io::{Cursor, ErrorKind};
 
 use image::metadata::Orientation;
-use image::{DynamicImage, ImageDecoder, ImageFormat, ImageReader, RgbImage};
+use image::{DynamicImage, ImageDecoder, ImageError, ImageFormat, ImageReader, RgbImage};
 
 use crate::{ImagingError, MAX_EDGE, MAX_PIXEL_COUNT, color};
 
@@ -24,9 +24,26 @@ pub fn decode_image(content: &[u8]) -> Result<DecodedImage, ImagingError> {
     if u64::from(width) * u64::from(height) > MAX_PIXEL_COUNT || width.max(height) > MAX_EDGE {
         return Err(ImagingError::TooManyPixels { width, height });
     }
+    if format == ImageFormat::Jpeg && !has_jpeg_end_marker(content) {
+        return Err(ImageError::IoError(ErrorKind::UnexpectedEof.into()).into());
+    }
     Ok(DecodedImage {
         orientation: decoder.orientation()?,
         icc_profile: decoder.icc_profile()?,
         pixels: color::flatten_on_white(DynamicImage::from_decoder(decoder)?),
     })
+}
+
+/// Detects truncation, which the JPEG decoder tolerates by filling the missing rows with gray.
+/// Skips the leading metadata segments, because an EXIF thumbnail has an end marker of its own.
+fn has_jpeg_end_marker(content: &[u8]) -> bool {
+    let mut offset = 2;
+    while let Some(&[0xFF, 0xE0..=0xEF, length_high, length_low]) = content.get(offset..offset + 4)
+    {
+        offset += 2 + usize::from(u16::from_be_bytes([length_high, length_low]));
+    }
+    content
+        .windows(2)
+        .skip(offset)
+        .any(|marker| marker == [0xFF, 0xD9])
 }

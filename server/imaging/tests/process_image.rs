@@ -254,3 +254,19 @@ fn truncated_png_is_corrupt() {
 
     assert!(matches!(result, Err(ImagingError::Corrupt(_))));
 }
+
+#[test]
+fn truncated_jpeg_is_corrupt_despite_a_complete_exif_thumbnail() {
+    let exif = [
+        build_exif(1),
+        encode_image(draw_marked_image(8, 8), ImageFormat::Jpeg),
+    ]
+    .concat();
+    let content = encode_jpeg(&draw_marked_image(600, 400), |encoder| {
+        encoder.add_exif_metadata(&exif).unwrap();
+    });
+
+    let result = process_image(&content[..content.len() - 500]);
+
+    assert!(matches!(result, Err(ImagingError::Corrupt(_))));
+}
