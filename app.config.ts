@@ -4,6 +4,7 @@ import { version } from './package.json';
 
 const APPLICATION_ID = 'app.twofold.mobile';
 const ACCENT_COLOR = '#7C2BEA';
+const DARK_BACKGROUND_COLOR = '#090A10';
 
 const PERMISSION_STRINGS = {
   en: {
@@ -40,7 +41,7 @@ const config: ExpoConfig = {
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon-monochrome.png',
-      backgroundColor: ACCENT_COLOR,
+      backgroundColor: DARK_BACKGROUND_COLOR,
     },
     blockedPermissions: [
       'android.permission.ACCESS_FINE_LOCATION',
@@ -58,7 +59,7 @@ const config: ExpoConfig = {
         image: './assets/splash-icon.png',
         imageWidth: 160,
         backgroundColor: '#FFFFFF',
-        dark: { backgroundColor: '#090A10' },
+        dark: { backgroundColor: DARK_BACKGROUND_COLOR },
       },
     ],
     [

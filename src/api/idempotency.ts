@@ -1,0 +1,32 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import type { AxiosResponse, InternalAxiosRequestConfig } from 'axios';
+import { randomUUID } from 'expo-crypto';
+
+import { toApiError } from '@/api/errors';
+import type { UserStorage } from '@/query/userStorage';
+
+/**
+ * Calls `send` with an `Idempotency-Key` header on `request`. The key stays in `storage` while the
+ * outcome is unknown, so a request with the same URL and body reuses it, also after a restart.
+ */
+export async function sendWithIdempotencyKey(
+  request: InternalAxiosRequestConfig,
+  storage: UserStorage,
+  send: () => Promise<AxiosResponse>,
+): Promise<AxiosResponse> {
+  const requestHash = bytesToHex(sha256(utf8ToBytes(`${request.url}\n${request.data}`)));
+  const storageKey = `idempotency:${requestHash}`;
+  const idempotencyKey = storage.getItem(storageKey) ?? randomUUID();
+  storage.setItem(storageKey, idempotencyKey);
+  request.headers.set('Idempotency-Key', idempotencyKey);
+  try {
+    const response = await send();
+    storage.removeItem(storageKey);
+    return response;
+  } catch (error) {
+    // Any other failure leaves open whether this attempt or an earlier one was saved.
+    if (toApiError(error).status === 422) storage.removeItem(storageKey);
+    throw error;
+  }
+}

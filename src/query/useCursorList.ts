@@ -1,0 +1,52 @@
+import {
+  useInfiniteQuery,
+  useQueryClient,
+  type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryOptions,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+
+import { keepFirstPage } from '@/query/persistence';
+
+interface CursorPage<Item> {
+  items: Item[];
+  nextCursor?: string | null;
+}
+
+export interface CursorList<Item, Page = CursorPage<Item>> {
+  /** The items of every loaded page. */
+  items: Item[];
+  query: UseInfiniteQueryResult<InfiniteData<Page>>;
+  /** Reloads the first page and drops the others. */
+  refresh: () => Promise<unknown>;
+}
+
+/** Runs the generated `…InfiniteOptions` of a `{ items, nextCursor }` route. */
+export function useCursorList<
+  Page extends CursorPage<unknown>,
+  Failure extends Error,
+  Key extends QueryKey,
+  PageParam,
+>(
+  options: Omit<
+    UseInfiniteQueryOptions<Page, Failure, InfiniteData<Page>, Key, PageParam>,
+    'initialPageParam' | 'getNextPageParam'
+  >,
+): CursorList<Page['items'][number], Page> {
+  const queryClient = useQueryClient();
+  const query = useInfiniteQuery({
+    ...options,
+    // A generated page parameter is either a cursor or an object of request overrides.
+    initialPageParam: {} as PageParam,
+    getNextPageParam: (page) => page.nextCursor as PageParam | null,
+  });
+  return {
+    items: query.data?.pages.flatMap((page) => page.items) ?? [],
+    query,
+    refresh: () => {
+      queryClient.setQueryData<unknown>(options.queryKey, keepFirstPage);
+      return query.refetch();
+    },
+  };
+}
