@@ -1,7 +1,9 @@
 import type { PhotoFileStore } from '@/services/types';
 
+const CACHE_NAME = 'draft-photos';
+
 function openCache(): Promise<Cache> {
-  return caches.open('draft-photos');
+  return caches.open(CACHE_NAME);
 }
 
 async function readBlob(fileName: string): Promise<Blob> {
@@ -29,6 +31,9 @@ export const photoFiles: PhotoFileStore = {
   async deleteFile(fileName) {
     const cache = await openCache();
     await cache.delete(`/${fileName}`);
+  },
+  async deleteAllFiles() {
+    await caches.delete(CACHE_NAME);
   },
   async appendFilePart(formData, partName, fileName) {
     formData.append(partName, await readBlob(fileName), fileName);

@@ -18,7 +18,7 @@ declare module '@tanstack/react-query' {
   }
 }
 
-interface WriteFeedback {
+export interface WriteFeedback {
   showSuccess(message: string): void;
   showError(message: string): void;
 }

@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 
 import type { PhotoFileStore } from './types';
 
@@ -28,6 +29,10 @@ export const photoFiles: PhotoFileStore = {
       .list()
       .map((file) => file.name),
   deleteFile: async (fileName) => getFile(fileName).delete(),
+  async deleteAllFiles() {
+    openDirectory().delete();
+    await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+  },
   appendFilePart: async (formData, partName, fileName) =>
     formData.append(partName, { uri: getFile(fileName).uri, name: fileName, type: 'image/jpeg' }),
 };

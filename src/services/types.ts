@@ -30,6 +30,8 @@ export interface PhotoFileStore {
   getFileUri(fileName: string): Promise<string>;
   listFileNames(): Promise<string[]>;
   deleteFile(fileName: string): Promise<void>;
+  /** Deletes every draft photo and every cached download, which includes private chat images. */
+  deleteAllFiles(): Promise<void>;
   /** Appends the file to `formData` as the multipart part `partName`. */
   appendFilePart(formData: FormData, partName: string, fileName: string): Promise<void>;
 }

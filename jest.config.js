@@ -1,0 +1,42 @@
+/** Prefixes of the packages that ship untranspiled source or ES modules only. */
+const TRANSPILED_PACKAGES = [
+  '@expo',
+  '@gorhom',
+  '@noble',
+  '@react-native',
+  '@shopify/flash-list',
+  'expo',
+  'react-native',
+  'standard-navigation',
+];
+
+function createProject(platform) {
+  const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src', '<rootDir>/test'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    // The app's source goes through React Compiler, as it does in a build.
+    transform: {
+      '/node_modules/.+\\.[jt]sx?$': ['babel-jest', { caller: { ...caller, isNodeModule: true } }],
+      '\\.[jt]sx?$': ['babel-jest', { caller }],
+    },
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`],
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      '^@test/(.*)$': '<rootDir>/test/$1',
+      '^lucide-react-native/icons/(.*)$':
+        '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+      // expo-router's testing library loads this mock, under which the bottom sheet crashes.
+      '^react-native-reanimated/mock$': '<rootDir>/test/actualReanimated.ts',
+    },
+  };
+}
+
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  // The first test of a run also compiles the modules that React Native loads lazily.
+  testTimeout: 240_000,
+};
