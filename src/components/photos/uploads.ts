@@ -80,7 +80,7 @@ export function usePhotoUploader(): PhotoUploader {
   const getUploadOptions = useUploadOptions();
 
   async function uploadPhoto(photo: FormPhoto): Promise<string> {
-    return isDraftPhoto(photo) ? queryClient.fetchQuery(getUploadOptions(photo.fileName)) : photo.url;
+    return isDraftPhoto(photo) ? queryClient.query(getUploadOptions(photo.fileName)) : photo.url;
   }
 
   return { uploadPhoto, uploadPhotos: (photos) => Promise.all(photos.map(uploadPhoto)) };

@@ -34,6 +34,10 @@ export function readStoredAccount(storage: UserStorage): Account | undefined {
   return parseStoredJson(storage.getItem(ACCOUNT_KEY));
 }
 
+export function storeAccount(storage: UserStorage, account: Account): void {
+  storage.setItem(ACCOUNT_KEY, JSON.stringify(account));
+}
+
 /** Restores the user's cache, authenticates requests, and keeps the `GET /me` query active. */
 export async function openUserSession(options: UserSessionOptions): Promise<UserSession> {
   const { user, queryClient, storage, keychain } = options;
@@ -60,10 +64,10 @@ export async function openUserSession(options: UserSessionOptions): Promise<User
     storage,
     onForbidden: () => void accountObserver.refetch({ cancelRefetch: false }),
   });
-  storage.setItem(ACCOUNT_KEY, JSON.stringify(user));
+  storeAccount(storage, user);
   const unsubscribeAccount = accountObserver.subscribe(({ data: account }) => {
     if (!account) return;
-    storage.setItem(ACCOUNT_KEY, JSON.stringify(account));
+    storeAccount(storage, account);
     options.onUserChange(account);
   });
 
