@@ -1,11 +1,11 @@
-import type { ErrorDetails } from '@/api/errors';
+import type { ErrorBody } from '@/api/generated/types.gen';
 import type { ClientEvents, ServerEvents } from '@/realtime/events';
 
 import { api } from './api/server';
 
 type Acknowledgement<Name extends keyof ClientEvents> =
   | ClientEvents[Name]['result']
-  | { error: ErrorDetails };
+  | { error: ErrorBody };
 
 /** A promise that never settles stands for a lost acknowledgement. */
 type EventHandler<Name extends keyof ClientEvents> = (

@@ -1,13 +1,7 @@
 import { isAxiosError, isCancel } from 'axios';
 
+import type { ErrorBody } from '@/api/generated/types.gen';
 import { i18n } from '@/i18n/i18n';
-
-/** The body of an error response, and the `error` of a socket acknowledgement. */
-export interface ErrorDetails {
-  code: string;
-  message: string;
-  fieldErrors?: Record<string, string> | null;
-}
 
 const GATEWAY_STATUSES = [502, 503, 504];
 
@@ -20,10 +14,10 @@ export class ApiError extends Error {
   readonly status: number | undefined;
   readonly retryAfterSeconds: number | undefined;
 
-  constructor(details: ErrorDetails, status?: number, retryAfterSeconds?: number) {
-    super(details.message);
-    this.code = details.code;
-    this.fieldErrors = details.fieldErrors ?? {};
+  constructor(body: ErrorBody, status?: number, retryAfterSeconds?: number) {
+    super(body.message);
+    this.code = body.code;
+    this.fieldErrors = body.fieldErrors ?? {};
     this.status = status;
     this.retryAfterSeconds = retryAfterSeconds;
   }
@@ -43,7 +37,7 @@ function createUnexpectedError(status?: number): ApiError {
   return new ApiError({ code: 'unexpected', message }, status);
 }
 
-function isErrorDetails(body: unknown): body is ErrorDetails {
+function isErrorBody(body: unknown): body is ErrorBody {
   return typeof body === 'object' && body !== null && 'code' in body && 'message' in body;
 }
 
@@ -54,7 +48,7 @@ export function toApiError(error: unknown): ApiError {
   if (!error.response) return createOfflineError();
   const { status, data, headers } = error.response;
   // A 503 with an error body comes from the API itself, so the API is reachable.
-  if (isErrorDetails(data)) {
+  if (isErrorBody(data)) {
     return new ApiError(data, status, Number(headers['retry-after']) || undefined);
   }
   return GATEWAY_STATUSES.includes(status) ? createOfflineError() : createUnexpectedError(status);

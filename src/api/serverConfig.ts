@@ -2,11 +2,11 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { getConfigQueryKey } from '@/api/generated/@tanstack/react-query.gen';
 import { getConfig } from '@/api/generated/sdk.gen';
-import type { GetConfigResponse } from '@/api/generated/types.gen';
+import type { ServerConfig } from '@/api/generated/types.gen';
 import { syncServerClock } from '@/api/serverClock';
 
 /** `GET /config`. Each fetch also synchronizes the server clock. */
-export function useServerConfigQuery(): UseQueryResult<GetConfigResponse> {
+export function useServerConfigQuery(): UseQueryResult<ServerConfig> {
   return useQuery({
     queryKey: getConfigQueryKey(),
     queryFn: async () => {

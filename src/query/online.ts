@@ -3,6 +3,7 @@ import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 import { toApiError } from '@/api/errors';
+import { getHealth } from '@/api/generated/sdk.gen';
 import { httpClient } from '@/api/httpClient';
 import type { NetworkMonitor } from '@/services/types';
 
@@ -15,7 +16,7 @@ export async function probeHealth(): Promise<void> {
   // The timeout of an earlier probe must not override the result of this one.
   latestProbe?.abort();
   latestProbe = new AbortController();
-  const request = httpClient.get('/health', { signal: latestProbe.signal });
+  const request = getHealth({ signal: latestProbe.signal });
   const [result] = await Promise.allSettled([request]);
   if (result.status === 'fulfilled') onlineManager.setOnline(true);
 }

@@ -1,6 +1,7 @@
 import { use, useEffect, useEffectEvent } from 'react';
 
-import { ApiError, createOfflineError, type ErrorDetails } from '@/api/errors';
+import { ApiError, createOfflineError } from '@/api/errors';
+import type { ErrorBody } from '@/api/generated/types.gen';
 import type { ClientEvents, ServerEvents } from '@/realtime/events';
 import { SocketContext } from '@/realtime/SocketProvider';
 
@@ -50,8 +51,8 @@ export function useSocketRequest(): SendSocketRequest {
       .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
       .emitWithAck<string>(eventName, payload)
       .catch(() => Promise.reject(createOfflineError()));
-    const errorDetails: ErrorDetails | undefined = acknowledgement?.error;
-    if (errorDetails) throw new ApiError(errorDetails);
+    const errorBody: ErrorBody | undefined = acknowledgement?.error;
+    if (errorBody) throw new ApiError(errorBody);
     return acknowledgement;
   };
 }

@@ -1,6 +1,6 @@
 import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 
-import type { ErrorDetails } from '@/api/errors';
+import type { ErrorBody } from '@/api/generated/types.gen';
 
 import {
   matchRoute,
@@ -17,13 +17,13 @@ export type Handlers = { [Name in OperationName]?: Handler<Name> };
 
 /** Thrown by a handler to send an error response. */
 export class HttpError extends Error {
-  readonly body: ErrorDetails;
+  readonly body: ErrorBody;
 
   constructor(
     readonly status: number,
     code: string,
     message: string,
-    fieldErrors?: ErrorDetails['fieldErrors'],
+    fieldErrors?: ErrorBody['fieldErrors'],
   ) {
     super(message);
     this.body = { code, message, fieldErrors };
