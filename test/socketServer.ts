@@ -4,8 +4,7 @@ import type { ClientEvents, ServerEvents } from '@/realtime/events';
 import { api } from './api/server';
 
 type Acknowledgement<Name extends keyof ClientEvents> =
-  | ClientEvents[Name]['result']
-  | { error: ErrorBody };
+  ClientEvents[Name]['result'] | { error: ErrorBody };
 
 /** A promise that never settles stands for a lost acknowledgement. */
 type EventHandler<Name extends keyof ClientEvents> = (
@@ -13,7 +12,14 @@ type EventHandler<Name extends keyof ClientEvents> = (
 ) => Acknowledgement<Name> | Promise<Acknowledgement<Name>>;
 
 /** Packet prefixes of the Engine.IO and Socket.IO protocols. */
-const PACKET = { open: '0', connect: '40', disconnect: '41', event: '42', ack: '43', refusal: '44' };
+const PACKET = {
+  open: '0',
+  connect: '40',
+  disconnect: '41',
+  event: '42',
+  ack: '43',
+  refusal: '44',
+};
 
 // The fake sends no pings, so it announces an interval that no test reaches.
 const OPEN_PAYLOAD = { sid: 'engine', upgrades: [], pingInterval: 1e9, pingTimeout: 1e9 };

@@ -26,12 +26,6 @@ export interface WriteFeedback {
 const STALE_TIME_MS = 30_000;
 // Garbage collection also removes a query from the offline cache.
 const GC_TIME_MS = 24 * 60 * 60 * 1000;
-const MAX_RETRY_COUNT = 2;
-
-/** The retry waits until the app is online again. An error that the API sent is shown at once. */
-function shouldRetryQuery(failureCount: number, error: unknown): boolean {
-  return failureCount < MAX_RETRY_COUNT && toApiError(error).isOffline;
-}
 
 export function createQueryClient({ showSuccess, showError }: WriteFeedback): QueryClient {
   const mutationCache = new MutationCache({
@@ -48,9 +42,16 @@ export function createQueryClient({ showSuccess, showError }: WriteFeedback): Qu
   });
   return new QueryClient({
     mutationCache,
+    // The default network mode pauses while offline, which would queue writes and leave a pull to
+    // refresh spinning. Here a request fails, and a failed query runs again on reconnection.
     defaultOptions: {
-      queries: { staleTime: STALE_TIME_MS, gcTime: GC_TIME_MS, retry: shouldRetryQuery },
-      // The default network mode would queue an offline write and send it later.
+      queries: {
+        networkMode: 'always',
+        retry: false,
+        refetchOnReconnect: true,
+        staleTime: STALE_TIME_MS,
+        gcTime: GC_TIME_MS,
+      },
       mutations: { networkMode: 'always' },
     },
   });

@@ -1,6 +1,8 @@
 import NativePicker from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { useLanguage } from '@/i18n/i18n';
+import { useTheme } from '@/theme/ThemeProvider';
 
 import type { DateTimePickerProps } from './types';
 
@@ -11,7 +13,8 @@ export function DateTimePicker({
   minimumDate,
   onChange,
 }: DateTimePickerProps): ReactElement {
-  const { i18n } = useTranslation();
+  const language = useLanguage();
+  const { scheme } = useTheme();
   return (
     <NativePicker
       accessibilityLabel={label}
@@ -20,7 +23,8 @@ export function DateTimePicker({
       value={value}
       minimumDate={minimumDate}
       timeZoneName="Asia/Seoul"
-      locale={i18n.language}
+      themeVariant={scheme}
+      locale={language}
       onValueChange={(_event, date) => onChange(date)}
     />
   );

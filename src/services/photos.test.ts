@@ -31,13 +31,16 @@ test.each([
   { width: 3024, height: 4032, expectedCalls: [[{ height: 2048 }]] },
   { width: 2048, height: 2048, expectedCalls: [] },
   { width: 640, height: 480, expectedCalls: [] },
-])('$width×$height is limited to 2048 px and never upscaled', async ({ expectedCalls, ...size }) => {
-  Object.assign(mockImage, size);
+])(
+  '$width×$height is limited to 2048 px and never upscaled',
+  async ({ expectedCalls, ...size }) => {
+    Object.assign(mockImage, size);
 
-  await photos.convertToJpeg('file:///a.heic');
+    await photos.convertToJpeg('file:///a.heic');
 
-  expect(mockContext.resize.mock.calls).toEqual(expectedCalls);
-});
+    expect(mockContext.resize.mock.calls).toEqual(expectedCalls);
+  },
+);
 
 test('a denied camera permission is reported without opening the camera', async () => {
   expect(await photos.selectPhotos('camera', 1)).toEqual({ isDenied: true });

@@ -39,8 +39,14 @@ export function createTextSchema({
     .string()
     .overwrite(normalizeText)
     .refine((text) => minLength === 0 || text !== '', describeError('required'))
-    .refine((text) => countCharacters(text) >= minLength, describeError('tooShort', { min: minLength }))
-    .refine((text) => countCharacters(text) <= maxLength, describeError('tooLong', { max: maxLength }));
+    .refine(
+      (text) => countCharacters(text) >= minLength,
+      describeError('tooShort', { min: minLength }),
+    )
+    .refine(
+      (text) => countCharacters(text) <= maxLength,
+      describeError('tooLong', { max: maxLength }),
+    );
 }
 
 function createRangeSchema(

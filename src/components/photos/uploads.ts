@@ -1,9 +1,4 @@
-import {
-  skipToken,
-  useQuery,
-  useQueryClient,
-  type UseQueryOptions,
-} from '@tanstack/react-query';
+import { skipToken, useQuery, useQueryClient, type UseQueryOptions } from '@tanstack/react-query';
 
 import { getServerTime } from '@/api/serverClock';
 import { uploadImage } from '@/api/uploadImage';
@@ -34,9 +29,6 @@ function useUploadOptions(): (fileName: string) => UseQueryOptions<string> {
   const storage = useUserStorage();
   return (fileName) => ({
     queryKey: ['photo-upload', fileName],
-    networkMode: 'always',
-    refetchOnReconnect: true,
-    retry: false,
     queryFn: async ({ client }) => {
       const storedUpload = parseStoredJson<StoredUpload>(storage.getItem(getUploadKey(fileName)));
       if (storedUpload && storedUpload.expiresAt > getServerTime()) return storedUpload.url;

@@ -18,5 +18,11 @@ export const forms = {
     confirm: 'Discard',
     cancel: 'Keep editing',
   },
-  draftRestored: 'We restored your draft.',
+  checkFields: 'Check the highlighted fields.',
+  draft: {
+    restored: 'We restored your draft.',
+    leaveTitle: 'Save a draft?',
+    save: 'Save draft',
+    discard: 'Discard',
+  },
 } as const;

@@ -1,1 +1,16 @@
-export const settings = {} as const;
+export const settings = {
+  title: 'Settings',
+  groups: { preferences: 'Preferences', about: 'About', account: 'Account' },
+  notifications: 'Notifications',
+  language: { title: 'Language', system: 'Device setting', en: 'English', ko: '한국어' },
+  appearance: { title: 'Appearance', system: 'Device setting', light: 'Light', dark: 'Dark' },
+  terms: 'Terms of Service',
+  privacy: 'Privacy Policy',
+  version: 'Version',
+  email: 'Email',
+  signOut: {
+    label: 'Sign out',
+    title: 'Sign out of Twofold?',
+    message: 'Your drafts and recent searches will be removed from this device.',
+  },
+} as const;

@@ -1,6 +1,5 @@
 export const shell = {
   offline: 'You’re offline',
-  reconnecting: 'Reconnecting…',
   sessionExpired: 'You were signed out. Please sign in again.',
   loadMoreFailed: 'We couldn’t load more.',
   goHome: 'Go to Home',

@@ -20,5 +20,11 @@ export const forms: Translation<'forms'> = {
     confirm: '나가기',
     cancel: '계속 작성',
   },
-  draftRestored: '작성 중이던 내용을 불러왔어요.',
+  checkFields: '표시된 항목을 확인해 주세요.',
+  draft: {
+    restored: '작성 중이던 내용을 불러왔어요.',
+    leaveTitle: '임시 저장할까요?',
+    save: '임시 저장하고 나가기',
+    discard: '저장하지 않고 나가기',
+  },
 };

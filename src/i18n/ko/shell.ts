@@ -2,7 +2,6 @@ import type { Translation } from '@/i18n/types';
 
 export const shell: Translation<'shell'> = {
   offline: '오프라인 상태예요',
-  reconnecting: '다시 연결하는 중…',
   sessionExpired: '로그아웃됐어요. 다시 로그인해 주세요.',
   loadMoreFailed: '더 불러오지 못했어요.',
   goHome: '홈으로 가기',

@@ -1,0 +1,4 @@
+export {
+  SignedInLayout as default,
+  signedInSettings as unstable_settings,
+} from '@/navigation/SignedInLayout';

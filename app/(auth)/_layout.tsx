@@ -1,0 +1,4 @@
+export {
+  SignedOutLayout as default,
+  signedOutSettings as unstable_settings,
+} from '@/navigation/SignedOutLayout';

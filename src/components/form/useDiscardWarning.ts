@@ -1,0 +1,44 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import Save from 'lucide-react-native/icons/save';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+
+import { showActionMenu } from '@/components/ui/ActionMenu';
+import { confirmAction } from '@/components/ui/Confirmation';
+
+/**
+ * Asks before the screen closes while `hasUnsavedChanges` is true: by Back, a swipe or Android's
+ * back button. With `discardDraft`, the user chooses between keeping and discarding a saved draft.
+ */
+export function useDiscardWarning(hasUnsavedChanges: boolean, discardDraft?: () => void): void {
+  const { t } = useTranslation('forms');
+  const navigation = useNavigation();
+
+  async function confirmDiscard(closeScreen: () => void): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: t('discard.title'),
+      message: t('discard.message'),
+      confirmLabel: t('discard.confirm'),
+      cancelLabel: t('discard.cancel'),
+      isDestructive: true,
+    });
+    if (isConfirmed) closeScreen();
+  }
+
+  usePreventRemove(hasUnsavedChanges, ({ data }) => {
+    const closeScreen = (): void => navigation.dispatch(data.action);
+    if (!discardDraft) return void confirmDiscard(closeScreen);
+    const discardAndClose = (): void => {
+      discardDraft();
+      closeScreen();
+    };
+    showActionMenu({
+      title: t('draft.leaveTitle'),
+      actions: [
+        { label: t('draft.save'), icon: Save, onPress: closeScreen },
+        { label: t('draft.discard'), icon: Trash, isDestructive: true, onPress: discardAndClose },
+      ],
+    });
+  });
+}

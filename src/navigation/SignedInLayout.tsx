@@ -1,0 +1,21 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useSession } from '@/features/auth/SessionProvider';
+import { useLanguageSync } from '@/features/settings/useLanguageSync';
+import { guardStudioRoute } from '@/navigation/StudioGuard';
+import { SocketProvider } from '@/realtime/SocketProvider';
+
+/** A deep link opens above the tabs, so that Back leads to Home. */
+export const signedInSettings = { anchor: '(tabs)' };
+
+export function SignedInLayout(): ReactElement | null {
+  const { credentials } = useSession();
+  useLanguageSync();
+  if (!credentials) return null;
+  return (
+    <SocketProvider credentials={credentials}>
+      <Stack screenOptions={{ headerShown: false }} screenLayout={guardStudioRoute} />
+    </SocketProvider>
+  );
+}
