@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import type { ReactElement } from 'react';
 
@@ -7,6 +7,7 @@ import { saveStoredSession } from '@/features/auth/tokenStorage';
 import { storeAccount } from '@/features/auth/userSession';
 import { openUserStorage } from '@/query/userStorage';
 import { ServicesContext } from '@/services/ServicesContext';
+import { durations } from '@/theme/tokens';
 
 import { issueTokens, sessionState } from './api/handlers/session';
 import { api } from './api/server';
@@ -28,6 +29,13 @@ export async function advanceTime(durationMs: number) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
+/** Waits for the button `name`, presses it, and lets its requests and sheet animations finish. */
+export async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+  await advanceTime(0);
+  await advanceTime(durations.sheet);
+}
+
 /** Starts the whole app on the in-memory API, under fake timers. */
 export async function renderApp({
   url = '/',
@@ -36,7 +44,7 @@ export async function renderApp({
   routes = {},
 }: RenderOptions = {}) {
   if (user) {
-    sessionState.account = user;
+    sessionState.account = { ...user };
     await saveStoredSession(services.keychain, { userId: user.id, tokens: issueTokens() });
     storeAccount(await openUserStorage(user.id), user);
   }

@@ -106,7 +106,7 @@ class SocketServer {
       this.connections.add(socket);
       socket.deliverPacket(PACKET.connect, { sid: 'socket' });
     } else {
-      socket.deliverPacket(PACKET.refusal, { message: 'unauthorized' });
+      socket.deliverPacket(PACKET.refusal, { message: 'unauthenticated' });
     }
   }
 }

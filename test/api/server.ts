@@ -33,6 +33,10 @@ export class HttpError extends Error {
 /** Thrown by a handler so that the app receives no response. */
 export class LostResponseError extends Error {}
 
+function rejectAfter(timeoutMs?: number) {
+  return new Promise((_resolve, reject) => setTimeout(reject, timeoutMs, new LostResponseError()));
+}
+
 /** The in-memory API. It routes and records requests, and holds no business rules. */
 class ApiServer {
   /** While false, every request fails without a response. */
@@ -77,7 +81,10 @@ class ApiServer {
       return { status, statusText: '', headers: {}, data: JSON.stringify(body), config };
     };
     try {
-      return buildResponse(200, await this.dispatchRequest(config));
+      return buildResponse(
+        200,
+        await Promise.race([this.dispatchRequest(config), rejectAfter(config.timeout)]),
+      );
     } catch (error) {
       if (error instanceof HttpError) {
         const response = buildResponse(error.status, error.body);
@@ -99,7 +106,7 @@ class ApiServer {
 
     const accessToken = String(headers.Authorization).replace('Bearer ', '');
     if (requiresToken && !this.validAccessTokens.has(accessToken)) {
-      throw new HttpError(401, 'unauthorized', 'Sign in again.');
+      throw new HttpError(401, 'unauthenticated', 'Sign in again.');
     }
     const handler = this.handlers[name];
     if (!handler) throw new Error(`${name} has no handler: add one to test/api/handlers`);

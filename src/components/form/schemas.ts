@@ -25,9 +25,9 @@ interface ArrayLimits {
 /** Zod parameters that translate the message at validation time, in the current language. */
 function describeError(
   name: keyof typeof forms.errors,
-  values: { min?: number; max?: number; step?: number } = {},
+  { min = 0, max = 0, step = 1 } = {},
 ): { error: () => string } {
-  return { error: () => i18n.t(`errors.${name}`, { ns: 'forms', replace: values }) };
+  return { error: () => i18n.t(`errors.${name}`, { ns: 'forms', min, max, step }) };
 }
 
 /** Text measured as the server measures it. The output is trimmed and in NFC. */

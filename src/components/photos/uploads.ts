@@ -29,6 +29,7 @@ function useUploadOptions(): (fileName: string) => UseQueryOptions<string> {
   const storage = useUserStorage();
   return (fileName) => ({
     queryKey: ['photo-upload', fileName],
+    staleTime: 0,
     queryFn: async ({ client }) => {
       const storedUpload = parseStoredJson<StoredUpload>(storage.getItem(getUploadKey(fileName)));
       if (storedUpload && storedUpload.expiresAt > getServerTime()) return storedUpload.url;

@@ -24,7 +24,7 @@ export function MyPageScreen(): ReactElement {
   const user = useCurrentUser();
   const queryClient = useQueryClient();
   const stats = [
-    { label: t('posts'), value: formatNumber(user.postCount) },
+    { label: t('trades'), value: formatNumber(user.tradeCount) },
     { label: t('followers'), value: formatNumber(user.followerCount) },
     { label: t('following'), value: formatNumber(user.followingCount) },
   ];

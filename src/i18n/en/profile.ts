@@ -1,6 +1,6 @@
 export const profile = {
   title: 'My page',
-  posts: 'Posts',
+  trades: 'Trades',
   followers: 'Followers',
   following: 'Following',
   newMember: 'New',

@@ -2,7 +2,7 @@ import type { Translation } from '@/i18n/types';
 
 export const profile: Translation<'profile'> = {
   title: '마이페이지',
-  posts: '게시물',
+  trades: '거래',
   followers: '팔로워',
   following: '팔로잉',
   newMember: '신규',

@@ -13,6 +13,7 @@ export function issueTokens() {
 
 export const handlers: Handlers = {
   getAccount: () => sessionState.account,
+  updateAccount: ({ body }) => Object.assign(sessionState.account, body),
   refreshSession: issueTokens,
   deleteSession: () => undefined,
 };

@@ -1,4 +1,0 @@
-export {
-  SignedOutLayout as default,
-  signedOutSettings as unstable_settings,
-} from '@/navigation/SignedOutLayout';

@@ -1,8 +1,0 @@
-import { Stack } from 'expo-router';
-import type { ReactElement } from 'react';
-
-export const signedOutSettings = { anchor: 'sign-in' };
-
-export function SignedOutLayout(): ReactElement {
-  return <Stack screenOptions={{ headerShown: false }} />;
-}
