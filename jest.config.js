@@ -23,12 +23,14 @@ function createProject(platform) {
       '/node_modules/.+\\.[jt]sx?$': ['babel-jest', { caller: { ...caller, isNodeModule: true } }],
       '\\.[jt]sx?$': ['babel-jest', { caller }],
     },
-    transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`],
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`, '/node_modules/expo-router/build/'],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',
       '^@test/(.*)$': '<rootDir>/test/$1',
       '^lucide-react-native/icons/(.*)$':
         '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+      // Metro makes this substitution through the `browser` field of engine.io-client.
+      '^(.*/websocket)\\.node\\.js$': '$1.js',
       // expo-router's testing library loads this mock, under which the bottom sheet crashes.
       '^react-native-reanimated/mock$': '<rootDir>/test/actualReanimated.ts',
     },

@@ -1,5 +1,15 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { Platform } from 'react-native';
+
+// Babel inlines this variable, but expo-router is loaded without Babel to save compile time.
+Object.assign(process.env, { EXPO_OS: Platform.OS });
+
+jest.mock('expo-linking/build/ExpoLinking', () => ({
+  getLinkingURL: () => null,
+  addListener: () => ({ remove() {} }),
+}));
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

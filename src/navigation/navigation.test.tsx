@@ -4,7 +4,6 @@ import { buildAccount } from '@test/builders/account';
 import { advanceTime, renderApp } from '@test/renderApp';
 import { authRoutes, signInAs } from '@test/screens/authRoutes';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { requireNativeModule } from 'expo';
 import { router } from 'expo-router';
 import { Text } from 'react-native';
 
@@ -38,7 +37,7 @@ test.each([
 
 test('a deep link opens after sign-in, above Home', async () => {
   jest
-    .spyOn(requireNativeModule('ExpoLinking'), 'getLinkingURL')
+    .spyOn(jest.requireMock('expo-linking/build/ExpoLinking'), 'getLinkingURL')
     .mockReturnValueOnce('twofold://settings');
   const app = await renderApp({ routes, user: null, url: '/settings' });
 

@@ -1,5 +1,5 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { io, WebSocket, type Socket } from 'socket.io-client';
+import { io, type Socket } from 'socket.io-client';
 
 import type { Credentials } from '@/api/credentials';
 import type { Language } from '@/lib/language';
@@ -10,7 +10,7 @@ const MAX_BACKOFF_MS = 30_000;
 
 export function createSocket(socketUrl: string): Socket {
   return io(socketUrl, {
-    transports: [WebSocket],
+    transports: ['websocket'],
     autoConnect: false,
     forceNew: true,
     reconnectionDelay: INITIAL_BACKOFF_MS,
