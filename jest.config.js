@@ -23,7 +23,10 @@ function createProject(platform) {
       '/node_modules/.+\\.[jt]sx?$': ['babel-jest', { caller: { ...caller, isNodeModule: true } }],
       '\\.[jt]sx?$': ['babel-jest', { caller }],
     },
-    transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`, '/node_modules/expo-router/build/'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`,
+      '/node_modules/expo-router/build/',
+    ],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',
       '^@test/(.*)$': '<rootDir>/test/$1',

@@ -5,11 +5,6 @@ import { Platform } from 'react-native';
 // Babel inlines this variable, but expo-router is loaded without Babel to save compile time.
 Object.assign(process.env, { EXPO_OS: Platform.OS });
 
-jest.mock('expo-linking/build/ExpoLinking', () => ({
-  getLinkingURL: () => null,
-  addListener: () => ({ remove() {} }),
-}));
-
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -17,6 +12,15 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
+
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: {
+    executionEnvironment: 'standalone',
+    expoConfig: jest.requireActual('../app.config').default,
+  },
+}));
 
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),

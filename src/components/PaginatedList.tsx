@@ -137,7 +137,7 @@ interface NextPageStatusProps {
   onRetry: () => void;
 }
 
-function NextPageStatus({ hasFailed, onRetry }: NextPageStatusProps): ReactElement {
+export function NextPageStatus({ hasFailed, onRetry }: NextPageStatusProps): ReactElement {
   const { t } = useTranslation(['shell', 'common']);
   if (!hasFailed) return <Spinner style={styles.footer} />;
   return (

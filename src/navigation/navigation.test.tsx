@@ -37,8 +37,8 @@ test.each([
 
 test('a deep link opens after sign-in, above Home', async () => {
   jest
-    .spyOn(jest.requireMock('expo-linking/build/ExpoLinking'), 'getLinkingURL')
-    .mockReturnValueOnce('twofold://settings');
+    .spyOn(jest.requireMock('expo-linking'), 'useLinkingURL')
+    .mockReturnValue('twofold://settings');
   const app = await renderApp({ routes, user: null, url: '/settings' });
 
   await signInAs(buildAccount());

@@ -31,11 +31,11 @@ export function useCursorList<
 >(
   options: Omit<
     UseInfiniteQueryOptions<Page, Failure, InfiniteData<Page>, Key, PageParam>,
-    'initialPageParam' | 'getNextPageParam'
+    'initialPageParam' | 'getNextPageParam' | 'select'
   >,
 ): CursorList<Page['items'][number], Page> {
   const queryClient = useQueryClient();
-  const query = useInfiniteQuery({
+  const query = useInfiniteQuery<Page, Failure, InfiniteData<Page>, Key, PageParam>({
     ...options,
     // A generated page parameter is either a cursor or an object of request overrides.
     initialPageParam: {} as PageParam,

@@ -11,7 +11,7 @@ export const forms: Translation<'forms'> = {
     numberRange: '{{min, number}}부터 {{max, number}}까지 입력할 수 있어요.',
     dateTimeRequired: '날짜와 시간을 선택해 주세요.',
     photoRequired: '사진을 추가해 주세요.',
-    tooManyPhotos: '사진은 {{max}}장까지 추가할 수 있어요.',
+    tooManyPhotos: '사진은 {{max, number}}장까지 추가할 수 있어요.',
   },
   dateTimePlaceholder: '날짜와 시간 선택',
   discard: {
