@@ -32,6 +32,9 @@ pub mod auth;
 pub mod brands;
 pub mod categories;
 pub mod legal;
+pub mod collabs;
+pub mod feed;
+pub mod follows;
 pub mod likes;
 pub mod service;
 pub mod share;
@@ -53,6 +56,9 @@ pub fn configure_routes(routes: &mut ServiceConfig) {
     legal::configure_routes(routes);
     brands::configure_routes(routes);
     categories::configure_routes(routes);
+    collabs::configure_routes(routes);
+    feed::configure_routes(routes);
+    follows::configure_routes(routes);
     likes::configure_routes(routes);
     service::configure_routes(routes);
     notifications::configure_routes(routes);
@@ -64,6 +70,7 @@ pub fn configure_routes(routes: &mut ServiceConfig) {
 fn build_job_registry() -> JobRegistry {
     let mut registry = JobRegistry::default();
     registry.add_job::<mail::Mail>();
+    collabs::register_jobs(&mut registry);
     idempotency::register_jobs(&mut registry);
     auth::register_jobs(&mut registry);
     media::register_jobs(&mut registry);
@@ -90,10 +97,14 @@ pub async fn start_application(
 
     realtime::start_server(listeners.socket, &state, build_socket_handlers()).await?;
     jobs::start_workers(&state, build_job_registry()).await?;
+    let first_page_loader = Data::new(collabs::FirstPageLoader::spawn(
+        state.background_pool.clone(),
+    ));
     let http_server = http::start_server(listeners.http, state.clone(), move |routes| {
         routes.app_data(sign_in_codes.clone());
         routes.app_data(social_settings.clone());
         routes.app_data(operator.clone());
+        routes.app_data(first_page_loader.clone());
         configure_routes(routes);
     })?;
     Ok(Application { state, http_server })

@@ -69,7 +69,10 @@ impl Announcement {
 }
 
 /// Locks the collab, so that no fan-out starts after a concurrent unpublishing has stopped them.
-async fn lock_announcement(connection: &mut PgConnection, collab_id: Uuid) -> sqlx::Result<Announcement> {
+async fn lock_announcement(
+    connection: &mut PgConnection,
+    collab_id: Uuid,
+) -> sqlx::Result<Announcement> {
     sqlx::query_as!(
         Announcement,
         r#"SELECT collabs.id, title, join_brand_names(partner_ids) AS "partner_names!",
@@ -86,7 +89,10 @@ async fn lock_announcement(connection: &mut PgConnection, collab_id: Uuid) -> sq
 
 /// Starts, schedules or stops the collab's notifications to match its row. Every transaction that
 /// changes `published_at` or `release_at` calls this. A repeated fan-out notifies nobody twice.
-pub async fn synchronize_announcements(connection: &mut PgConnection, collab_id: Uuid) -> sqlx::Result<()> {
+pub async fn synchronize_announcements(
+    connection: &mut PgConnection,
+    collab_id: Uuid,
+) -> sqlx::Result<()> {
     let collab = lock_announcement(connection, collab_id).await?;
     let Some(published_at) = collab.published_at else {
         jobs::cancel::<AnnouncePublication>(connection, collab_id).await?;
@@ -101,13 +107,19 @@ pub async fn synchronize_announcements(connection: &mut PgConnection, collab_id:
     }
     let release_at = collab.release_at;
     if release_at > collab.now {
-        let job = AnnounceRelease { collab_id, release_at };
+        let job = AnnounceRelease {
+            collab_id,
+            release_at,
+        };
         jobs::schedule(connection, &job, collab_id, release_at).await?;
     }
     Ok(())
 }
 
-async fn announce_publication(connection: &mut PgConnection, collab: &Announcement) -> sqlx::Result<()> {
+async fn announce_publication(
+    connection: &mut PgConnection,
+    collab: &Announcement,
+) -> sqlx::Result<()> {
     let notification = collab.build_notification(&NEW_COLLAB);
     let audience = CollabAudience {
         collab_id: collab.id,
@@ -118,7 +130,10 @@ async fn announce_publication(connection: &mut PgConnection, collab: &Announceme
 }
 
 /// Notifies the managers of every partner but the owner, each at most once.
-pub async fn notify_partner_managers(connection: &mut PgConnection, collab_id: Uuid) -> sqlx::Result<()> {
+pub async fn notify_partner_managers(
+    connection: &mut PgConnection,
+    collab_id: Uuid,
+) -> sqlx::Result<()> {
     let collab = lock_announcement(connection, collab_id).await?;
     let manager_ids = sqlx::query_scalar!(
         r#"SELECT list_manager_ids(array_remove(partner_ids, owner_brand_id)) AS "ids!"
@@ -131,7 +146,11 @@ pub async fn notify_partner_managers(connection: &mut PgConnection, collab_id: U
     notifications::notify(connection, &notification, &manager_ids).await
 }
 
-pub async fn notify_owner_of_detachment(connection: &mut PgConnection, collab_id: Uuid, brand_id: Uuid) -> sqlx::Result<()> {
+pub async fn notify_owner_of_detachment(
+    connection: &mut PgConnection,
+    collab_id: Uuid,
+    brand_id: Uuid,
+) -> sqlx::Result<()> {
     let collab = lock_announcement(connection, collab_id).await?;
     let detachment = sqlx::query!(
         r#"SELECT brands.name, logo_id, list_manager_ids(ARRAY[owner_brand_id]) AS "manager_ids!"

@@ -48,11 +48,9 @@ pub async fn list_collab_cards(
         Some(_) => list_brand_positions(&mut transaction, filter, search, cursor).await?,
         None => list_positions(&mut transaction, filter, search, cursor).await?,
     };
-    // The cards load outside the transaction, where their plans are cached.
-    transaction.commit().await?;
     let ids = Page::from_rows(positions, |row| (row.published_at, row.id)).map(|row| row.id);
     Ok(Page {
-        items: load_collab_cards(pool, viewer_id, &ids.items).await?,
+        items: load_collab_cards(&mut *transaction, viewer_id, &ids.items).await?,
         next_cursor: ids.next_cursor,
     })
 }

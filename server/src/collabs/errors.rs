@@ -50,17 +50,25 @@ pub const COLLAB_ALREADY_RELEASED: ApiError = ApiError::new(
     "이미 발매된 콜라보예요.",
 );
 
-pub const PUBLISH_TIME_PASSED: ApiError =
-    define_field_error("Choose a time in the future.", "지금 이후의 시간을 선택해 주세요.");
+pub const PUBLISH_TIME_PASSED: ApiError = define_field_error(
+    "Choose a time in the future.",
+    "지금 이후의 시간을 선택해 주세요.",
+);
 
-pub const DUPLICATE_PARTNER: ApiError =
-    define_field_error("List each partner once.", "같은 파트너는 한 번만 추가해 주세요.");
+pub const DUPLICATE_PARTNER: ApiError = define_field_error(
+    "List each partner once.",
+    "같은 파트너는 한 번만 추가해 주세요.",
+);
 
-pub const UNKNOWN_PARTNER: ApiError =
-    define_field_error("One of these partners doesn't exist.", "존재하지 않는 파트너가 있어요.");
+pub const UNKNOWN_PARTNER: ApiError = define_field_error(
+    "One of these partners doesn't exist.",
+    "존재하지 않는 파트너가 있어요.",
+);
 
-pub const UNKNOWN_CATEGORY: ApiError =
-    define_field_error("This category doesn't exist.", "존재하지 않는 카테고리예요.");
+pub const UNKNOWN_CATEGORY: ApiError = define_field_error(
+    "This category doesn't exist.",
+    "존재하지 않는 카테고리예요.",
+);
 
 pub const PARTNER_DETACHED: ApiError = define_field_error(
     "A partner that left this collab can't be added again.",

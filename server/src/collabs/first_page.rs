@@ -22,7 +22,9 @@ struct ViewerPage {
 
 impl FirstPageLoader {
     pub fn spawn(pool: PgPool) -> Self {
-        Self(Batcher::spawn(move |viewer_ids| load_batch(pool.clone(), viewer_ids)))
+        Self(Batcher::spawn(move |viewer_ids| {
+            load_batch(pool.clone(), viewer_ids)
+        }))
     }
 
     pub async fn load_page(&self, viewer_id: Uuid) -> ApiResult<Page<CollabCard>> {

@@ -66,8 +66,12 @@ pub async fn insert_reminder(pool: &PgPool, user_id: Uuid, collab_id: Uuid) -> A
 }
 
 pub async fn delete_reminder(pool: &PgPool, user_id: Uuid, collab_id: Uuid) -> sqlx::Result<()> {
-    sqlx::query!("DELETE FROM collab_reminders WHERE user_id = $1 AND collab_id = $2", user_id, collab_id)
-        .execute(pool)
-        .await?;
+    sqlx::query!(
+        "DELETE FROM collab_reminders WHERE user_id = $1 AND collab_id = $2",
+        user_id,
+        collab_id
+    )
+    .execute(pool)
+    .await?;
     Ok(())
 }

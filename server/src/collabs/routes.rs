@@ -39,7 +39,11 @@ pub async fn list_collabs(
 /// Returns a collab. The managers of its partners also see it while it is not published.
 #[utoipa::path(responses((status = OK, body = Collab)))]
 #[get("/collabs/{id}")]
-pub async fn get_collab(member: Member, state: Data<AppState>, id: Path<Uuid>) -> ApiResult<Json<Collab>> {
+pub async fn get_collab(
+    member: Member,
+    state: Data<AppState>,
+    id: Path<Uuid>,
+) -> ApiResult<Json<Collab>> {
     let collab = queries::get_collab(&state.pool, member.id, *id).await?;
     Ok(Json(collab))
 }
@@ -47,7 +51,11 @@ pub async fn get_collab(member: Member, state: Data<AppState>, id: Path<Uuid>) -
 /// Records the time of the caller's latest view of a collab.
 #[utoipa::path(responses((status = NO_CONTENT)))]
 #[post("/collabs/{id}/views")]
-pub async fn record_collab_view(member: Member, state: Data<AppState>, id: Path<Uuid>) -> ApiResult<NoContent> {
+pub async fn record_collab_view(
+    member: Member,
+    state: Data<AppState>,
+    id: Path<Uuid>,
+) -> ApiResult<NoContent> {
     queries::upsert_view(&state.pool, member.id, *id).await?;
     Ok(NoContent)
 }
@@ -55,7 +63,11 @@ pub async fn record_collab_view(member: Member, state: Data<AppState>, id: Path<
 /// Requests a `release` notification for a collab that is not released yet.
 #[utoipa::path(responses((status = NO_CONTENT)))]
 #[put("/collabs/{id}/reminder")]
-pub async fn set_collab_reminder(member: Member, state: Data<AppState>, id: Path<Uuid>) -> ApiResult<NoContent> {
+pub async fn set_collab_reminder(
+    member: Member,
+    state: Data<AppState>,
+    id: Path<Uuid>,
+) -> ApiResult<NoContent> {
     queries::insert_reminder(&state.pool, member.id, *id).await?;
     Ok(NoContent)
 }
@@ -63,7 +75,11 @@ pub async fn set_collab_reminder(member: Member, state: Data<AppState>, id: Path
 /// Removes the caller's release reminder.
 #[utoipa::path(responses((status = NO_CONTENT)))]
 #[delete("/collabs/{id}/reminder")]
-pub async fn delete_collab_reminder(member: Member, state: Data<AppState>, id: Path<Uuid>) -> ApiResult<NoContent> {
+pub async fn delete_collab_reminder(
+    member: Member,
+    state: Data<AppState>,
+    id: Path<Uuid>,
+) -> ApiResult<NoContent> {
     queries::delete_reminder(&state.pool, member.id, *id).await?;
     Ok(NoContent)
 }

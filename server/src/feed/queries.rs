@@ -9,7 +9,11 @@ use crate::pagination::{Cursor, Page};
 
 /// Takes one page from each followed source and merges them, so that the cost depends on the
 /// number of follows and not on how much they have published.
-pub async fn list_content_ids(pool: &PgPool, viewer_id: Uuid, cursor: Cursor) -> sqlx::Result<Page<Uuid>> {
+pub async fn list_content_ids(
+    pool: &PgPool,
+    viewer_id: Uuid,
+    cursor: Cursor,
+) -> sqlx::Result<Page<Uuid>> {
     let rows = sqlx::query!(
         r#"SELECT DISTINCT published_at AS "published_at!", collab_id AS "id!"
            FROM follows, LATERAL (
@@ -29,11 +33,17 @@ pub async fn list_content_ids(pool: &PgPool, viewer_id: Uuid, cursor: Cursor) ->
 }
 
 /// Returns the items in the order of `ids`, without those that became invisible.
-pub async fn load_items(pool: &PgPool, viewer_id: Uuid, ids: &[Uuid]) -> sqlx::Result<Vec<FeedItem>> {
+pub async fn load_items(
+    pool: &PgPool,
+    viewer_id: Uuid,
+    ids: &[Uuid],
+) -> sqlx::Result<Vec<FeedItem>> {
     let mut contents = HashMap::new();
     for collab in load_collab_cards(pool, viewer_id, ids).await? {
         contents.insert(collab.summary.id, FeedContent::Collab { collab });
     }
     let entries = ids.iter().filter_map(|id| contents.remove_entry(id));
-    Ok(entries.map(|(id, content)| FeedItem { id, content }).collect())
+    Ok(entries
+        .map(|(id, content)| FeedItem { id, content })
+        .collect())
 }

@@ -12,7 +12,11 @@ use crate::state::AppState;
 /// Lists what the caller's followed sources have published, newest first.
 #[utoipa::path(params(PageQuery), responses((status = OK, body = Page<FeedItem>)))]
 #[get("/feed/following")]
-pub async fn list_following_feed(member: Member, state: Data<AppState>, page: PageQuery) -> ApiResult<Json<Page<FeedItem>>> {
+pub async fn list_following_feed(
+    member: Member,
+    state: Data<AppState>,
+    page: PageQuery,
+) -> ApiResult<Json<Page<FeedItem>>> {
     let ids = queries::list_content_ids(&state.pool, member.id, page.decode_descending()?).await?;
     Ok(Json(Page {
         items: queries::load_items(&state.pool, member.id, &ids.items).await?,

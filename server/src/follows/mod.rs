@@ -10,5 +10,7 @@ use utoipa_actix_web::service_config::ServiceConfig;
 pub use queries::lock_users;
 
 pub fn configure_routes(config: &mut ServiceConfig) {
-    config.service(routes::follow_target).service(routes::unfollow_target);
+    config
+        .service(routes::follow_target)
+        .service(routes::unfollow_target);
 }

@@ -10,13 +10,20 @@ use crate::visibility::{TargetType, require_visible};
 /// users takes this lock first, so that counter updates cannot deadlock and no follow is inserted
 /// across a concurrent block.
 pub async fn lock_users(connection: &mut PgConnection, ids: [Uuid; 2]) -> sqlx::Result<()> {
-    sqlx::query!("SELECT id FROM users WHERE id = ANY ($1) ORDER BY id FOR NO KEY UPDATE", &ids)
-        .fetch_all(connection)
-        .await?;
+    sqlx::query!(
+        "SELECT id FROM users WHERE id = ANY ($1) ORDER BY id FOR NO KEY UPDATE",
+        &ids
+    )
+    .fetch_all(connection)
+    .await?;
     Ok(())
 }
 
-pub async fn insert_follow(connection: &mut PgConnection, follower_id: Uuid, target: &FollowTarget) -> ApiResult<()> {
+pub async fn insert_follow(
+    connection: &mut PgConnection,
+    follower_id: Uuid,
+    target: &FollowTarget,
+) -> ApiResult<()> {
     let target_type = TargetType::from(target.target_type);
     lock_users(connection, [follower_id, target.id]).await?;
     require_visible(&mut *connection, follower_id, target_type, target.id).await?;
@@ -34,10 +41,18 @@ pub async fn insert_follow(connection: &mut PgConnection, follower_id: Uuid, tar
     Ok(())
 }
 
-pub async fn delete_follow(connection: &mut PgConnection, follower_id: Uuid, target_id: Uuid) -> sqlx::Result<()> {
+pub async fn delete_follow(
+    connection: &mut PgConnection,
+    follower_id: Uuid,
+    target_id: Uuid,
+) -> sqlx::Result<()> {
     lock_users(connection, [follower_id, target_id]).await?;
-    sqlx::query!("DELETE FROM follows WHERE follower_id = $1 AND target_id = $2", follower_id, target_id)
-        .execute(connection)
-        .await?;
+    sqlx::query!(
+        "DELETE FROM follows WHERE follower_id = $1 AND target_id = $2",
+        follower_id,
+        target_id
+    )
+    .execute(connection)
+    .await?;
     Ok(())
 }

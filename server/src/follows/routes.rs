@@ -20,11 +20,16 @@ const NEW_FOLLOWER: Template = Template {
 /// Follows a brand or a member. A member is notified once per follower.
 #[utoipa::path(params(FollowTarget), responses((status = NO_CONTENT)))]
 #[put("/follows/{type}/{id}")]
-pub async fn follow_target(member: Member, state: Data<AppState>, target: Path<FollowTarget>) -> ApiResult<NoContent> {
+pub async fn follow_target(
+    member: Member,
+    state: Data<AppState>,
+    target: Path<FollowTarget>,
+) -> ApiResult<NoContent> {
     let mut transaction = state.pool.begin().await?;
     queries::insert_follow(&mut transaction, member.id, &target).await?;
     if target.target_type == FollowTargetType::User {
-        let notification = NewNotification::new(&NEW_FOLLOWER, TargetType::User, member.id).with_actor(member.id);
+        let notification =
+            NewNotification::new(&NEW_FOLLOWER, TargetType::User, member.id).with_actor(member.id);
         notify(&mut transaction, &notification, &[target.id]).await?;
     }
     transaction.commit().await?;
@@ -34,7 +39,11 @@ pub async fn follow_target(member: Member, state: Data<AppState>, target: Path<F
 /// Unfollows a brand or a member, including one that is no longer visible.
 #[utoipa::path(params(FollowTarget), responses((status = NO_CONTENT)))]
 #[delete("/follows/{type}/{id}")]
-pub async fn unfollow_target(member: Member, state: Data<AppState>, target: Path<FollowTarget>) -> ApiResult<NoContent> {
+pub async fn unfollow_target(
+    member: Member,
+    state: Data<AppState>,
+    target: Path<FollowTarget>,
+) -> ApiResult<NoContent> {
     let mut transaction = state.pool.begin().await?;
     queries::delete_follow(&mut transaction, member.id, target.id).await?;
     transaction.commit().await?;

@@ -5,8 +5,15 @@
 
 pub mod support;
 
+mod brands;
+mod categories;
+mod collabs;
+mod feed;
+mod follows;
 mod foundation;
 mod jobs;
 mod media;
 mod notifications;
 mod realtime;
+mod likes;
+mod share;

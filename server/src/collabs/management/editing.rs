@@ -6,7 +6,8 @@ use super::models::{CollabChanges, NewCollab};
 use super::queries::lock_owned_collab;
 use crate::collabs::announcements::{notify_partner_managers, synchronize_announcements};
 use crate::collabs::errors::{
-    COLLAB_NOT_DRAFT, DUPLICATE_PARTNER, OWN_BRAND_REQUIRED, PARTNER_DETACHED, UNKNOWN_CATEGORY, UNKNOWN_PARTNER,
+    COLLAB_NOT_DRAFT, DUPLICATE_PARTNER, OWN_BRAND_REQUIRED, PARTNER_DETACHED, UNKNOWN_CATEGORY,
+    UNKNOWN_PARTNER,
 };
 use crate::collabs::models::CollabStatus;
 use crate::error::{ApiResult, MapConstraint};
@@ -18,7 +19,12 @@ use crate::visibility::TargetType;
 
 const IMAGES: ImageField = ImageField::public("collab", "imageUrls");
 
-pub async fn insert_draft(connection: &mut PgConnection, manager: BrandManager, id: Uuid, collab: &NewCollab) -> ApiResult<()> {
+pub async fn insert_draft(
+    connection: &mut PgConnection,
+    manager: BrandManager,
+    id: Uuid,
+    collab: &NewCollab,
+) -> ApiResult<()> {
     let image_ids = replace_images(connection, IMAGES, id, manager.id, &collab.image_urls).await?;
     let insertion = sqlx::query!(
         "INSERT INTO collabs (id, created_by, owner_brand_id, title, description, partner_ids,
@@ -41,7 +47,12 @@ pub async fn insert_draft(connection: &mut PgConnection, manager: BrandManager, 
     Ok(notify_partner_managers(connection, id).await?)
 }
 
-pub async fn update_collab(connection: &mut PgConnection, manager: BrandManager, id: Uuid, changes: &CollabChanges) -> ApiResult<()> {
+pub async fn update_collab(
+    connection: &mut PgConnection,
+    manager: BrandManager,
+    id: Uuid,
+    changes: &CollabChanges,
+) -> ApiResult<()> {
     lock_owned_collab(connection, manager, id).await?;
     let image_ids = match &changes.image_urls {
         Some(urls) => Some(replace_images(connection, IMAGES, id, manager.id, urls).await?),
@@ -77,23 +88,37 @@ pub async fn update_collab(connection: &mut PgConnection, manager: BrandManager,
     Ok(synchronize_announcements(connection, id).await?)
 }
 
-pub async fn delete_draft(connection: &mut PgConnection, manager: BrandManager, id: Uuid) -> ApiResult<()> {
+pub async fn delete_draft(
+    connection: &mut PgConnection,
+    manager: BrandManager,
+    id: Uuid,
+) -> ApiResult<()> {
     if lock_owned_collab(connection, manager, id).await?.status != CollabStatus::Draft {
         return Err(COLLAB_NOT_DRAFT);
     }
     release_images(connection, IMAGES.owner_type, &[id]).await?;
     withdraw_notifications(connection, id).await?;
     delete_target_likes(connection, TargetType::Collab, &[id]).await?;
-    sqlx::query!("DELETE FROM collabs WHERE id = $1", id).execute(connection).await?;
+    sqlx::query!("DELETE FROM collabs WHERE id = $1", id)
+        .execute(connection)
+        .await?;
     Ok(())
 }
 
 fn map_field_errors(result: sqlx::Result<PgQueryResult>) -> ApiResult<PgQueryResult> {
     let field_errors = [
         ("collabs_owner_is_partner", "partnerIds", OWN_BRAND_REQUIRED),
-        ("collabs_partners_not_detached", "partnerIds", PARTNER_DETACHED),
+        (
+            "collabs_partners_not_detached",
+            "partnerIds",
+            PARTNER_DETACHED,
+        ),
         ("collab_partners_distinct", "partnerIds", DUPLICATE_PARTNER),
-        ("collab_partners_brand_exists", "partnerIds", UNKNOWN_PARTNER),
+        (
+            "collab_partners_brand_exists",
+            "partnerIds",
+            UNKNOWN_PARTNER,
+        ),
         ("collabs_category_exists", "categoryId", UNKNOWN_CATEGORY),
     ];
     let mut result = result.map_err(Into::into);

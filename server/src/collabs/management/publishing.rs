@@ -5,7 +5,8 @@ use uuid::Uuid;
 use super::queries::{lock_owned_collab, lock_visible_collab};
 use crate::collabs::announcements::{notify_owner_of_detachment, synchronize_announcements};
 use crate::collabs::errors::{
-    COLLAB_ALREADY_PUBLISHED, OWN_BRAND_REQUIRED, OWNER_CANNOT_DETACH, PUBLISH_TIME_PASSED, SECOND_PARTNER_REQUIRED,
+    COLLAB_ALREADY_PUBLISHED, OWN_BRAND_REQUIRED, OWNER_CANNOT_DETACH, PUBLISH_TIME_PASSED,
+    SECOND_PARTNER_REQUIRED,
 };
 use crate::collabs::models::CollabStatus;
 use crate::database::get_current_time;
@@ -30,20 +31,32 @@ pub async fn publish_collab(
     {
         return Err(PUBLISH_TIME_PASSED.with_field("publishAt"));
     }
-    sqlx::query!("UPDATE collabs SET published_at = coalesce($2, now()) WHERE id = $1", id, publish_at)
-        .execute(&mut *connection)
-        .await
-        .map_constraint("collabs_published_have_partners", SECOND_PARTNER_REQUIRED)?;
+    sqlx::query!(
+        "UPDATE collabs SET published_at = coalesce($2, now()) WHERE id = $1",
+        id,
+        publish_at
+    )
+    .execute(&mut *connection)
+    .await
+    .map_constraint("collabs_published_have_partners", SECOND_PARTNER_REQUIRED)?;
     Ok(synchronize_announcements(connection, id).await?)
 }
 
-pub async fn unpublish_collab(connection: &mut PgConnection, manager: BrandManager, id: Uuid) -> ApiResult<()> {
+pub async fn unpublish_collab(
+    connection: &mut PgConnection,
+    manager: BrandManager,
+    id: Uuid,
+) -> ApiResult<()> {
     lock_owned_collab(connection, manager, id).await?;
     Ok(clear_publication(connection, id).await?)
 }
 
 /// Removes the manager's brand from the partners. A collab left with one partner is unpublished.
-pub async fn detach_partner(connection: &mut PgConnection, manager: BrandManager, id: Uuid) -> ApiResult<()> {
+pub async fn detach_partner(
+    connection: &mut PgConnection,
+    manager: BrandManager,
+    id: Uuid,
+) -> ApiResult<()> {
     let collab = lock_visible_collab(connection, manager, id).await?;
     if collab.owner_brand_id == manager.brand_id {
         return Err(OWNER_CANNOT_DETACH);

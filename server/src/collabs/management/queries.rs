@@ -15,7 +15,11 @@ pub struct LockedCollab {
     pub status: CollabStatus,
 }
 
-pub async fn lock_visible_collab(connection: &mut PgConnection, manager: BrandManager, id: Uuid) -> ApiResult<LockedCollab> {
+pub async fn lock_visible_collab(
+    connection: &mut PgConnection,
+    manager: BrandManager,
+    id: Uuid,
+) -> ApiResult<LockedCollab> {
     sqlx::query_as!(
         LockedCollab,
         r#"SELECT owner_brand_id, partner_ids,
@@ -30,7 +34,11 @@ pub async fn lock_visible_collab(connection: &mut PgConnection, manager: BrandMa
     .ok_or(NOT_FOUND)
 }
 
-pub async fn lock_owned_collab(connection: &mut PgConnection, manager: BrandManager, id: Uuid) -> ApiResult<LockedCollab> {
+pub async fn lock_owned_collab(
+    connection: &mut PgConnection,
+    manager: BrandManager,
+    id: Uuid,
+) -> ApiResult<LockedCollab> {
     let collab = lock_visible_collab(connection, manager, id).await?;
     if collab.owner_brand_id != manager.brand_id {
         return Err(NOT_COLLAB_OWNER);

@@ -2,7 +2,9 @@ use actix_web::web::{Data, Path};
 use actix_web::{delete, get, patch, post};
 use uuid::Uuid;
 
-use super::models::{CollabChanges, CollabPublication, ManagedCollab, ManagedCollabFilter, NewCollab};
+use super::models::{
+    CollabChanges, CollabPublication, ManagedCollab, ManagedCollabFilter, NewCollab,
+};
 use super::{editing, publishing, queries};
 use crate::collabs::models::Collab;
 use crate::collabs::queries::get_collab;
@@ -25,7 +27,9 @@ pub async fn list_managed_collabs(
     Query(filter): Query<ManagedCollabFilter>,
     page: PageQuery,
 ) -> ApiResult<Json<Page<ManagedCollab>>> {
-    queries::list_managed_collabs(&state.pool, manager.brand_id, filter.status, &page).await.map(Json)
+    queries::list_managed_collabs(&state.pool, manager.brand_id, filter.status, &page)
+        .await
+        .map(Json)
 }
 
 /// Creates a draft that the manager's brand owns, and notifies the other partners' managers.
@@ -63,7 +67,11 @@ pub async fn update_collab(
 /// Deletes a draft. For the managers of the brand that owns it.
 #[utoipa::path(responses((status = NO_CONTENT)))]
 #[delete("/collabs/{id}")]
-pub async fn delete_collab(manager: BrandManager, state: Data<AppState>, id: Path<Uuid>) -> ApiResult<NoContent> {
+pub async fn delete_collab(
+    manager: BrandManager,
+    state: Data<AppState>,
+    id: Path<Uuid>,
+) -> ApiResult<NoContent> {
     let mut transaction = state.pool.begin().await?;
     editing::delete_draft(&mut transaction, manager, *id).await?;
     transaction.commit().await?;
@@ -89,7 +97,11 @@ pub async fn publish_collab(
 /// Hides a collab from members, or cancels its schedule, and stops its notifications.
 #[utoipa::path(responses((status = OK, body = Collab)))]
 #[post("/collabs/{id}/unpublish")]
-pub async fn unpublish_collab(manager: BrandManager, state: Data<AppState>, id: Path<Uuid>) -> ApiResult<Json<Collab>> {
+pub async fn unpublish_collab(
+    manager: BrandManager,
+    state: Data<AppState>,
+    id: Path<Uuid>,
+) -> ApiResult<Json<Collab>> {
     let mut transaction = state.pool.begin().await?;
     publishing::unpublish_collab(&mut transaction, manager, *id).await?;
     transaction.commit().await?;
@@ -99,7 +111,11 @@ pub async fn unpublish_collab(manager: BrandManager, state: Data<AppState>, id: 
 /// Removes the manager's brand, permanently, from a collab that another brand owns.
 #[utoipa::path(responses((status = NO_CONTENT)))]
 #[post("/collabs/{id}/detach")]
-pub async fn detach_collab_partner(manager: BrandManager, state: Data<AppState>, id: Path<Uuid>) -> ApiResult<NoContent> {
+pub async fn detach_collab_partner(
+    manager: BrandManager,
+    state: Data<AppState>,
+    id: Path<Uuid>,
+) -> ApiResult<NoContent> {
     let mut transaction = state.pool.begin().await?;
     publishing::detach_partner(&mut transaction, manager, *id).await?;
     transaction.commit().await?;

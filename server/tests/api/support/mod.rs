@@ -1,9 +1,11 @@
 //! The test harness. A test module imports it with `use crate::support::*`.
 
 mod app;
+mod catalog;
 mod client;
 mod database;
 mod jobs;
+mod lists;
 mod mailbox;
 mod media;
 mod peer;
@@ -13,6 +15,7 @@ mod users;
 mod wait;
 
 pub use app::*;
+pub use catalog::*;
 pub use client::*;
 pub use database::*;
 pub use mailbox::*;

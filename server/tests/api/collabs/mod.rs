@@ -1,0 +1,6 @@
+mod drafts;
+mod lists;
+mod partners;
+mod publishing;
+mod releases;
+mod views;
