@@ -6,16 +6,15 @@ export const collabs = {
   picker: {
     title: 'Choose a collab',
     search: 'Search by product or brand',
+    none: { title: 'No collabs yet', message: 'Collabs appear here once they are published.' },
     noResults: { title: 'No matches', message: 'Try the product’s name, or one of its brands.' },
   },
   detail: {
     about: 'About this collab',
-    category: 'Category',
     release: 'Release',
     retailPrice: 'Retail price',
     remind: 'Remind me',
     reminderOn: 'Reminder on',
-    reminderSet: 'We’ll remind you on {{date}}',
     shop: 'Go to shop',
     preview: {
       draft: 'Preview of a draft. Only its partners’ managers can see it.',

@@ -2,15 +2,15 @@ export const feed = {
   collabs: 'Collabs',
   following: 'Following',
   discover: 'Discover',
-  emptyCollabs: {
+  noCollabs: {
     title: 'The first drops are on their way',
     message: 'Follow brands now and hear the moment they announce one.',
   },
-  emptyFollowing: {
+  noFollows: {
     title: 'Follow brands to see drops here',
     message: 'We’ll tell you the moment they announce something new.',
   },
-  quietFollowing: {
+  noUpdates: {
     title: 'No drops from them yet',
     message: 'We’ll tell you the moment they announce something. Until then, find more to follow.',
   },

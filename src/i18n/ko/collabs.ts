@@ -8,6 +8,7 @@ export const collabs: Translation<'collabs'> = {
   picker: {
     title: '콜라보 선택',
     search: '상품명, 브랜드 검색',
+    none: { title: '아직 콜라보가 없어요', message: '공개된 콜라보만 선택할 수 있어요.' },
     noResults: {
       title: '검색 결과가 없어요',
       message: '상품명이나 브랜드 이름으로 검색해 보세요.',
@@ -15,12 +16,10 @@ export const collabs: Translation<'collabs'> = {
   },
   detail: {
     about: '콜라보 소개',
-    category: '카테고리',
     release: '발매일',
     retailPrice: '발매가',
     remind: '알림 받기',
     reminderOn: '알림 신청됨',
-    reminderSet: '{{date}}에 알려드릴게요',
     shop: '구매하러 가기',
     preview: {
       draft: '임시 저장한 콜라보의 미리보기예요. 파트너 매니저만 볼 수 있어요.',
