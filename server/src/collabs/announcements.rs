@@ -140,7 +140,7 @@ pub async fn notify_partner_managers(
            FROM collabs WHERE id = $1"#,
         collab_id,
     )
-    .fetch_all(&mut *connection)
+    .fetch_one(&mut *connection)
     .await?;
     let notification = collab.build_notification(&PARTNER_ADDED);
     notifications::notify(connection, &notification, &manager_ids).await
