@@ -6,7 +6,7 @@ use uuid::Uuid;
 
 use super::errors::{AGE_NOT_CONFIRMED, TERMS_NOT_ACCEPTED};
 use super::nickname::{Nickname, NicknameAvailability};
-use crate::brands::models::BrandSummary;
+use crate::brands::BrandSummary;
 use crate::error::ApiResult;
 use crate::language::Language;
 use crate::media::{Image, ImageField};

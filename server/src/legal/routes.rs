@@ -18,6 +18,12 @@ struct LegalPage {
 }
 
 #[derive(Deserialize, IntoParams)]
+#[into_params(parameter_in = Path)]
+struct DocumentPath {
+    document: LegalDocumentName,
+}
+
+#[derive(Deserialize, IntoParams)]
 #[into_params(parameter_in = Query)]
 struct LanguageQuery {
     /// Overrides `Accept-Language`.
@@ -27,28 +33,28 @@ struct LanguageQuery {
 /// Shows a legal document as a web page.
 #[utoipa::path(
     security(()),
-    params(LanguageQuery),
+    params(DocumentPath, LanguageQuery),
     responses((status = OK, body = String, content_type = "text/html")),
 )]
 #[get("/legal/{document}")]
 pub async fn get_legal_page(
     operator: Data<Operator>,
-    document: Path<LegalDocumentName>,
+    path: Path<DocumentPath>,
     header_language: Language,
     Query(query): Query<LanguageQuery>,
 ) -> ApiResult<HttpResponse> {
     let language = query.language.unwrap_or(header_language);
-    let document = LegalDocument::build(*document, language, &operator);
+    let document = LegalDocument::build(path.document, language, &operator);
     render_page(StatusCode::OK, &LegalPage { language, document })
 }
 
 /// Returns the text of a legal document in the language of `Accept-Language`.
-#[utoipa::path(security(()), responses((status = OK, body = LegalDocument)))]
+#[utoipa::path(security(()), params(DocumentPath), responses((status = OK, body = LegalDocument)))]
 #[get("/legal/{document}/content")]
 pub async fn get_legal_document(
     operator: Data<Operator>,
-    document: Path<LegalDocumentName>,
+    path: Path<DocumentPath>,
     language: Language,
 ) -> Json<LegalDocument> {
-    Json(LegalDocument::build(*document, language, &operator))
+    Json(LegalDocument::build(path.document, language, &operator))
 }

@@ -5,7 +5,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use crate::accounts::errors::MANAGER_NEEDS_BRAND;
-use crate::brands::models::BrandSummary;
+use crate::brands::BrandSummary;
 use crate::error::ApiResult;
 use crate::media::Image;
 use crate::session::Role;

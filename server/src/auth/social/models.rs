@@ -1,7 +1,14 @@
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 
+use super::SocialProvider;
 use crate::validation::Text;
+
+#[derive(Deserialize, IntoParams)]
+#[into_params(parameter_in = Path)]
+pub struct ProviderPath {
+    pub provider: SocialProvider,
+}
 
 #[derive(Deserialize, IntoParams)]
 #[serde(rename_all = "camelCase")]
