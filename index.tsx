@@ -1,11 +1,12 @@
 import { registerRootComponent } from 'expo';
 
 import { App } from '@/App';
+import { createExpoPushGateway } from '@/services/expoPushGateway';
 import { createPhoneServices } from '@/services/phoneServices';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the app is built');
 
-const services = createPhoneServices(apiUrl);
+const services = { ...createPhoneServices(apiUrl), push: createExpoPushGateway() };
 
 registerRootComponent(() => <App services={services} />);

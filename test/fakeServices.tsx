@@ -2,6 +2,8 @@ import { TextInput } from 'react-native';
 
 import type { DateTimePickerProps, PhotoService, Services } from '@/services/types';
 
+import { FakePushGateway } from '../dev/push/FakePushGateway';
+
 function createFakeKeychain() {
   const items = new Map<string, string>();
   return {
@@ -60,6 +62,7 @@ export function createFakeServices() {
     },
     photoFiles: createFakePhotoFiles(),
     network: createFakeNetwork(),
+    push: new FakePushGateway(),
     shareLink: jest.fn().mockResolvedValue(undefined),
     openSettings: jest.fn().mockResolvedValue(undefined),
     openWebPage: jest.fn().mockResolvedValue(undefined),

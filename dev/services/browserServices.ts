@@ -22,7 +22,7 @@ const network: NetworkMonitor = {
 };
 
 /** The device services of the browser preview. */
-export function createBrowserServices(apiUrl: string): Services {
+export function createBrowserServices(apiUrl: string): Omit<Services, 'push'> {
   return {
     apiUrl,
     keychain,

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useSession } from '@/features/auth/SessionProvider';
+import { PushHost } from '@/features/push/PushHost';
 import { useLanguageSync } from '@/features/settings/useLanguageSync';
 import { guardStudioRoute } from '@/navigation/StudioGuard';
 import { SocketProvider } from '@/realtime/SocketProvider';
@@ -16,6 +17,7 @@ export function SignedInLayout(): ReactElement | null {
   return (
     <SocketProvider credentials={credentials}>
       <Stack screenOptions={{ headerShown: false }} screenLayout={guardStudioRoute} />
+      <PushHost />
     </SocketProvider>
   );
 }

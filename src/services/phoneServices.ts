@@ -8,7 +8,7 @@ import { photoFiles } from './photoFiles';
 import { photos } from './photos';
 import type { Services } from './types';
 
-export function createPhoneServices(apiUrl: string): Services {
+export function createPhoneServices(apiUrl: string): Omit<Services, 'push'> {
   return {
     apiUrl: apiUrl.replace(/\/+$/, ''),
     keychain,

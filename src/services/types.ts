@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 
+import type { PushGateway } from './pushGateway';
+
 /** Encrypted storage for session tokens. */
 export interface Keychain {
   getItem(key: string): Promise<string | null>;
@@ -62,6 +64,7 @@ export interface Services {
   photos: PhotoService;
   photoFiles: PhotoFileStore;
   network: NetworkMonitor;
+  push: PushGateway;
   shareLink(link: { title: string; url: string }): Promise<void>;
   /** Opens the app's page in the system settings. */
   openSettings(): Promise<void>;
@@ -70,4 +73,6 @@ export interface Services {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** Rendered on the sign-in screen, below the form. */
   SignInAccessory?: ComponentType;
+  /** Rendered at the end of the notification settings. */
+  NotificationSettingsAccessory?: ComponentType;
 }

@@ -1,0 +1,21 @@
+import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/ui/IconButton';
+
+import { useUnreadNotificationCount } from './queries';
+
+export function NotificationBell(): ReactElement {
+  const { t } = useTranslation('notifications');
+  const unreadCount = useUnreadNotificationCount();
+  return (
+    <IconButton
+      icon={Bell}
+      label={t('title')}
+      count={unreadCount}
+      onPress={() => router.navigate('/notifications')}
+    />
+  );
+}
