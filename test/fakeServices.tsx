@@ -54,6 +54,10 @@ export function createFakeServices() {
   return {
     apiUrl: 'http://api.test',
     keychain: createFakeKeychain(),
+    authBrowser: {
+      getRedirectUri: () => 'twofold://sign-in',
+      openSession: jest.fn().mockResolvedValue('twofold://sign-in?code=social-code'),
+    },
     photos: {
       selectPhotos: jest
         .fn<ReturnType<PhotoService['selectPhotos']>, Parameters<PhotoService['selectPhotos']>>()

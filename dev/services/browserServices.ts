@@ -1,8 +1,14 @@
+import { maybeCompleteAuthSession } from 'expo-web-browser';
+
+import { authBrowser } from '@/services/authBrowser';
 import { photos } from '@/services/photos';
 import type { Keychain, NetworkMonitor, Services } from '@/services/types';
 
 import { DateTimePicker } from './DateTimePicker';
 import { photoFiles } from './photoFiles';
+
+// In the popup of a social sign-in, this passes the redirect URL to the window that opened it.
+maybeCompleteAuthSession();
 
 const keychain: Keychain = {
   getItem: async (key) => localStorage.getItem(`keychain:${key}`),
@@ -26,6 +32,7 @@ export function createBrowserServices(apiUrl: string): Omit<Services, 'push'> {
   return {
     apiUrl,
     keychain,
+    authBrowser,
     photos,
     photoFiles,
     network,

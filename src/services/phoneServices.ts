@@ -1,6 +1,7 @@
 import { openBrowserAsync } from 'expo-web-browser';
 import { Linking, Platform, Share } from 'react-native';
 
+import { authBrowser } from './authBrowser';
 import { DateTimePicker } from './DateTimePicker';
 import { keychain } from './keychain';
 import { network } from './network';
@@ -12,6 +13,7 @@ export function createPhoneServices(apiUrl: string): Omit<Services, 'push'> {
   return {
     apiUrl: apiUrl.replace(/\/+$/, ''),
     keychain,
+    authBrowser,
     photos,
     photoFiles,
     network,

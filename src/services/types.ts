@@ -9,6 +9,14 @@ export interface Keychain {
   removeItem(key: string): Promise<void>;
 }
 
+/** The system browser in which a social provider signs the user in. */
+export interface AuthBrowser {
+  /** The URI through which a session returns to the app. */
+  getRedirectUri(): string;
+  /** Resolves to the URL of the final redirect, or to null when the user closes the browser. */
+  openSession(url: string): Promise<string | null>;
+}
+
 export type PhotoSource = 'library' | 'camera';
 
 /** `uris` is empty when the user cancels. */
@@ -61,6 +69,7 @@ export interface Services {
   /** Base URL of the HTTP API, without a trailing slash. */
   apiUrl: string;
   keychain: Keychain;
+  authBrowser: AuthBrowser;
   photos: PhotoService;
   photoFiles: PhotoFileStore;
   network: NetworkMonitor;

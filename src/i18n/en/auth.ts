@@ -1,1 +1,54 @@
-export const auth = {} as const;
+export const auth = {
+  signIn: {
+    headline: 'Every collab.\nFirst to know.',
+    email: 'Email address',
+    sendCode: 'Send me a code',
+    continueWith: 'Continue with {{provider}}',
+    providerFailed: 'We couldn’t sign you in with {{provider}}. Try again, or use your email.',
+    intermediaryNotice: 'Twofold is an intermediary, not a party to members’ trades.',
+    terms: 'Terms',
+    privacy: 'Privacy',
+  },
+  providers: { kakao: 'Kakao', google: 'Google', apple: 'Apple' },
+  verify: {
+    title: 'Check your email',
+    instruction: 'Enter the 6-digit code we sent to',
+    linkNotice:
+      'You already have an account with this email. Enter the code once to connect {{provider}} to it.',
+    code: '6-digit code',
+    change: 'Change',
+    changeEmail: 'Change email address',
+    spamHint: 'No email yet? Look in your spam folder.',
+    resend: 'Send a new code',
+    resendCountdown: 'Send a new code in {{seconds}}s',
+    resent: 'New code sent',
+  },
+  registration: {
+    title: 'Create your profile',
+    subtitle: 'This is how you’ll appear in posts, raffles and the market.',
+    avatar: 'Profile photo',
+    submit: 'Join Twofold',
+    leave: {
+      title: 'Leave sign-up?',
+      message: 'You can sign in again and finish at any time.',
+      confirm: 'Leave',
+    },
+  },
+  nickname: {
+    label: 'Nickname',
+    placeholder: 'e.g. seongsu.kicks',
+    hint: '{{minLength}}–{{maxLength}} characters: Korean, English letters, numbers, _ and .',
+    available: 'This nickname is available.',
+    taken: 'Someone already has this nickname.',
+    reserved: 'This name is reserved for a brand or our staff.',
+  },
+  consent: {
+    label: 'Required to join',
+    all: 'Agree to all',
+    age: 'I’m 14 or older',
+    terms: 'I agree to the Terms of Service',
+    privacy: 'I agree to the Privacy Policy',
+    read: 'Read the {{document}}',
+    required: 'Check all three to join.',
+  },
+} as const;

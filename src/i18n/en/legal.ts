@@ -1,1 +1,4 @@
-export const legal = {} as const;
+export const legal = {
+  terms: 'Terms of Service',
+  privacy: 'Privacy Policy',
+} as const;
