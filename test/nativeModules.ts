@@ -5,6 +5,9 @@ import { Platform } from 'react-native';
 // Babel inlines this variable, but expo-router is loaded without Babel to save compile time.
 Object.assign(process.env, { EXPO_OS: Platform.OS });
 
+// With reduced motion, advancing the fake timers does not compute animation frames.
+Object.assign(globalThis, { _REANIMATED_IS_REDUCED_MOTION: true });
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -12,6 +15,10 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
+
+// Metro bundles this package's source. The worklets of its CommonJS build crash Reanimated.
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),

@@ -42,7 +42,7 @@ export class FakeWebSocket {
   }
 
   send(packet: string) {
-    void socketServer.handlePacket(this, packet);
+    void Promise.resolve().then(() => socketServer.handlePacket(this, packet));
   }
 
   close() {
