@@ -100,9 +100,9 @@ impl TryFrom<String> for Nickname {
     type Error = InvalidValue;
 
     fn try_from(input: String) -> Result<Self, InvalidValue> {
-        let text = NicknameText::try_from(input.nfkc().collect::<String>())?;
+        let text: String = input.trim().nfkc().collect();
         if text.chars().all(is_allowed_character) {
-            Ok(Self(text))
+            text.try_into().map(Self)
         } else {
             Err(NICKNAME_HAS_INVALID_CHARACTER.into())
         }

@@ -5,6 +5,8 @@
 
 pub mod support;
 
+mod accounts;
+mod auth;
 mod brands;
 mod categories;
 mod collabs;
@@ -12,6 +14,7 @@ mod feed;
 mod follows;
 mod foundation;
 mod jobs;
+mod legal;
 mod likes;
 mod media;
 mod notifications;

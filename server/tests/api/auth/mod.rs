@@ -1,0 +1,8 @@
+mod code_requests;
+mod code_verification;
+mod fixture;
+mod id_tokens;
+mod provider;
+mod sessions;
+mod social_accounts;
+mod social_flow;
