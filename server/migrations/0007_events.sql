@@ -147,6 +147,11 @@ RETURN CASE
         THEN 'account_too_new'
 END;
 
+-- True when size is one of the event's sizes, or is null for an event without sizes.
+CREATE FUNCTION accepts_size(event events, size text) RETURNS boolean
+LANGUAGE sql IMMUTABLE
+RETURN CASE WHEN size IS NULL THEN (event).sizes = '{}' ELSE size = ANY ((event).sizes) END;
+
 -- Entries hold FOR SHARE on their event, so its row cannot carry a counter. A row here stays after
 -- its entries are withdrawn, and thereby records that the event has had an entry.
 CREATE TABLE entry_counts (
