@@ -16,5 +16,6 @@ declare module 'i18next' {
   interface CustomTypeOptions {
     defaultNS: 'common';
     resources: typeof en;
+    interpolationFormatTypeMap: { compact: number; won: number };
   }
 }
