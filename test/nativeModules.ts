@@ -5,9 +5,6 @@ import { Platform } from 'react-native';
 // Babel inlines this variable, but expo-router is loaded without Babel to save compile time.
 Object.assign(process.env, { EXPO_OS: Platform.OS });
 
-// With reduced motion, advancing the fake timers does not compute animation frames.
-Object.assign(globalThis, { _REANIMATED_IS_REDUCED_MOTION: true });
-
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

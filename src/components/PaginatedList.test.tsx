@@ -72,6 +72,20 @@ describe('pagination', () => {
     expect(await screen.findByText('25 loaded')).toBeOnTheScreen();
   });
 
+  test('reaching the end during a refresh does not cancel the refresh', async () => {
+    await renderList();
+    await screen.findByText('20 loaded');
+    const refreshedPage = { items: [{ ...buildAccount(), nickname: 'newest' }], nextCursor: '20' };
+    api.once('listUsers', () => new Promise((resolve) => setTimeout(resolve, 500, refreshedPage)));
+    pullToRefresh();
+    await advanceTime(100);
+
+    scrollToEnd();
+
+    await screen.findByText('6 loaded');
+    expect(screen.getByText('newest')).toBeOnTheScreen();
+  });
+
   test('pull to refresh reloads only the first page', async () => {
     await renderList();
     await screen.findByText('20 loaded');

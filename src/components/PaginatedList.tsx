@@ -55,7 +55,7 @@ function getCellStyle(layout: LayoutName): ViewStyle {
 
 /** An infinite list with pull to refresh and its loading, empty, error and offline states. */
 export function PaginatedList<Item>({
-  list: { items, query, refresh },
+  list: { items, query, refresh, loadNextPage },
   renderItem,
   getKey = getItemId,
   layout = 'rows',
@@ -75,10 +75,6 @@ export function PaginatedList<Item>({
   const paddingHorizontal = margin - gap / 2;
   const cellStyle = getCellStyle(layout);
   const placeholder = query.data ? empty : <ListSkeleton layout={layout} item={skeleton} />;
-
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
-  }
 
   return (
     <FlashList

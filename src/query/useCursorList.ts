@@ -20,6 +20,8 @@ export interface CursorList<Item, Page = CursorPage<Item>> {
   query: UseInfiniteQueryResult<InfiniteData<Page>>;
   /** Reloads the first page and drops the others. */
   refresh: () => Promise<unknown>;
+  /** Does nothing on the last page or while the next page is loading. */
+  loadNextPage: () => Promise<void>;
 }
 
 /** Runs the generated `…InfiniteOptions` of a `{ items, nextCursor }` route. */
@@ -41,12 +43,19 @@ export function useCursorList<
     initialPageParam: {} as PageParam,
     getNextPageParam: (page) => page.nextCursor as PageParam | null,
   });
+  const { hasNextPage, isFetchingNextPage, isRefetching } = query;
   return {
     items: query.data?.pages.flatMap((page) => page.items) ?? [],
     query,
     refresh: () => {
       queryClient.setQueryData<unknown>(options.queryKey, keepFirstPage);
       return query.refetch();
+    },
+    loadNextPage: async () => {
+      if (!hasNextPage || isFetchingNextPage) return;
+      // Cancelling a running refetch would leave its pages outdated, so the next page waits for it.
+      if (isRefetching) await query.refetch({ cancelRefetch: false });
+      await query.fetchNextPage({ cancelRefetch: false });
     },
   };
 }
