@@ -1,0 +1,1 @@
+export { CollabScreen as default } from '@/features/catalog/CollabScreen';

@@ -1,0 +1,36 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import type { BrandCard } from '@/api/generated/types.gen';
+import { Avatar } from '@/components/ui/Avatar';
+import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
+import { useBrandSubtitle } from '@/features/brands/useBrandSubtitle';
+import { FollowButton } from '@/features/follows/FollowButton';
+
+interface BrandRowProps extends Partial<ListRowProps> {
+  brand: BrandCard;
+}
+
+/** By default a press opens the brand's page. */
+export function BrandRow({ brand, ...rowProps }: BrandRowProps): ReactElement {
+  const subtitle = useBrandSubtitle(brand);
+  return (
+    <ListRow
+      title={brand.name}
+      subtitle={subtitle}
+      leading={<Avatar photo={brand.logo} name={brand.name} />}
+      onPress={() => router.push(`/brands/${brand.id}`)}
+      {...rowProps}
+    />
+  );
+}
+
+export function FollowableBrandRow({ brand, ...rowProps }: BrandRowProps): ReactElement {
+  return (
+    <BrandRow
+      brand={brand}
+      action={<FollowButton type="brand" target={brand} name={brand.name} />}
+      {...rowProps}
+    />
+  );
+}

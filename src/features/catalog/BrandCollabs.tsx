@@ -1,0 +1,83 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { CollabCard } from '@/api/generated/types.gen';
+import { NextPageStatus } from '@/components/PaginatedList';
+import { QueryView } from '@/components/QueryView';
+import { Section } from '@/components/ui/Section';
+import { StateView } from '@/components/ui/StateView';
+import { Text } from '@/components/ui/Text';
+import { CollabTile, CollabTileSkeleton } from '@/features/collabs/CollabTile';
+import { formatNumber } from '@/lib/numbers';
+import type { CursorList } from '@/query/useCursorList';
+import { spacing } from '@/theme/tokens';
+
+interface BrandCollabsProps {
+  list: CursorList<CollabCard>;
+  totalCount: number;
+  onLoadMore: () => void;
+}
+
+export function BrandCollabs({
+  list: { items, query },
+  totalCount,
+  onLoadMore,
+}: BrandCollabsProps): ReactElement {
+  const { t } = useTranslation('brands');
+  const skeleton = (
+    <TileGrid>
+      <CollabTileSkeleton isInGrid />
+      <CollabTileSkeleton isInGrid />
+    </TileGrid>
+  );
+  return (
+    <Section
+      title={t('page.collabs')}
+      trailing={
+        totalCount > 0 && (
+          <Text variant="bodyStrong" tone="secondary">
+            {formatNumber(totalCount)}
+          </Text>
+        )
+      }
+    >
+      <QueryView query={query} skeleton={skeleton} isCompact>
+        {() =>
+          items.length === 0 ? (
+            <StateView
+              kind="empty"
+              title={t('page.empty.title')}
+              message={t('page.empty.message')}
+              isCompact
+            />
+          ) : (
+            <TileGrid>
+              {items.map((collab) => (
+                <CollabTile key={collab.id} collab={collab} isInGrid />
+              ))}
+            </TileGrid>
+          )
+        }
+      </QueryView>
+      {query.hasNextPage && (
+        <NextPageStatus hasFailed={query.isError && !query.isFetching} onRetry={onLoadMore} />
+      )}
+    </Section>
+  );
+}
+
+function TileGrid({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.grid}>
+      {Children.map(children, (tile) => (
+        <View style={styles.cell}>{tile}</View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.cardGap / 2 },
+  cell: { width: '50%', padding: spacing.cardGap / 2 },
+});

@@ -1,0 +1,70 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ComponentType, ReactElement } from 'react';
+
+import type { Collab } from '@/api/generated/types.gen';
+import { QueryScreen } from '@/components/QueryView';
+import { ShareButton } from '@/components/ShareButton';
+import { HeroScreen } from '@/components/ui/HeroScreen';
+import { PhotoCarousel } from '@/components/ui/PhotoCarousel';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { CollabDetails } from '@/features/catalog/CollabDetails';
+import { CollabOverview } from '@/features/catalog/CollabOverview';
+import { useRecordCollabView } from '@/features/catalog/queries';
+import { useCollabFooter } from '@/features/catalog/useCollabFooter';
+import { useCollabQuery } from '@/features/collabs/queries';
+import { LikeButton } from '@/features/likes/LikeButton';
+import { useRefreshEntity } from '@/query/useRefreshEntity';
+import { radii, spacing } from '@/theme/tokens';
+
+const HERO_ASPECT_RATIO = 0.96;
+
+/** In display order. A section returns null when it has nothing to show. */
+const SECTIONS: ComponentType<{ collab: Collab }>[] = [CollabOverview, CollabDetails];
+
+export function CollabScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useCollabQuery(id);
+  return (
+    <QueryScreen query={query} skeleton={<CollabSkeleton />}>
+      {(collab) => <CollabContent collab={collab} />}
+    </QueryScreen>
+  );
+}
+
+function CollabContent({ collab }: { collab: Collab }): ReactElement {
+  const footer = useCollabFooter(collab);
+  const refreshCollab = useRefreshEntity(collab.id);
+  useRecordCollabView(collab.id);
+  return (
+    <HeroScreen
+      title={collab.title}
+      hero={<PhotoCarousel photos={collab.images} />}
+      heroAspectRatio={HERO_ASPECT_RATIO}
+      actions={
+        collab.status === 'published' && (
+          <>
+            <ShareButton title={collab.title} url={collab.shareUrl} />
+            <LikeButton type="collab" target={collab} name={collab.title} />
+          </>
+        )
+      }
+      footer={footer}
+      onRefresh={refreshCollab}
+    >
+      {SECTIONS.map((Section, index) => (
+        <Section key={index} collab={collab} />
+      ))}
+    </HeroScreen>
+  );
+}
+
+function CollabSkeleton(): ReactElement {
+  return (
+    <HeroScreen heroAspectRatio={HERO_ASPECT_RATIO} gap={spacing.md}>
+      <Skeleton width={64} height={24} />
+      <Skeleton width="64%" height={26} />
+      <Skeleton width="48%" />
+      <Skeleton height={126} radius={radii.card} />
+    </HeroScreen>
+  );
+}

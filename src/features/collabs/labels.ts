@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+
+import type { CollabSummary } from '@/api/generated/types.gen';
+import { useServerTime } from '@/api/serverClock';
+import { useFormat } from '@/i18n/useFormat';
+
+const MINUTE_MS = 60_000;
+
+/** `Brand × Artist` */
+export function formatPartnerNames({ partners }: Pick<CollabSummary, 'partners'>): string {
+  return partners.map((partner) => partner.name).join(' × ');
+}
+
+export function useIsReleased(releaseAt: string): boolean {
+  return useServerTime(MINUTE_MS) >= Date.parse(releaseAt);
+}
+
+/** `Drops Jan 15, 11:00 KST`, then `Released Jan 15`. */
+export function useReleaseLabel(releaseAt: string): string {
+  const { t } = useTranslation('collabs');
+  const { formatDate, formatDateTime } = useFormat();
+  return useIsReleased(releaseAt)
+    ? t('released', { date: formatDate(releaseAt) })
+    : t('drops', { date: formatDateTime(releaseAt) });
+}
