@@ -1,0 +1,11 @@
+import type { Handlers } from '../server';
+
+export const handlers: Handlers = {
+  getLegalDocument: ({ path }) => ({
+    name: path.document,
+    title: `Title of ${path.document}`,
+    subtitle: 'Effective 2027-01-01',
+    sections: [{ heading: '1. Scope', paragraphs: [`Text of ${path.document}`], listItems: [] }],
+    operatorDetails: [{ label: 'Business name', value: 'Example Co.' }],
+  }),
+};
