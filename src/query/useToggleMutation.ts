@@ -19,6 +19,8 @@ interface ToggleOptions {
 
 /** The server's latest known value of each flag that has requests pending, by scope ID. */
 const confirmedFlags = new Map<string, boolean>();
+/** The value that each toggled flag should show, by scope ID. */
+const displayedFlags = new Map<string, boolean>();
 
 /**
  * Sets a flag on every cached copy of an entity at once, and then on the server. The requests of
@@ -36,12 +38,22 @@ export function useToggleMutation({
   const scopeId = `${flagField}:${entityId}`;
   const mutationKey = [scopeId];
 
-  function cacheFlag(isOn: boolean): void {
+  function patchCache(): void {
+    const isOn = displayedFlags.get(scopeId);
     patchEntity<ToggleableEntity>(queryClient, entityId, (entity) => {
       if (entity[flagField] !== !isOn) return {};
       if (!countField) return { [flagField]: isOn };
       return { [flagField]: isOn, [countField]: Number(entity[countField]) + (isOn ? 1 : -1) };
     });
+  }
+
+  function displayFlag(isOn: boolean): void {
+    displayedFlags.set(scopeId, isOn);
+    patchCache();
+    // A fetch that is already in flight may restore the previous value.
+    for (const query of queryClient.getQueryCache().findAll({ fetchStatus: 'fetching' })) {
+      void Promise.allSettled([query.promise]).then(patchCache);
+    }
   }
 
   return useWriteMutation({
@@ -51,7 +63,7 @@ export function useToggleMutation({
     invalidates,
     onMutate: (isOn) => {
       if (!confirmedFlags.has(scopeId)) confirmedFlags.set(scopeId, !isOn);
-      cacheFlag(isOn);
+      displayFlag(isOn);
     },
     onSuccess: (_response, isOn) => {
       confirmedFlags.set(scopeId, isOn);
@@ -61,9 +73,7 @@ export function useToggleMutation({
       const confirmedFlag = confirmedFlags.get(scopeId);
       if (confirmedFlag === undefined || queryClient.isMutating({ mutationKey }) > 1) return;
       confirmedFlags.delete(scopeId);
-      cacheFlag(confirmedFlag);
-      // A response that is still in flight may hold the previous value.
-      void queryClient.refetchQueries({ fetchStatus: 'fetching' });
+      displayFlag(confirmedFlag);
     },
   });
 }

@@ -6,7 +6,7 @@ import { buildBrand, buildCollab } from '@test/builders/catalog';
 import { buildNotification } from '@test/builders/notification';
 import { advanceTime, pressButton, renderApp } from '@test/renderApp';
 import { socketServer } from '@test/socketServer';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import * as likeQueries from '@/features/likes/queries';
 
@@ -45,6 +45,7 @@ describe('Collabs', () => {
   test('an announcement adds its collab without a refresh', async () => {
     await renderApp();
     await screen.findByText('Runner');
+    await waitFor(() => expect(socketServer.connections.size).toBe(1));
     catalogState.collabs.unshift(buildCollab({ title: 'Moon Knit' }));
 
     act(() => socketServer.emit('notification:new', buildNotification({ kind: 'new_collab' })));
@@ -123,6 +124,22 @@ describe('Like', () => {
     fireEvent.press(screen.getByRole('tab', { name: 'Collabs' }));
 
     expect(await screen.findByRole('button', { name: 'Unlike Runner' })).toBeOnTheScreen();
+  });
+
+  test('stays when a page that was already loading arrives', async () => {
+    api.on('listCollabs', () =>
+      respondLater().then(() => paginate([buildCollab({ title: 'Cap' })])),
+    );
+    api.once('listCollabs', () => ({ items: catalogState.collabs, nextCursor: 'second' }));
+    await renderApp();
+    await screen.findByText('Runner');
+    fireEvent(screen.getByTestId('paginated-list'), 'endReached');
+
+    await pressButton('Like Runner');
+    await advanceTime(RESPONSE_DELAY_MS);
+
+    await screen.findByText('Cap');
+    expect(screen.getByRole('button', { name: 'Unlike Runner' })).toBeOnTheScreen();
   });
 
   test('is disabled offline', async () => {
