@@ -31,7 +31,11 @@ pub mod accounts;
 pub mod auth;
 pub mod brands;
 pub mod categories;
+pub mod claims;
 pub mod collabs;
+pub mod draws;
+pub mod entries;
+pub mod events;
 pub mod feed;
 pub mod follows;
 pub mod legal;
@@ -56,7 +60,11 @@ pub fn configure_routes(routes: &mut ServiceConfig) {
     legal::configure_routes(routes);
     brands::configure_routes(routes);
     categories::configure_routes(routes);
+    claims::configure_routes(routes);
     collabs::configure_routes(routes);
+    draws::configure_routes(routes);
+    entries::configure_routes(routes);
+    events::configure_routes(routes);
     feed::configure_routes(routes);
     follows::configure_routes(routes);
     likes::configure_routes(routes);
@@ -70,7 +78,9 @@ pub fn configure_routes(routes: &mut ServiceConfig) {
 fn build_job_registry() -> JobRegistry {
     let mut registry = JobRegistry::default();
     registry.add_job::<mail::Mail>();
+    claims::register_jobs(&mut registry);
     collabs::register_jobs(&mut registry);
+    events::register_jobs(&mut registry);
     idempotency::register_jobs(&mut registry);
     auth::register_jobs(&mut registry);
     media::register_jobs(&mut registry);
@@ -100,11 +110,13 @@ pub async fn start_application(
     let first_page_loader = Data::new(collabs::FirstPageLoader::spawn(
         state.background_pool.clone(),
     ));
+    let entry_writer = Data::new(entries::EntryWriter::spawn(state.background_pool.clone()));
     let http_server = http::start_server(listeners.http, state.clone(), move |routes| {
         routes.app_data(sign_in_codes.clone());
         routes.app_data(social_settings.clone());
         routes.app_data(operator.clone());
         routes.app_data(first_page_loader.clone());
+        routes.app_data(entry_writer.clone());
         configure_routes(routes);
     })?;
     Ok(Application { state, http_server })

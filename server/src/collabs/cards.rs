@@ -23,7 +23,7 @@ pub async fn load_collab_cards(
     sqlx::query_as!(
         CollabCard,
         r#"SELECT describe_collab(id) AS "summary!: _", published_at AS "published_at!", like_count,
-               is_liked($1, id) AS "is_liked!"
+               is_liked($1, id) AS "is_liked!", describe_current_event(id) AS "current_event: _"
            FROM collabs
            WHERE id = ANY ($2) AND published_at <= now()
            ORDER BY array_position($2, id)"#,

@@ -36,6 +36,13 @@ pub const COLLAB_ALREADY_PUBLISHED: ApiError = ApiError::new(
     "이미 공개된 콜라보예요. 예약하려면 먼저 비공개로 바꿔 주세요.",
 );
 
+pub const COLLAB_HAS_CURRENT_EVENT: ApiError = ApiError::new(
+    StatusCode::CONFLICT,
+    "collab_has_current_event",
+    "This collab has an open or upcoming event. Unpublish it after the event ends.",
+    "진행 중이거나 예정된 이벤트가 있어요. 이벤트가 끝난 뒤에 비공개로 바꿔 주세요.",
+);
+
 pub const COLLAB_NOT_DRAFT: ApiError = ApiError::new(
     StatusCode::CONFLICT,
     "collab_not_draft",

@@ -33,6 +33,15 @@ pub struct CollabSummary {
     pub is_limited: bool,
 }
 
+/// A collab's open event that closes first, else its next upcoming one.
+#[derive(Clone, Debug, Serialize, Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct CollabEvent {
+    pub id: Uuid,
+    pub starts_at: DateTime<Utc>,
+    pub ends_at: DateTime<Utc>,
+}
+
 /// A published collab in a list, with the viewer's state.
 #[derive(Clone, Debug, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -43,6 +52,8 @@ pub struct CollabCard {
     pub published_at: DateTime<Utc>,
     pub like_count: i32,
     pub is_liked: bool,
+    #[schema(value_type = Option<CollabEvent>)]
+    pub current_event: Option<Json<CollabEvent>>,
 }
 
 #[derive(Serialize, ToSchema)]
@@ -72,6 +83,8 @@ pub struct Collab {
     pub like_count: i32,
     pub is_liked: bool,
     pub has_reminder: bool,
+    #[schema(value_type = Option<CollabEvent>)]
+    pub current_event: Option<Json<CollabEvent>>,
     /// The followers notified of the publication. Null unless the viewer manages a partner.
     pub notified_count: Option<i32>,
 }

@@ -19,6 +19,7 @@ pub async fn get_collab(pool: &PgPool, viewer_id: Uuid, id: Uuid) -> ApiResult<C
                like_count, is_liked($1, id) AS "is_liked!",
                EXISTS (SELECT FROM collab_reminders WHERE collab_id = $2 AND user_id = $1)
                    AS "has_reminder!",
+               describe_current_event(id) AS "current_event: _",
                CASE WHEN manages_any_brand($1, partner_ids)
                    THEN count_notified_users(id, 'new_collab') END AS notified_count
            FROM collabs

@@ -33,6 +33,9 @@ fn has_state(error: &sqlx::Error, prefixes: &[&str]) -> bool {
 pub trait MapConstraint<T> {
     /// Returns `replacement` when the statement violated `constraint`. Calls can be chained.
     fn map_constraint(self, constraint: &str, replacement: ApiError) -> ApiResult<T>;
+
+    /// For each `(constraint, field, error)`, reports a violation as `error` on that request field.
+    fn map_field_constraints(self, errors: &[(&str, &str, ApiError)]) -> ApiResult<T>;
 }
 
 impl<T, E: Into<ApiError>> MapConstraint<T> for Result<T, E> {
@@ -41,6 +44,14 @@ impl<T, E: Into<ApiError>> MapConstraint<T> for Result<T, E> {
             Err(error) if get_constraint(&error) == Some(constraint) => Err(replacement),
             result => result,
         }
+    }
+
+    fn map_field_constraints(self, errors: &[(&str, &str, ApiError)]) -> ApiResult<T> {
+        let mut result = self.map_err(Into::into);
+        for (constraint, field, error) in errors {
+            result = result.map_constraint(constraint, error.clone().with_field(*field));
+        }
+        result
     }
 }
 

@@ -12,6 +12,7 @@ pub async fn find_preview(
     match target.target_type {
         ShareTargetType::Brand => find_brand_preview(pool, target.id).await,
         ShareTargetType::Collab => find_collab_preview(pool, target.id).await,
+        ShareTargetType::Event => find_event_preview(pool, target.id).await,
     }
 }
 
@@ -33,6 +34,18 @@ async fn find_collab_preview(pool: &PgPool, id: Uuid) -> sqlx::Result<Option<Sha
         r#"SELECT title, join_brand_names(partner_ids) AS "description!",
                'collabs/' || id AS "app_path!", describe_image(image_ids[1]) AS "image: _"
            FROM collabs WHERE id = $1 AND can_view_collab(NULL, id)"#,
+        id,
+    )
+    .fetch_optional(pool)
+    .await
+}
+
+async fn find_event_preview(pool: &PgPool, id: Uuid) -> sqlx::Result<Option<SharePreview>> {
+    sqlx::query_as!(
+        SharePreview,
+        r#"SELECT title, join_brand_names(ARRAY[brand_id]) AS "description!",
+               'events/' || id AS "app_path!", describe_image(get_event_cover_id(id)) AS "image: _"
+           FROM events WHERE id = $1 AND can_view_event(NULL, id)"#,
         id,
     )
     .fetch_optional(pool)

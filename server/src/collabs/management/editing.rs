@@ -121,9 +121,5 @@ fn map_field_errors(result: sqlx::Result<PgQueryResult>) -> ApiResult<PgQueryRes
         ),
         ("collabs_category_exists", "categoryId", UNKNOWN_CATEGORY),
     ];
-    let mut result = result.map_err(Into::into);
-    for (constraint, field, error) in field_errors {
-        result = result.map_constraint(constraint, error.with_field(field));
-    }
-    result
+    result.map_field_constraints(&field_errors)
 }

@@ -5,8 +5,8 @@ use uuid::Uuid;
 use super::queries::{lock_owned_collab, lock_visible_collab};
 use crate::collabs::announcements::{notify_owner_of_detachment, synchronize_announcements};
 use crate::collabs::errors::{
-    COLLAB_ALREADY_PUBLISHED, OWN_BRAND_REQUIRED, OWNER_CANNOT_DETACH, PUBLISH_TIME_PASSED,
-    SECOND_PARTNER_REQUIRED,
+    COLLAB_ALREADY_PUBLISHED, COLLAB_HAS_CURRENT_EVENT, OWN_BRAND_REQUIRED, OWNER_CANNOT_DETACH,
+    PUBLISH_TIME_PASSED, SECOND_PARTNER_REQUIRED,
 };
 use crate::collabs::models::CollabStatus;
 use crate::database::get_current_time;
@@ -48,6 +48,12 @@ pub async fn unpublish_collab(
     id: Uuid,
 ) -> ApiResult<()> {
     lock_owned_collab(connection, manager, id).await?;
+    let current_event = sqlx::query_scalar!("SELECT describe_current_event($1)", id)
+        .fetch_one(&mut *connection)
+        .await?;
+    if current_event.is_some() {
+        return Err(COLLAB_HAS_CURRENT_EVENT);
+    }
     Ok(clear_publication(connection, id).await?)
 }
 
