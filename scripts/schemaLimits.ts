@@ -3,6 +3,7 @@ const limitKeywords = [
   'maxLength',
   'minimum',
   'maximum',
+  'multipleOf',
   'minItems',
   'maxItems',
 ] as const;

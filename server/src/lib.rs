@@ -40,6 +40,7 @@ pub mod feed;
 pub mod follows;
 pub mod legal;
 pub mod likes;
+pub mod listings;
 pub mod service;
 pub mod share;
 pub mod users;
@@ -68,6 +69,7 @@ pub fn configure_routes(routes: &mut ServiceConfig) {
     feed::configure_routes(routes);
     follows::configure_routes(routes);
     likes::configure_routes(routes);
+    listings::configure_routes(routes);
     service::configure_routes(routes);
     notifications::configure_routes(routes);
     push::configure_routes(routes);
@@ -83,6 +85,7 @@ fn build_job_registry() -> JobRegistry {
     events::register_jobs(&mut registry);
     idempotency::register_jobs(&mut registry);
     auth::register_jobs(&mut registry);
+    listings::register_jobs(&mut registry);
     media::register_jobs(&mut registry);
     notifications::register_jobs(&mut registry);
     registry

@@ -12,6 +12,7 @@ use crate::media::Image;
 pub enum ShareTargetType {
     Brand,
     Collab,
+    Listing,
     Event,
 }
 

@@ -12,6 +12,7 @@ pub async fn find_preview(
     match target.target_type {
         ShareTargetType::Brand => find_brand_preview(pool, target.id).await,
         ShareTargetType::Collab => find_collab_preview(pool, target.id).await,
+        ShareTargetType::Listing => find_listing_preview(pool, target.id).await,
         ShareTargetType::Event => find_event_preview(pool, target.id).await,
     }
 }
@@ -46,6 +47,18 @@ async fn find_event_preview(pool: &PgPool, id: Uuid) -> sqlx::Result<Option<Shar
         r#"SELECT title, join_brand_names(ARRAY[brand_id]) AS "description!",
                'events/' || id AS "app_path!", describe_image(get_event_cover_id(id)) AS "image: _"
            FROM events WHERE id = $1 AND can_view_event(NULL, id)"#,
+        id,
+    )
+    .fetch_optional(pool)
+    .await
+}
+
+async fn find_listing_preview(pool: &PgPool, id: Uuid) -> sqlx::Result<Option<SharePreview>> {
+    sqlx::query_as!(
+        SharePreview,
+        r#"SELECT title, concat_ws(' · ', to_char(price_krw, 'FM"₩"999,999,999'), size, area) AS "description!",
+               'listings/' || id AS "app_path!", describe_image(image_ids[1]) AS "image: _"
+           FROM listings WHERE id = $1 AND can_view_listing(NULL, id)"#,
         id,
     )
     .fetch_optional(pool)

@@ -1,0 +1,68 @@
+use actix_web::web::{Data, Path};
+use actix_web::{delete, get, post, put};
+use uuid::Uuid;
+
+use super::models::{ListingAlert, ListingAlertCriteria, ListingAlertFilter, NewListingAlert};
+use super::queries;
+use crate::error::ApiResult;
+use crate::http::{Created, Json, NoContent, Query};
+use crate::pagination::{Page, PageQuery};
+use crate::session::Member;
+use crate::state::AppState;
+
+/// Lists the caller's listing alerts, newest first.
+#[utoipa::path(
+    params(ListingAlertFilter, PageQuery),
+    responses((status = OK, body = Page<ListingAlert>)),
+)]
+#[get("/listing-alerts")]
+pub async fn list_listing_alerts(
+    member: Member,
+    state: Data<AppState>,
+    Query(filter): Query<ListingAlertFilter>,
+    page: PageQuery,
+) -> ApiResult<Json<Page<ListingAlert>>> {
+    let cursor = page.decode_descending()?;
+    queries::list_alerts(&state.pool, member.id, filter.collab_id, cursor)
+        .await
+        .map(Json)
+}
+
+/// Creates an alert, or sets the maximum price of the caller's alert for that collab and size.
+#[utoipa::path(responses((status = CREATED, body = ListingAlert)))]
+#[post("/listing-alerts")]
+pub async fn create_listing_alert(
+    member: Member,
+    state: Data<AppState>,
+    Json(alert): Json<NewListingAlert>,
+) -> ApiResult<Created<ListingAlert>> {
+    queries::upsert_alert(&state.pool, member.id, &alert)
+        .await
+        .map(Created)
+}
+
+/// Replaces the size and the maximum price of an alert.
+#[utoipa::path(responses((status = OK, body = ListingAlert)))]
+#[put("/listing-alerts/{id}")]
+pub async fn update_listing_alert(
+    member: Member,
+    state: Data<AppState>,
+    id: Path<Uuid>,
+    Json(criteria): Json<ListingAlertCriteria>,
+) -> ApiResult<Json<ListingAlert>> {
+    queries::update_alert(&state.pool, member.id, *id, &criteria)
+        .await
+        .map(Json)
+}
+
+/// Deletes an alert.
+#[utoipa::path(responses((status = NO_CONTENT)))]
+#[delete("/listing-alerts/{id}")]
+pub async fn delete_listing_alert(
+    member: Member,
+    state: Data<AppState>,
+    id: Path<Uuid>,
+) -> ApiResult<NoContent> {
+    queries::delete_alert(&state.pool, member.id, *id).await?;
+    Ok(NoContent)
+}
