@@ -26,7 +26,7 @@ const sourceLayers = [
       'studio',
     ],
   ].map((features) => features.map((feature) => `src/features/${feature}`)),
-  ['app'],
+  ['app', 'src/navigation'],
 ];
 
 const productionFiles = ['index.tsx', 'app/**/*.{ts,tsx}', 'src/**/*.{ts,tsx}'];
@@ -62,8 +62,8 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['*.js'],
-    languageOptions: { globals: { __dirname: 'readonly' } },
+    files: ['**/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly', __filename: 'readonly' } },
   },
   {
     files: ['**/*.{ts,tsx}'],

@@ -27,37 +27,46 @@ export class CleanupStack {
   }
 }
 
+const activeCleanups = new Set<CleanupStack>();
+
 /** Runs `action` with a cleanup stack that is disposed when `action` settles. */
 export async function withCleanup<T>(action: (cleanup: CleanupStack) => Promise<T>): Promise<T> {
   const cleanup = new CleanupStack();
+  activeCleanups.add(cleanup);
   try {
     return await action(cleanup);
   } finally {
     await cleanup.dispose();
+    activeCleanups.delete(cleanup);
   }
 }
 
 /** Runs the `main` function of a command, and cleans up after success, failure or a signal. */
 export function runCommand(main: (cleanup: CleanupStack) => Promise<void>): void {
-  const cleanup = new CleanupStack();
-  let isExiting = false;
+  let signalExitCode: number | undefined;
 
-  function exit(): void {
-    isExiting = true;
-    void cleanup.dispose().then(() => process.exit());
+  async function exit(exitCode: number): Promise<void> {
+    for (const cleanup of [...activeCleanups].reverse()) await cleanup.dispose();
+    process.exit(signalExitCode ?? exitCode);
   }
 
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'] as const) {
     process.on(signal, () => {
-      process.exitCode = 128 + constants.signals[signal];
-      exit();
+      signalExitCode = 128 + constants.signals[signal];
+      void exit(signalExitCode);
     });
   }
-  main(cleanup).then(exit, (error: unknown) => {
-    if (!isExiting) {
-      console.error(error instanceof SetupError ? error.message : error);
-      process.exitCode = 1;
-    }
-    exit();
-  });
+  withCleanup(main).then(
+    () => exit(0),
+    (error: unknown) => {
+      if (signalExitCode === undefined) console.error(isUsageError(error) ? error.message : error);
+      return exit(1);
+    },
+  );
+}
+
+function isUsageError(error: unknown): error is Error {
+  const isArgumentError =
+    error instanceof Error && 'code' in error && String(error.code).startsWith('ERR_PARSE_ARGS');
+  return error instanceof SetupError || isArgumentError;
 }

@@ -8,8 +8,7 @@ import { serverDirectory } from './paths';
 
 export type BuildProfile = 'debug' | 'release';
 
-/** Builds twofold-server and returns the path of its executable. */
-export async function buildServer(profile: BuildProfile = 'debug'): Promise<string> {
+export async function buildServer(profile: BuildProfile = 'debug'): Promise<void> {
   if (!(await which('cargo', { nothrow: true }))) {
     throw new SetupError('cargo is not on PATH. Install Rust from https://rustup.rs.');
   }
@@ -23,6 +22,9 @@ export async function buildServer(profile: BuildProfile = 'debug'): Promise<stri
   if (build.failed) {
     throw new SetupError('The server did not compile. Fix the errors above.');
   }
+}
+
+export function getExecutablePath(profile: BuildProfile = 'debug'): string {
   const targetDirectory = path.resolve(serverDirectory, process.env.CARGO_TARGET_DIR ?? 'target');
   return path.join(targetDirectory, profile, 'twofold-server');
 }

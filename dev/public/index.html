@@ -1,0 +1,30 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>Twofold</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        /* Phones wrap Korean between words. */
+        word-break: keep-all;
+      }
+      #root {
+        display: flex;
+      }
+      /* Focusing an input while a sheet slides in must not scroll the sheet container. */
+      [role='dialog'] > div {
+        overflow: clip !important;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>

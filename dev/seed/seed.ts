@@ -1,0 +1,21 @@
+import type { Stack } from '../stack/stack';
+import { seedAccounts } from './accounts';
+import { seedBrands } from './brands';
+import { seedCollabs } from './collabs';
+import { SeedContext, type SeedIds } from './context';
+import { seedFollows } from './follows';
+import { seedCollabLikes } from './likes';
+import { markOldNotificationsRead } from './notifications';
+
+/** Fills the empty database of `stack` through its API. */
+export async function runSeed(stack: Stack): Promise<SeedIds> {
+  console.log('Seeding the database...');
+  const context = new SeedContext(stack);
+  await seedAccounts(context);
+  await seedBrands(context);
+  await seedFollows(context);
+  await seedCollabs(context);
+  await seedCollabLikes(context);
+  await markOldNotificationsRead(context);
+  return context.ids;
+}
