@@ -1,0 +1,62 @@
+import type { Page, Request } from '@playwright/test';
+
+import { waitUntil } from '../stack/waitUntil';
+import type { Screen } from './screen';
+
+const idleDurationMs = 500;
+/** Longer than the delay before the app retries a failed query. */
+const retryIdleDurationMs = 2500;
+
+/** Applies the request faults of `screen`, and returns a function that waits for network idle. */
+export async function controlRequests(
+  page: Page,
+  apiUrl: string,
+  { stalledRequests, failedRequests }: Screen,
+): Promise<() => Promise<void>> {
+  const matches = (url: URL, pattern?: RegExp): boolean =>
+    url.origin === apiUrl && pattern?.test(url.pathname) === true;
+
+  if (stalledRequests) {
+    await page.route(
+      (url) => matches(url, stalledRequests),
+      () => undefined,
+    );
+  }
+  if (failedRequests) {
+    await page.route(
+      (url) => matches(url, failedRequests),
+      (route) => route.fulfill({ status: 500 }),
+    );
+  }
+
+  const pendingRequests = new Set<Request>();
+  let lastActivityTime = 0;
+  function finishRequest(request: Request): void {
+    if (pendingRequests.delete(request)) lastActivityTime = Date.now();
+  }
+  page.on('request', (request) => {
+    if (!matches(new URL(request.url()), stalledRequests)) pendingRequests.add(request);
+  });
+  page.on('requestfinished', finishRequest);
+  page.on('requestfailed', finishRequest);
+
+  const durationMs = failedRequests ? retryIdleDurationMs : idleDurationMs;
+  return async () => {
+    lastActivityTime = Date.now();
+    await waitUntil(
+      'the network to become idle',
+      async () => {
+        await waitForMainThread(page);
+        return pendingRequests.size === 0 && Date.now() - lastActivityTime >= durationMs;
+      },
+      30_000,
+    );
+  };
+}
+
+/** Resolves when the page has no rendering work left. */
+export async function waitForMainThread(page: Page): Promise<void> {
+  await page.evaluate(
+    'new Promise((resolve) => requestIdleCallback(() => resolve(), { timeout: 1000 }))',
+  );
+}

@@ -1,0 +1,31 @@
+import type { Page } from '@playwright/test';
+
+import type { Translations } from '@/i18n/types';
+
+import type { Stack } from '../stack/stack';
+
+/** Returns the ID of a seeded record, as in `getId('collab', 'ink-tee')`. */
+export type GetId = (type: string, key: string) => string;
+
+interface StepContext {
+  page: Page;
+  /** The app's strings in the language of the capture, for locating controls. */
+  strings: Translations;
+  getId: GetId;
+  stack: Stack;
+}
+
+/** One screen in one state. Each file of the catalog exports `screens: Screen[]`. */
+export interface Screen {
+  /** Unique within the file, in kebab case. */
+  name: string;
+  /** A seeded account's key; `member` by default. Null is signed out; an unknown key is unregistered. */
+  account?: string | null;
+  path: string | ((getId: GetId) => string);
+  /** API requests whose path matches never complete, which shows the loading state. */
+  stalledRequests?: RegExp;
+  /** API requests whose path matches get a 500, which shows the error state. */
+  failedRequests?: RegExp;
+  /** Runs after the page has loaded. Later screens of the same run see what it writes. */
+  steps?: (context: StepContext) => Promise<unknown>;
+}
