@@ -50,7 +50,8 @@ async function insertBackgroundMembers(context: SeedContext): Promise<void> {
      SELECT 'background' || position || '@twofold.test', nickname, joined_at, joined_at,
          (SELECT max(terms_version) FROM users)
      FROM unnest($1::text[]) WITH ORDINALITY AS member (nickname, position),
-         LATERAL (SELECT now() - interval '60 days' - position * interval '2 hours') AS times (joined_at)`,
+         LATERAL (SELECT now() - interval '60 days' - position * interval '2 hours') AS times (joined_at)
+     RETURNING id`,
     [nicknames],
   );
   // The IDs are random, so sorting them shuffles the members.
