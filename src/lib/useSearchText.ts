@@ -1,6 +1,7 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { normalizeText } from '@/lib/text';
+import { useDebouncedValue } from '@/lib/useDebouncedValue';
 
 const DEBOUNCE_DELAY_MS = 250;
 
@@ -14,13 +15,6 @@ interface SearchText {
 
 export function useSearchText(): SearchText {
   const [text, setText] = useState('');
-  const [searchQuery, setSearchQuery] = useState<string>();
-  useEffect(() => {
-    const timer = setTimeout(
-      () => setSearchQuery(normalizeText(text) || undefined),
-      DEBOUNCE_DELAY_MS,
-    );
-    return (): void => clearTimeout(timer);
-  }, [text]);
+  const searchQuery = useDebouncedValue(normalizeText(text) || undefined, DEBOUNCE_DELAY_MS);
   return { text, setText, searchQuery };
 }
