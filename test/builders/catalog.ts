@@ -58,6 +58,7 @@ export function buildCollab(overrides: Partial<TestCollab> = {}): TestCollab {
     publishedAt: '2026-01-01T00:00:00Z',
     likeCount: 0,
     isLiked: false,
+    currentEvent: null,
     hasReminder: false,
     notifiedCount: null,
     ...overrides,
