@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Slot } from 'expo-router';
 import { Button, Text } from 'react-native';
 
 import type { Account } from '@/api/generated/types.gen';
@@ -20,7 +19,6 @@ function InstantSignInScreen() {
 
 /** Replaces the sign-in flow in tests of what happens around it. */
 export const authRoutes = {
-  '(auth)/_layout': () => <Slot />,
   '(auth)/sign-in': InstantSignInScreen,
   register: () => <Text>Registration</Text>,
 };
