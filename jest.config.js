@@ -32,8 +32,8 @@ function createProject(platform) {
       '^@test/(.*)$': '<rootDir>/test/$1',
       '^lucide-react-native/icons/(.*)$':
         '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
-      // Metro makes this substitution through the `browser` field of engine.io-client.
-      '^(.*/websocket)\\.node\\.js$': '$1.js',
+      // Metro makes these substitutions through the `browser` field of engine.io-client.
+      '^(.*/(?:globals|websocket))\\.node\\.js$': '$1.js',
       // expo-router's testing library loads this mock, under which the bottom sheet crashes.
       '^react-native-reanimated/mock$': '<rootDir>/test/actualReanimated.ts',
     },
