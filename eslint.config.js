@@ -13,7 +13,7 @@ const sourceLayers = [
     ['reviews'],
     ['market'],
     ['chat'],
-    ['events', 'posts', 'articles'],
+    ['events', 'listings', 'posts', 'articles'],
     [
       'catalog',
       'discover',

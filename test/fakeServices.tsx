@@ -65,6 +65,9 @@ export function createFakeServices() {
       convertToJpeg: jest.fn(async (uri: string) => ({ uri, width: 1536, height: 2048 })),
     },
     photoFiles: createFakePhotoFiles(),
+    location: {
+      findDistrict: jest.fn().mockResolvedValue({ isDenied: false, district: 'Mapo-gu' }),
+    },
     network: createFakeNetwork(),
     push: new FakePushGateway(),
     shareLink: jest.fn().mockResolvedValue(undefined),

@@ -5,6 +5,7 @@ import { seedCollabs } from './collabs';
 import { SeedContext, type SeedIds } from './context';
 import { seedFollows } from './follows';
 import { seedCollabLikes } from './likes';
+import { seedListings } from './listings';
 import { markOldNotificationsRead } from './notifications';
 
 /** Fills the empty database of `stack` through its API. */
@@ -16,6 +17,7 @@ export async function runSeed(stack: Stack): Promise<SeedIds> {
   await seedFollows(context);
   await seedCollabs(context);
   await seedCollabLikes(context);
+  await seedListings(context);
   await markOldNotificationsRead(context);
   return context.ids;
 }

@@ -5,6 +5,7 @@ import { photos } from '@/services/photos';
 import type { Keychain, NetworkMonitor, Services } from '@/services/types';
 
 import { DateTimePicker } from './DateTimePicker';
+import { location } from './location';
 import { photoFiles } from './photoFiles';
 
 // In the popup of a social sign-in, this passes the redirect URL to the window that opened it.
@@ -35,6 +36,7 @@ export function createBrowserServices(apiUrl: string): Omit<Services, 'push'> {
     authBrowser,
     photos,
     photoFiles,
+    location,
     network,
     shareLink: ({ url }) => navigator.clipboard.writeText(url),
     openSettings: async () =>

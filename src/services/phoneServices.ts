@@ -4,6 +4,7 @@ import { Linking, Platform, Share } from 'react-native';
 import { authBrowser } from './authBrowser';
 import { DateTimePicker } from './DateTimePicker';
 import { keychain } from './keychain';
+import { location } from './location';
 import { network } from './network';
 import { photoFiles } from './photoFiles';
 import { photos } from './photos';
@@ -16,6 +17,7 @@ export function createPhoneServices(apiUrl: string): Omit<Services, 'push'> {
     authBrowser,
     photos,
     photoFiles,
+    location,
     network,
     async shareLink({ title, url }) {
       // Android shares `message` only.

@@ -46,6 +46,11 @@ export interface PhotoFileStore {
   appendFilePart(formData: FormData, partName: string, fileName: string): Promise<void>;
 }
 
+export interface LocationService {
+  /** Requests permission and names the current district. Rejects when the lookup fails. */
+  findDistrict(): Promise<{ isDenied: true } | { isDenied: false; district: string }>;
+}
+
 export interface NetworkMonitor {
   /** Reports the current state and each change. Returns the unsubscribe function. */
   subscribe(listener: (isConnected: boolean) => void): () => void;
@@ -72,6 +77,7 @@ export interface Services {
   authBrowser: AuthBrowser;
   photos: PhotoService;
   photoFiles: PhotoFileStore;
+  location: LocationService;
   network: NetworkMonitor;
   push: PushGateway;
   shareLink(link: { title: string; url: string }): Promise<void>;

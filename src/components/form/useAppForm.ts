@@ -15,7 +15,7 @@ import { useDiscardWarning } from '@/components/form/useDiscardWarning';
 import { useFormDraft } from '@/components/form/useFormDraft';
 import { showToast } from '@/components/ui/Toast';
 
-interface AppFormOptions<Input, Output, Result> {
+export interface AppFormOptions<Input, Output, Result> {
   schema: z.ZodType<Output, Input>;
   defaultValues: NoInfer<Input>;
   /** Saves the input on the device under this name until it is submitted or discarded. */
@@ -29,7 +29,7 @@ interface AppFormOptions<Input, Output, Result> {
   onError?: (error: ApiError) => void;
 }
 
-type AppForm<Input extends FieldValues, Output> = UseFormReturn<Input, unknown, Output> & {
+export type AppForm<Input extends FieldValues, Output> = UseFormReturn<Input, unknown, Output> & {
   submit: () => Promise<void>;
 };
 

@@ -13,13 +13,18 @@ import { useRecordCollabView } from '@/features/catalog/queries';
 import { useCollabFooter } from '@/features/catalog/useCollabFooter';
 import { useCollabQuery } from '@/features/collabs/queries';
 import { LikeButton } from '@/features/likes/LikeButton';
+import { CollabListingsSection } from '@/features/market/CollabListingsSection';
 import { useRefreshEntity } from '@/query/useRefreshEntity';
 import { radii, spacing } from '@/theme/tokens';
 
 const HERO_ASPECT_RATIO = 0.96;
 
 /** In display order. A section returns null when it has nothing to show. */
-const SECTIONS: ComponentType<{ collab: Collab }>[] = [CollabOverview, CollabDetails];
+const SECTIONS: ComponentType<{ collab: Collab }>[] = [
+  CollabOverview,
+  CollabDetails,
+  CollabListingsSection,
+];
 
 export function CollabScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();

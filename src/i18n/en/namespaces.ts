@@ -8,6 +8,7 @@ import { follows } from '@/i18n/en/follows';
 import { forms } from '@/i18n/en/forms';
 import { legal } from '@/i18n/en/legal';
 import { likes } from '@/i18n/en/likes';
+import { market } from '@/i18n/en/market';
 import { notifications } from '@/i18n/en/notifications';
 import { photos } from '@/i18n/en/photos';
 import { profile } from '@/i18n/en/profile';
@@ -26,6 +27,7 @@ export const en = {
   forms,
   legal,
   likes,
+  market,
   notifications,
   photos,
   profile,

@@ -14,6 +14,7 @@ export const notifications = {
       follow: 'Be the first to know',
       entry: 'Know the moment you win',
       reminder: 'Get your reminder on time',
+      listingAlert: 'Hear as soon as it’s listed',
     },
     message: 'Here’s what we’ll send. You can turn each kind off in Settings.',
     deniedMessage: 'Notifications for Twofold are off. Turn them on in your phone’s settings.',

@@ -8,6 +8,7 @@ import { follows } from '@/i18n/ko/follows';
 import { forms } from '@/i18n/ko/forms';
 import { legal } from '@/i18n/ko/legal';
 import { likes } from '@/i18n/ko/likes';
+import { market } from '@/i18n/ko/market';
 import { notifications } from '@/i18n/ko/notifications';
 import { photos } from '@/i18n/ko/photos';
 import { profile } from '@/i18n/ko/profile';
@@ -27,6 +28,7 @@ export const ko: Translations = {
   forms,
   legal,
   likes,
+  market,
   notifications,
   photos,
   profile,

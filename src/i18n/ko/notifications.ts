@@ -16,6 +16,7 @@ export const notifications: Translation<'notifications'> = {
       follow: '새 소식을 먼저 받아 보세요',
       entry: '당첨되면 바로 알려 드릴게요',
       reminder: '시간 맞춰 알려 드릴게요',
+      listingAlert: '상품이 올라오면 바로 알려 드릴게요',
     },
     message: '이런 알림을 보내 드려요. 설정에서 종류별로 끌 수 있어요.',
     deniedMessage: 'Twofold 알림이 꺼져 있어요. 휴대폰 설정에서 알림을 켜 주세요.',

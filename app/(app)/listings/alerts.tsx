@@ -1,0 +1,1 @@
+export { ListingAlertsScreen as default } from '@/features/market/alerts/ListingAlertsScreen';

@@ -1,0 +1,1 @@
+export { CollabListingsScreen as default } from '@/features/market/browse/CollabListingsScreen';

@@ -1,0 +1,1 @@
+export { SavedListingsScreen as default } from '@/features/market/SavedListingsScreen';

@@ -1,0 +1,78 @@
+import type { Screen } from '../screen';
+
+type Steps = NonNullable<Screen['steps']>;
+
+function getListingPath(key: string, suffix = ''): Screen['path'] {
+  return (getId) => `/listings/${getId('listing', key)}${suffix}`;
+}
+
+function searchMarket(keyword: string): Steps {
+  return async ({ page, strings }) => {
+    await page.getByRole('button', { name: strings.market.browse.search }).click();
+    await Promise.all([
+      page.waitForResponse(/\/listings\?.*q=/),
+      page.getByRole('searchbox').fill(keyword),
+    ]);
+  };
+}
+
+const openFilters: Steps = ({ page, strings }) =>
+  page.getByRole('button', { name: strings.market.filters.title }).first().click();
+
+const collabListingsPath: Screen['path'] = (getId) =>
+  `/listings?collabId=${getId('collab', 'tiger-high')}`;
+
+export const screens: Screen[] = [
+  { name: 'market', path: '/market' },
+  { name: 'market-loading', path: '/market', stalledRequests: /^\/listings/ },
+  { name: 'market-error', path: '/market', failedRequests: /^\/listings/ },
+  { name: 'search', path: '/market', steps: searchMarket('tiger') },
+  { name: 'search-empty', path: '/market', steps: searchMarket('umbrella') },
+  { name: 'filters', path: '/market', steps: openFilters },
+  { name: 'collab-listings', path: collabListingsPath },
+  { name: 'filters-applied', path: collabListingsPath, steps: openFilters },
+  {
+    name: 'collab-section',
+    path: (getId) => `/collabs/${getId('collab', 'tiger-high')}`,
+    steps: ({ page, strings }) =>
+      page
+        .getByRole('button', { name: strings.market.collabSection.sell })
+        .scrollIntoViewIfNeeded(),
+  },
+  { name: 'listing', path: getListingPath('tiger-high') },
+  { name: 'listing-loading', path: getListingPath('tiger-high'), stalledRequests: /^\/listings/ },
+  { name: 'listing-sold', path: getListingPath('moon-knit') },
+  { name: 'listing-long-title', path: getListingPath('tiger-beanie') },
+  { name: 'listing-own', path: getListingPath('member-moon-runner') },
+  { name: 'new-listing', path: '/listings/new' },
+  {
+    name: 'new-listing-errors',
+    path: (getId) => `/listings/new?collabId=${getId('collab', 'tiger-high')}`,
+    steps: async ({ page, strings: { market } }) => {
+      await page.getByRole('button', { name: market.form.useLocation }).click();
+      await page.getByRole('textbox', { name: market.form.price }).fill('500');
+      await page.getByRole('button', { name: market.form.publish, exact: true }).click();
+    },
+  },
+  { name: 'edit-listing', path: getListingPath('member-moon-runner', '/edit') },
+  { name: 'my-listings', path: '/listings/mine' },
+  { name: 'my-listings-empty', account: 'newcomer', path: '/listings/mine' },
+  {
+    name: 'change-price',
+    path: '/listings/mine',
+    steps: ({ page, strings }) =>
+      page
+        .getByRole('button', { name: strings.market.selling.actions.changePrice })
+        .first()
+        .click(),
+  },
+  { name: 'saved', path: '/listings/saved' },
+  { name: 'saved-empty', account: 'newcomer', path: '/listings/saved' },
+  { name: 'alerts', path: '/listings/alerts' },
+  { name: 'alerts-empty', account: 'newcomer', path: '/listings/alerts' },
+  {
+    name: 'alert-sheet',
+    path: '/listings/alerts',
+    steps: ({ page }) => page.getByRole('button', { name: /^Tiger High.*265/ }).click(),
+  },
+];

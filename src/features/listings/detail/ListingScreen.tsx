@@ -1,0 +1,94 @@
+import { useLocalSearchParams } from 'expo-router';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import type { ComponentType, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Listing } from '@/api/generated/types.gen';
+import { QueryScreen } from '@/components/QueryView';
+import { ShareButton } from '@/components/ShareButton';
+import { showActionMenu } from '@/components/ui/ActionMenu';
+import { goBack } from '@/components/ui/goBack';
+import { HeroScreen } from '@/components/ui/HeroScreen';
+import { IconButton } from '@/components/ui/IconButton';
+import { PhotoCarousel } from '@/components/ui/PhotoCarousel';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { useCurrentUser } from '@/features/auth/SessionProvider';
+import { ListingBottomBar } from '@/features/listings/detail/ListingBottomBar';
+import { ListingCollab } from '@/features/listings/detail/ListingCollab';
+import { ListingDescription, SafetyNotice } from '@/features/listings/detail/ListingDescription';
+import { ListingOverview } from '@/features/listings/detail/ListingOverview';
+import { ListingSeller } from '@/features/listings/detail/ListingSeller';
+import type { ListingSectionProps } from '@/features/listings/detail/sectionProps';
+import { useSellerActions } from '@/features/listings/selling/useSellerActions';
+import { useListingQuery } from '@/features/market/queries';
+import { useRefreshEntity } from '@/query/useRefreshEntity';
+import { radii, spacing } from '@/theme/tokens';
+
+const HERO_ASPECT_RATIO = 1.04;
+const SECTION_GAP = 20;
+
+/** In display order. A section returns null when it has nothing to show. */
+const SECTIONS: ComponentType<ListingSectionProps>[] = [
+  ListingOverview,
+  ListingSeller,
+  ListingDescription,
+  ListingCollab,
+  SafetyNotice,
+];
+
+export function ListingScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useListingQuery(id);
+  return (
+    <QueryScreen query={query} skeleton={<ListingSkeleton />}>
+      {(listing) => <ListingContent listing={listing} />}
+    </QueryScreen>
+  );
+}
+
+function ListingContent({ listing }: { listing: Listing }): ReactElement {
+  const { t } = useTranslation();
+  const isSeller = useCurrentUser().id === listing.sellerId;
+  const refreshListing = useRefreshEntity(listing.id);
+  const { listActions, sheets } = useSellerActions(goBack);
+  const sellerActions = isSeller ? listActions(listing) : [];
+
+  return (
+    <HeroScreen
+      title={listing.title}
+      hero={<PhotoCarousel photos={listing.photos} />}
+      heroAspectRatio={HERO_ASPECT_RATIO}
+      gap={SECTION_GAP}
+      actions={
+        <>
+          <ShareButton title={listing.title} url={listing.shareUrl} />
+          {isSeller && (
+            <IconButton
+              icon={Ellipsis}
+              label={t('actions.more')}
+              onPress={() => showActionMenu({ actions: sellerActions })}
+            />
+          )}
+        </>
+      }
+      footer={<ListingBottomBar listing={listing} sellerActions={sellerActions} />}
+      onRefresh={refreshListing}
+    >
+      {SECTIONS.map((Section, index) => (
+        <Section key={index} listing={listing} sellerActions={sellerActions} />
+      ))}
+      {sheets}
+    </HeroScreen>
+  );
+}
+
+function ListingSkeleton(): ReactElement {
+  return (
+    <HeroScreen heroAspectRatio={HERO_ASPECT_RATIO} gap={spacing.md}>
+      <Skeleton width={120} height={24} />
+      <Skeleton width="72%" height={26} />
+      <Skeleton width="52%" />
+      <Skeleton height={72} radius={radii.card} />
+    </HeroScreen>
+  );
+}

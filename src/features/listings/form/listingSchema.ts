@@ -1,0 +1,74 @@
+import type { UseFormReturn } from 'react-hook-form';
+import { z } from 'zod';
+
+import { limits } from '@/api/generated/limits.gen';
+import type { CollabSummary, Listing, ListingCondition } from '@/api/generated/types.gen';
+import {
+  createChoiceSchema,
+  createPhotosSchema,
+  createPriceSchema,
+  createTextSchema,
+} from '@/components/form/schemas';
+
+export const listingSchema = z.object({
+  photoUrls: createPhotosSchema(limits.NewListing.photoUrls),
+  collab: z.custom<CollabSummary | null>(),
+  claimId: z.string().nullable(),
+  title: createTextSchema(limits.NewListing.title),
+  categoryId: createChoiceSchema(),
+  size: createChoiceSchema(),
+  condition: createChoiceSchema<ListingCondition>(),
+  priceKrw: createPriceSchema(limits.NewListing.priceKrw),
+  description: createTextSchema(limits.NewListing.description),
+  area: createTextSchema(limits.NewListing.area),
+});
+
+export type ListingValues = z.input<typeof listingSchema>;
+
+export interface ListingFieldProps {
+  form: UseFormReturn<ListingValues, unknown, z.output<typeof listingSchema>>;
+  /** The listing that is being edited. */
+  listing?: Listing;
+}
+
+export function buildNewValues(collab: CollabSummary | null, area: string): ListingValues {
+  return {
+    photoUrls: [],
+    collab,
+    claimId: null,
+    title: collab?.title ?? '',
+    categoryId: collab?.categoryId ?? '',
+    size: '',
+    condition: '',
+    priceKrw: '',
+    description: '',
+    area,
+  };
+}
+
+export function buildEditValues(listing: Listing): ListingValues {
+  const {
+    photos,
+    collab,
+    claimId,
+    title,
+    categoryId,
+    size,
+    condition,
+    priceKrw,
+    description,
+    area,
+  } = listing;
+  return {
+    photoUrls: photos,
+    collab,
+    claimId,
+    title,
+    categoryId,
+    size,
+    condition,
+    priceKrw: String(priceKrw),
+    description,
+    area: area ?? '',
+  };
+}
