@@ -14,6 +14,7 @@ import { ScreenScroll } from '@/components/ui/ScreenScroll';
 import { StatRow } from '@/components/ui/StatRow';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { useCurrentUser } from '@/features/auth/SessionProvider';
+import { useMarketLinks } from '@/features/market/useMarketLinks';
 import { ProfileSummary } from '@/features/profile/ProfileSummary';
 import { SignOutRow } from '@/features/settings/SignOutRow';
 import { formatNumber } from '@/lib/numbers';
@@ -23,6 +24,7 @@ export function MyPageScreen(): ReactElement {
   const { t } = useTranslation('profile');
   const user = useCurrentUser();
   const queryClient = useQueryClient();
+  const marketLinks = useMarketLinks();
   const stats = [
     { label: t('trades'), value: formatNumber(user.tradeCount) },
     { label: t('followers'), value: formatNumber(user.followerCount) },
@@ -46,6 +48,11 @@ export function MyPageScreen(): ReactElement {
       >
         <ProfileSummary profile={user} />
         <StatRow stats={stats} />
+        <ListGroup>
+          {marketLinks.map(({ label, icon, onPress }) => (
+            <ListRow key={label} title={label} icon={icon} onPress={onPress} />
+          ))}
+        </ListGroup>
         <ListGroup>
           <ListRow title={t('discover')} icon={Compass} onPress={() => router.push('/discover')} />
           <ListRow
