@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { BrandPreview } from '@/api/generated/types.gen';
 import { Card } from '@/components/ui/Card';
