@@ -17,7 +17,7 @@ export const screens: Screen[] = [
     },
   },
   { name: 'following', path: '/', steps: selectFollowing },
-  { name: 'following-empty', account: 'moderator', path: '/', steps: selectFollowing },
+  { name: 'following-empty', account: 'newcomer', path: '/', steps: selectFollowing },
   { name: 'discover', path: '/discover' },
   {
     name: 'discover-no-results',

@@ -18,8 +18,14 @@ import { radii, sizes, spacing } from '@/theme/tokens';
 
 const CARD_ASPECT_RATIO = 4 / 5;
 
+interface CollabCardProps {
+  collab: Omit<CollabCardData, 'publishedAt'>;
+  /** Omits the Like button, for a manager's preview. */
+  isPreview?: boolean;
+}
+
 /** The full-width card of a feed. */
-export function CollabCard({ collab }: { collab: CollabCardData }): ReactElement {
+export function CollabCard({ collab, isPreview = false }: CollabCardProps): ReactElement {
   const { t } = useTranslation('collabs');
   const avatars = collab.partners.map(({ logo, name }) => ({ photo: logo, name }));
   return (
@@ -43,13 +49,15 @@ export function CollabCard({ collab }: { collab: CollabCardData }): ReactElement
           </View>
         </Photo>
       </Pressable>
-      <LikeButton
-        type="collab"
-        target={collab}
-        name={collab.title}
-        variant="onPhoto"
-        style={styles.likeButton}
-      />
+      {!isPreview && (
+        <LikeButton
+          type="collab"
+          target={collab}
+          name={collab.title}
+          variant="onPhoto"
+          style={styles.likeButton}
+        />
+      )}
     </View>
   );
 }

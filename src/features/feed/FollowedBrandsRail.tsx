@@ -14,7 +14,7 @@ import { useFollowedBrandList } from '@/features/brands/queries';
 import { createStyles } from '@/theme/createStyles';
 import { AVATAR_RADIUS_RATIO, spacing } from '@/theme/tokens';
 
-const LOGO_SIZE = 60;
+const LOGO_SIZE = 64;
 
 /** Links to Discover and to the most recently followed brands. */
 export function FollowedBrandsRail(): ReactElement {
@@ -48,7 +48,7 @@ function RailLink({ label, href, children }: RailLinkProps): ReactElement {
   return (
     <Pressable role="link" onPress={() => router.push(href)} style={styles.link}>
       {children}
-      <Text variant="caption" align="center" numberOfLines={1}>
+      <Text variant="caption" align="center" numberOfLines={2}>
         {label}
       </Text>
     </Pressable>
@@ -56,7 +56,7 @@ function RailLink({ label, href, children }: RailLinkProps): ReactElement {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  link: { width: LOGO_SIZE, gap: 6, marginTop: spacing.xs, marginBottom: spacing.lg },
+  link: { width: LOGO_SIZE, gap: 6, marginTop: spacing.xs, marginBottom: spacing.md },
   discoverIcon: {
     height: LOGO_SIZE,
     alignItems: 'center',
