@@ -71,6 +71,7 @@ export function createFakeServices() {
     network: createFakeNetwork(),
     push: new FakePushGateway(),
     shareLink: jest.fn().mockResolvedValue(undefined),
+    shareFile: jest.fn().mockResolvedValue(undefined),
     openSettings: jest.fn().mockResolvedValue(undefined),
     openWebPage: jest.fn().mockResolvedValue(undefined),
     DateTimePicker: FakeDateTimePicker,

@@ -2,7 +2,7 @@ import { maybeCompleteAuthSession } from 'expo-web-browser';
 
 import { authBrowser } from '@/services/authBrowser';
 import { photos } from '@/services/photos';
-import type { Keychain, NetworkMonitor, Services } from '@/services/types';
+import type { Keychain, NetworkMonitor, Services, TextFile } from '@/services/types';
 
 import { DateTimePicker } from './DateTimePicker';
 import { location } from './location';
@@ -28,6 +28,14 @@ const network: NetworkMonitor = {
   },
 };
 
+async function downloadFile({ fileName, mimeType, content }: TextFile): Promise<void> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([content], { type: mimeType }));
+  link.download = fileName;
+  link.click();
+  URL.revokeObjectURL(link.href);
+}
+
 /** The device services of the browser preview. */
 export function createBrowserServices(apiUrl: string): Omit<Services, 'push'> {
   return {
@@ -39,6 +47,7 @@ export function createBrowserServices(apiUrl: string): Omit<Services, 'push'> {
     location,
     network,
     shareLink: ({ url }) => navigator.clipboard.writeText(url),
+    shareFile: downloadFile,
     openSettings: async () =>
       window.alert("Change this permission in the browser's site settings."),
     async openWebPage(url) {

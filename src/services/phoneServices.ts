@@ -8,6 +8,7 @@ import { location } from './location';
 import { network } from './network';
 import { photoFiles } from './photoFiles';
 import { photos } from './photos';
+import { shareFile } from './shareFile';
 import type { Services } from './types';
 
 export function createPhoneServices(apiUrl: string): Omit<Services, 'push'> {
@@ -25,6 +26,7 @@ export function createPhoneServices(apiUrl: string): Omit<Services, 'push'> {
         Platform.OS === 'ios' ? { message: title, url } : { title, message: `${title}\n${url}` },
       );
     },
+    shareFile,
     openSettings: () => Linking.openSettings(),
     async openWebPage(url) {
       await openBrowserAsync(url);

@@ -69,6 +69,13 @@ export interface DateTimePickerProps {
   onClose: () => void;
 }
 
+export interface TextFile {
+  /** With its extension, and without a directory. */
+  fileName: string;
+  mimeType: string;
+  content: string;
+}
+
 /** Everything that the app needs from the device. Each entry point supplies its own. */
 export interface Services {
   /** Base URL of the HTTP API, without a trailing slash. */
@@ -81,6 +88,8 @@ export interface Services {
   network: NetworkMonitor;
   push: PushGateway;
   shareLink(link: { title: string; url: string }): Promise<void>;
+  /** Writes `file` in UTF-8 and opens the share sheet for it. */
+  shareFile(file: TextFile): Promise<void>;
   /** Opens the app's page in the system settings. */
   openSettings(): Promise<void>;
   /** Opens `url` in the in-app browser. */
