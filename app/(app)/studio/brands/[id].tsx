@@ -1,0 +1,1 @@
+export { EditBrandScreen as default } from '@/features/studio/brands/EditBrandScreen';

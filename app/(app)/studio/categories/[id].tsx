@@ -1,0 +1,1 @@
+export { EditCategoryScreen as default } from '@/features/studio/categories/EditCategoryScreen';

@@ -1,0 +1,1 @@
+export { NewCategoryScreen as default } from '@/features/studio/categories/NewCategoryScreen';

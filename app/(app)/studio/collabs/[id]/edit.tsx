@@ -1,0 +1,1 @@
+export { EditCollabScreen as default } from '@/features/studio/collabs/EditCollabScreen';

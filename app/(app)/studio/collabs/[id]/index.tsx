@@ -1,0 +1,1 @@
+export { ManagedCollabScreen as default } from '@/features/studio/collabs/ManagedCollabScreen';

@@ -1,0 +1,1 @@
+export { ManagedCollabsScreen as default } from '@/features/studio/collabs/ManagedCollabsScreen';

@@ -1,0 +1,1 @@
+export { NewCollabScreen as default } from '@/features/studio/collabs/NewCollabScreen';

@@ -1,0 +1,1 @@
+export { ManagedEventScreen as default } from '@/features/studio/events/ManagedEventScreen';

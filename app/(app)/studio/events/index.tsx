@@ -1,0 +1,1 @@
+export { ManagedEventsScreen as default } from '@/features/studio/events/ManagedEventsScreen';

@@ -1,0 +1,1 @@
+export { EditOwnBrandScreen as default } from '@/features/studio/brands/EditBrandScreen';

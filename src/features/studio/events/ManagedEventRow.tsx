@@ -1,0 +1,30 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ManagedEvent } from '@/api/generated/types.gen';
+import { ListRow } from '@/components/ui/ListRow';
+import { Thumbnail } from '@/components/ui/Thumbnail';
+import { EventStatusBadge } from '@/features/studio/events/EventStatusBadge';
+import { useManagedStatus } from '@/features/studio/events/useManagedStatus';
+import { useFormat } from '@/i18n/useFormat';
+
+export function ManagedEventRow({ event }: { event: ManagedEvent }): ReactElement {
+  const { t } = useTranslation('studio', { keyPrefix: 'events' });
+  const { formatDateRange } = useFormat();
+  const status = useManagedStatus(event);
+  const hasOpened = status !== 'draft' && status !== 'upcoming';
+  return (
+    <ListRow
+      title={event.title}
+      subtitle={
+        hasOpened
+          ? t('entryCount', { count: event.entryCount })
+          : formatDateRange(event.startsAt, event.endsAt)
+      }
+      leading={<Thumbnail photo={event.cover} />}
+      trailing={<EventStatusBadge status={status} />}
+      onPress={() => router.push(`/studio/events/${event.id}`)}
+    />
+  );
+}

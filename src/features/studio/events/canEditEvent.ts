@@ -1,0 +1,5 @@
+import type { EventDetail } from '@/api/generated/types.gen';
+
+export function canEditEvent({ state, hasFrozenTerms }: EventDetail): boolean {
+  return !hasFrozenTerms && state !== 'closed' && state !== 'announced';
+}

@@ -1,0 +1,51 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { EventDetail } from '@/api/generated/types.gen';
+import { EventEditor } from '@/features/studio/events/editor/EventEditor';
+import { getDuplicateValues, getNewEventValues } from '@/features/studio/events/editor/eventForm';
+import { OwnEventScreen } from '@/features/studio/events/OwnEventScreen';
+import { useCreateEventMutation } from '@/features/studio/events/queries';
+import { useManagedBrand } from '@/features/studio/shared/useManagedBrand';
+
+function openDraft(event: EventDetail): void {
+  router.replace(`/studio/events/${event.id}`);
+}
+
+export function NewEventScreen(): ReactElement {
+  const { t } = useTranslation('studio');
+  const brand = useManagedBrand();
+  const { mutateAsync: createEvent } = useCreateEventMutation();
+  const [defaultValues] = useState(getNewEventValues);
+  return (
+    <EventEditor
+      title={t('events.new')}
+      submitLabel={t('saveAndPreview')}
+      defaultValues={defaultValues}
+      draftName={`new-event-${brand.id}`}
+      saveEvent={(body) => createEvent({ body })}
+      onSaved={openDraft}
+    />
+  );
+}
+
+export function DuplicateEventScreen(): ReactElement {
+  const { t } = useTranslation('studio');
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { mutateAsync: createEvent } = useCreateEventMutation();
+  const title = t('events.duplicate.label');
+  return (
+    <OwnEventScreen id={id} title={title}>
+      {(source) => (
+        <EventEditor
+          title={title}
+          submitLabel={t('saveAndPreview')}
+          defaultValues={getDuplicateValues(source)}
+          saveEvent={(body) => createEvent({ body: { ...body, duplicateOf: id } })}
+          onSaved={openDraft}
+        />
+      )}
+    </OwnEventScreen>
+  );
+}

@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import Shapes from 'lucide-react-native/icons/shapes';
+import Store from 'lucide-react-native/icons/store';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { limits } from '@/api/generated/limits.gen';
+import { Notice } from '@/components/ui/Notice';
+import { Section } from '@/components/ui/Section';
+import { useBrandList } from '@/features/brands/queries';
+import { ToolCard } from '@/features/studio/shared/ToolCard';
+
+const TOOLS = [
+  { area: 'brands', icon: Store },
+  { area: 'categories', icon: Shapes },
+  { area: 'roles', icon: UsersRound },
+] as const;
+
+export function AdminSection(): ReactElement {
+  const { t } = useTranslation('studio');
+  const brands = useBrandList({});
+  // A collab has at least two partners, so none can be published before that many brands exist.
+  const needsBrands =
+    brands.query.isSuccess && brands.items.length < limits.NewCollab.partnerIds.minItems;
+  return (
+    <Section title={t('roles.names.admin')}>
+      {needsBrands && (
+        <Notice
+          title={t('home.setup.title')}
+          message={t('home.setup.message')}
+          action={{ label: t('brands.add'), onPress: () => router.push('/studio/brands/new') }}
+        />
+      )}
+      {TOOLS.map(({ area, icon }) => (
+        <ToolCard
+          key={area}
+          icon={icon}
+          title={t(`${area}.title`)}
+          subtitle={t(`${area}.summary`)}
+          onPress={() => router.push(`/studio/${area}`)}
+        />
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,98 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { FormTextField } from '@/components/form/FormTextField';
+import { createTextSchema } from '@/components/form/schemas';
+import { SubmitButton } from '@/components/form/SubmitButton';
+import { useAppForm } from '@/components/form/useAppForm';
+import { confirmAction } from '@/components/ui/Confirmation';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import type { TextFieldProps } from '@/components/ui/TextField';
+
+export interface Prompt {
+  title: string;
+  /** The consequence of submitting. */
+  message: string;
+  field: Pick<TextFieldProps, 'label' | 'multiline' | 'isOptional' | 'autoCorrect'>;
+  textLimits: { minLength: number; maxLength: number };
+  initialText?: string;
+  submitLabel: string;
+  isDestructive?: boolean;
+  onSubmit: (text: string) => Promise<unknown>;
+}
+
+interface PromptSheetProps {
+  /** Null closes the sheet. */
+  prompt: Prompt | null;
+  onClose: () => void;
+}
+
+/** Asks for the one text that an action needs, such as a reason. */
+export function PromptSheet({ prompt, onClose }: PromptSheetProps): ReactElement {
+  const [isDirty, setIsDirty] = useState(false);
+
+  const { t } = useTranslation('forms', { keyPrefix: 'discard' });
+
+  function confirmDiscard(): Promise<boolean> {
+    return confirmAction({
+      title: t('title'),
+      message: t('message'),
+      confirmLabel: t('confirm'),
+      cancelLabel: t('cancel'),
+      isDestructive: true,
+    });
+  }
+
+  async function requestClose(): Promise<void> {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  }
+
+  return (
+    <Sheet
+      isOpen={prompt !== null}
+      onClose={requestClose}
+      title={prompt?.title ?? ''}
+      canSwipeToClose={!isDirty}
+    >
+      {prompt && <PromptForm prompt={prompt} onDirtyChange={setIsDirty} onSuccess={onClose} />}
+    </Sheet>
+  );
+}
+
+interface PromptFormProps {
+  prompt: Prompt;
+  onDirtyChange: (isDirty: boolean) => void;
+  onSuccess: () => void;
+}
+
+function PromptForm({ prompt, onDirtyChange, onSuccess }: PromptFormProps): ReactElement {
+  const form = useAppForm({
+    schema: z.object({ text: createTextSchema(prompt.textLimits) }),
+    defaultValues: { text: prompt.initialText ?? '' },
+    warnsBeforeDiscard: false,
+    onSubmit: ({ text }) => prompt.onSubmit(text),
+    onSuccess,
+  });
+  const { isDirty } = useFormState({ control: form.control });
+  useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
+
+  return (
+    <>
+      <Text tone="secondary">{prompt.message}</Text>
+      <FormTextField
+        control={form.control}
+        name="text"
+        maxCharacters={prompt.textLimits.maxLength}
+        {...prompt.field}
+      />
+      <SubmitButton
+        form={form}
+        label={prompt.submitLabel}
+        variant={prompt.isDestructive ? 'danger' : 'primary'}
+      />
+    </>
+  );
+}

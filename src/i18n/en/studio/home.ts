@@ -1,0 +1,15 @@
+export const home = {
+  stats: { followers: 'Followers', entries: 'Entries', delivered: 'Prizes delivered' },
+  pendingTasks: 'Needs you',
+  create: {
+    title: 'Create',
+    collab: { title: 'New collab', subtitle: 'Announce a product to your followers' },
+    event: { title: 'New event', subtitle: 'Run a raffle or a giveaway' },
+    brand: { title: 'New brand', subtitle: 'A brand or creator that members can follow' },
+    category: { title: 'New category', subtitle: 'A kind of product, with its sizes' },
+  },
+  setup: {
+    title: 'Get ready for the first collab',
+    message: 'Add two brands or creators, then give one of them a manager in Roles.',
+  },
+} as const;
