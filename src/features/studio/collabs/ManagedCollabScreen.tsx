@@ -72,7 +72,7 @@ function CollabDashboard({ collab }: { collab: Collab }): ReactElement {
           )}
         </View>
         <PreviewSection onOpenPage={() => router.push(`/collabs/${collab.id}`)}>
-          <CollabCard collab={{ ...collab, publishedAt: collab.publishedAt ?? collab.releaseAt }} />
+          <CollabCard collab={collab} isPreview />
         </PreviewSection>
       </ScreenScroll>
     </Screen>
