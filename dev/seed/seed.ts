@@ -3,6 +3,7 @@ import { seedAccounts } from './accounts';
 import { seedBrands } from './brands';
 import { seedCollabs } from './collabs';
 import { SeedContext, type SeedIds } from './context';
+import { seedEvents } from './events';
 import { seedFollows } from './follows';
 import { seedCollabLikes } from './likes';
 import { seedListings } from './listings';
@@ -17,6 +18,7 @@ export async function runSeed(stack: Stack): Promise<SeedIds> {
   await seedFollows(context);
   await seedCollabs(context);
   await seedCollabLikes(context);
+  await seedEvents(context);
   await seedListings(context);
   await markOldNotificationsRead(context);
   return context.ids;
