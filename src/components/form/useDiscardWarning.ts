@@ -6,6 +6,19 @@ import { useTranslation } from 'react-i18next';
 
 import { showActionMenu } from '@/components/ui/ActionMenu';
 import { confirmAction } from '@/components/ui/Confirmation';
+import { i18n } from '@/i18n/i18n';
+
+/** Resolves to true if the user agrees to lose their input. */
+export function confirmDiscard(): Promise<boolean> {
+  const t = i18n.getFixedT(null, 'forms');
+  return confirmAction({
+    title: t('discard.title'),
+    message: t('discard.message'),
+    confirmLabel: t('discard.confirm'),
+    cancelLabel: t('discard.cancel'),
+    isDestructive: true,
+  });
+}
 
 /**
  * Asks before the screen closes while `hasUnsavedChanges` is true: by Back, a swipe or Android's
@@ -15,20 +28,12 @@ export function useDiscardWarning(hasUnsavedChanges: boolean, discardDraft?: () 
   const { t } = useTranslation('forms');
   const navigation = useNavigation();
 
-  async function confirmDiscard(closeScreen: () => void): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('discard.title'),
-      message: t('discard.message'),
-      confirmLabel: t('discard.confirm'),
-      cancelLabel: t('discard.cancel'),
-      isDestructive: true,
-    });
-    if (isConfirmed) closeScreen();
-  }
-
-  usePreventRemove(hasUnsavedChanges, ({ data }) => {
+  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
     const closeScreen = (): void => navigation.dispatch(data.action);
-    if (!discardDraft) return void confirmDiscard(closeScreen);
+    if (!discardDraft) {
+      if (await confirmDiscard()) closeScreen();
+      return;
+    }
     const discardAndClose = (): void => {
       discardDraft();
       closeScreen();

@@ -1,13 +1,12 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { FormTextField } from '@/components/form/FormTextField';
 import { createTextSchema } from '@/components/form/schemas';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { useAppForm } from '@/components/form/useAppForm';
-import { confirmAction } from '@/components/ui/Confirmation';
+import { confirmDiscard } from '@/components/form/useDiscardWarning';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import type { TextFieldProps } from '@/components/ui/TextField';
@@ -33,18 +32,6 @@ interface PromptSheetProps {
 /** Asks for the one text that an action needs, such as a reason. */
 export function PromptSheet({ prompt, onClose }: PromptSheetProps): ReactElement {
   const [isDirty, setIsDirty] = useState(false);
-
-  const { t } = useTranslation('forms', { keyPrefix: 'discard' });
-
-  function confirmDiscard(): Promise<boolean> {
-    return confirmAction({
-      title: t('title'),
-      message: t('message'),
-      confirmLabel: t('confirm'),
-      cancelLabel: t('cancel'),
-      isDestructive: true,
-    });
-  }
 
   async function requestClose(): Promise<void> {
     if (!isDirty || (await confirmDiscard())) onClose();
