@@ -1,5 +1,6 @@
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const typescriptEslint = require('typescript-eslint');
 
 /** Each layer imports only itself and the layers before it. */
 const sourceLayers = [
@@ -47,6 +48,7 @@ const importZones = [
 
 module.exports = defineConfig([
   globalIgnores(['.local', '**/.expo', 'android', 'dist', 'ios', 'server', 'src/api/generated']),
+  { files: ['**/*.{ts,tsx}'], extends: [typescriptEslint.configs.recommended] },
   expoConfig,
   {
     linterOptions: { noInlineConfig: true },
@@ -64,13 +66,6 @@ module.exports = defineConfig([
   {
     files: ['**/*.js'],
     languageOptions: { globals: { __dirname: 'readonly', __filename: 'readonly' } },
-  },
-  {
-    files: ['**/*.{ts,tsx}'],
-    rules: {
-      '@typescript-eslint/ban-ts-comment': 'error',
-      '@typescript-eslint/no-explicit-any': 'error',
-    },
   },
   {
     files: ['**/*.{ts,tsx}'],

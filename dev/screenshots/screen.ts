@@ -7,7 +7,7 @@ import type { Stack } from '../stack/stack';
 /** Returns the ID of a seeded record, as in `getId('collab', 'ink-tee')`. */
 export type GetId = (type: string, key: string) => string;
 
-interface StepContext {
+export interface StepContext {
   page: Page;
   /** The app's strings in the language of the capture, for locating controls. */
   strings: Translations;

@@ -108,6 +108,6 @@ export function createSessionSecret(): string {
   return randomBytes(32).toString('hex');
 }
 
-export function findFreePort(): Promise<number> {
+function findFreePort(): Promise<number> {
   return getPort({ host: loopbackHost });
 }
