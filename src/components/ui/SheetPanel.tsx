@@ -11,6 +11,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { SheetFooter, SheetFooterContext } from '@/components/ui/SheetFooter';
 import { Text } from '@/components/ui/Text';
 import { useAndroidBack } from '@/components/ui/useAndroidBack';
+import { useIsTopSheet } from '@/components/ui/useIsTopSheet';
 import { createStyles } from '@/theme/createStyles';
 import { durations, radii, spacing } from '@/theme/tokens';
 
@@ -58,6 +59,7 @@ export function SheetPanel({
   const [footerHeight, setFooterHeight] = useState(0);
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
+  const isTopSheet = useIsTopSheet(isOpen);
   const isFull = size === 'full';
   const header = !isHeaderHidden && <SheetHeader title={title} onClose={onClose} />;
 
@@ -70,8 +72,8 @@ export function SheetPanel({
     <View
       role="dialog"
       aria-label={title}
-      aria-modal={isOpen}
-      aria-hidden={!isOpen}
+      aria-modal={isTopSheet}
+      aria-hidden={!isTopSheet}
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
     >
