@@ -78,7 +78,8 @@ class ApiServer {
   /** The axios adapter. */
   handleRequest = async (config: InternalAxiosRequestConfig): Promise<AxiosResponse> => {
     const buildResponse = (status: number, body: unknown) => {
-      return { status, statusText: '', headers: {}, data: JSON.stringify(body), config };
+      const data = typeof body === 'string' ? body : JSON.stringify(body);
+      return { status, statusText: '', headers: {}, data, config };
     };
     try {
       return buildResponse(

@@ -1,0 +1,261 @@
+import { addManagedBrand } from '@test/api/handlers/studio';
+import { paginate } from '@test/api/paginate';
+import { api, HttpError } from '@test/api/server';
+import { buildEvent, buildManagedClaim, type TestEvent } from '@test/builders/event';
+import { buildId } from '@test/builders/id';
+import { buildImage } from '@test/builders/image';
+import { advanceTime, pressButton, renderApp } from '@test/renderApp';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import type { ManagedClaim } from '@/api/generated/types.gen';
+
+const pastSchedule = {
+  startsAt: '2026-01-02T01:00:00Z',
+  endsAt: '2026-01-05T14:59:00Z',
+  announceAt: '2026-01-06T02:00:00Z',
+};
+
+function addOwnEvent(overrides: Partial<TestEvent>) {
+  const { brand, user } = addManagedBrand();
+  const event = buildEvent({ brand, ...overrides });
+  api.on('getEvent', () => event);
+  return { event, user };
+}
+
+async function openOwnEvent(overrides: Partial<TestEvent>, subpath = '') {
+  const { event, user } = addOwnEvent(overrides);
+  const app = await renderApp({ user, url: `/studio/events/${event.id}${subpath}` });
+  return { app, event };
+}
+
+async function typeText(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await advanceTime(0);
+}
+
+describe('the event form', () => {
+  test('entry closes at 23:59 Korea time by default', async () => {
+    await renderApp({ user: addManagedBrand().user, url: '/studio/events/new' });
+
+    expect(screen.getByRole('button', { name: /^Entry closes, .+, 23:59 KST$/ })).toBeOnTheScreen();
+  });
+
+  test('a right to buy needs a price', async () => {
+    await openOwnEvent({ state: 'draft' }, '/edit');
+
+    fireEvent.press(await screen.findByRole('radio', { name: 'Right to buy' }));
+    await pressButton('Save');
+
+    expect(screen.getByText('Enter a price from ₩1 to ₩100,000,000.')).toBeOnTheScreen();
+  });
+
+  test('changing a purchase to a gift clears its price and checkout link', async () => {
+    const purchase = {
+      prizeKind: 'purchase',
+      priceKrw: 179_000,
+      checkoutUrl: 'https://hanul.example/pay',
+    } as const;
+    const { event } = await openOwnEvent(purchase, '/edit');
+    api.on('updateEvent', () => event);
+
+    fireEvent.press(await screen.findByRole('radio', { name: 'Gift' }));
+    await pressButton('Save');
+
+    expect(api.getRequests('updateEvent')).toMatchObject([
+      { body: { prizeKind: 'gift', priceKrw: null, checkoutUrl: null } },
+    ]);
+  });
+
+  test('a duplicate has the terms, schedule and cover of its source', async () => {
+    const cover = buildImage();
+    const { event } = await openOwnEvent(
+      { cover, coverUrl: cover.url, sizes: ['260'] },
+      '/duplicate',
+    );
+    api.on('createEvent', () => event);
+
+    await typeText('Sizes', '265');
+    await pressButton('Save and preview');
+
+    expect(api.getRequests('createEvent')).toMatchObject([
+      {
+        body: {
+          duplicateOf: event.id,
+          coverUrl: cover.url,
+          title: 'Moon Runner raffle',
+          endsAt: '2099-01-13T14:59:00Z',
+          winnerCount: 2,
+          sizes: ['265'],
+        },
+      },
+    ]);
+  });
+
+  test('a duplicate of an ended event ends in the future', async () => {
+    const { event } = await openOwnEvent({ state: 'announced', ...pastSchedule }, '/duplicate');
+    api.on('createEvent', () => event);
+
+    await pressButton('Save and preview');
+
+    const [request] = api.getRequests('createEvent');
+    expect(Date.parse(request!.body.endsAt)).toBeGreaterThan(Date.now());
+  });
+
+  test('frozen terms have no form', async () => {
+    await openOwnEvent({ hasFrozenTerms: true }, '/edit');
+
+    expect(await screen.findByText('The terms are locked')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Event name')).toBeNull();
+  });
+});
+
+describe('managing an event', () => {
+  test('a drawn event shows entries and winners by size', async () => {
+    const { claimCounts } = buildEvent();
+    api.on('getEventStatistics', () => ({
+      claimCounts,
+      sizes: [{ size: '265', entryCount: 1204, winnerCount: 17 }],
+    }));
+
+    await openOwnEvent({ state: 'announced', entryCount: 3120, ...pastSchedule });
+
+    expect(await screen.findByText('1,204 entries')).toBeOnTheScreen();
+    expect(screen.getByText('17 winners')).toBeOnTheScreen();
+  });
+
+  test('a posted notice appears in the list', async () => {
+    const { event } = await openOwnEvent({});
+    api.on('createEventNotice', ({ body }) => {
+      const notice = { ...body, id: buildId(), createdAt: event.startsAt };
+      event.notices = [notice];
+      return notice;
+    });
+    await pressButton('Add a notice');
+
+    await typeText('Notice', 'Shipping starts on Monday.');
+    await pressButton('Post notice');
+
+    expect(await screen.findByText('Shipping starts on Monday.')).toBeOnTheScreen();
+  });
+
+  test('closing the sheet asks before a typed notice is discarded', async () => {
+    await openOwnEvent({});
+    await pressButton('Add a notice');
+    await typeText('Notice', 'Shipping starts');
+
+    await pressButton('Close');
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Notice')).toHaveDisplayValue('Shipping starts');
+  });
+
+  test('a cancelled event shows its reason', async () => {
+    const { event } = await openOwnEvent({});
+    api.on('cancelEvent', ({ body }) =>
+      Object.assign(event, {
+        state: 'closed',
+        cancelledAt: event.startsAt,
+        cancellationReason: body.reason,
+      }),
+    );
+    await pressButton('More');
+    await pressButton('Cancel event');
+
+    await typeText('Reason', 'The shipment was lost.');
+    await pressButton('Cancel event');
+
+    expect(
+      await screen.findByText('Cancelled without a draw: The shipment was lost.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('the draw becomes available when the announcement time passes', async () => {
+    const announceAt = new Date(Date.now() + 60_000).toISOString();
+    await openOwnEvent({ state: 'closed', ...pastSchedule, announceAt });
+    expect(await screen.findByRole('button', { name: /^Draw from/ })).toBeDisabled();
+
+    await advanceTime(120_000);
+
+    expect(screen.getByRole('button', { name: 'Run the draw' })).toBeEnabled();
+  });
+
+  test('the draw’s confirmation counts no more winners than entries', async () => {
+    await openOwnEvent({ state: 'closed', ...pastSchedule, winnerCount: 10, entryCount: 3 });
+
+    await pressButton('Run the draw');
+
+    expect(screen.getByRole('heading', { name: 'Draw 3 winners?' })).toBeOnTheScreen();
+    expect(api.getRequests('runDraw')).toEqual([]);
+  });
+});
+
+describe('claims', () => {
+  function openClaims(claim: ManagedClaim) {
+    api.on('listClaims', () => paginate([claim]));
+    return openOwnEvent(
+      { title: '문 러너 / 265', state: 'announced', fulfillmentMethod: 'pickup' },
+      '/claims',
+    );
+  }
+
+  test('a claim within its deadline cannot be expired', async () => {
+    await openClaims(buildManagedClaim());
+
+    expect(await screen.findByRole('button', { name: 'Mark as picked up' })).toBeEnabled();
+    expect(screen.queryByRole('button', { name: 'Expire' })).toBeNull();
+  });
+
+  test('an overdue claim is expired with a reason', async () => {
+    const claim = buildManagedClaim({ isOverdue: true });
+    api.on('expireClaim', () => claim);
+    await openClaims(claim);
+    await pressButton('Expire');
+
+    await typeText('Reason', 'No visit in a week.');
+    await pressButton('Expire claim');
+
+    expect(api.getRequests('expireClaim')).toMatchObject([
+      { path: { id: claim.id }, body: { reason: 'No visit in a week.' } },
+    ]);
+  });
+
+  test.each(['순위\r\n', '\uFEFF순위\r\n'])(
+    'the export of %j has one byte order mark',
+    async (csv) => {
+      api.on('exportClaims', () => csv);
+      const { app } = await openClaims(buildManagedClaim());
+
+      await pressButton('Export CSV');
+
+      expect(app.services.shareFile).toHaveBeenCalledWith({
+        fileName: '문-러너-265-winners.csv',
+        mimeType: 'text/csv',
+        content: '\uFEFF순위\r\n',
+      });
+    },
+  );
+
+  test('a pasted pickup code is redeemed and names its winner', async () => {
+    api.on('redeemPickupCode', () => buildManagedClaim());
+    await renderApp({ user: addManagedBrand().user, url: '/studio/events/redeem' });
+
+    await typeText('Pickup code', ' 1234 5678-9012 ');
+    await pressButton('Redeem');
+
+    expect(api.getRequests('redeemPickupCode')).toMatchObject([{ body: { code: '123456789012' } }]);
+    expect(await screen.findByText('hyun_fit')).toBeOnTheScreen();
+  });
+
+  test('a used pickup code is refused and stays in the field', async () => {
+    api.on('redeemPickupCode', () =>
+      Promise.reject(new HttpError(409, 'pickup_code_used', 'This code was already used.')),
+    );
+    await renderApp({ user: addManagedBrand().user, url: '/studio/events/redeem' });
+
+    await typeText('Pickup code', '123456789012');
+    await pressButton('Redeem');
+
+    expect(await screen.findByText('This code was already used.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Pickup code')).toHaveDisplayValue('1234-5678-9012');
+  });
+});
