@@ -35,6 +35,14 @@ function failOnce(operation: 'requestCode' | 'verifyCode', error: HttpError) {
   });
 }
 
+test('Back from a deep-linked legal document opens sign-in', async () => {
+  const app = await renderSignIn([], '/legal/terms');
+
+  await pressButton('Back');
+
+  expect(app.getPathname()).toBe('/sign-in');
+});
+
 describe('the email step', () => {
   test('requests a code for the normalized address', async () => {
     await submitEmail(' Mina@Example.com ');

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,15 +11,26 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenScroll } from '@/components/ui/ScreenScroll';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import { useSession } from '@/features/auth/SessionProvider';
 import { spacing } from '@/theme/tokens';
 
 const SKELETON_SECTION_COUNT = 5;
 
+/** Where Back leads after a deep link. The route guard refuses Home until registration. */
+const INITIAL_ROUTES = { signedOut: '/sign-in', unregistered: '/register', signedIn: '/' } as const;
+
 export function LegalDocumentScreen(): ReactElement {
   const params = useLocalSearchParams<{ document: LegalDocumentName }>();
   const query = useQuery(getLegalDocumentOptions({ path: { document: params.document } }));
+  const { status } = useSession();
+
+  function closeDocument(): void {
+    if (router.canGoBack()) router.back();
+    else router.replace(INITIAL_ROUTES[status]);
+  }
+
   return (
-    <Screen title={query.data?.title}>
+    <Screen title={query.data?.title} onBack={closeDocument}>
       <QueryView query={query} skeleton={<DocumentSkeleton />}>
         {(document) => <DocumentView document={document} />}
       </QueryView>

@@ -25,7 +25,7 @@ export const auth = {
   },
   registration: {
     title: 'Create your profile',
-    subtitle: 'This is how you’ll appear in posts, raffles and the market.',
+    subtitle: 'This is how other members will see you.',
     avatar: 'Profile photo',
     submit: 'Join Twofold',
     leave: {

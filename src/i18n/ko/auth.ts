@@ -27,7 +27,7 @@ export const auth: Translation<'auth'> = {
   },
   registration: {
     title: '프로필을 만들어 주세요',
-    subtitle: '게시물, 래플, 마켓에서 이 프로필로 활동해요.',
+    subtitle: '다른 회원들에게 이렇게 보여요.',
     avatar: '프로필 사진',
     submit: 'Twofold 시작하기',
     leave: {

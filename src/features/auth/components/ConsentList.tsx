@@ -1,14 +1,15 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { Divider } from '@/components/ui/Divider';
 import { Field } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
-import { openLegalDocument } from '@/features/legal/openLegalDocument';
+import { openLegalDocument } from '@/features/auth/openLegalDocument';
+import { createStyles } from '@/theme/createStyles';
 import { spacing } from '@/theme/tokens';
 
 export const REQUIRED_CONSENTS = ['age', 'terms', 'privacy'] as const;
@@ -23,6 +24,7 @@ interface ConsentListProps {
 
 export function ConsentList({ consents, error, onChange }: ConsentListProps): ReactElement {
   const { t } = useTranslation(['auth', 'legal']);
+  const styles = useStyles();
 
   function setConsent(consent: Consent, isGiven: boolean): void {
     const otherConsents = consents.filter((other) => other !== consent);
@@ -31,7 +33,7 @@ export function ConsentList({ consents, error, onChange }: ConsentListProps): Re
 
   return (
     <Field label={t('consent.label')} error={error}>
-      <Card style={styles.card}>
+      <Card style={[styles.card, !!error && styles.invalidCard]}>
         <Checkbox
           label={t('consent.all')}
           value={consents.length === REQUIRED_CONSENTS.length}
@@ -64,9 +66,10 @@ export function ConsentList({ consents, error, onChange }: ConsentListProps): Re
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   card: { gap: spacing.xs, paddingVertical: spacing.xs },
+  invalidCard: { borderColor: colors.danger },
   row: { flexDirection: 'row', alignItems: 'center' },
   checkbox: { flex: 1 },
   readButton: { marginRight: -spacing.md },
-});
+}));

@@ -19,7 +19,7 @@ export function WelcomeArtwork(): ReactElement {
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Image source={ARTWORK_SOURCE} contentPosition="top" style={StyleSheet.absoluteFill} />
         <LinearGradient
-          colors={[`${background}00`, `${background}B3`, background]}
+          colors={[`${background}00`, `${background}99`, background]}
           style={styles.fade}
         />
       </View>
@@ -29,6 +29,6 @@ export function WelcomeArtwork(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  artwork: { flexGrow: 1, minHeight: 260, marginBottom: -56 },
+  artwork: { flexGrow: 1, minHeight: 260, marginBottom: -64 },
   fade: { position: 'absolute', right: 0, bottom: 0, left: 0, height: 150 },
 });

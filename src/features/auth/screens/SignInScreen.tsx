@@ -12,7 +12,7 @@ import { Wordmark } from '@/components/ui/Wordmark';
 import { EmailForm } from '@/features/auth/components/EmailForm';
 import { ProviderButtons } from '@/features/auth/components/ProviderButtons';
 import { WelcomeArtwork } from '@/features/auth/components/WelcomeArtwork';
-import { openLegalDocument } from '@/features/legal/openLegalDocument';
+import { openLegalDocument } from '@/features/auth/openLegalDocument';
 import { useServices } from '@/services/ServicesContext';
 import { ThemeProvider, themes } from '@/theme/ThemeProvider';
 import { sizes, spacing } from '@/theme/tokens';

@@ -137,7 +137,7 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.accentMuted,
   },
   emailRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  email: { flexShrink: 1 },
+  email: { flexShrink: 1, minWidth: 0 },
   // The touch target overlaps the adjacent lines instead of spreading them.
   changeLink: { marginVertical: -spacing.md },
   resend: { alignItems: 'flex-start', gap: spacing.xs },

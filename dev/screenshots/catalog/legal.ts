@@ -1,0 +1,6 @@
+import type { Screen } from '../screen';
+
+export const screens: Screen[] = [
+  { name: 'terms', account: null, path: '/legal/terms' },
+  { name: 'loading', account: null, path: '/legal/terms', stalledRequests: /^\/legal\// },
+];
