@@ -1,3 +1,5 @@
+import '@/i18n/i18n';
+
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

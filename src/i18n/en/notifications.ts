@@ -6,7 +6,7 @@ export const notifications = {
   retention: 'Notifications are kept for 90 days. Times are in KST.',
   empty: {
     title: 'No notifications yet',
-    message: 'Follow brands and creators, and we’ll tell you the moment they announce something.',
+    message: 'Follow brands and creators to hear about their new collabs first.',
     action: 'Discover',
   },
   prompt: {
