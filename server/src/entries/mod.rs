@@ -11,7 +11,7 @@ use utoipa_actix_web::service_config::ServiceConfig;
 
 pub use anonymization::anonymize_entrant;
 pub use models::{Entry, EntryRestriction};
-pub use writer::EntryWriter;
+pub use writer::{EntryRequest, EntryWriter};
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config

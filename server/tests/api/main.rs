@@ -10,6 +10,7 @@ mod auth;
 mod brands;
 mod categories;
 mod collabs;
+mod events;
 mod feed;
 mod follows;
 mod foundation;

@@ -1,0 +1,198 @@
+use chrono::DateTime;
+
+use crate::support::*;
+
+async fn create_win(app: &TestApp) -> (TestEvent, TestUser) {
+    let event = app.create_event(json!({})).await;
+    let [winner] = app.draw_entrants(&event).await;
+    (event, winner)
+}
+
+async fn ship_prize(event: &TestEvent, claim: &Value, tracking_number: &str) {
+    let fulfillment = json!({ "trackingNumber": tracking_number });
+    event
+        .manage_claim(claim, "fulfill", fulfillment)
+        .await
+        .expect_status(200);
+}
+
+#[tokio::test]
+async fn the_claim_period_starts_at_the_draw() {
+    let app = TestApp::spawn().await;
+    let (event, winner) = create_win(&app).await;
+
+    let detail = event.get_detail(&winner).await;
+
+    let [drawn_at, claim_by] = [&detail["drawnAt"], &detail["entry"]["claim"]["claimBy"]]
+        .map(|time| DateTime::parse_from_rfc3339(time.as_str().unwrap()).unwrap());
+    assert_eq!((claim_by - drawn_at).num_hours(), 72);
+}
+
+#[tokio::test]
+async fn the_manager_sees_the_latest_delivery_details() {
+    let app = TestApp::spawn().await;
+    let (event, winner) = create_win(&app).await;
+    event.claim_prize(&winner).await;
+
+    let correction = build_delivery(json!({ "postalCode": "03041", "addressDetail": "302호" }));
+    winner
+        .post(event.build_path("claim"), correction)
+        .await
+        .expect_status(200);
+
+    let claims = event.read("claims?status=claimed").await;
+    assert_eq!(claims["items"][0]["winner"]["nickname"], winner.nickname);
+    assert_eq!(
+        claims["items"][0]["delivery"],
+        json!({
+            "recipientName": "김하은", "phone": "010-1234-5678", "postalCode": "03041",
+            "address": "서울 종로구 자하문로 21", "addressDetail": "302호",
+        })
+    );
+}
+
+#[tokio::test]
+async fn a_delivery_needs_valid_details_and_consent() {
+    let app = TestApp::spawn().await;
+    let (event, winner) = create_win(&app).await;
+    let cases = [
+        ("recipientName", Value::Null),
+        ("phone", Value::Null),
+        ("phone", json!("1234")),
+        ("postalCode", json!("123")),
+        ("address", Value::Null),
+        ("consentAccepted", json!(false)),
+    ];
+
+    for (field, value) in cases {
+        let details = build_delivery(json!({ field: value }));
+        winner
+            .post(event.build_path("claim"), details)
+            .await
+            .expect_field_error(field);
+    }
+    assert_eq!(event.get_entry(&winner).await["claim"]["status"], "pending");
+}
+
+#[tokio::test]
+async fn an_entrant_who_lost_can_neither_claim_nor_decline() {
+    let app = TestApp::spawn().await;
+    let event = app.create_event(json!({})).await;
+    let [_, loser] = app.draw_entrants(&event).await;
+
+    loser
+        .post(event.build_path("claim"), build_delivery(json!({})))
+        .await
+        .expect_status(404);
+    event.decline_prize(&loser).await.expect_status(404);
+}
+
+#[tokio::test]
+async fn a_winner_sees_the_checkout_link_only_after_claiming() {
+    let app = TestApp::spawn().await;
+    let url = "https://example.com/checkout/ink-high";
+    let event = app
+        .create_event(json!({ "prizeKind": "purchase", "priceKrw": 1000, "checkoutUrl": url }))
+        .await;
+    let [winner] = app.draw_entrants(&event).await;
+
+    assert!(!event.get_detail(&winner).await.to_string().contains(url));
+    assert_eq!(event.claim_prize(&winner).await["checkoutUrl"], url);
+}
+
+#[tokio::test]
+async fn an_unclaimed_prize_cannot_be_fulfilled() {
+    let app = TestApp::spawn().await;
+    let (event, winner) = create_win(&app).await;
+    let entry = event.get_entry(&winner).await;
+
+    event
+        .manage_claim(&entry["claim"], "fulfill", json!({}))
+        .await
+        .expect_error(409, "claim_pending");
+}
+
+#[tokio::test]
+async fn a_shipment_is_counted_and_notified_once_when_its_tracking_number_is_corrected() {
+    let app = TestApp::spawn().await;
+    let (event, winner) = create_win(&app).await;
+    let claim = event.claim_prize(&winner).await;
+
+    ship_prize(&event, &claim, "6800-1111").await;
+    ship_prize(&event, &claim, "6800-2222").await;
+
+    let detail = event.get_detail(&winner).await;
+    assert_eq!(detail["fulfilledCount"], 1);
+    assert_eq!(detail["entry"]["claim"]["trackingNumber"], "6800-2222");
+    let bodies = winner.list_notification_bodies().await;
+    assert_eq!(
+        bodies[..bodies.len() - 1],
+        ["Hanul Athletic shipped your prize from Ink High raffle"]
+    );
+}
+
+#[tokio::test]
+async fn a_fulfilled_prize_cannot_be_declined() {
+    let app = TestApp::spawn().await;
+    let (event, winner) = create_win(&app).await;
+    ship_prize(&event, &event.claim_prize(&winner).await, "").await;
+
+    event
+        .decline_prize(&winner)
+        .await
+        .expect_error(409, "claim_fulfilled");
+}
+
+#[tokio::test]
+async fn delivery_details_are_erased_30_days_after_fulfillment() {
+    let app = TestApp::spawn().await;
+    let (event, winner) = create_win(&app).await;
+    ship_prize(&event, &event.claim_prize(&winner).await, "6800-1111").await;
+
+    for (hour_count, expected_value_count) in [(718, 2), (4, 0)] {
+        app.advance_event_clock(&event, hour_count).await;
+        app.run_periodic_task("erase_deliveries").await;
+        let sql = "SELECT num_nonnulls(delivery, tracking_number) FROM claims";
+        assert_eq!(app.query_scalar::<i32>(sql).await, expected_value_count);
+    }
+}
+
+#[tokio::test]
+async fn a_winner_is_reminded_once_in_the_last_24_hours() {
+    let app = TestApp::spawn().await;
+    let (event, winner) = create_win(&app).await;
+    app.mailbox.wait_for_mail(&winner.email).await;
+
+    for (hour_count, expected_mail_count) in [(47, 0), (2, 1), (1, 1)] {
+        app.advance_event_clock(&event, hour_count).await;
+        app.run_periodic_task("remind_winners").await;
+        assert_eq!(app.mailbox.count_mails(&winner.email), expected_mail_count);
+    }
+    assert!(winner.list_notification_bodies().await[0].starts_with("Your prize is waiting."));
+}
+
+#[tokio::test]
+async fn a_winner_who_has_claimed_is_not_reminded() {
+    let app = TestApp::spawn().await;
+    let (event, winner) = create_win(&app).await;
+    event.claim_prize(&winner).await;
+
+    app.advance_event_clock(&event, 49).await;
+    app.run_periodic_task("remind_winners").await;
+
+    assert_eq!(winner.list_notification_bodies().await.len(), 1);
+}
+
+#[tokio::test]
+async fn a_delivered_gift_has_no_deadline_to_expire_it_by() {
+    let app = TestApp::spawn().await;
+    let (event, winner) = create_win(&app).await;
+    let claim = event.claim_prize(&winner).await;
+    app.advance_event_clock(&event, 9000).await;
+
+    let response = event
+        .manage_claim(&claim, "expire", json!({ "reason": "Late" }))
+        .await;
+
+    response.expect_error(409, "claim_not_overdue");
+}

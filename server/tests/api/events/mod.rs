@@ -1,0 +1,17 @@
+mod account_deletion;
+mod browsing;
+mod claims;
+mod collabs;
+mod drafts;
+mod draws;
+mod entries;
+mod entry_history;
+mod export;
+mod forfeits;
+mod lifecycle;
+mod permissions;
+mod pickups;
+mod races;
+mod scheduler;
+mod studio;
+mod verification;

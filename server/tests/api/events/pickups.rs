@@ -1,0 +1,136 @@
+use crate::support::*;
+
+/// A claimed pickup with a deadline of 7 days, and the next entrant by rank.
+struct Pickup {
+    event: TestEvent,
+    winner: TestUser,
+    next_entrant: TestUser,
+    claim: Value,
+    code: String,
+}
+
+async fn create_pickup(app: &TestApp) -> Pickup {
+    let terms = json!({
+        "fulfillmentMethod": "pickup", "pickupLocation": "Seongsu", "pickupHours": "11:00–20:00",
+    });
+    let event = app.create_event(terms).await;
+    let [winner, next_entrant] = app.draw_entrants(&event).await;
+    let claim = winner
+        .post(event.build_path("claim"), json!({}))
+        .await
+        .expect_status(200);
+    let code = claim.get_string("pickupCode");
+    Pickup {
+        event,
+        winner,
+        next_entrant,
+        claim,
+        code,
+    }
+}
+
+fn redeem_code(manager: &TestUser, code: &str) -> TestRequest {
+    manager.post("/claims/redeem", json!({ "code": code }))
+}
+
+fn expire_pickup(pickup: &Pickup) -> TestRequest {
+    pickup.event.manage_claim(
+        &pickup.claim,
+        "expire",
+        json!({ "reason": "Not collected." }),
+    )
+}
+
+#[tokio::test]
+async fn a_repeated_claim_keeps_the_code() {
+    let app = TestApp::spawn().await;
+    let Pickup {
+        event,
+        winner,
+        claim,
+        ..
+    } = create_pickup(&app).await;
+
+    assert_eq!(event.claim_prize(&winner).await, claim);
+}
+
+#[tokio::test]
+async fn the_manager_cannot_read_the_code() {
+    let app = TestApp::spawn().await;
+    let Pickup { event, code, .. } = create_pickup(&app).await;
+
+    assert!(!event.read("claims").await.to_string().contains(&code));
+}
+
+#[tokio::test]
+async fn a_code_typed_with_spaces_fulfills_the_claim() {
+    let app = TestApp::spawn().await;
+    let Pickup {
+        event,
+        winner,
+        code,
+        ..
+    } = create_pickup(&app).await;
+
+    let claim = redeem_code(&event.manager, &code.replace('-', " "))
+        .await
+        .expect_status(200);
+
+    assert_eq!(claim["status"], "fulfilled");
+    assert_eq!(claim["winner"]["nickname"], winner.nickname);
+}
+
+#[tokio::test]
+async fn of_two_simultaneous_redemptions_one_succeeds() {
+    let app = TestApp::spawn().await;
+    let Pickup { event, code, .. } = create_pickup(&app).await;
+
+    let mut responses = send_concurrently([0, 1].map(|_| redeem_code(&event.manager, &code))).await;
+
+    responses.sort_by_key(|response| response.status);
+    responses[0].expect_status(200);
+    responses[1].expect_error(409, "pickup_code_used");
+}
+
+#[tokio::test]
+async fn another_brands_manager_cannot_redeem_the_code() {
+    let app = TestApp::spawn().await;
+    let pickup = create_pickup(&app).await;
+    let ridge_manager = app.create_manager_of("Ridge Unit").await;
+
+    redeem_code(&ridge_manager, &pickup.code)
+        .await
+        .expect_error(404, "pickup_code_unknown");
+}
+
+#[tokio::test]
+async fn a_pickup_cannot_be_expired_before_its_deadline() {
+    let app = TestApp::spawn().await;
+    let pickup = create_pickup(&app).await;
+    app.advance_event_clock(&pickup.event, 167).await;
+
+    expire_pickup(&pickup)
+        .await
+        .expect_error(409, "claim_not_overdue");
+}
+
+#[tokio::test]
+async fn an_expired_pickup_passes_on_and_its_code_is_void() {
+    let app = TestApp::spawn().await;
+    let pickup = create_pickup(&app).await;
+    app.advance_event_clock(&pickup.event, 168).await;
+
+    expire_pickup(&pickup).await.expect_status(200);
+
+    assert_eq!(
+        pickup.event.get_entry(&pickup.next_entrant).await["result"],
+        "won"
+    );
+    assert_eq!(
+        pickup.winner.list_notification_bodies().await[0],
+        "Your prize from Ink High raffle has expired: Not collected."
+    );
+    redeem_code(&pickup.event.manager, &pickup.code)
+        .await
+        .expect_error(409, "claim_closed");
+}
