@@ -13,15 +13,25 @@ import { markNotificationsRead } from '@/api/generated/sdk.gen';
 import type { ListNotificationsResponse, NotificationSelection } from '@/api/generated/types.gen';
 import { useWriteMutation, type WriteMutation } from '@/query/useWriteMutation';
 
+const MARK_READ_MUTATION_KEY = ['markNotificationsRead'];
+
 export function useUnreadNotificationCount(): number {
   const { data } = useQuery({ ...getUnreadNotificationCountOptions(), meta: { persist: true } });
   return data?.count ?? 0;
 }
 
-/** Reloads the list and the unread count. */
-export function refreshNotifications(queryClient: QueryClient): void {
+function invalidateNotifications(queryClient: QueryClient): void {
   void queryClient.invalidateQueries({ queryKey: listNotificationsInfiniteQueryKey() });
   void queryClient.invalidateQueries({ queryKey: getUnreadNotificationCountOptions().queryKey });
+}
+
+/**
+ * Reloads the list and the unread count. A pending mark-read reloads them when it settles instead,
+ * so that no response overwrites its optimistic update.
+ */
+export function refreshNotifications(queryClient: QueryClient): void {
+  if (queryClient.isMutating({ mutationKey: MARK_READ_MUTATION_KEY }) > 0) return;
+  invalidateNotifications(queryClient);
 }
 
 type NotificationPages = InfiniteData<ListNotificationsResponse>;
@@ -46,15 +56,17 @@ export function useMarkReadMutation({
   const queryClient = useQueryClient();
   const queryKey = listNotificationsInfiniteQueryKey();
   return useWriteMutation({
+    mutationKey: MARK_READ_MUTATION_KEY,
     mutationFn: (selection: NotificationSelection) => markNotificationsRead({ body: selection }),
     showsError,
-    onMutate(selection) {
+    async onMutate(selection) {
+      await queryClient.cancelQueries({ queryKey });
       const previousPages = queryClient.getQueryData<NotificationPages>(queryKey);
       queryClient.setQueryData(queryKey, previousPages && markPagesRead(previousPages, selection));
       return previousPages;
     },
     onError: (_error, _selection, previousPages) =>
       queryClient.setQueryData(queryKey, previousPages),
-    onSettled: () => refreshNotifications(queryClient),
+    onSettled: () => invalidateNotifications(queryClient),
   });
 }
