@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Shapes from 'lucide-react-native/icons/shapes';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Category } from '@/api/generated/types.gen';
@@ -13,19 +13,13 @@ import { ScreenScroll } from '@/components/ui/ScreenScroll';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { StateView } from '@/components/ui/StateView';
 import { useCategoriesQuery } from '@/features/collabs/categories';
-import { CategoryOrderEditor } from '@/features/studio/categories/CategoryOrderEditor';
 import { CategoryRow } from '@/features/studio/categories/CategoryRow';
 import { NewButton } from '@/features/studio/shared/NewButton';
 
 export function CategoriesScreen(): ReactElement {
   const { t } = useTranslation('studio', { keyPrefix: 'categories' });
   const query = useCategoriesQuery();
-  const [isReordering, setIsReordering] = useState(false);
   const categories = query.data ?? [];
-
-  if (isReordering) {
-    return <CategoryOrderEditor categories={categories} onClose={() => setIsReordering(false)} />;
-  }
   return (
     <Screen
       title={t('title')}
@@ -36,7 +30,7 @@ export function CategoriesScreen(): ReactElement {
             label={t('order.title')}
             icon={ArrowUpDown}
             variant="secondary"
-            onPress={() => setIsReordering(true)}
+            onPress={() => router.push('/studio/categories/order')}
           />
         )
       }

@@ -60,5 +60,6 @@ export function useReorderCategoriesMutation(): WriteMutation<
     // Awaiting the refetch keeps the old order from reappearing, and reloads an outdated list.
     onSettled: () => queryClient.invalidateQueries({ queryKey: listCategoriesQueryKey() }),
     successMessage: t('saved'),
+    showsError: false,
   });
 }

@@ -26,16 +26,12 @@ export function FulfillmentCard({
   const total = pending + claimed + fulfilled;
   const method = event.fulfillmentMethod;
   const progressLabel = t(`${method}.fulfilled`, { fulfilled, total });
-  const labels = [
-    progressLabel,
-    claimed > 0 && t(`${method}.claimed`, { claimed }),
-    overdue > 0 && t('overdue', { overdue }),
-  ];
+  const taskLabel = overdue > 0 ? t('overdue', { overdue }) : t(`${method}.claimed`, { claimed });
   return (
     <Card onPress={onPress}>
       <ListRow
         title={event.title}
-        subtitle={labels.filter(Boolean).join(' · ')}
+        subtitle={claimed > 0 ? `${progressLabel} · ${taskLabel}` : progressLabel}
         leading={<Thumbnail photo={event.cover} />}
         trailing={onPress && <Icon icon={ChevronRight} size={18} tone="secondary" />}
         isCompact

@@ -69,6 +69,7 @@ export function CollabEditor({
         control={control}
         name="title"
         label={t('title')}
+        placeholder={t('titlePlaceholder')}
         maxCharacters={limits.NewCollab.title.maxLength}
       />
       <PartnersField control={control} />

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import Shapes from 'lucide-react-native/icons/shapes';
-import Store from 'lucide-react-native/icons/store';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,13 +7,15 @@ import { useTranslation } from 'react-i18next';
 import { limits } from '@/api/generated/limits.gen';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
+import { BrandRow } from '@/features/brands/BrandRow';
+import { NoBrandsView } from '@/features/brands/NoBrandsView';
 import { useBrandList } from '@/features/brands/queries';
+import { RecentSection } from '@/features/studio/shared/RecentSection';
 import { ToolCard } from '@/features/studio/shared/ToolCard';
 
 const TOOLS = [
-  { area: 'brands', icon: Store },
-  { area: 'categories', icon: Shapes },
   { area: 'roles', icon: UsersRound },
+  { area: 'categories', icon: Shapes },
 ] as const;
 
 export function AdminSection(): ReactElement {
@@ -24,23 +25,34 @@ export function AdminSection(): ReactElement {
   const needsBrands =
     brands.query.isSuccess && brands.items.length < limits.NewCollab.partnerIds.minItems;
   return (
-    <Section title={t('roles.names.admin')}>
-      {needsBrands && (
-        <Notice
-          title={t('home.setup.title')}
-          message={t('home.setup.message')}
-          action={{ label: t('brands.add'), onPress: () => router.push('/studio/brands/new') }}
-        />
-      )}
-      {TOOLS.map(({ area, icon }) => (
-        <ToolCard
-          key={area}
-          icon={icon}
-          title={t(`${area}.title`)}
-          subtitle={t(`${area}.summary`)}
-          onPress={() => router.push(`/studio/${area}`)}
-        />
-      ))}
-    </Section>
+    <>
+      <Section title={t('roles.names.admin')}>
+        {needsBrands && (
+          <Notice
+            title={t('home.setup.title')}
+            message={t('home.setup.message')}
+            action={{ label: t('brands.add'), onPress: () => router.push('/studio/brands/new') }}
+          />
+        )}
+        {TOOLS.map(({ area, icon }) => (
+          <ToolCard
+            key={area}
+            icon={icon}
+            title={t(`${area}.title`)}
+            subtitle={t(`${area}.summary`)}
+            onPress={() => router.push(`/studio/${area}`)}
+          />
+        ))}
+      </Section>
+      <RecentSection
+        title={t('brands.title')}
+        list={brands}
+        renderRow={(brand) => (
+          <BrandRow brand={brand} onPress={() => router.push(`/studio/brands/${brand.id}`)} />
+        )}
+        empty={<NoBrandsView isSearch={false} />}
+        onSeeAll={() => router.push('/studio/brands')}
+      />
+    </>
   );
 }

@@ -15,36 +15,38 @@ import { PendingTasksSection } from '@/features/studio/home/PendingTasksSection'
 import { RecentSection } from '@/features/studio/shared/RecentSection';
 
 export function ManagerSection(): ReactElement {
-  const { t } = useTranslation('studio');
-  const collabs = useManagedCollabList();
-  const events = useManagedEventList();
   const summaryQuery = useEventSummaryQuery();
-  // Without any data, one error state stands for all sections.
+  // One error state stands for all sections. The lists refetch when they mount after a retry.
   const failure = useQueryFailure(summaryQuery);
   return (
     <>
       <BrandOverview summary={summaryQuery.data} />
-      {failure ? (
-        <StateView {...failure} isCompact />
-      ) : (
-        <>
-          {summaryQuery.data && <PendingTasksSection summary={summaryQuery.data} />}
-          <RecentSection
-            title={t('collabs.title')}
-            list={collabs}
-            renderRow={(collab) => <ManagedCollabRow collab={collab} />}
-            empty={<NoCollabsView isCompact />}
-            onSeeAll={() => router.push('/studio/collabs')}
-          />
-          <RecentSection
-            title={t('events.title')}
-            list={events}
-            renderRow={(event) => <ManagedEventRow event={event} />}
-            empty={<NoEventsView isCompact />}
-            onSeeAll={() => router.push('/studio/events')}
-          />
-        </>
-      )}
+      {summaryQuery.data && <PendingTasksSection summary={summaryQuery.data} />}
+      {failure ? <StateView {...failure} isCompact /> : <RecentLists />}
+    </>
+  );
+}
+
+function RecentLists(): ReactElement {
+  const { t } = useTranslation('studio');
+  const collabs = useManagedCollabList();
+  const events = useManagedEventList();
+  return (
+    <>
+      <RecentSection
+        title={t('collabs.title')}
+        list={collabs}
+        renderRow={(collab) => <ManagedCollabRow collab={collab} />}
+        empty={<NoCollabsView isCompact />}
+        onSeeAll={() => router.push('/studio/collabs')}
+      />
+      <RecentSection
+        title={t('events.title')}
+        list={events}
+        renderRow={(event) => <ManagedEventRow event={event} />}
+        empty={<NoEventsView isCompact />}
+        onSeeAll={() => router.push('/studio/events')}
+      />
     </>
   );
 }

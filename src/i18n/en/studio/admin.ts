@@ -1,6 +1,5 @@
 export const brands = {
   title: 'Brands',
-  summary: 'Brands and creators that members follow',
   new: 'New brand',
   add: 'Add a brand',
   editProfile: 'Edit profile',
@@ -18,7 +17,7 @@ export const brands = {
 
 export const categories = {
   title: 'Categories',
-  summary: 'Kinds of products, their sizes and order',
+  summary: 'Their names, sizes and order',
   new: 'New category',
   edit: 'Edit category',
   empty: { title: 'No categories', message: 'Collabs and listings need one. Add it with New.' },

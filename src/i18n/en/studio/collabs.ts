@@ -74,6 +74,7 @@ export const collabs = {
     photos: 'Photos',
     photosHint: 'The first photo is the cover.',
     title: 'Product name',
+    titlePlaceholder: 'Without the partners’ names',
     partners: 'Partners',
     partnersHint: 'Each partner’s managers are notified when you save.',
     ownBrand: 'Your brand',

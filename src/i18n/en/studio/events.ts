@@ -80,6 +80,7 @@ export const events = {
   },
   form: {
     title: 'Event name',
+    titlePlaceholder: 'Name it after the prize',
     collab: 'Collab',
     collabSelected: 'Linked collab',
     collabNotLive: 'Publish this collab before you publish the event.',

@@ -2,7 +2,6 @@ import type { Translation } from '@/i18n/types';
 
 export const brands: Translation<'studio'>['brands'] = {
   title: '브랜드',
-  summary: '회원이 팔로우하는 브랜드와 크리에이터',
   new: '새 브랜드',
   add: '브랜드 등록하기',
   editProfile: '프로필 수정',

@@ -69,6 +69,7 @@ export const collabs: Translation<'studio'>['collabs'] = {
     photos: '사진',
     photosHint: '첫 번째 사진이 대표 사진이에요.',
     title: '상품명',
+    titlePlaceholder: '파트너 이름은 빼고 적어 주세요',
     partners: '파트너',
     partnersHint: '저장하면 각 파트너의 매니저에게 알림이 가요.',
     ownBrand: '내 브랜드',

@@ -53,6 +53,7 @@ export function EventEditor({
         control={control}
         name="title"
         label={t('title')}
+        placeholder={t('titlePlaceholder')}
         maxCharacters={limits.NewEvent.title.maxLength}
       />
       <LinkedCollabField control={control} />

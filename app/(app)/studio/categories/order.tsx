@@ -1,0 +1,1 @@
+export { CategoryOrderScreen as default } from '@/features/studio/categories/CategoryOrderScreen';
