@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import type { Stack } from '../dev/stack/stack';
-import { getArtworkPath, registerMember } from '../dev/stack/users';
+import { registerMember } from '../dev/stack/users';
 import { expect, test } from './support/fixtures';
+import { chooseFromLibrary } from './support/photos';
 
 async function pasteEmailedCode(page: Page, stack: Stack, email: string) {
   const code = await stack.mailCatcher.waitForCode(email);
@@ -11,9 +12,7 @@ async function pasteEmailedCode(page: Page, stack: Stack, email: string) {
 
 async function chooseAvatar(page: Page) {
   await page.getByRole('button', { name: 'Profile photo: Add a photo' }).click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose from library' }).click();
-  await (await fileChooser).setFiles(getArtworkPath('collabs/patchwork-runner-1.webp'));
+  await chooseFromLibrary(page, 'collabs/patchwork-runner-1.webp');
   await page.getByRole('button', { name: 'Profile photo: Change photo' }).waitFor();
 }
 

@@ -4,9 +4,11 @@ import type { ComponentType, ReactElement } from 'react';
 import type { Collab } from '@/api/generated/types.gen';
 import { QueryScreen } from '@/components/QueryView';
 import { ShareButton } from '@/components/ShareButton';
+import { StudioButton } from '@/components/StudioButton';
 import { HeroScreen } from '@/components/ui/HeroScreen';
 import { PhotoCarousel } from '@/components/ui/PhotoCarousel';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { useCurrentUser } from '@/features/auth/SessionProvider';
 import { CollabDetails } from '@/features/catalog/CollabDetails';
 import { CollabOverview } from '@/features/catalog/CollabOverview';
 import { useRecordCollabView } from '@/features/catalog/queries';
@@ -39,6 +41,8 @@ export function CollabScreen(): ReactElement {
 function CollabContent({ collab }: { collab: Collab }): ReactElement {
   const footer = useCollabFooter(collab);
   const refreshCollab = useRefreshEntity(collab.id);
+  const { brandId } = useCurrentUser();
+  const isPartnerManager = brandId !== null && collab.partnerIds.includes(brandId);
   useRecordCollabView(collab.id);
   return (
     <HeroScreen
@@ -46,12 +50,15 @@ function CollabContent({ collab }: { collab: Collab }): ReactElement {
       hero={<PhotoCarousel photos={collab.images} />}
       heroAspectRatio={HERO_ASPECT_RATIO}
       actions={
-        collab.status === 'published' && (
-          <>
-            <ShareButton title={collab.title} url={collab.shareUrl} />
-            <LikeButton type="collab" target={collab} name={collab.title} />
-          </>
-        )
+        <>
+          {isPartnerManager && <StudioButton path={`/studio/collabs/${collab.id}`} />}
+          {collab.status === 'published' && (
+            <>
+              <ShareButton title={collab.title} url={collab.shareUrl} />
+              <LikeButton type="collab" target={collab} name={collab.title} />
+            </>
+          )}
+        </>
       }
       footer={footer}
       onRefresh={refreshCollab}

@@ -80,6 +80,16 @@ describe('collabs', () => {
     ]);
   });
 
+  test('the preview is the members’ page, and leads back to Studio', async () => {
+    const { app, collab } = await openOwnDraft();
+
+    await pressButton('Open full page');
+    expect(app.getPathname()).toBe(`/collabs/${collab.id}`);
+
+    await pressButton('Manage in Studio');
+    expect(app.getPathname()).toBe(`/studio/collabs/${collab.id}`);
+  });
+
   test('declining the confirmation publishes nothing', async () => {
     await openOwnDraft();
 

@@ -12,6 +12,7 @@ export const studio = {
   brands,
   categories,
   roles,
+  manage: 'Manage in Studio',
   saved: 'Changes saved',
   saveAndPreview: 'Save and preview',
   draftDeleted: 'Draft deleted',

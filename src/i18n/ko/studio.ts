@@ -13,6 +13,7 @@ export const studio: Translation<'studio'> = {
   brands,
   categories,
   roles,
+  manage: '스튜디오에서 관리',
   saved: '저장했어요',
   saveAndPreview: '저장하고 미리보기',
   draftDeleted: '초안을 삭제했어요',

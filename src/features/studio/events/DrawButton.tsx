@@ -7,11 +7,15 @@ import { Button } from '@/components/ui/Button';
 import { confirmAction } from '@/components/ui/Confirmation';
 import { playHaptic } from '@/components/ui/haptics';
 import { useRunDrawMutation } from '@/features/studio/events/queries';
+import { useManagedStatus } from '@/features/studio/events/useManagedStatus';
+import { useFormat } from '@/i18n/useFormat';
 import { useIsOnline } from '@/query/online';
 
 /** Runs the draw after a confirmation, then opens the winners. */
 export function DrawButton({ event }: { event: EventSummary }): ReactElement {
   const { t } = useTranslation('studio');
+  const { formatDateTime } = useFormat();
+  const isDue = useManagedStatus(event) === 'drawDue';
   const isOnline = useIsOnline();
   const draw = useRunDrawMutation(event.id, () => {
     playHaptic('success');
@@ -30,9 +34,13 @@ export function DrawButton({ event }: { event: EventSummary }): ReactElement {
 
   return (
     <Button
-      label={t('events.draw.label')}
+      label={
+        isDue
+          ? t('events.draw.label')
+          : t('events.draw.opensAt', { date: formatDateTime(event.announceAt) })
+      }
       isBusy={draw.isPending}
-      disabled={!isOnline}
+      disabled={!isDue || !isOnline}
       onPress={() => void confirmDraw()}
     />
   );

@@ -8,7 +8,6 @@ import { confirmAction } from '@/components/ui/Confirmation';
 import { DrawButton } from '@/features/studio/events/DrawButton';
 import { usePublishEventMutation } from '@/features/studio/events/queries';
 import type { ManagedStatus } from '@/features/studio/events/useManagedStatus';
-import { useFormat } from '@/i18n/useFormat';
 import { useIsOnline } from '@/query/online';
 
 /** The main action for `status`, or null when the event needs none. */
@@ -17,19 +16,11 @@ export function useManagedEventFooter(
   status: ManagedStatus,
 ): ReactElement | null {
   const { t } = useTranslation('studio', { keyPrefix: 'events' });
-  const { formatDateTime } = useFormat();
   const openClaims = (): void => router.push(`/studio/events/${event.id}/claims`);
   switch (status) {
     case 'draft':
       return <PublishButton eventId={event.id} />;
     case 'closed':
-      return (
-        <Button
-          label={t('draw.opensAt', { date: formatDateTime(event.announceAt) })}
-          disabled
-          onPress={openClaims}
-        />
-      );
     case 'drawDue':
       return <DrawButton event={event} />;
     case 'announced':
