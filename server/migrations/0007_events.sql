@@ -97,13 +97,14 @@ CREATE INDEX event_reminders_user_index ON event_reminders (user_id);
 -- Entries
 
 -- An entry has no result column, so a draw rewrites no row: after the draw, an entry with a claim
--- has won and any other has lost.
+-- has won and any other has lost. It has no foreign keys, which would look up and lock two rows
+-- per entry: the insert joins both tables, and neither a member nor a published event loses its row.
 CREATE TABLE entries (
-    event_id uuid NOT NULL REFERENCES events,
+    event_id uuid NOT NULL,
     -- 16 random bytes.
     ticket_id uuid NOT NULL,
     -- Null once the account is deleted.
-    user_id uuid REFERENCES users,
+    user_id uuid,
     created_at timestamptz NOT NULL DEFAULT now(),
     -- The entrant was suspended or deleted when prizes were awarded.
     is_excluded boolean NOT NULL DEFAULT false,

@@ -115,3 +115,19 @@ async fn the_cover_is_the_events_own_else_the_collabs_else_the_brands() {
         assert_eq!(edited["cover"]["url"], *expected_url);
     }
 }
+
+#[tokio::test]
+async fn an_event_continues_without_a_collab_that_a_detachment_unpublished() {
+    let app = TestApp::spawn().await;
+    let (catalog, collab_id, event) = create_linked_event(&app).await;
+    let partner_manager = app.create_brand_manager(catalog.partner_id).await;
+
+    let detachment = partner_manager.post(format!("/collabs/{collab_id}/detach"), json!({}));
+    detachment.await.expect_status(204);
+
+    let [winner] = app.draw_entrants(&event).await;
+    let detail = event.get_detail(&winner).await;
+    assert_eq!(detail["entry"]["result"], "won");
+    assert_eq!(detail["collab"], Value::Null);
+    assert_eq!(detail["cover"], Value::Null);
+}
