@@ -45,8 +45,8 @@ CREATE INDEX listings_size_price_index ON listings (size, price_krw, id, status,
 CREATE INDEX listings_collab_newest_index ON listings (collab_id, created_at, id, status, price_krw, size);
 CREATE INDEX listings_collab_price_index ON listings (collab_id, price_krw, id, status, size);
 CREATE INDEX listings_seller_index ON listings (seller_id, created_at, id, status);
--- The n-grams are indexed but not stored: as a column they would triple the size of a row.
-CREATE INDEX listings_search_index ON listings USING gin (build_search_grams(search_text));
+
+CREATE STATISTICS listings_category_dependencies (dependencies) ON category_id, collab_id, size FROM listings;
 
 -- A listing is found by its title, its category's names, and whatever finds its collab.
 CREATE FUNCTION set_listing_search_text() RETURNS trigger
@@ -82,25 +82,6 @@ CREATE TRIGGER categories_refresh_listing_search
     FOR EACH ROW WHEN ((OLD.name, OLD.name_ko) <> (NEW.name, NEW.name_ko))
     EXECUTE FUNCTION refresh_listing_search_text();
 
--- The listings that match every filter that is not null. The caller checks visibility. The planner
--- inlines this function, and a custom plan drops the conditions of null filters.
-CREATE FUNCTION filter_listings(
-    query text, filter_collab_id uuid, filter_category_id uuid, sizes text[],
-    min_price integer, max_price integer, filter_status listing_status
-) RETURNS SETOF listings
-LANGUAGE sql STABLE AS $$
-    SELECT * FROM listings
-    WHERE deleted_at IS NULL
-        AND matches_search(search_text, build_search_grams(search_text), query)
-        AND (filter_collab_id IS NULL OR collab_id = filter_collab_id)
-        AND (filter_category_id IS NULL OR category_id = filter_category_id)
-        -- An index returns sorted rows for an equality, but not for ANY.
-        AND (sizes IS NULL OR CASE cardinality(sizes) WHEN 1 THEN size = sizes[1] ELSE size = ANY (sizes) END)
-        AND (min_price IS NULL OR price_krw >= min_price)
-        AND (max_price IS NULL OR price_krw <= max_price)
-        AND (filter_status IS NULL OR status = filter_status)
-$$;
-
 CREATE FUNCTION can_view_listing(viewer_id uuid, listing_id uuid) RETURNS boolean
 LANGUAGE plpgsql STABLE AS $$
 BEGIN
@@ -109,6 +90,109 @@ BEGIN
         WHERE id = listing_id AND deleted_at IS NULL AND can_view_content(viewer_id, seller_id, hidden_at)
     );
 END $$;
+
+-- Browsing. The planner inlines the SQL functions below, and a custom plan drops the conditions of
+-- null filters and the branches of other sorts.
+
+-- An index returns sorted rows for an equality, but not for ANY, hence the branch for one size.
+CREATE FUNCTION matches_listing_filters(
+    listing listings, collab_id uuid, category_id uuid, sizes text[],
+    min_price integer, max_price integer, status listing_status
+) RETURNS boolean
+LANGUAGE sql IMMUTABLE
+RETURN (listing).deleted_at IS NULL
+    AND (collab_id IS NULL OR (listing).collab_id = collab_id)
+    AND (category_id IS NULL OR (listing).category_id = category_id)
+    AND (sizes IS NULL OR CASE cardinality(sizes)
+        WHEN 1 THEN (listing).size = sizes[1]
+        ELSE (listing).size = ANY (sizes)
+    END)
+    AND (min_price IS NULL OR (listing).price_krw >= min_price)
+    AND (max_price IS NULL OR (listing).price_krw <= max_price)
+    AND (status IS NULL OR (listing).status = status);
+
+CREATE FUNCTION follows_listing_cursor(
+    listing listings, sort text, cursor_time timestamptz, cursor_price integer, cursor_id uuid
+) RETURNS boolean
+LANGUAGE sql IMMUTABLE
+RETURN CASE sort
+    WHEN 'newest' THEN ((listing).created_at, (listing).id) < (cursor_time, cursor_id)
+    WHEN 'price_asc' THEN ((listing).price_krw, (listing).id) > (cursor_price, cursor_id)
+    WHEN 'price_desc' THEN ((listing).price_krw, (listing).id) < (cursor_price, cursor_id)
+END;
+
+-- A GIN index returns every match, unsorted. These two index each n-gram together with the
+-- listing's bucket of a sort key, so that a search can read one bucket at a time, in sort order.
+
+CREATE FUNCTION get_week_bucket(created_at timestamptz) RETURNS integer
+LANGUAGE sql IMMUTABLE
+RETURN floor(extract(days FROM created_at - '2000-01-01T00:00:00Z') / 7);
+
+-- 100 buckets of about 5 % each, and one more for the prices beyond either end.
+CREATE FUNCTION get_price_bucket(price_krw integer) RETURNS integer
+LANGUAGE sql IMMUTABLE
+RETURN width_bucket(ln(greatest(price_krw, 1)), ln(10000), ln(2000000), 100);
+
+CREATE FUNCTION build_bucket_grams(grams text[], bucket integer) RETURNS text[]
+LANGUAGE sql IMMUTABLE
+RETURN ARRAY(SELECT unnest(grams) || ' ' || bucket::text);
+
+-- With fastupdate, the lookup of every bucket would scan the pending list.
+CREATE INDEX listings_search_newest_index ON listings
+    USING gin (build_bucket_grams(build_search_grams(search_text), get_week_bucket(created_at)))
+    WITH (fastupdate = off);
+CREATE INDEX listings_search_price_index ON listings
+    USING gin (build_bucket_grams(build_search_grams(search_text), get_price_bucket(price_krw)))
+    WITH (fastupdate = off);
+
+-- No plan depends on the statistics of these expressions, which are slow to compute.
+ALTER INDEX listings_search_newest_index ALTER COLUMN 1 SET STATISTICS 0;
+ALTER INDEX listings_search_price_index ALTER COLUMN 1 SET STATISTICS 0;
+
+-- The buckets from the cursor on, in sort order. The price bounds may be null.
+CREATE FUNCTION list_listing_buckets(
+    sort text, cursor_time timestamptz, cursor_price integer, min_price integer, max_price integer
+) RETURNS SETOF integer
+LANGUAGE plpgsql STABLE AS $$
+DECLARE
+    lowest_bucket integer := get_price_bucket(coalesce(min_price, 1000));
+    highest_bucket integer := get_price_bucket(coalesce(max_price, 100000000));
+BEGIN
+    CASE sort
+        WHEN 'newest' THEN RETURN QUERY
+            SELECT generate_series(get_week_bucket(max(created_at)), get_week_bucket(min(created_at)), -1)
+            FROM listings WHERE created_at <= cursor_time;
+        WHEN 'price_asc' THEN RETURN QUERY
+            SELECT generate_series(greatest(lowest_bucket, get_price_bucket(cursor_price)), highest_bucket);
+        WHEN 'price_desc' THEN RETURN QUERY
+            SELECT generate_series(least(highest_bucket, get_price_bucket(cursor_price)), lowest_bucket, -1);
+    END CASE;
+END $$;
+
+-- The longest n-grams of query. Single characters are frequent, and add little to its pairs.
+CREATE FUNCTION build_query_grams(query text) RETURNS text[]
+LANGUAGE sql IMMUTABLE
+RETURN ARRAY(
+    SELECT gram FROM unnest(build_search_grams(regexp_replace(normalize_search_text(query), '\s', ' ', 'g'))) AS gram
+    ORDER BY length(gram) DESC FETCH FIRST ROW WITH TIES
+);
+
+-- The listings of a bucket that have every n-gram of query. OFFSET 0 keeps the caller's conditions
+-- and order out of this scan, so that it always uses the GIN index.
+CREATE FUNCTION search_listing_bucket(query text, sort text, bucket integer) RETURNS SETOF listings
+LANGUAGE sql STABLE AS $$
+    SELECT * FROM listings
+    WHERE build_bucket_grams(
+        build_search_grams(search_text),
+        CASE sort WHEN 'newest' THEN get_week_bucket(created_at) ELSE get_price_bucket(price_krw) END
+    ) @> build_bucket_grams(build_query_grams(query), bucket)
+    OFFSET 0
+$$;
+
+-- matches_search without its n-gram condition.
+CREATE FUNCTION contains_query(search_text text, query text) RETURNS boolean
+LANGUAGE sql IMMUTABLE
+RETURN query IS NULL OR contains_all_words(search_text, regexp_split_to_array(normalize_search_text(query), '\s+'));
 
 -- Saves
 

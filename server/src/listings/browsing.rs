@@ -1,5 +1,7 @@
 //! The market's list: any combination of keyword, filters and sort.
 
+use std::cmp::Reverse;
+
 use chrono::{DateTime, Utc};
 use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;
@@ -11,9 +13,7 @@ use crate::error::ApiResult;
 use crate::pagination::{Cursor, PAGE_SIZE, Page, PageQuery};
 use crate::search::begin_search;
 
-const MAX_COUNT: i64 = 100;
-/// The number of rows that a keyword search reads in sort order before it uses the GIN index.
-const ORDERED_SCAN_LIMIT: i64 = 1500;
+const MAX_COUNT: usize = 100;
 
 struct Position {
     id: Uuid,
@@ -21,19 +21,17 @@ struct Position {
     price_krw: i32,
 }
 
-struct PageRequest<'a> {
+struct ScanRequest<'a> {
     viewer_id: Uuid,
     filter: &'a ListingFilter,
     search: Option<&'a str>,
     sort: ListingSort,
     /// The creation time and the price. `sort` selects the one that applies.
     cursor: Cursor<(DateTime<Utc>, i32)>,
+    row_limit: usize,
 }
 
 /// Lists the visible listings that match `filter` and `search`.
-///
-/// The planner treats a keyword's n-grams as independent, so it estimates every keyword as rare
-/// and would sort all matches of a common one. A bounded scan in sort order therefore runs first.
 pub async fn search_listings(
     pool: &PgPool,
     viewer_id: Uuid,
@@ -46,72 +44,18 @@ pub async fn search_listings(
         ListingSort::PriceAsc => page.decode_ascending()?,
         ListingSort::Newest | ListingSort::PriceDesc => page.decode_descending()?,
     };
-    let request = PageRequest {
+    let request = ScanRequest {
         viewer_id,
         filter,
         search,
         sort,
         cursor,
+        row_limit: PAGE_SIZE + 1,
     };
-    let scan_limit = search.and(Some(ORDERED_SCAN_LIMIT));
     let mut transaction = begin_search(pool).await?;
-    let mut positions = list_positions(&mut transaction, &request, scan_limit).await?;
-    if scan_limit.is_some() && positions.len() <= PAGE_SIZE {
-        positions = list_positions(&mut transaction, &request, None).await?;
-    }
+    let positions = find_positions(&mut transaction, &request).await?;
     let ids = Page::from_rows(positions, |row| ((row.created_at, row.price_krw), row.id));
     load_card_page(&mut *transaction, viewer_id, ids.map(|row| row.id)).await
-}
-
-/// With a `scan_limit`, only that many rows in sort order are compared with the keyword.
-///
-/// The custom plan reduces each `CASE` to the branch of the sort. The subquery's `LIMIT`, even a
-/// null one, keeps the visibility check above the sort, where it runs for one page of rows.
-async fn list_positions(
-    connection: &mut PgConnection,
-    request: &PageRequest<'_>,
-    scan_limit: Option<i64>,
-) -> ApiResult<Vec<Position>> {
-    let PageRequest { filter, cursor, .. } = request;
-    let (min_price, max_price) = filter.parse_price_range()?;
-    let sizes = filter.parse_sizes();
-    let query = sqlx::query_as!(
-        Position,
-        r#"SELECT id AS "id!", created_at AS "created_at!", price_krw AS "price_krw!"
-           FROM (
-               SELECT id, created_at, price_krw, seller_id, hidden_at, search_text
-               FROM filter_listings(CASE WHEN $13::bigint IS NULL THEN $2 END, $3, $4, $5, $6, $7, $8)
-               WHERE CASE $9::text
-                   WHEN 'newest' THEN (created_at, id) < ($10, $12)
-                   WHEN 'price_asc' THEN (price_krw, id) > ($11, $12)
-                   WHEN 'price_desc' THEN (price_krw, id) < ($11, $12)
-               END
-               ORDER BY
-                   CASE $9 WHEN 'newest' THEN created_at END DESC,
-                   CASE $9 WHEN 'price_desc' THEN price_krw END DESC,
-                   CASE $9 WHEN 'price_asc' THEN price_krw END,
-                   CASE $9 WHEN 'price_asc' THEN id END,
-                   id DESC
-               LIMIT $13
-           ) AS sorted
-           WHERE ($2 IS NULL OR contains_all_words(search_text, regexp_split_to_array(normalize_search_text($2), '\s+')))
-               AND can_view_content($1, seller_id, hidden_at)
-           LIMIT 21"#,
-        request.viewer_id,
-        request.search,
-        filter.collab_id,
-        filter.category_id,
-        sizes.as_deref(),
-        min_price,
-        max_price,
-        filter.status as Option<ListingStatus>,
-        request.sort as ListingSort,
-        cursor.key.0,
-        cursor.key.1,
-        cursor.id,
-        scan_limit,
-    );
-    Ok(query.fetch_all(connection).await?)
 }
 
 pub async fn count_listings(
@@ -120,29 +64,124 @@ pub async fn count_listings(
     filter: &ListingFilter,
     search: Option<&str>,
 ) -> ApiResult<ListingCount> {
-    let (min_price, max_price) = filter.parse_price_range()?;
-    let sizes = filter.parse_sizes();
-    let match_count = sqlx::query_scalar!(
-        r#"SELECT count(*) AS "count!"
-           FROM (
-               SELECT FROM filter_listings($1, $2, $3, $4, $5, $6, $7)
-               WHERE can_view_content($8, seller_id, hidden_at)
-               LIMIT $9
-           ) AS matches"#,
-        search,
-        filter.collab_id,
-        filter.category_id,
-        sizes.as_deref(),
-        min_price,
-        max_price,
-        filter.status as Option<ListingStatus>,
+    let request = ScanRequest {
         viewer_id,
-        MAX_COUNT + 1,
-    )
-    .fetch_one(&mut *begin_search(pool).await?)
-    .await?;
+        filter,
+        search,
+        sort: ListingSort::Newest,
+        cursor: PageQuery::default().decode_descending()?,
+        row_limit: MAX_COUNT + 1,
+    };
+    let positions = find_positions(&mut *begin_search(pool).await?, &request).await?;
     Ok(ListingCount {
-        count: match_count.min(MAX_COUNT),
-        is_capped: match_count > MAX_COUNT,
+        count: positions.len().min(MAX_COUNT) as i64,
+        is_capped: positions.len() > MAX_COUNT,
     })
+}
+
+async fn find_positions(
+    connection: &mut PgConnection,
+    request: &ScanRequest<'_>,
+) -> ApiResult<Vec<Position>> {
+    let sizes = request.filter.parse_sizes();
+    // A sort index is ordered within one size, so several sizes take one scan each.
+    let size_filters = match &sizes {
+        Some(sizes) => sizes.chunks(1).map(Some).collect(),
+        None => vec![None],
+    };
+    let mut positions = Vec::new();
+    for size_filter in size_filters {
+        let rows = scan_sort_index(connection, request, size_filter).await?;
+        if request.search.is_some() && rows.len() < request.row_limit {
+            return scan_search_index(connection, request, sizes.as_deref()).await;
+        }
+        positions.extend(rows);
+    }
+    match request.sort {
+        ListingSort::Newest => positions.sort_by_key(|row| Reverse((row.created_at, row.id))),
+        ListingSort::PriceAsc => positions.sort_by_key(|row| (row.price_krw, row.id)),
+        ListingSort::PriceDesc => positions.sort_by_key(|row| Reverse((row.price_krw, row.id))),
+    }
+    positions.truncate(request.row_limit);
+    Ok(positions)
+}
+
+/// Runs `$sql` with a `ScanRequest` and `$sizes` as its 13 parameters.
+macro_rules! fetch_positions {
+    ($connection:ident, $request:ident, $sizes:ident, $sql:literal) => {{
+        let (min_price, max_price) = $request.filter.parse_price_range()?;
+        let query = sqlx::query_as!(
+            Position,
+            $sql,
+            $request.viewer_id,
+            $request.search,
+            $request.filter.collab_id,
+            $request.filter.category_id,
+            $sizes,
+            min_price,
+            max_price,
+            $request.filter.status as Option<ListingStatus>,
+            $request.sort as ListingSort,
+            $request.cursor.key.0,
+            $request.cursor.key.1,
+            $request.cursor.id,
+            $request.row_limit as i64,
+        );
+        Ok(query.fetch_all($connection).await?)
+    }};
+}
+
+/// Reads listings in sort order. With a keyword it stops after 500 rows, enough for a common one.
+/// The subquery's `LIMIT`, even a null one, keeps the visibility check above any sort.
+async fn scan_sort_index(
+    connection: &mut PgConnection,
+    request: &ScanRequest<'_>,
+    sizes: Option<&[String]>,
+) -> ApiResult<Vec<Position>> {
+    fetch_positions!(
+        connection,
+        request,
+        sizes,
+        r#"SELECT id AS "id!", created_at AS "created_at!", price_krw AS "price_krw!"
+           FROM (
+               SELECT * FROM listings
+               WHERE matches_listing_filters(listings, $3, $4, $5, $6, $7, $8)
+                   AND follows_listing_cursor(listings, $9, $10, $11, $12)
+               ORDER BY
+                   CASE $9 WHEN 'newest' THEN created_at END DESC,
+                   CASE $9 WHEN 'price_desc' THEN price_krw END DESC,
+                   CASE $9 WHEN 'price_asc' THEN price_krw END, CASE $9 WHEN 'price_asc' THEN id END,
+                   id DESC
+               LIMIT CASE WHEN $2::text IS NOT NULL THEN 500 END
+           ) AS sorted
+           WHERE contains_query(search_text, $2) AND can_view_content($1, seller_id, hidden_at)
+           LIMIT $13"#
+    )
+}
+
+/// Reads and sorts the keyword's matches one bucket at a time, until the limit is reached.
+async fn scan_search_index(
+    connection: &mut PgConnection,
+    request: &ScanRequest<'_>,
+    sizes: Option<&[String]>,
+) -> ApiResult<Vec<Position>> {
+    fetch_positions!(
+        connection,
+        request,
+        sizes,
+        r#"SELECT id AS "id!", created_at AS "created_at!", price_krw AS "price_krw!"
+           FROM list_listing_buckets($9, $10, $11, $6, $7) AS bucket, LATERAL (
+               SELECT * FROM search_listing_bucket($2, $9, bucket) AS listing
+               WHERE matches_listing_filters(listing, $3, $4, $5, $6, $7, $8)
+                   AND follows_listing_cursor(listing, $9, $10, $11, $12)
+               ORDER BY
+                   CASE $9 WHEN 'newest' THEN created_at END DESC,
+                   CASE $9 WHEN 'price_desc' THEN price_krw END DESC,
+                   CASE $9 WHEN 'price_asc' THEN price_krw END, CASE $9 WHEN 'price_asc' THEN id END,
+                   id DESC
+               OFFSET 0
+           ) AS sorted
+           WHERE contains_query(search_text, $2) AND can_view_content($1, seller_id, hidden_at)
+           LIMIT $13"#
+    )
 }

@@ -1,5 +1,7 @@
 //! The query parameters of listing lists.
 
+use std::collections::BTreeSet;
+
 use serde::Deserialize;
 use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
@@ -19,7 +21,7 @@ pub struct ListingFilter {
     pub category_id: Option<Uuid>,
     /// One size, or several separated by commas.
     #[param(inline)]
-    size: Option<Text<0, 1000>>,
+    size: Option<Text<0, 200>>,
     #[param(inline)]
     min_price: Option<PriceBound>,
     #[param(inline)]
@@ -32,12 +34,8 @@ pub struct ListingFilter {
 impl ListingFilter {
     pub fn parse_sizes(&self) -> Option<Vec<String>> {
         let sizes = self.size.as_ref()?.as_non_empty()?;
-        Some(
-            sizes
-                .split(',')
-                .map(|size| size.trim().to_owned())
-                .collect(),
-        )
+        let distinct_sizes: BTreeSet<_> = sizes.split(',').map(str::trim).collect();
+        Some(distinct_sizes.into_iter().map(String::from).collect())
     }
 
     /// Returns `minPrice` and `maxPrice`, both inclusive.

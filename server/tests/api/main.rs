@@ -17,6 +17,7 @@ mod foundation;
 mod jobs;
 mod legal;
 mod likes;
+mod listings;
 mod media;
 mod notifications;
 mod realtime;
