@@ -17,7 +17,7 @@ CREATE TABLE listings (
     save_count integer NOT NULL DEFAULT 0,
     collab_id uuid CONSTRAINT listings_collab_exists REFERENCES collabs ON DELETE SET NULL,
     -- The fulfilled claim whose prize this is.
-    claim_id uuid CONSTRAINT listings_claim_unique UNIQUE REFERENCES claims,
+    claim_id uuid CONSTRAINT listings_claim_unique UNIQUE CONSTRAINT listings_claim_exists REFERENCES claims,
     -- Null for a listing that was sold elsewhere.
     buyer_id uuid REFERENCES users,
     hidden_at timestamptz,
@@ -133,9 +133,10 @@ CREATE FUNCTION get_price_bucket(price_krw integer) RETURNS integer
 LANGUAGE sql IMMUTABLE
 RETURN width_bucket(ln(greatest(price_krw, 1)), ln(10000), ln(2000000), 100);
 
+-- The empty n-gram confines a query without n-grams, such as an invisible character, to its bucket.
 CREATE FUNCTION build_bucket_grams(grams text[], bucket integer) RETURNS text[]
 LANGUAGE sql IMMUTABLE
-RETURN ARRAY(SELECT unnest(grams) || ' ' || bucket::text);
+RETURN ARRAY(SELECT unnest(grams || ''::text) || ' ' || bucket::text);
 
 -- With fastupdate, the lookup of every bucket would scan the pending list.
 CREATE INDEX listings_search_newest_index ON listings

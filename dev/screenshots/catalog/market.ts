@@ -41,6 +41,12 @@ export const screens: Screen[] = [
   },
   { name: 'listing', path: getListingPath('tiger-high') },
   { name: 'listing-loading', path: getListingPath('tiger-high'), stalledRequests: /^\/listings/ },
+  {
+    name: 'listing-won',
+    path: getListingPath('dancheong-court-won'),
+    steps: ({ page, strings }) =>
+      page.getByText(strings.market.detail.collab).scrollIntoViewIfNeeded(),
+  },
   { name: 'listing-sold', path: getListingPath('moon-knit') },
   { name: 'listing-long-title', path: getListingPath('tiger-beanie') },
   { name: 'listing-own', path: getListingPath('member-moon-runner') },

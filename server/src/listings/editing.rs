@@ -4,7 +4,8 @@ use uuid::Uuid;
 
 use super::announcements::announce_listing;
 use super::errors::{
-    LISTING_RESERVED, LISTING_SOLD, PRIZE_ALREADY_LISTED, UNKNOWN_COLLAB, UNKNOWN_SIZE,
+    LISTING_RESERVED, LISTING_SOLD, PRIZE_ALREADY_LISTED, PRIZE_NOT_RECEIVED, UNKNOWN_COLLAB,
+    UNKNOWN_SIZE,
 };
 use super::models::{ListingChanges, ListingCondition, ListingStatus, NewListing};
 use super::price::ListingPrice;
@@ -117,6 +118,10 @@ fn map_field_errors(result: sqlx::Result<PgQueryResult>) -> ApiResult<()> {
         .map_constraint(
             "listings_collab_exists",
             UNKNOWN_COLLAB.with_field("collabId"),
+        )
+        .map_constraint(
+            "listings_claim_exists",
+            PRIZE_NOT_RECEIVED.with_field("claimId"),
         )
         .map_constraint(
             "listings_claim_unique",

@@ -91,5 +91,6 @@ const useStyles = createStyles(({ colors }) => ({
   tonal: { borderColor: colors.accentMuted, backgroundColor: colors.accentMuted },
   selected: { borderColor: colors.accent, backgroundColor: colors.accent },
   withLeading: { paddingLeft: spacing.sm },
-  label: { flexShrink: 1 },
+  // Tabular figures align the chips of a size list in columns.
+  label: { flexShrink: 1, fontVariant: ['tabular-nums'] },
 }));

@@ -1,7 +1,7 @@
 use chrono::{DateTime, Utc};
 use serde::{Deserialize, Serialize};
 use sqlx::types::Json;
-use utoipa::{IntoParams, ToSchema};
+use utoipa::ToSchema;
 use uuid::Uuid;
 
 use crate::collabs::CollabSummary;
@@ -35,11 +35,4 @@ pub struct NewListingAlert {
 pub struct ListingAlertCriteria {
     pub size: Option<Size>,
     pub max_price_krw: Option<PriceLimit>,
-}
-
-#[derive(Deserialize, IntoParams)]
-#[serde(rename_all = "camelCase")]
-#[into_params(parameter_in = Query)]
-pub struct ListingAlertFilter {
-    pub collab_id: Option<Uuid>,
 }

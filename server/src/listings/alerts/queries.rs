@@ -10,7 +10,6 @@ use crate::pagination::{Cursor, Page};
 pub async fn list_alerts(
     pool: &PgPool,
     user_id: Uuid,
-    collab_id: Option<Uuid>,
     cursor: Cursor,
 ) -> ApiResult<Page<ListingAlert>> {
     let alerts = sqlx::query_as!(
@@ -18,12 +17,11 @@ pub async fn list_alerts(
         r#"SELECT id, describe_collab(collab_id) AS "collab!: _", size, max_price_krw, created_at
            FROM listing_alerts
            WHERE user_id = $1 AND (created_at, id) < ($2, $3)
-               AND ($4::uuid IS NULL OR collab_id = $4) AND can_view_collab(NULL, collab_id)
+               AND can_view_collab(NULL, collab_id)
            ORDER BY created_at DESC, id DESC LIMIT 21"#,
         user_id,
         cursor.key,
         cursor.id,
-        collab_id,
     )
     .fetch_all(pool)
     .await?;

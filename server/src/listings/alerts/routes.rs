@@ -2,28 +2,27 @@ use actix_web::web::{Data, Path};
 use actix_web::{delete, get, post, put};
 use uuid::Uuid;
 
-use super::models::{ListingAlert, ListingAlertCriteria, ListingAlertFilter, NewListingAlert};
+use super::models::{ListingAlert, ListingAlertCriteria, NewListingAlert};
 use super::queries;
 use crate::error::ApiResult;
-use crate::http::{Created, Json, NoContent, Query};
+use crate::http::{Created, Json, NoContent};
 use crate::pagination::{Page, PageQuery};
 use crate::session::Member;
 use crate::state::AppState;
 
 /// Lists the caller's listing alerts, newest first.
 #[utoipa::path(
-    params(ListingAlertFilter, PageQuery),
+    params(PageQuery),
     responses((status = OK, body = Page<ListingAlert>)),
 )]
 #[get("/listing-alerts")]
 pub async fn list_listing_alerts(
     member: Member,
     state: Data<AppState>,
-    Query(filter): Query<ListingAlertFilter>,
     page: PageQuery,
 ) -> ApiResult<Json<Page<ListingAlert>>> {
     let cursor = page.decode_descending()?;
-    queries::list_alerts(&state.pool, member.id, filter.collab_id, cursor)
+    queries::list_alerts(&state.pool, member.id, cursor)
         .await
         .map(Json)
 }

@@ -92,6 +92,16 @@ async fn a_keyword_is_not_a_pattern() {
 }
 
 #[tokio::test]
+async fn a_keyword_of_invisible_characters_lists_each_listing_once() {
+    let (market, _) = spawn_stocked_market().await;
+
+    assert_eq!(
+        list_initials(&market, "q=%E2%80%8B&sort=price_asc").await,
+        "EBCAD"
+    );
+}
+
+#[tokio::test]
 async fn a_new_brand_alias_finds_existing_listings() {
     let (market, _) = spawn_stocked_market().await;
 

@@ -54,6 +54,7 @@ export function FilterSheet({
       <Button
         label={t('common:actions.reset')}
         variant="secondary"
+        style={styles.resetButton}
         onPress={() => form.reset(buildFilterValues(NO_FILTERS))}
       />
       <ApplyButton control={form.control} keyword={keyword} onPress={form.submit} />
@@ -87,5 +88,6 @@ function ApplyButton({ control, keyword, onPress }: ApplyButtonProps): ReactElem
 
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row', gap: spacing.md },
+  resetButton: { minWidth: 92 },
   applyButton: { flex: 1 },
 });
