@@ -174,6 +174,7 @@ BEGIN
         WHEN 'comment' THEN RETURN can_view_comment(viewer_id, target_id);
         WHEN 'listing' THEN RETURN can_view_listing(viewer_id, target_id);
         WHEN 'thread' THEN RETURN can_view_thread(viewer_id, target_id);
+        WHEN 'message' THEN RETURN can_view_message(viewer_id, target_id);
         WHEN 'trade' THEN RETURN can_view_trade(viewer_id, target_id);
         WHEN 'article' THEN RETURN can_view_article(viewer_id, target_id);
     END CASE;

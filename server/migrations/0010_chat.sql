@@ -226,6 +226,7 @@ BEGIN
         'listing', describe_listing_row(listing),
         'isListingAvailable', is_listing_available,
         'isReservedForBuyer', (listing.status = 'reserved' AND listing.reserved_thread_id = thread.id) IS TRUE,
+        'tradeId', (SELECT id FROM trades WHERE listing_id = thread.listing_id AND buyer_id = thread.buyer_id),
         'partner', CASE WHEN partner_status = 'active' THEN describe_user(partner_id) END,
         'partnerStatus', partner_status,
         'lastMessage', (

@@ -31,6 +31,7 @@ pub mod accounts;
 pub mod auth;
 pub mod brands;
 pub mod categories;
+pub mod chat;
 pub mod claims;
 pub mod collabs;
 pub mod draws;
@@ -61,6 +62,7 @@ pub fn configure_routes(routes: &mut ServiceConfig) {
     legal::configure_routes(routes);
     brands::configure_routes(routes);
     categories::configure_routes(routes);
+    chat::configure_routes(routes);
     claims::configure_routes(routes);
     collabs::configure_routes(routes);
     draws::configure_routes(routes);
@@ -91,8 +93,12 @@ fn build_job_registry() -> JobRegistry {
     registry
 }
 
-fn build_socket_handlers() -> SocketHandlers {
+fn build_socket_handlers(
+    state: &Data<AppState>,
+    message_writer: Data<chat::MessageWriter>,
+) -> SocketHandlers {
     let mut handlers = SocketHandlers::default();
+    chat::register_socket_handlers(&mut handlers, state, message_writer);
     notifications::register_socket_handlers(&mut handlers);
     handlers
 }
@@ -108,7 +114,9 @@ pub async fn start_application(
     database::migrate(&config.database_url).await?;
     let state = Data::new(AppState::new(config)?);
 
-    realtime::start_server(listeners.socket, &state, build_socket_handlers()).await?;
+    let message_writer = Data::new(chat::MessageWriter::spawn(state.background_pool.clone()));
+    let socket_handlers = build_socket_handlers(&state, message_writer.clone());
+    realtime::start_server(listeners.socket, &state, socket_handlers).await?;
     jobs::start_workers(&state, build_job_registry()).await?;
     let first_page_loader = Data::new(collabs::FirstPageLoader::spawn(
         state.background_pool.clone(),
@@ -120,6 +128,7 @@ pub async fn start_application(
         routes.app_data(operator.clone());
         routes.app_data(first_page_loader.clone());
         routes.app_data(entry_writer.clone());
+        routes.app_data(message_writer.clone());
         configure_routes(routes);
     })?;
     Ok(Application { state, http_server })

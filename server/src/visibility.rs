@@ -20,6 +20,7 @@ pub enum TargetType {
     Comment,
     Listing,
     Thread,
+    Message,
     Trade,
     Article,
 }

@@ -28,6 +28,8 @@ export function buildListing(overrides: Partial<Listing> = {}): Listing {
     isWonOnTwofold: false,
     wonEvent: null,
     claimId: null,
+    threadId: null,
+    threadCount: 0,
     createdAt: '2026-01-01T00:00:00Z',
     shareUrl: `http://api.test/share/listing/${id}`,
     ...overrides,

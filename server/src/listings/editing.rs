@@ -11,6 +11,7 @@ use super::models::{ListingChanges, ListingCondition, ListingStatus, NewListing}
 use super::price::ListingPrice;
 use super::prizes::require_matching_prize;
 use super::queries::{LockedListing, lock_own_listing};
+use crate::chat::{SystemEvent, add_system_message};
 use crate::collabs::UNKNOWN_CATEGORY;
 use crate::error::{ApiResult, MapConstraint};
 use crate::media::{ImageField, replace_images};
@@ -63,6 +64,13 @@ pub async fn update_listing(
     }
     let updated = lock_own_listing(connection, seller_id, id).await?;
     validate_references(connection, &updated, Some(&previous)).await?;
+    if updated.price_krw != previous.price_krw {
+        let event = SystemEvent::PriceChanged {
+            previous_price_krw: previous.price_krw,
+            price_krw: updated.price_krw,
+        };
+        add_system_message(connection, id, event).await?;
+    }
     Ok(announce_listing(connection, &updated, Some(&previous)).await?)
 }
 

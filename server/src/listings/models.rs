@@ -91,6 +91,10 @@ pub struct Listing {
     #[serde(skip_serializing_if = "Option::is_none")]
     #[schema(nullable = false)]
     pub buyer_id: Option<Uuid>,
+    /// The viewer's thread as a buyer.
+    pub thread_id: Option<Uuid>,
+    /// The number of buyers who are chatting with the seller.
+    pub thread_count: i64,
     pub share_url: String,
 }
 
@@ -144,6 +148,8 @@ pub struct ListingChanges {
 #[serde(rename_all = "camelCase")]
 pub struct ListingStatusChange {
     pub status: ListingStatus,
+    /// With `reserved`: the thread of the buyer for whom the listing is reserved.
+    pub thread_id: Option<Uuid>,
 }
 
 #[derive(Serialize, ToSchema)]

@@ -35,6 +35,10 @@ pub async fn get_listing(pool: &PgPool, viewer_id: Uuid, id: Uuid) -> ApiResult<
                 WHERE claims.id = claim_id) AS "won_event: _",
                CASE WHEN seller_id = $1 THEN claim_id END AS claim_id,
                CASE WHEN $1 IN (seller_id, buyer_id) THEN buyer_id END AS buyer_id,
+               (SELECT id FROM threads WHERE listing_id = $2 AND buyer_id = $1) AS thread_id,
+               (SELECT count(*) FROM threads
+                WHERE listing_id = $2 AND can_view_thread(seller_id, id) AND has_member_message(id)
+               ) AS "thread_count!",
                build_share_url('listing', id) AS "share_url!"
            FROM listings
            WHERE id = $2 AND can_view_listing($1, id)"#,

@@ -7,6 +7,7 @@ use super::editing::PHOTOS;
 use super::errors::LISTING_SOLD;
 use super::models::{ListingStatus, ListingStatusChange};
 use super::queries::lock_own_listing;
+use crate::chat::{SystemEvent, add_system_message, announce_reservation};
 use crate::error::ApiResult;
 use crate::media::release_images;
 use crate::notifications::{stop_fan_outs, withdraw_notifications};
@@ -25,10 +26,21 @@ pub async fn set_status(
     if listing.status == ListingStatus::Sold {
         return Err(LISTING_SOLD);
     }
+    let thread_id = change
+        .thread_id
+        .filter(|_| change.status == ListingStatus::Reserved);
+    match change.status {
+        ListingStatus::Active => {
+            add_system_message(connection, id, SystemEvent::BackOnSale).await?
+        }
+        ListingStatus::Reserved => announce_reservation(connection, id, thread_id).await?,
+        ListingStatus::Sold => add_system_message(connection, id, SystemEvent::Sold).await?,
+    }
     sqlx::query!(
-        "UPDATE listings SET status = $2 WHERE id = $1",
+        "UPDATE listings SET status = $2, reserved_thread_id = $3 WHERE id = $1",
         id,
         change.status as ListingStatus,
+        thread_id,
     )
     .execute(connection)
     .await?;
@@ -42,6 +54,7 @@ pub async fn delete_listing(
 ) -> ApiResult<()> {
     lock_own_listing(connection, seller_id, id).await?;
     erase_listings(connection, &[id]).await?;
+    add_system_message(connection, id, SystemEvent::ListingDeleted).await?;
     stop_fan_outs(connection, id).await?;
     Ok(withdraw_notifications(connection, id).await?)
 }

@@ -40,15 +40,16 @@ impl SocketHandlers {
     pub fn add_event<Request, Reply, F>(
         &mut self,
         event: &'static str,
-        handler: fn(SocketContext, Request) -> F,
+        handler: impl Fn(SocketContext, Request) -> F + Send + Sync + 'static,
     ) where
         Request: DeserializeOwned + Send + 'static,
         Reply: Serialize,
         F: Future<Output = ApiResult<Reply>> + Send + 'static,
     {
         let handle_json = move |context, payload| {
+            let call = parse_value(payload).map(|request| handler(context, request));
             async move {
-                let reply = handler(context, parse_value(payload)?).await?;
+                let reply = call?.await?;
                 Ok(serde_json::to_value(reply).context("cannot serialize the acknowledgement")?)
             }
             .boxed()
@@ -65,13 +66,14 @@ impl SocketHandlers {
     pub fn add_listener<Payload, F>(
         &mut self,
         channel: &'static str,
-        handler: fn(Data<AppState>, Payload) -> F,
+        handler: impl Fn(Data<AppState>, Payload) -> F + Send + Sync + 'static,
     ) where
         Payload: DeserializeOwned + Send + 'static,
         F: Future<Output = anyhow::Result<()>> + Send + 'static,
     {
         let handle_json = move |state, payload: String| {
-            async move { handler(state, serde_json::from_str(&payload)?).await }.boxed()
+            let call = serde_json::from_str(&payload).map(|payload| handler(state, payload));
+            async move { call?.await }.boxed()
         };
         self.listeners.push((channel, Box::new(handle_json)));
     }

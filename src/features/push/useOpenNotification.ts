@@ -17,6 +17,8 @@ const TARGET_ROUTES: Record<TargetType, string> = {
   trade: '/trades',
   // A comment has no screen; notifications about one target its post.
   comment: '/notifications',
+  // Notifications about a message target its thread.
+  message: '/threads',
 };
 
 /** A target type that a later server version adds opens the list. */

@@ -19,7 +19,7 @@ use super::{Mailbox, TestClient, TestDatabase};
 
 pub const SESSION_SECRET: &str = "a-session-secret-for-tests-only!";
 
-/// An app opens at most three pools of five connections and three listeners, so five apps fit
+/// An app opens at most three pools of five connections and four listeners, so five apps fit
 /// PostgreSQL's default limit of 100 connections.
 static RUNNING_APPS: Semaphore = Semaphore::const_new(5);
 

@@ -2,6 +2,7 @@
 
 mod app;
 mod catalog;
+mod chat;
 mod client;
 mod database;
 mod events;
@@ -18,6 +19,7 @@ mod wait;
 
 pub use app::*;
 pub use catalog::*;
+pub use chat::*;
 pub use client::*;
 pub use database::*;
 pub use events::*;

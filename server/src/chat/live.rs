@@ -1,0 +1,157 @@
+//! Delivery to connected apps. PostgreSQL publishes each change of a thread to every server process
+//! on commit; each process then emits to its own sockets.
+
+use std::collections::{HashMap, HashSet};
+use std::time::{Duration, Instant};
+
+use actix_web::web::Data;
+use serde::Deserialize;
+use sqlx::PgPool;
+use sqlx::types::Json;
+use tokio::sync::mpsc::{UnboundedReceiver, UnboundedSender, unbounded_channel};
+use uuid::Uuid;
+
+use super::models::{Message, Thread};
+use crate::realtime::SocketHandlers;
+use crate::state::AppState;
+
+/// Its payload is an array of [`ThreadChange`]. The SQL function `advance_threads` also names it.
+pub const CHANGES_CHANNEL: &str = "threads_changed";
+/// The pause after a round of `thread:update` events, as a multiple of the round's duration.
+const UPDATE_PAUSE_FACTOR: u32 = 9;
+const MAX_UPDATE_PAUSE: Duration = Duration::from_secs(1);
+
+/// The messages from `after_sequence + 1` to `last_sequence` are new. A read adds none.
+#[derive(Deserialize)]
+#[serde(rename_all = "camelCase")]
+struct ThreadChange {
+    thread_id: Uuid,
+    user_ids: [Uuid; 2],
+    after_sequence: i32,
+    last_sequence: i32,
+}
+
+/// A connected participant whose copy of the thread is outdated.
+#[derive(PartialEq, Eq, Hash)]
+struct PendingUpdate {
+    thread_id: Uuid,
+    user_id: Uuid,
+}
+
+pub fn start_delivery(handlers: &mut SocketHandlers, state: &Data<AppState>) {
+    let (update_queue, receiver) = unbounded_channel();
+    let updates = emit_queued_updates(state.clone(), receiver);
+    state
+        .tasks
+        .spawn(state.shutdown.clone().run_until_cancelled_owned(updates));
+    handlers.add_listener(CHANGES_CHANNEL, move |state, changes| {
+        deliver_changes(state, update_queue.clone(), changes)
+    });
+}
+
+/// Emits `message:new` in sequence order, and queues `thread:update`.
+async fn deliver_changes(
+    state: Data<AppState>,
+    update_queue: UnboundedSender<PendingUpdate>,
+    mut changes: Vec<ThreadChange>,
+) -> anyhow::Result<()> {
+    let realtime = &state.realtime;
+    let sockets_by_thread: HashMap<_, _> = changes
+        .iter()
+        .map(|change| {
+            (
+                change.thread_id,
+                realtime.find_local_sockets(&change.user_ids),
+            )
+        })
+        .collect();
+    changes.retain(|change| {
+        change.after_sequence < change.last_sequence
+            && !sockets_by_thread[&change.thread_id].is_empty()
+    });
+    for Json(message) in load_new_messages(&state.background_pool, &changes).await? {
+        for socket in &sockets_by_thread[&message.thread_id] {
+            socket.emit("message:new", &message);
+        }
+    }
+    for (thread_id, sockets) in sockets_by_thread {
+        for user_id in sockets.into_iter().map(|socket| socket.user_id) {
+            update_queue.send(PendingUpdate { thread_id, user_id })?;
+        }
+    }
+    Ok(())
+}
+
+/// Checks no visibility: the writer has just done so.
+async fn load_new_messages(
+    pool: &PgPool,
+    changes: &[ThreadChange],
+) -> sqlx::Result<Vec<Json<Message>>> {
+    if changes.is_empty() {
+        return Ok(Vec::new());
+    }
+    let (thread_ids, after_sequences, last_sequences): (Vec<Uuid>, Vec<i32>, Vec<i32>) = changes
+        .iter()
+        .map(|change| {
+            (
+                change.thread_id,
+                change.after_sequence,
+                change.last_sequence,
+            )
+        })
+        .collect();
+    sqlx::query_scalar!(
+        r#"SELECT added.message AS "message!: Json<Message>"
+           FROM unnest($1::uuid[], $2::integer[], $3::integer[])
+                   AS change (thread_id, after_sequence, last_sequence),
+               LATERAL (
+                   SELECT sequence, describe_message_row(messages) AS message FROM messages
+                   WHERE thread_id = change.thread_id
+                       AND sequence > after_sequence AND sequence <= last_sequence
+                   OFFSET 0
+               ) AS added
+           ORDER BY added.sequence"#,
+        &thread_ids,
+        &after_sequences,
+        &last_sequences,
+    )
+    .fetch_all(pool)
+    .await
+}
+
+/// A `thread:update` is a snapshot, so the changes that queue during a pause share one. The pause
+/// is a few milliseconds on an idle server, and leaves the database to the messages on a busy one.
+async fn emit_queued_updates(state: Data<AppState>, mut queue: UnboundedReceiver<PendingUpdate>) {
+    let mut updates = Vec::new();
+    while queue.recv_many(&mut updates, usize::MAX).await > 0 {
+        let started_at = Instant::now();
+        if let Err(error) = emit_updates(&state, updates.drain(..).collect()).await {
+            tracing::error!(%error, "failed to emit thread:update");
+        }
+        let pause = started_at.elapsed() * UPDATE_PAUSE_FACTOR;
+        tokio::time::sleep(pause.min(MAX_UPDATE_PAUSE)).await;
+    }
+}
+
+async fn emit_updates(state: &AppState, updates: HashSet<PendingUpdate>) -> sqlx::Result<()> {
+    let (thread_ids, user_ids): (Vec<Uuid>, Vec<Uuid>) = updates
+        .iter()
+        .map(|update| (update.thread_id, update.user_id))
+        .unzip();
+    let rows = sqlx::query!(
+        r#"SELECT user_id AS "user_id!", describe_thread(user_id, threads) AS "thread!: Json<Thread>"
+           FROM unnest($1::uuid[], $2::uuid[]) AS pending (thread_id, user_id)
+           JOIN threads ON threads.id = thread_id
+           WHERE can_view_thread(user_id, thread_id)"#,
+        &thread_ids,
+        &user_ids,
+    )
+    .fetch_all(&state.background_pool)
+    .await?;
+    for row in rows {
+        for socket in state.realtime.find_local_sockets(&[row.user_id]) {
+            socket.emit("thread:update", &row.thread);
+        }
+    }
+    Ok(())
+}
