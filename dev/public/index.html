@@ -18,6 +18,10 @@
       #root {
         display: flex;
       }
+      /* A multiline input grows with its text on phones. */
+      textarea {
+        field-sizing: content;
+      }
       /* Focusing an input while a sheet slides in must not scroll the sheet container. */
       [role='dialog'] > div {
         overflow: clip !important;

@@ -37,7 +37,8 @@ export function FormPhotoView({ photo, label, onPress, style }: FormPhotoViewPro
   );
 }
 
-function DraftImage({ fileName }: DraftPhoto): ReactElement {
+/** Fills its parent. */
+export function DraftImage({ fileName }: DraftPhoto): ReactElement {
   const { photoFiles } = useServices();
   const { data: url } = useQuery({
     queryKey: ['draft-photo-uri', fileName],

@@ -1,4 +1,6 @@
 export const forms = {
+  excessCharacters_one: '{{count, number}} character over the limit of {{max, number}}',
+  excessCharacters_other: '{{count, number}} characters over the limit of {{max, number}}',
   errors: {
     required: 'Fill this in to continue.',
     selectionRequired: 'Choose one to continue.',

@@ -1,6 +1,9 @@
 import type { Translation } from '@/i18n/types';
 
 export const forms: Translation<'forms'> = {
+  excessCharacters_one: '{{max, number}}자까지 보낼 수 있어요. {{count, number}}자를 줄여 주세요.',
+  excessCharacters_other:
+    '{{max, number}}자까지 보낼 수 있어요. {{count, number}}자를 줄여 주세요.',
   errors: {
     required: '내용을 입력해 주세요.',
     selectionRequired: '항목을 선택해 주세요.',
