@@ -133,6 +133,7 @@ macro_rules! fetch_positions {
 
 /// Reads listings in sort order. With a keyword it stops after 500 rows, enough for a common one.
 /// The subquery's `LIMIT`, even a null one, keeps the visibility check above any sort.
+/// The index scan starts at the cursor, so its price is clamped to the price range.
 async fn scan_sort_index(
     connection: &mut PgConnection,
     request: &ScanRequest<'_>,
@@ -146,7 +147,7 @@ async fn scan_sort_index(
            FROM (
                SELECT * FROM listings
                WHERE matches_listing_filters(listings, $3, $4, $5, $6, $7, $8)
-                   AND follows_listing_cursor(listings, $9, $10, $11, $12)
+                   AND follows_listing_cursor(listings, $9, $10, least(greatest($11, $6 - 1), $7 + 1), $12)
                ORDER BY
                    CASE $9 WHEN 'newest' THEN created_at END DESC,
                    CASE $9 WHEN 'price_desc' THEN price_krw END DESC,

@@ -56,7 +56,7 @@ export function useListingQuery(id: string): UseQueryResult<Listing> {
   });
 }
 
-/** The previous results stay while those of a new `query` load. */
+/** Only the unfiltered list is cached for offline use. */
 export function useListingList(
   query: NonNullable<ListListingsData['query']>,
 ): CursorList<ListingCard> {
@@ -65,7 +65,6 @@ export function useListingList(
   );
   return useCursorList({
     ...listListingsInfiniteOptions({ query }),
-    placeholderData: keepPreviousData,
     meta: { persist: isUnfiltered },
   });
 }

@@ -60,6 +60,16 @@ async fn applies_each_filter() {
 }
 
 #[tokio::test]
+async fn a_price_range_includes_both_bounds_in_each_price_sort() {
+    let (market, _) = spawn_stocked_market().await;
+
+    for (sort, expected) in [("price_asc", "BCA"), ("price_desc", "ACB")] {
+        let query = format!("minPrice=100000&maxPrice=250000&sort={sort}");
+        assert_eq!(list_initials(&market, &query).await, expected);
+    }
+}
+
+#[tokio::test]
 async fn blank_parameters_filter_nothing() {
     let (market, _) = spawn_stocked_market().await;
     let query = "q=&collabId=&categoryId=&size=&minPrice=&maxPrice=&status=&sort=";
