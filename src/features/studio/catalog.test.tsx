@@ -137,7 +137,11 @@ describe('collabs', () => {
 
   test('an unpublished collab can be published again', async () => {
     const { collab } = await openOwnCollab({});
-    api.on('unpublishCollab', () => ({ ...collab, status: 'unpublished', publishedAt: null }));
+    api.on('unpublishCollab', () => ({
+      ...collab,
+      status: 'unpublished' as const,
+      publishedAt: null,
+    }));
 
     await pressButton('More');
     await pressButton('Unpublish');

@@ -42,7 +42,7 @@ export const categories: Translation<'studio'>['categories'] = {
 
 export const roles: Translation<'studio'>['roles'] = {
   title: '권한',
-  summary: '스튜디오를 쓰는 사람과 맡은 일',
+  summary: '운영진과 담당 업무',
   add: '운영진 추가',
   edit: '권한 수정',
   save: '권한 저장',
