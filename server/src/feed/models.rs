@@ -3,6 +3,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use crate::collabs::CollabCard;
+use crate::posts::PostCard;
 
 #[derive(Serialize, ToSchema)]
 pub struct FeedItem {
@@ -16,4 +17,5 @@ pub struct FeedItem {
 #[serde(tag = "type", rename_all = "snake_case")]
 pub enum FeedContent {
     Collab { collab: CollabCard },
+    Post { post: PostCard },
 }

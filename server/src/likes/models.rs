@@ -8,12 +8,14 @@ use crate::visibility::TargetType;
 #[serde(rename_all = "snake_case")]
 pub enum LikeTargetType {
     Collab,
+    Post,
 }
 
 impl From<LikeTargetType> for TargetType {
     fn from(target_type: LikeTargetType) -> Self {
         match target_type {
             LikeTargetType::Collab => Self::Collab,
+            LikeTargetType::Post => Self::Post,
         }
     }
 }

@@ -30,6 +30,8 @@ pub async fn unlike_target(
     state: Data<AppState>,
     target: Path<LikeTarget>,
 ) -> ApiResult<NoContent> {
-    queries::delete_like(&state.pool, member.id, target.id).await?;
+    let mut transaction = state.pool.begin().await?;
+    queries::delete_like(&mut transaction, member.id, &target).await?;
+    transaction.commit().await?;
     Ok(NoContent)
 }

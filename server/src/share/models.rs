@@ -14,6 +14,7 @@ pub enum ShareTargetType {
     Collab,
     Listing,
     Event,
+    Post,
 }
 
 #[derive(Deserialize, IntoParams)]

@@ -14,6 +14,7 @@ pub async fn find_preview(
         ShareTargetType::Collab => find_collab_preview(pool, target.id).await,
         ShareTargetType::Listing => find_listing_preview(pool, target.id).await,
         ShareTargetType::Event => find_event_preview(pool, target.id).await,
+        ShareTargetType::Post => find_post_preview(pool, target.id).await,
     }
 }
 
@@ -59,6 +60,18 @@ async fn find_listing_preview(pool: &PgPool, id: Uuid) -> sqlx::Result<Option<Sh
         r#"SELECT title, concat_ws(' · ', to_char(price_krw, 'FM"₩"999,999,999'), size, area) AS "description!",
                'listings/' || id AS "app_path!", describe_image(image_ids[1]) AS "image: _"
            FROM listings WHERE id = $1 AND can_view_listing(NULL, id)"#,
+        id,
+    )
+    .fetch_optional(pool)
+    .await
+}
+
+async fn find_post_preview(pool: &PgPool, id: Uuid) -> sqlx::Result<Option<SharePreview>> {
+    sqlx::query_as!(
+        SharePreview,
+        r#"SELECT describe_user(author_id) ->> 'nickname' AS "title!", caption AS description,
+               'posts/' || id AS "app_path!", describe_image(image_ids[1]) AS "image: _"
+           FROM posts WHERE id = $1 AND can_view_post(NULL, id)"#,
         id,
     )
     .fetch_optional(pool)
