@@ -8,9 +8,12 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 
+import { HeartBurst } from '@/components/ui/HeartBurst';
 import { getAspectRatio, Photo, type PhotoSource } from '@/components/ui/Photo';
 import { showPhotoViewer } from '@/components/ui/PhotoViewer';
+import { useDoublePress } from '@/components/ui/useDoublePress';
 import { createStyles } from '@/theme/createStyles';
 import { radii, spacing } from '@/theme/tokens';
 
@@ -20,6 +23,8 @@ import { radii, spacing } from '@/theme/tokens';
  */
 const MIN_TOP_ANCHORED_RATIO = 3 / 4;
 
+const HEART_BURST_TIMING = { duration: 800, easing: Easing.linear };
+
 /** True inside the hero of a HeroScreen, whose sheet covers the carousel's bottom edge. */
 export const IsInHeroContext = createContext(false);
 
@@ -27,11 +32,18 @@ interface PhotoCarouselProps {
   photos: readonly PhotoSource[];
   /** Replaces the default, which opens the full-screen viewer. */
   onPhotoPress?: (index: number) => void;
+  /** Runs on a double tap, which also shows a heart. */
+  onLike?: () => void;
   /** Sets the dimensions. By default the carousel fills its parent. */
   style?: StyleProp<ViewStyle>;
 }
 
-export function PhotoCarousel({ photos, onPhotoPress, style }: PhotoCarouselProps): ReactElement {
+export function PhotoCarousel({
+  photos,
+  onPhotoPress,
+  onLike,
+  style,
+}: PhotoCarouselProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const isInHero = use(IsInHeroContext);
@@ -39,6 +51,20 @@ export function PhotoCarousel({ photos, onPhotoPress, style }: PhotoCarouselProp
   const [layout, setLayout] = useState({ width: 0, height: 0 });
   const [activeIndex, setActiveIndex] = useState(0);
   const pageWidth = layout.width || windowWidth;
+  const heartProgress = useSharedValue(0);
+
+  function playHeartBurst(): void {
+    heartProgress.set(0);
+    heartProgress.set(withTiming(1, HEART_BURST_TIMING));
+  }
+
+  const registerPress = useDoublePress(
+    onLike &&
+      ((): void => {
+        playHeartBurst();
+        onLike();
+      }),
+  );
 
   function handlePress(index: number): void {
     if (onPhotoPress) onPhotoPress(index);
@@ -65,7 +91,7 @@ export function PhotoCarousel({ photos, onPhotoPress, style }: PhotoCarouselProp
             key={index}
             role="button"
             aria-label={t('photoPosition', { position: index + 1, total: photos.length })}
-            onPress={() => handlePress(index)}
+            onPress={() => registerPress(() => handlePress(index))}
             style={{ width: pageWidth, height: layout.height }}
           >
             {/* Only the current page and the adjacent ones hold a decoded image. */}
@@ -80,6 +106,7 @@ export function PhotoCarousel({ photos, onPhotoPress, style }: PhotoCarouselProp
           </Pressable>
         ))}
       </ScrollView>
+      {onLike && <HeartBurst progress={heartProgress} />}
       {photos.length > 1 && (
         <View style={[styles.dots, { bottom: spacing.sm + (isInHero ? radii.sheet : 0) }]}>
           {photos.map((_, index) => (

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView } from 'react-native';
 
 import { useBottomClearance } from '@/components/ui/bottomClearance';
@@ -11,6 +11,7 @@ interface ScreenScrollProps {
   gap?: number;
   /** Enables pull to refresh. */
   onRefresh?: () => Promise<unknown>;
+  ref?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -18,6 +19,7 @@ interface ScreenScrollProps {
 export function ScreenScroll({
   gap = spacing.sectionGap,
   onRefresh,
+  ref,
   children,
 }: ScreenScrollProps): ReactElement {
   const styles = useScreenStyles();
@@ -25,7 +27,9 @@ export function ScreenScroll({
   const refreshControl = useRefreshControl(onRefresh);
   return (
     <ScrollView
+      ref={ref}
       refreshControl={refreshControl}
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.scrollContent, { gap, paddingBottom }]}
     >

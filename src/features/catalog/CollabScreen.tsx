@@ -16,6 +16,7 @@ import { useCollabFooter } from '@/features/catalog/useCollabFooter';
 import { useCollabQuery } from '@/features/collabs/queries';
 import { LikeButton } from '@/features/likes/LikeButton';
 import { CollabListingsSection } from '@/features/market/CollabListingsSection';
+import { CollabPostsSection } from '@/features/posts/CollabPostsSection';
 import { useRefreshEntity } from '@/query/useRefreshEntity';
 import { radii, spacing } from '@/theme/tokens';
 
@@ -25,6 +26,7 @@ const HERO_ASPECT_RATIO = 0.96;
 const SECTIONS: ComponentType<{ collab: Collab }>[] = [
   CollabOverview,
   CollabDetails,
+  CollabPostsSection,
   CollabListingsSection,
 ];
 

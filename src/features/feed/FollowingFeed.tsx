@@ -7,11 +7,14 @@ import { CollabCard, CollabCardSkeleton } from '@/features/collabs/CollabCard';
 import { EmptyFeedView } from '@/features/feed/EmptyFeedView';
 import { FollowedBrandsRail } from '@/features/feed/FollowedBrandsRail';
 import { useFollowingFeed } from '@/features/feed/queries';
+import { PostCard } from '@/features/posts/PostCard';
 
 function renderFeedItem(item: FeedItem): ReactElement {
   switch (item.type) {
     case 'collab':
       return <CollabCard collab={item.collab} />;
+    case 'post':
+      return <PostCard post={item.post} />;
   }
 }
 

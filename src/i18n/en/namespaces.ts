@@ -11,6 +11,7 @@ import { likes } from '@/i18n/en/likes';
 import { market } from '@/i18n/en/market';
 import { notifications } from '@/i18n/en/notifications';
 import { photos } from '@/i18n/en/photos';
+import { posts } from '@/i18n/en/posts';
 import { profile } from '@/i18n/en/profile';
 import { settings } from '@/i18n/en/settings';
 import { shell } from '@/i18n/en/shell';
@@ -30,6 +31,7 @@ export const en = {
   market,
   notifications,
   photos,
+  posts,
   profile,
   settings,
   shell,

@@ -11,6 +11,7 @@ import { likes } from '@/i18n/ko/likes';
 import { market } from '@/i18n/ko/market';
 import { notifications } from '@/i18n/ko/notifications';
 import { photos } from '@/i18n/ko/photos';
+import { posts } from '@/i18n/ko/posts';
 import { profile } from '@/i18n/ko/profile';
 import { settings } from '@/i18n/ko/settings';
 import { shell } from '@/i18n/ko/shell';
@@ -31,6 +32,7 @@ export const ko: Translations = {
   market,
   notifications,
   photos,
+  posts,
   profile,
   settings,
   shell,

@@ -1,0 +1,1 @@
+export { CollabPostsScreen as default } from '@/features/posts/CollabPostsScreen';

@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { PostCard } from '@/api/generated/types.gen';
+import { showActionMenu, type MenuAction } from '@/components/ui/ActionMenu';
+import { confirmAction } from '@/components/ui/Confirmation';
+import { IconButton } from '@/components/ui/IconButton';
+import { useCurrentUser } from '@/features/auth/SessionProvider';
+import { useDeletePostMutation } from '@/features/posts/queries';
+import { useIsOnline } from '@/query/online';
+import { useServices } from '@/services/ServicesContext';
+
+interface PostMenuProps {
+  post: PostCard;
+  onDeleted?: () => void;
+}
+
+function useAuthorActions({ post, onDeleted }: PostMenuProps): MenuAction[] {
+  const { t } = useTranslation(['posts', 'common']);
+  const disabled = !useIsOnline();
+  const deletion = useDeletePostMutation();
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: t('deletion.title'),
+      message: t('deletion.message'),
+      confirmLabel: t('common:actions.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) deletion.mutate({ path: { id: post.id } }, { onSuccess: onDeleted });
+  }
+
+  return [
+    {
+      label: t('menu.edit'),
+      icon: Pencil,
+      disabled,
+      onPress: () => router.push(`/posts/${post.id}/edit`),
+    },
+    {
+      label: t('menu.delete'),
+      icon: Trash,
+      disabled,
+      isDestructive: true,
+      onPress: confirmDeletion,
+    },
+  ];
+}
+
+export function PostMenuButton({ post, onDeleted }: PostMenuProps): ReactElement {
+  const { t } = useTranslation(['posts', 'common']);
+  const services = useServices();
+  const isAuthor = useCurrentUser().id === post.authorId;
+  const authorActions = useAuthorActions({ post, onDeleted });
+  const title = t('postBy', { nickname: post.author.nickname });
+  const shareAction: MenuAction = {
+    label: t('common:actions.share'),
+    icon: Share,
+    disabled: post.isHidden,
+    onPress: () => services.shareLink({ title, url: post.shareUrl }),
+  };
+  const actions = isAuthor ? [shareAction, ...authorActions] : [shareAction];
+
+  return (
+    <IconButton
+      icon={Ellipsis}
+      label={t('menu.open')}
+      onPress={() => showActionMenu({ actions })}
+    />
+  );
+}
