@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 
 const syncListeners = new Set<() => void>();
 
@@ -16,25 +16,39 @@ export function getServerTime(): number {
   return Math.round(clockOriginMs + performance.now());
 }
 
+/** Calls `listener` at each multiple of `intervalMs` and after each sync. Returns the unsubscribe function. */
+function subscribeToTicks(intervalMs: number, listener: () => void): () => void {
+  let timer: ReturnType<typeof setTimeout>;
+  function scheduleTick(): void {
+    timer = setTimeout(handleTick, intervalMs - (getServerTime() % intervalMs));
+  }
+  function handleTick(): void {
+    clearTimeout(timer);
+    scheduleTick();
+    listener();
+  }
+  scheduleTick();
+  syncListeners.add(handleTick);
+  return () => {
+    clearTimeout(timer);
+    syncListeners.delete(handleTick);
+  };
+}
+
+function subscribeToSeconds(listener: () => void): () => void {
+  return subscribeToTicks(1000, listener);
+}
+
 /** `getServerTime()`, updated at each multiple of `intervalMs` and after each sync. */
 export function useServerTime(intervalMs: number): number {
   const [time, setTime] = useState(getServerTime);
-  useEffect(() => {
-    let timer: ReturnType<typeof setTimeout>;
-    function scheduleUpdate(): void {
-      timer = setTimeout(updateTime, intervalMs - (getServerTime() % intervalMs));
-    }
-    function updateTime(): void {
-      clearTimeout(timer);
-      setTime(getServerTime());
-      scheduleUpdate();
-    }
-    scheduleUpdate();
-    syncListeners.add(updateTime);
-    return () => {
-      clearTimeout(timer);
-      syncListeners.delete(updateTime);
-    };
-  }, [intervalMs]);
+  useEffect(() => subscribeToTicks(intervalMs, () => setTime(getServerTime())), [intervalMs]);
   return time;
+}
+
+/** Evaluates `selectValue` every second, and re-renders only when its result changes. */
+export function useServerTimeSelector<Value extends string | number | boolean | null | undefined>(
+  selectValue: (serverTime: number) => Value,
+): Value {
+  return useSyncExternalStore(subscribeToSeconds, () => selectValue(getServerTime()));
 }

@@ -26,6 +26,13 @@ export function countKoreaDays(start: Instant, end: Instant): number {
   return differenceInCalendarDays(end, start, IN_KOREA);
 }
 
+/** `D-3` or `D-Day`, by calendar days in Korea. Null from `deadline` on. */
+export function formatDday(deadline: Instant, now: Instant): string | null {
+  if (new Date(now) >= new Date(deadline)) return null;
+  const dayCount = countKoreaDays(now, deadline);
+  return dayCount === 0 ? 'D-Day' : `D-${dayCount}`;
+}
+
 /** `14:02`, in Korea time. */
 export function formatTime(instant: Instant): string {
   return format(instant, 'HH:mm', IN_KOREA);

@@ -13,6 +13,7 @@ import { useBrandQuery } from '@/features/brands/queries';
 import { BrandCollabs } from '@/features/catalog/BrandCollabs';
 import { BrandProfile } from '@/features/catalog/BrandProfile';
 import { useCollabList } from '@/features/collabs/queries';
+import { BrandEventsSection } from '@/features/events/LinkedEventsSection';
 import { useRefreshEntity } from '@/query/useRefreshEntity';
 import { fixedColors } from '@/theme/colors';
 import { spacing } from '@/theme/tokens';
@@ -20,7 +21,7 @@ import { spacing } from '@/theme/tokens';
 const COVER_ASPECT_RATIO = 1.75;
 
 /** The sections above the collabs, in display order. */
-const SECTIONS: ComponentType<{ brand: Brand }>[] = [BrandProfile];
+const SECTIONS: ComponentType<{ brand: Brand }>[] = [BrandProfile, BrandEventsSection];
 
 export function BrandScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();

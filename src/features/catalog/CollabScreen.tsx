@@ -14,6 +14,7 @@ import { CollabOverview } from '@/features/catalog/CollabOverview';
 import { useRecordCollabView } from '@/features/catalog/queries';
 import { useCollabFooter } from '@/features/catalog/useCollabFooter';
 import { useCollabQuery } from '@/features/collabs/queries';
+import { CollabEventsSection } from '@/features/events/LinkedEventsSection';
 import { LikeButton } from '@/features/likes/LikeButton';
 import { CollabListingsSection } from '@/features/market/CollabListingsSection';
 import { CollabPostsSection } from '@/features/posts/CollabPostsSection';
@@ -25,6 +26,7 @@ const HERO_ASPECT_RATIO = 0.96;
 /** In display order. A section returns null when it has nothing to show. */
 const SECTIONS: ComponentType<{ collab: Collab }>[] = [
   CollabOverview,
+  CollabEventsSection,
   CollabDetails,
   CollabPostsSection,
   CollabListingsSection,

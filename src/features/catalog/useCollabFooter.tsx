@@ -1,6 +1,8 @@
+import { router } from 'expo-router';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Bell from 'lucide-react-native/icons/bell';
 import BellRing from 'lucide-react-native/icons/bell-ring';
+import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +12,7 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { playHaptic } from '@/components/ui/haptics';
 import { useReminderMutation } from '@/features/catalog/queries';
 import { useIsReleased } from '@/features/collabs/labels';
+import { useCollabEventLabel } from '@/features/collabs/useCollabEventLabel';
 import { useDeviceReminder } from '@/features/push/useDeviceReminder';
 import { useIsOnline } from '@/query/online';
 import { useServices } from '@/services/ServicesContext';
@@ -25,7 +28,18 @@ export function useCollabFooter(collab: Collab): ReactElement | null {
     firesAt: collab.releaseAt,
     title: collab.title,
   });
-  const mainButton = collab.shopUrl !== null && <ShopButton url={collab.shopUrl} />;
+  const { currentEvent, shopUrl } = collab;
+  const eventLabel = useCollabEventLabel(currentEvent);
+  const mainButton =
+    currentEvent && eventLabel ? (
+      <Button
+        label={eventLabel}
+        icon={Ticket}
+        onPress={() => router.push(`/events/${currentEvent.id}`)}
+      />
+    ) : (
+      shopUrl !== null && <ShopButton url={shopUrl} />
+    );
   if (isReleased && !mainButton) return null;
   return (
     <ButtonRow>

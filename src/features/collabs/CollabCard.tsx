@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,6 +14,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { formatPartnerNames } from '@/features/collabs/labels';
 import { ReleaseLine } from '@/features/collabs/ReleaseLine';
+import { useCollabEventLabel } from '@/features/collabs/useCollabEventLabel';
 import { LikeButton } from '@/features/likes/LikeButton';
 import { radii, sizes, spacing } from '@/theme/tokens';
 
@@ -27,6 +29,7 @@ interface CollabCardProps {
 /** The full-width card of a feed. */
 export function CollabCard({ collab, isPreview = false }: CollabCardProps): ReactElement {
   const { t } = useTranslation('collabs');
+  const eventLabel = useCollabEventLabel(collab.currentEvent);
   const avatars = collab.partners.map(({ logo, name }) => ({ photo: logo, name }));
   return (
     <View>
@@ -46,6 +49,7 @@ export function CollabCard({ collab, isPreview = false }: CollabCardProps): Reac
           </Scrim>
           <View style={styles.badges}>
             {collab.isLimited && <Badge label={t('limited')} tone="photoLight" />}
+            {eventLabel !== null && <Badge label={eventLabel} icon={Ticket} tone="solid" />}
           </View>
         </Photo>
       </Pressable>

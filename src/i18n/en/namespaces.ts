@@ -3,6 +3,7 @@ import { brands } from '@/i18n/en/brands';
 import { collabs } from '@/i18n/en/collabs';
 import { common } from '@/i18n/en/common';
 import { discover } from '@/i18n/en/discover';
+import { events } from '@/i18n/en/events';
 import { feed } from '@/i18n/en/feed';
 import { follows } from '@/i18n/en/follows';
 import { forms } from '@/i18n/en/forms';
@@ -23,6 +24,7 @@ export const en = {
   collabs,
   common,
   discover,
+  events,
   feed,
   follows,
   forms,

@@ -3,6 +3,7 @@ import { brands } from '@/i18n/ko/brands';
 import { collabs } from '@/i18n/ko/collabs';
 import { common } from '@/i18n/ko/common';
 import { discover } from '@/i18n/ko/discover';
+import { events } from '@/i18n/ko/events';
 import { feed } from '@/i18n/ko/feed';
 import { follows } from '@/i18n/ko/follows';
 import { forms } from '@/i18n/ko/forms';
@@ -24,6 +25,7 @@ export const ko: Translations = {
   collabs,
   common,
   discover,
+  events,
   feed,
   follows,
   forms,

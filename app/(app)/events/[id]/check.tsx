@@ -1,0 +1,1 @@
+export { DrawCheckScreen as default } from '@/features/events/verification/DrawCheckScreen';

@@ -1,0 +1,109 @@
+import { setStringAsync } from 'expo-clipboard';
+import { router } from 'expo-router';
+import Copy from 'lucide-react-native/icons/copy';
+import PartyPopper from 'lucide-react-native/icons/party-popper';
+import Truck from 'lucide-react-native/icons/truck';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Claim } from '@/api/generated/types.gen';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { showToast } from '@/components/ui/Toast';
+import type { ClaimProps } from '@/features/events/claim/claimProps';
+import { ClaimSteps } from '@/features/events/claim/ClaimSteps';
+import { AddressRow, PickupLocationRow } from '@/features/events/claim/PrizeTerms';
+import { TicketCard } from '@/features/events/detail/TicketCard';
+import { useClaimStatus } from '@/features/events/phase';
+import { joinDetails } from '@/features/market/labels';
+import { useFormat } from '@/i18n/useFormat';
+
+/** What the winner needs in each claim status: the pickup code, the address or the tracking number. */
+export function ClaimDetails({ event, claim }: ClaimProps): ReactElement | null {
+  const { t } = useTranslation('events');
+  const { formatDateTime } = useFormat();
+  const status = useClaimStatus(claim);
+  if (status === 'declined') {
+    return <Notice title={t('statuses.declined')} message={t('claim.declinedMessage')} />;
+  }
+  if (status === 'expired') {
+    const message =
+      claim.expiryReason ?? t('claim.expiredMessage', { date: formatDateTime(claim.claimBy) });
+    return <Notice tone="warning" title={t('statuses.expired')} message={message} />;
+  }
+  if (status === 'pending') {
+    return claim.isPromotion ? (
+      <Notice tone="success" icon={PartyPopper} message={t('result.promoted')} />
+    ) : null;
+  }
+  return (
+    <>
+      <ClaimSteps event={event} claim={claim} />
+      {claim.pickupCode !== null && (
+        <>
+          <TicketCard
+            label={t('claim.pickupCode')}
+            code={claim.pickupCode}
+            size={claim.size}
+            hint={t('claim.pickupCodeHint')}
+          />
+          <PickupLocationRow event={event} />
+        </>
+      )}
+      <DeliveryCard claim={claim} />
+    </>
+  );
+}
+
+function DeliveryCard({ claim }: { claim: Claim }): ReactElement | null {
+  const { t } = useTranslation('events', { keyPrefix: 'claim' });
+  const { delivery, trackingNumber } = claim;
+  if (!delivery && !trackingNumber) return null;
+
+  async function copyText(text: string): Promise<void> {
+    await setStringAsync(text);
+    showToast({ message: t('copied'), tone: 'success' });
+  }
+
+  return (
+    <Card>
+      {!!trackingNumber && (
+        <ListRow
+          isCompact
+          leading={<Icon icon={Truck} tone="secondary" />}
+          title={trackingNumber}
+          subtitle={t('trackingNumber')}
+          action={
+            <IconButton
+              icon={Copy}
+              label={t('copyTrackingNumber')}
+              variant="secondary"
+              size="small"
+              onPress={() => copyText(trackingNumber)}
+            />
+          }
+        />
+      )}
+      {delivery && (
+        <AddressRow
+          address={[delivery.address, delivery.addressDetail, delivery.postalCode]
+            .filter(Boolean)
+            .join(', ')}
+          details={joinDetails(delivery.recipientName, delivery.phone)}
+        />
+      )}
+      {claim.status === 'claimed' && (
+        <Button
+          label={t('editTitle')}
+          variant="secondary"
+          size="small"
+          onPress={() => router.push(`/events/${claim.eventId}/claim`)}
+        />
+      )}
+    </Card>
+  );
+}
