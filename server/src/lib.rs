@@ -44,8 +44,10 @@ pub mod legal;
 pub mod likes;
 pub mod listings;
 pub mod posts;
+pub mod reviews;
 pub mod service;
 pub mod share;
+pub mod trades;
 pub mod users;
 
 use actix_web::web::Data;
@@ -76,6 +78,8 @@ pub fn configure_routes(routes: &mut ServiceConfig) {
     likes::configure_routes(routes);
     listings::configure_routes(routes);
     posts::configure_routes(routes);
+    reviews::configure_routes(routes);
+    trades::configure_routes(routes);
     service::configure_routes(routes);
     notifications::configure_routes(routes);
     push::configure_routes(routes);
@@ -92,6 +96,7 @@ fn build_job_registry() -> JobRegistry {
     idempotency::register_jobs(&mut registry);
     auth::register_jobs(&mut registry);
     listings::register_jobs(&mut registry);
+    trades::register_jobs(&mut registry);
     media::register_jobs(&mut registry);
     notifications::register_jobs(&mut registry);
     registry

@@ -3,13 +3,14 @@ import type { Listing, ListingAlert } from '@/api/generated/types.gen';
 import { buildCollab, sneakersCategory } from './catalog';
 import { buildId } from './id';
 import { buildImage } from './image';
+import { buildTrustProfile } from './trade';
 
 export function buildListing(overrides: Partial<Listing> = {}): Listing {
   const { id = buildId(), sellerId = buildId(), collab = null } = overrides;
   return {
     id,
     sellerId,
-    seller: { id: sellerId, nickname: 'jun.archive', avatar: null },
+    seller: buildTrustProfile({ id: sellerId }),
     collab,
     collabId: collab?.id ?? null,
     categoryId: sneakersCategory.id,
@@ -28,6 +29,8 @@ export function buildListing(overrides: Partial<Listing> = {}): Listing {
     isWonOnTwofold: false,
     wonEvent: null,
     claimId: null,
+    tradeId: null,
+    priceHistory: null,
     threadId: null,
     threadCount: 0,
     createdAt: '2026-01-01T00:00:00Z',

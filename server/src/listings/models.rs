@@ -7,7 +7,8 @@ use uuid::Uuid;
 use super::price::ListingPrice;
 use crate::collabs::CollabSummary;
 use crate::media::Image;
-use crate::users::models::UserSummary;
+use crate::reviews::TrustProfile;
+use crate::trades::PriceHistory;
 use crate::validation::{List, Patch, Text};
 
 type Title = Text<1, 80>;
@@ -77,11 +78,14 @@ pub struct Listing {
     #[schema(value_type = ListingCard)]
     pub card: Json<ListingCard>,
     pub description: String,
-    #[schema(value_type = UserSummary)]
-    pub seller: Json<UserSummary>,
+    #[schema(value_type = TrustProfile)]
+    pub seller: Json<TrustProfile>,
     /// Null while the linked collab is not published.
     #[schema(value_type = Option<CollabSummary>)]
     pub collab: Option<Json<CollabSummary>>,
+    /// The trades of the linked collab.
+    #[schema(value_type = Option<PriceHistory>)]
+    pub price_history: Option<Json<PriceHistory>>,
     /// The event in which the seller won the item.
     #[schema(value_type = Option<WonEvent>)]
     pub won_event: Option<Json<WonEvent>>,
@@ -91,6 +95,8 @@ pub struct Listing {
     #[serde(skip_serializing_if = "Option::is_none")]
     #[schema(nullable = false)]
     pub buyer_id: Option<Uuid>,
+    /// Null except for those two parties.
+    pub trade_id: Option<Uuid>,
     /// The viewer's thread as a buyer.
     pub thread_id: Option<Uuid>,
     /// The number of buyers who are chatting with the seller.

@@ -28,13 +28,15 @@ pub async fn get_listing(pool: &PgPool, viewer_id: Uuid, id: Uuid) -> ApiResult<
         r#"SELECT describe_listing_card($1, listings)
                    || jsonb_build_object('photos', describe_images(image_ids)) AS "card!: _",
                description,
-               describe_user(seller_id) AS "seller!: _",
+               describe_trust_profile(seller_id) AS "seller!: _",
                describe_collab(collab_id) AS "collab: _",
+               describe_price_history($1, collab_id) AS "price_history: _",
                (SELECT jsonb_build_object('id', events.id, 'title', events.title)
                 FROM claims JOIN events ON events.id = event_id
                 WHERE claims.id = claim_id) AS "won_event: _",
                CASE WHEN seller_id = $1 THEN claim_id END AS claim_id,
                CASE WHEN $1 IN (seller_id, buyer_id) THEN buyer_id END AS buyer_id,
+               (SELECT id FROM trades WHERE listing_id = $2 AND can_view_trade($1, id)) AS trade_id,
                (SELECT id FROM threads WHERE listing_id = $2 AND buyer_id = $1) AS thread_id,
                (SELECT count(*) FROM threads
                 WHERE listing_id = $2 AND can_view_thread(seller_id, id) AND has_member_message(id)

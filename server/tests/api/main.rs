@@ -22,3 +22,4 @@ mod media;
 mod notifications;
 mod realtime;
 mod share;
+mod trades;

@@ -14,6 +14,7 @@ mod media;
 mod peer;
 mod response;
 mod socket;
+mod trades;
 mod users;
 mod wait;
 
@@ -30,6 +31,7 @@ pub use peer::*;
 pub use response::*;
 pub use serde_json::{Value, json};
 pub use socket::*;
+pub use trades::*;
 pub use users::*;
 pub use uuid::Uuid;
 pub use wait::*;
