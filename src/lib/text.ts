@@ -15,3 +15,8 @@ export function getInitial(name: string): string {
   const [firstGrapheme = ''] = splitGraphemes(normalizeText(name));
   return firstGrapheme.toUpperCase();
 }
+
+/** `265 · Like new · Mapo-gu`, without the absent parts. */
+export function joinDetails(...details: (string | false | null)[]): string {
+  return details.filter(Boolean).join(' · ');
+}

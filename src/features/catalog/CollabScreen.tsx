@@ -18,6 +18,7 @@ import { CollabEventsSection } from '@/features/events/LinkedEventsSection';
 import { LikeButton } from '@/features/likes/LikeButton';
 import { CollabListingsSection } from '@/features/market/CollabListingsSection';
 import { CollabPostsSection } from '@/features/posts/CollabPostsSection';
+import { CollabPriceSection } from '@/features/trades/prices/CollabPriceSection';
 import { useRefreshEntity } from '@/query/useRefreshEntity';
 import { radii, spacing } from '@/theme/tokens';
 
@@ -29,6 +30,7 @@ const SECTIONS: ComponentType<{ collab: Collab }>[] = [
   CollabEventsSection,
   CollabDetails,
   CollabPostsSection,
+  CollabPriceSection,
   CollabListingsSection,
 ];
 

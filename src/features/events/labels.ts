@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Claim, EventSummary } from '@/api/generated/types.gen';
-import { joinDetails } from '@/features/market/labels';
+import { joinDetails } from '@/lib/text';
 import { useFormat } from '@/i18n/useFormat';
 
 interface EventLabels {

@@ -24,11 +24,6 @@ export function listSizes(categories: readonly Category[]): string[] {
   return [...new Set([...categories.flatMap((category) => category.sizes), OTHER_SIZE])];
 }
 
-/** `265 · Like new · Mapo-gu`, without the absent parts. */
-export function joinDetails(...details: (string | false | null)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
-
 export function useListingLabels(): ListingLabels {
   const { t } = useTranslation('market');
 

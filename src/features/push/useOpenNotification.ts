@@ -14,7 +14,7 @@ const TARGET_ROUTES: Record<TargetType, string> = {
   listing: '/listings/[id]',
   thread: '/threads/[id]',
   article: '/articles/[id]',
-  trade: '/trades',
+  trade: '/trades/[id]',
   // A comment has no screen; notifications about one target its post.
   comment: '/notifications',
   // Notifications about a message target its thread.

@@ -14,9 +14,11 @@ import { notifications } from '@/i18n/en/notifications';
 import { photos } from '@/i18n/en/photos';
 import { posts } from '@/i18n/en/posts';
 import { profile } from '@/i18n/en/profile';
+import { reviews } from '@/i18n/en/reviews';
 import { settings } from '@/i18n/en/settings';
 import { shell } from '@/i18n/en/shell';
 import { studio } from '@/i18n/en/studio';
+import { trades } from '@/i18n/en/trades';
 
 export const en = {
   auth,
@@ -35,7 +37,9 @@ export const en = {
   photos,
   posts,
   profile,
+  reviews,
   settings,
   shell,
   studio,
+  trades,
 };

@@ -14,9 +14,11 @@ import { notifications } from '@/i18n/ko/notifications';
 import { photos } from '@/i18n/ko/photos';
 import { posts } from '@/i18n/ko/posts';
 import { profile } from '@/i18n/ko/profile';
+import { reviews } from '@/i18n/ko/reviews';
 import { settings } from '@/i18n/ko/settings';
 import { shell } from '@/i18n/ko/shell';
 import { studio } from '@/i18n/ko/studio';
+import { trades } from '@/i18n/ko/trades';
 import type { Translations } from '@/i18n/types';
 
 export const ko: Translations = {
@@ -36,7 +38,9 @@ export const ko: Translations = {
   photos,
   posts,
   profile,
+  reviews,
   settings,
   shell,
   studio,
+  trades,
 };

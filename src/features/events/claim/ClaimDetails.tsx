@@ -19,7 +19,7 @@ import { ClaimSteps } from '@/features/events/claim/ClaimSteps';
 import { AddressRow, PickupLocationRow } from '@/features/events/claim/PrizeTerms';
 import { TicketCard } from '@/features/events/detail/TicketCard';
 import { useClaimStatus } from '@/features/events/phase';
-import { joinDetails } from '@/features/market/labels';
+import { joinDetails } from '@/lib/text';
 import { useFormat } from '@/i18n/useFormat';
 
 /** What the winner needs in each claim status: the pickup code, the address or the tracking number. */

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { Thumbnail } from '@/components/ui/Thumbnail';
 import type { ClaimProps } from '@/features/events/claim/claimProps';
 import { useEventLabels } from '@/features/events/labels';
-import { joinDetails } from '@/features/market/labels';
+import { joinDetails } from '@/lib/text';
 import { spacing } from '@/theme/tokens';
 
 /** The prize being claimed, above a claim form. */

@@ -12,7 +12,7 @@ import { EventRow, EventRowSkeleton } from '@/features/events/cards/EventRow';
 import { useEventLabels } from '@/features/events/labels';
 import { isForfeited, useClaimStatus, useEventPhase } from '@/features/events/phase';
 import { useEntryList } from '@/features/events/queries';
-import { joinDetails } from '@/features/market/labels';
+import { joinDetails } from '@/lib/text';
 import { useFormat } from '@/i18n/useFormat';
 import { spacing } from '@/theme/tokens';
 

@@ -11,7 +11,7 @@ import { Thumbnail } from '@/components/ui/Thumbnail';
 import { useEventLabels } from '@/features/events/labels';
 import { isForfeited, useClaimStatus } from '@/features/events/phase';
 import { useEntryList } from '@/features/events/queries';
-import { joinDetails } from '@/features/market/labels';
+import { joinDetails } from '@/lib/text';
 
 /** Links to the member's most urgent win that needs action. Renders nothing without one. */
 export function WinBanner(): ReactElement | null {

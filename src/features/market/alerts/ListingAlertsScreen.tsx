@@ -18,7 +18,8 @@ import {
   useDeleteAlertMutation,
   useListingAlertList,
 } from '@/features/market/alerts/queries';
-import { joinDetails, useListingLabels } from '@/features/market/labels';
+import { useListingLabels } from '@/features/market/labels';
+import { joinDetails } from '@/lib/text';
 import { useIsOnline } from '@/query/online';
 
 interface SheetState {

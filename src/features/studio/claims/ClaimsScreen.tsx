@@ -20,7 +20,7 @@ import { useClaimActions } from '@/features/studio/claims/useClaimActions';
 import { OwnEventScreen } from '@/features/studio/events/OwnEventScreen';
 import { useEventStatisticsQuery } from '@/features/studio/events/queries';
 import { NoMatchesView } from '@/features/studio/shared/NoMatchesView';
-import { PromptSheet, type Prompt } from '@/features/studio/shared/PromptSheet';
+import { PromptSheet, type Prompt } from '@/components/form/PromptSheet';
 import { StatusFilter } from '@/features/studio/shared/StatusFilter';
 import { formatNumber } from '@/lib/numbers';
 import { useIsOnline } from '@/query/online';

@@ -4,7 +4,7 @@ import { limits } from '@/api/generated/limits.gen';
 import type { ManagedClaim } from '@/api/generated/types.gen';
 import { confirmAction } from '@/components/ui/Confirmation';
 import { useExpireClaimMutation, useFulfillClaimMutation } from '@/features/studio/claims/queries';
-import type { Prompt } from '@/features/studio/shared/PromptSheet';
+import type { Prompt } from '@/components/form/PromptSheet';
 
 export type ClaimActions = Record<
   'markSent' | 'editTracking' | 'markPickedUp' | 'expireClaim',

@@ -15,7 +15,7 @@ import { goBack } from '@/components/ui/goBack';
 import { IconButton } from '@/components/ui/IconButton';
 import { canEditEvent } from '@/features/studio/events/canEditEvent';
 import { useCancelEventMutation, useDeleteEventMutation } from '@/features/studio/events/queries';
-import { PromptSheet, type Prompt } from '@/features/studio/shared/PromptSheet';
+import { PromptSheet, type Prompt } from '@/components/form/PromptSheet';
 import { useIsOnline } from '@/query/online';
 
 export function EventHeaderActions({ event }: { event: EventDetail }): ReactElement {

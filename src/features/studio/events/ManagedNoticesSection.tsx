@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { useCreateNoticeMutation } from '@/features/studio/events/queries';
-import { PromptSheet, type Prompt } from '@/features/studio/shared/PromptSheet';
+import { PromptSheet, type Prompt } from '@/components/form/PromptSheet';
 import { useFormat } from '@/i18n/useFormat';
 import { useIsOnline } from '@/query/online';
 

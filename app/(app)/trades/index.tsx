@@ -1,0 +1,1 @@
+export { MyTradesScreen as default } from '@/features/trades/MyTradesScreen';

@@ -1,0 +1,116 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Review } from '@/api/generated/types.gen';
+import { Avatar } from '@/components/ui/Avatar';
+import { Notice } from '@/components/ui/Notice';
+import { Pressable } from '@/components/ui/Pressable';
+import { Text } from '@/components/ui/Text';
+import { TextLink } from '@/components/ui/TextLink';
+import { useCurrentUser } from '@/features/auth/SessionProvider';
+import { openReviews } from '@/features/reviews/openReviews';
+import { Stars } from '@/features/reviews/Stars';
+import { useFormat } from '@/i18n/useFormat';
+import { joinDetails } from '@/lib/text';
+import { useIsOnline } from '@/query/online';
+import { createStyles } from '@/theme/createStyles';
+import { radii, sizes, spacing } from '@/theme/tokens';
+
+interface ReviewItemProps {
+  review: Review;
+  onReply: (review: Review) => void;
+  showsListingTitle?: boolean;
+}
+
+export function ReviewItem({
+  review,
+  onReply,
+  showsListingTitle = false,
+}: ReviewItemProps): ReactElement {
+  const { t } = useTranslation('reviews');
+  const styles = useStyles();
+  const isOnline = useIsOnline();
+  const { comment, listingTitle, reply } = review;
+  const canReply = useCurrentUser().id === review.toUserId && reply === null;
+  return (
+    <View style={styles.review}>
+      <ReviewHeader review={review} />
+      {comment !== null && <Text selectable>{comment}</Text>}
+      {showsListingTitle && listingTitle !== null && (
+        <Text variant="caption" tone="secondary" numberOfLines={1}>
+          {listingTitle}
+        </Text>
+      )}
+      {review.isHidden && <Notice tone="warning" icon={EyeOff} message={t('hidden')} />}
+      {reply && (
+        <View style={styles.reply}>
+          <Text variant="captionStrong" tone="secondary">
+            {t(`reply.toAuthorRole.${review.authorRole}`)}
+          </Text>
+          <Text variant="label" selectable>
+            {reply.body}
+          </Text>
+        </View>
+      )}
+      {canReply && (
+        <TextLink
+          label={t('reply.action')}
+          disabled={!isOnline}
+          onPress={() => onReply(review)}
+          style={styles.replyLink}
+        />
+      )}
+    </View>
+  );
+}
+
+/** Opens the author's own reviews, by which a reader can judge the author. */
+function ReviewHeader({ review }: { review: Review }): ReactElement {
+  const { t } = useTranslation('reviews');
+  const styles = useStyles();
+  const { formatRelativeTime } = useFormat();
+  const { author } = review;
+  const name = author?.nickname ?? t('anonymous');
+  return (
+    <Pressable
+      feedback="fade"
+      disabled={!author}
+      onPress={() => author && openReviews(author.id)}
+      style={styles.header}
+    >
+      <Avatar photo={author?.avatar} name={name} size={40} />
+      <View style={styles.labels}>
+        <Text variant="bodyStrong" numberOfLines={1}>
+          {name}
+        </Text>
+        <View style={styles.details}>
+          <Stars rating={review.rating} />
+          <Text variant="caption" tone="secondary">
+            {joinDetails(t(`role.${review.authorRole}`), formatRelativeTime(review.createdAt))}
+          </Text>
+        </View>
+      </View>
+    </Pressable>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  review: { gap: spacing.sm },
+  header: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  labels: { flex: 1 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  reply: {
+    gap: spacing.xxs,
+    padding: spacing.md,
+    borderRadius: radii.input,
+    backgroundColor: colors.surfaceMuted,
+  },
+  replyLink: { alignSelf: 'flex-start', alignItems: 'flex-start', marginVertical: -10 },
+}));

@@ -1,0 +1,46 @@
+import { differenceInDays } from 'date-fns/differenceInDays';
+import { getYear } from 'date-fns/getYear';
+import { useTranslation } from 'react-i18next';
+
+import type { Trade, TrustProfile } from '@/api/generated/types.gen';
+import { useServerTime } from '@/api/serverClock';
+import { useFormat } from '@/i18n/useFormat';
+import { koreaTimeZone } from '@/lib/dates';
+import { joinDetails } from '@/lib/text';
+
+const CLOCK_INTERVAL_MS = 60_000;
+
+/** A younger account shows its join day, because the year alone would overstate its age. */
+const YOUNG_ACCOUNT_DAYS = 90;
+
+interface TrustLabels {
+  /** `23 trades · 21 people · since 2026` */
+  formatTradeRecord: (profile: TrustProfile) => string;
+  /** `13 days left to review` */
+  formatReviewTimeLeft: (trade: Trade) => string;
+}
+
+export function useTrustLabels(): TrustLabels {
+  const { t } = useTranslation('reviews');
+  const { formatDate } = useFormat();
+  const now = useServerTime(CLOCK_INTERVAL_MS);
+
+  function formatJoinDate(createdAt: string): string {
+    return differenceInDays(now, createdAt) < YOUNG_ACCOUNT_DAYS
+      ? t('trust.sinceDate', { date: formatDate(createdAt) })
+      : t('trust.sinceYear', { year: getYear(createdAt, { in: koreaTimeZone }) });
+  }
+
+  return {
+    formatTradeRecord: ({ tradeCount, tradePartnerCount, createdAt }) =>
+      joinDetails(
+        tradeCount > 0 ? t('trust.tradeCount', { count: tradeCount }) : t('trust.noTrades'),
+        tradeCount > 0 && t('trust.partnerCount', { count: tradePartnerCount }),
+        formatJoinDate(createdAt),
+      ),
+    formatReviewTimeLeft: ({ reviewDeadline }) => {
+      const count = differenceInDays(reviewDeadline, now);
+      return count > 0 ? t('daysLeft', { count }) : t('lastDay');
+    },
+  };
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Collab } from '@/api/generated/types.gen';
+import { Divider } from '@/components/ui/Divider';
+import { InfoRow } from '@/components/ui/InfoRow';
+import { Section } from '@/components/ui/Section';
+import { useListingLabels } from '@/features/market/labels';
+import { PriceChart } from '@/features/trades/prices/PriceChart';
+import { usePriceHistoryQuery } from '@/features/trades/queries';
+import { useFormat } from '@/i18n/useFormat';
+import { formatWon } from '@/lib/numbers';
+import { joinDetails } from '@/lib/text';
+
+const LISTED_TRADE_COUNT = 3;
+
+export function CollabPriceSection({ collab }: { collab: Collab }): ReactElement | null {
+  const { t } = useTranslation('trades');
+  const { formatDate } = useFormat();
+  const { formatSize, formatCondition } = useListingLabels();
+  const { data: history } = usePriceHistoryQuery(collab.id);
+  if (!history?.medianPriceKrw) return null;
+  const latestPoints = history.points.slice(-LISTED_TRADE_COUNT).reverse();
+  return (
+    <Section
+      title={t('prices.title')}
+      subtitle={t('prices.summary', { count: history.tradeCount, median: history.medianPriceKrw })}
+    >
+      <PriceChart history={history} />
+      <Divider />
+      <View>
+        {latestPoints.map(({ completedAt, size, condition, priceKrw }, index) => (
+          <InfoRow
+            key={index}
+            label={joinDetails(
+              formatDate(completedAt),
+              formatSize(size),
+              formatCondition(condition),
+            )}
+            value={formatWon(priceKrw)}
+          />
+        ))}
+      </View>
+    </Section>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { limits } from '@/api/generated/limits.gen';
+import { StatRow } from '@/components/ui/StatRow';
+import { Text } from '@/components/ui/Text';
+import { usePriceHistoryQuery } from '@/features/trades/queries';
+import { formatWon } from '@/lib/numbers';
+import { spacing } from '@/theme/tokens';
+
+const PRICE_STEP = limits.NewListing.priceKrw.multipleOf;
+
+interface PriceGuideProps {
+  collabId: string;
+  onSelect: (priceKrw: number) => void;
+}
+
+/** The lowest, median and highest recent price of a collab, each a button. */
+export function PriceGuide({ collabId, onSelect }: PriceGuideProps): ReactElement | null {
+  const { t } = useTranslation('trades');
+  const { data: history } = usePriceHistoryQuery(collabId);
+  if (!history?.medianPriceKrw) return null;
+  const prices = history.points.map((point) => point.priceKrw);
+  const suggestions = [
+    { name: 'lowest', priceKrw: Math.min(...prices) },
+    // The median of an even number of prices can lie between two valid prices.
+    { name: 'median', priceKrw: Math.round(history.medianPriceKrw / PRICE_STEP) * PRICE_STEP },
+    { name: 'highest', priceKrw: Math.max(...prices) },
+  ] as const;
+  return (
+    <View style={styles.guide}>
+      <StatRow
+        stats={suggestions.map(({ name, priceKrw }) => ({
+          label: t(`prices.guide.${name}`),
+          value: formatWon(priceKrw),
+          onPress: () => onSelect(priceKrw),
+        }))}
+      />
+      <Text variant="caption" tone="secondary">
+        {t('prices.guide.hint', { count: prices.length })}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  guide: { gap: spacing.sm, paddingTop: spacing.md },
+});
