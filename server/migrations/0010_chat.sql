@@ -65,8 +65,15 @@ RETURN json_build_object(
     'lastSequence', (thread).last_sequence
 );
 
+-- The messages that closely follow an unread notification share that notification.
+CREATE FUNCTION is_chat_notification_due(notified_at timestamptz) RETURNS boolean
+LANGUAGE sql STABLE
+RETURN notified_at IS NULL OR notified_at <= now() - interval '5 seconds';
+
 -- Moves threads to their new messages, and publishes the change to every server process. A read
 -- position at the end of a thread moves past the participant's own messages and system messages.
+-- A transaction must not update a thread again: that rechecks its foreign keys, which locks the
+-- listing after the thread and can deadlock with an edit of the listing.
 CREATE FUNCTION advance_threads() RETURNS trigger
 LANGUAGE plpgsql AS $$
 DECLARE
@@ -83,7 +90,13 @@ BEGIN
                 THEN added.max_sequence ELSE buyer_read_sequence END,
             seller_read_sequence = CASE
                 WHEN seller_read_sequence = last_sequence AND array_position(sender_ids, buyer_id) IS NULL
-                THEN added.max_sequence ELSE seller_read_sequence END
+                THEN added.max_sequence ELSE seller_read_sequence END,
+            buyer_notified_at = CASE
+                WHEN seller_id = ANY (sender_ids) AND is_chat_notification_due(buyer_notified_at)
+                THEN now() ELSE buyer_notified_at END,
+            seller_notified_at = CASE
+                WHEN buyer_id = ANY (sender_ids) AND is_chat_notification_due(seller_notified_at)
+                THEN now() ELSE seller_notified_at END
         FROM (
             SELECT thread_id, min(sequence) AS min_sequence, max(sequence) AS max_sequence,
                 max(created_at) AS created_at, array_agg(sender_id) AS sender_ids

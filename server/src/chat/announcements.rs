@@ -41,15 +41,11 @@ pub async fn notify_recipients(
     connection: &mut PgConnection,
     messages: &[(&Message, Uuid)],
 ) -> sqlx::Result<()> {
-    if messages.is_empty() {
-        return Ok(());
-    }
     let notifications = messages
         .iter()
         .filter_map(|&(message, recipient_id)| Some((build_notification(message)?, recipient_id)))
         .collect();
-    send_notifications(connection, notifications).await?;
-    store_notification_times(connection, messages).await
+    send_notifications(connection, notifications).await
 }
 
 /// Warns the members who exchanged messages with `suspended_user_id` in the last 30 days.
@@ -103,30 +99,4 @@ async fn send_notifications(
         .map(|(notification, user_id)| (notification, *user_id))
         .collect();
     notify_each(connection, &entries).await
-}
-
-async fn store_notification_times(
-    connection: &mut PgConnection,
-    messages: &[(&Message, Uuid)],
-) -> sqlx::Result<()> {
-    let (thread_ids, recipient_ids): (Vec<Uuid>, Vec<Uuid>) = messages
-        .iter()
-        .map(|(message, recipient_id)| (message.thread_id, *recipient_id))
-        .unzip();
-    sqlx::query!(
-        "UPDATE threads SET
-             buyer_notified_at = CASE WHEN buyer_id = ANY (user_ids) THEN now() ELSE buyer_notified_at END,
-             seller_notified_at = CASE WHEN seller_id = ANY (user_ids) THEN now() ELSE seller_notified_at END
-         FROM (
-             SELECT thread_id, array_agg(user_id) AS user_ids
-             FROM unnest($1::uuid[], $2::uuid[]) AS recipient (thread_id, user_id)
-             GROUP BY thread_id
-         ) AS notified
-         WHERE id = thread_id",
-        &thread_ids,
-        &recipient_ids,
-    )
-    .execute(connection)
-    .await?;
-    Ok(())
 }

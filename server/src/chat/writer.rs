@@ -166,7 +166,7 @@ impl LockedThread {
 }
 
 /// Locks in ID order, so that the batches of two processes cannot deadlock. It omits threads across
-/// a block. The messages within 5 seconds of an unread notification share that notification.
+/// a block.
 async fn lock_threads(
     connection: &mut PgConnection,
     batch: &[PendingMessage],
@@ -180,8 +180,8 @@ async fn lock_threads(
                    WHERE users.id = ANY (ARRAY[buyer_id, seller_id])
                        AND (status = 'suspended' OR deleted_at IS NOT NULL)
                ) AS "are_participants_active!",
-               (buyer_notified_at > now() - interval '5 seconds') IS NOT TRUE AS "buyer_needs_notification!",
-               (seller_notified_at > now() - interval '5 seconds') IS NOT TRUE AS "seller_needs_notification!"
+               is_chat_notification_due(buyer_notified_at) AS "buyer_needs_notification!",
+               is_chat_notification_due(seller_notified_at) AS "seller_needs_notification!"
            FROM threads
            WHERE id = ANY ($1) AND NOT is_blocked(buyer_id, seller_id)
            ORDER BY id

@@ -9,6 +9,7 @@ mod accounts;
 mod auth;
 mod brands;
 mod categories;
+mod chat;
 mod collabs;
 mod events;
 mod feed;
