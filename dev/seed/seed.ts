@@ -1,6 +1,7 @@
 import type { Stack } from '../stack/stack';
 import { seedAccounts } from './accounts';
 import { seedBrands } from './brands';
+import { seedThreads } from './chat';
 import { seedCollabs } from './collabs';
 import { SeedContext, type SeedIds } from './context';
 import { seedEvents } from './events';
@@ -20,6 +21,7 @@ export async function runSeed(stack: Stack): Promise<SeedIds> {
   await seedCollabLikes(context);
   await seedEvents(context);
   await seedListings(context);
+  await seedThreads(context);
   await markOldNotificationsRead(context);
   return context.ids;
 }

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useSession } from '@/features/auth/SessionProvider';
+import { ChatHost } from '@/features/chat/ChatHost';
 import { PushHost } from '@/features/push/PushHost';
 import { useLanguageSync } from '@/features/settings/useLanguageSync';
 import { guardStudioRoute } from '@/navigation/StudioGuard';
@@ -17,6 +18,7 @@ export function SignedInLayout(): ReactElement | null {
   return (
     <SocketProvider credentials={credentials}>
       <Stack screenOptions={{ headerShown: false }} screenLayout={guardStudioRoute} />
+      <ChatHost />
       <PushHost />
     </SocketProvider>
   );

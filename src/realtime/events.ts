@@ -1,7 +1,9 @@
-import type { Notification } from '@/api/generated/types.gen';
+import type { Message, NewMessage, Notification, Thread } from '@/api/generated/types.gen';
 
 /** The payload of each event that the server emits. */
 export interface ServerEvents {
+  'message:new': Message;
+  'thread:update': Thread;
   'notification:new': Notification;
   'notification:update': Record<string, never>;
 }
@@ -9,4 +11,9 @@ export interface ServerEvents {
 /** The payload and the acknowledged result of each event that the app emits. */
 export interface ClientEvents {
   'thread:join': { payload: { threadId: string }; result: { lastSequence: number } };
+  'message:send': { payload: NewMessage; result: Message };
+  'message:read': {
+    payload: { threadId: string; sequence: number };
+    result: { readSequence: number };
+  };
 }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { Wordmark } from '@/components/ui/Wordmark';
+import { ChatsButton } from '@/features/chat/ChatsButton';
 import { CollabsFeed } from '@/features/feed/CollabsFeed';
 import { FollowingFeed } from '@/features/feed/FollowingFeed';
 import { useLiveFeeds } from '@/features/feed/useLiveFeeds';
@@ -18,7 +19,15 @@ export function HomeScreen(): ReactElement {
   const [feedName, setFeedName] = useState<(typeof FEED_NAMES)[number]>('collabs');
   useLiveFeeds();
   return (
-    <TabScreen title={<Wordmark />} actions={<NotificationBell />}>
+    <TabScreen
+      title={<Wordmark />}
+      actions={
+        <>
+          <ChatsButton />
+          <NotificationBell />
+        </>
+      }
+    >
       <View style={styles.toolbar}>
         <SegmentedControl
           options={FEED_NAMES.map((value) => ({ value, label: t(value) }))}

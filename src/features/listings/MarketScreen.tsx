@@ -14,6 +14,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { TextLink } from '@/components/ui/TextLink';
 import { useAndroidBack } from '@/components/ui/useAndroidBack';
+import { ChatsButton } from '@/features/chat/ChatsButton';
 import { ListingBrowser } from '@/features/market/browse/ListingBrowser';
 import { useMarketLinks } from '@/features/market/useMarketLinks';
 import { useSearchText } from '@/lib/useSearchText';
@@ -68,6 +69,7 @@ function MarketActions({ onSearch }: { onSearch: () => void }): ReactElement {
   return (
     <>
       <IconButton icon={Search} label={t('browse.search')} onPress={onSearch} />
+      <ChatsButton />
       <IconButton
         icon={Menu}
         label={t('menu')}

@@ -15,6 +15,8 @@ export const market = {
     worn: 'Visible wear or flaws.',
   },
   size: { any: 'Any size', free: 'One size', other: 'Other' },
+  threadCount_one: '{{count, number}} chat',
+  threadCount_other: '{{count, number}} chats',
   saveCount_one: '{{count, number}} save',
   saveCount_other: '{{count, number}} saves',
   previousPrice: 'Was {{price, won}}',

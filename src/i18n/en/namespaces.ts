@@ -1,5 +1,6 @@
 import { auth } from '@/i18n/en/auth';
 import { brands } from '@/i18n/en/brands';
+import { chat } from '@/i18n/en/chat';
 import { collabs } from '@/i18n/en/collabs';
 import { common } from '@/i18n/en/common';
 import { discover } from '@/i18n/en/discover';
@@ -23,6 +24,7 @@ import { trades } from '@/i18n/en/trades';
 export const en = {
   auth,
   brands,
+  chat,
   collabs,
   common,
   discover,

@@ -17,6 +17,8 @@ export const market: Translation<'market'> = {
     worn: '눈에 띄는 사용감이나 하자가 있어요.',
   },
   size: { any: '모든 사이즈', free: '프리', other: '기타' },
+  threadCount_one: '채팅 {{count, number}}',
+  threadCount_other: '채팅 {{count, number}}',
   saveCount_one: '저장 {{count, number}}',
   saveCount_other: '저장 {{count, number}}',
   previousPrice: '이전 가격 {{price, won}}',

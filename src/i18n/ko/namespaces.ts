@@ -1,5 +1,6 @@
 import { auth } from '@/i18n/ko/auth';
 import { brands } from '@/i18n/ko/brands';
+import { chat } from '@/i18n/ko/chat';
 import { collabs } from '@/i18n/ko/collabs';
 import { common } from '@/i18n/ko/common';
 import { discover } from '@/i18n/ko/discover';
@@ -24,6 +25,7 @@ import type { Translations } from '@/i18n/types';
 export const ko: Translations = {
   auth,
   brands,
+  chat,
   collabs,
   common,
   discover,

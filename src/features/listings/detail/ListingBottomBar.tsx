@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { StartChatButton } from '@/features/chat/StartChatButton';
 import type { ListingSectionProps } from '@/features/listings/detail/sectionProps';
 import { SaveButton } from '@/features/market/SaveButton';
 import { formatWon } from '@/lib/numbers';
@@ -45,7 +46,7 @@ function MainAction({ listing, sellerActions }: ListingSectionProps): ReactEleme
     return (
       <Button label={markSold.label} disabled={markSold.disabled} onPress={markSold.onPress} />
     );
-  if (listing.status === 'active') return null;
+  if (listing.status === 'active' || listing.threadId) return <StartChatButton listing={listing} />;
   return (
     <Text variant="button" tone="secondary" align="right">
       {t(`status.${listing.status}`)}

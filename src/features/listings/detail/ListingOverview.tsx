@@ -19,7 +19,7 @@ export function ListingOverview({ listing, sellerActions }: ListingSectionProps)
   const { t } = useTranslation('market');
   const { formatSize, formatCondition } = useListingLabels();
   const { formatRelativeTime } = useFormat();
-  const { title, status, saveCount } = listing;
+  const { title, status, saveCount, threadCount } = listing;
   return (
     <View style={styles.overview}>
       <View style={styles.badges}>
@@ -37,6 +37,7 @@ export function ListingOverview({ listing, sellerActions }: ListingSectionProps)
             listing.area,
             formatRelativeTime(listing.createdAt),
             saveCount > 0 && t('saveCount', { count: saveCount }),
+            threadCount > 0 && t('threadCount', { count: threadCount }),
           )}
         </Text>
       </View>

@@ -13,6 +13,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { PhotoCarousel } from '@/components/ui/PhotoCarousel';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useCurrentUser } from '@/features/auth/SessionProvider';
+import { ListingThreadsSection } from '@/features/chat/ListingThreadsSection';
 import { ListingBottomBar } from '@/features/listings/detail/ListingBottomBar';
 import { ListingCollab } from '@/features/listings/detail/ListingCollab';
 import { ListingDescription, SafetyNotice } from '@/features/listings/detail/ListingDescription';
@@ -30,6 +31,7 @@ const SECTION_GAP = 20;
 /** In display order. A section returns null when it has nothing to show. */
 const SECTIONS: ComponentType<ListingSectionProps>[] = [
   ListingOverview,
+  ListingThreadsSection,
   ListingSeller,
   ListingDescription,
   ListingCollab,

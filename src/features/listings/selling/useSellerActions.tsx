@@ -12,6 +12,8 @@ import type { ListingCard, ListingStatus } from '@/api/generated/types.gen';
 import type { MenuAction } from '@/components/ui/ActionMenu';
 import { confirmAction } from '@/components/ui/Confirmation';
 import { showToast } from '@/components/ui/Toast';
+import { BuyerPickerSheet } from '@/features/chat/BuyerPickerSheet';
+import { hasChattingBuyers } from '@/features/chat/queries';
 import { PriceSheet } from '@/features/listings/selling/PriceSheet';
 import { useDeleteListingMutation, useListingStatusMutation } from '@/features/market/queries';
 import { useIsOnline } from '@/query/online';
@@ -45,19 +47,29 @@ interface SellerActions {
 }
 
 export function useSellerActions(onDeleted?: () => void): SellerActions {
-  const { t } = useTranslation('market');
+  const { t } = useTranslation(['market', 'chat']);
   const isOnline = useIsOnline();
   const statusChange = useListingStatusMutation();
   const deletion = useDeleteListingMutation();
   const [repricedListing, setRepricedListing] = useState<ListingCard | null>(null);
+  const [reservedListing, setReservedListing] = useState<ListingCard | null>(null);
 
   /** Resolves when the request has ended. The mutation itself reports a failure. */
-  async function setStatus({ id }: ListingCard, status: ListingStatus): Promise<void> {
+  async function setStatus(
+    { id }: ListingCard,
+    status: ListingStatus,
+    threadId?: string,
+  ): Promise<void> {
     const [result] = await Promise.allSettled([
-      statusChange.mutateAsync({ path: { id }, body: { status } }),
+      statusChange.mutateAsync({ path: { id }, body: { status, threadId } }),
     ]);
     if (result.status === 'fulfilled')
       showToast({ message: t(`selling.statusChanged.${status}`), tone: 'success' });
+  }
+
+  async function reserveListing(listing: ListingCard): Promise<void> {
+    if (await hasChattingBuyers(listing.id)) setReservedListing(listing);
+    else await setStatus(listing, 'reserved');
   }
 
   async function markSold(listing: ListingCard): Promise<void> {
@@ -86,7 +98,7 @@ export function useSellerActions(onDeleted?: () => void): SellerActions {
   const handlers: Record<ActionName, (listing: ListingCard) => unknown> = {
     edit: ({ id }) => router.push(`/listings/${id}/edit`),
     changePrice: setRepricedListing,
-    reserve: (listing) => setStatus(listing, 'reserved'),
+    reserve: reserveListing,
     reactivate: (listing) => setStatus(listing, 'active'),
     markSold,
     delete: deleteListing,
@@ -102,6 +114,19 @@ export function useSellerActions(onDeleted?: () => void): SellerActions {
         disabled: !isOnline,
         onPress: () => handlers[name](listing),
       })),
-    sheets: <PriceSheet listing={repricedListing} onClose={() => setRepricedListing(null)} />,
+    sheets: (
+      <>
+        <PriceSheet listing={repricedListing} onClose={() => setRepricedListing(null)} />
+        <BuyerPickerSheet
+          listingId={reservedListing?.id ?? ''}
+          title={t('chat:reservation.title')}
+          isOpen={reservedListing !== null}
+          onClose={() => setReservedListing(null)}
+          onSelect={({ id }) => reservedListing && setStatus(reservedListing, 'reserved', id)}
+          otherLabel={t('chat:reservation.someoneElse')}
+          onSelectOther={() => reservedListing && setStatus(reservedListing, 'reserved')}
+        />
+      </>
+    ),
   };
 }

@@ -1,0 +1,123 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Thread } from '@/api/generated/types.gen';
+import { Avatar } from '@/components/ui/Avatar';
+import { CountBadge } from '@/components/ui/CountBadge';
+import { Pressable } from '@/components/ui/Pressable';
+import { Text } from '@/components/ui/Text';
+import { Thumbnail } from '@/components/ui/Thumbnail';
+import { useCurrentUser } from '@/features/auth/SessionProvider';
+import { useThreadLabels } from '@/features/chat/labels';
+import { cacheThread } from '@/features/chat/queries';
+import { joinDetails } from '@/features/market/labels';
+import { useFormat } from '@/i18n/useFormat';
+import { formatWon } from '@/lib/numbers';
+import { createStyles } from '@/theme/createStyles';
+import { AVATAR_RADIUS_RATIO, spacing } from '@/theme/tokens';
+
+const CORNER_AVATAR_SIZE = 28;
+
+interface ThreadRowProps {
+  thread: Thread;
+  /** False in a list of one listing's threads. */
+  showsListing?: boolean;
+}
+
+export function ThreadRow({ thread, showsListing = true }: ThreadRowProps): ReactElement {
+  const { t } = useTranslation(['chat', 'market', 'common']);
+  const styles = useStyles();
+  const queryClient = useQueryClient();
+  const { partnerName } = useThreadLabels(thread);
+  const preview = usePreview(thread);
+  const time = useFormat().formatRelativeTime(thread.lastMessageAt);
+  const { listing, partner, unreadCount } = thread;
+  const listingState =
+    listing.status === 'active'
+      ? formatWon(listing.priceKrw)
+      : t(`market:status.${listing.status}`);
+  const label = [partnerName, listing.title, preview, time].join(', ');
+
+  function openThread(): void {
+    cacheThread(queryClient, thread);
+    router.navigate(`/threads/${thread.id}`);
+  }
+
+  return (
+    <Pressable
+      aria-label={
+        unreadCount > 0 ? t('common:labelWithUnread', { label, count: unreadCount }) : label
+      }
+      feedback="fade"
+      onPress={openThread}
+      style={styles.row}
+    >
+      {showsListing ? (
+        <View style={styles.pictures}>
+          <Thumbnail photo={listing.photos[0]} />
+          <View style={styles.cornerAvatar}>
+            <Avatar photo={partner?.avatar} name={partnerName} size={CORNER_AVATAR_SIZE} />
+          </View>
+        </View>
+      ) : (
+        <Avatar photo={partner?.avatar} name={partnerName} />
+      )}
+      <View style={styles.fill}>
+        <View style={styles.line}>
+          <Text variant="bodyStrong" numberOfLines={1} style={styles.fill}>
+            {partnerName}
+          </Text>
+          <Text variant="caption" tone="secondary">
+            {time}
+          </Text>
+        </View>
+        <View style={styles.line}>
+          <Text
+            tone={unreadCount > 0 ? 'default' : 'secondary'}
+            numberOfLines={1}
+            style={styles.fill}
+          >
+            {preview}
+          </Text>
+          <CountBadge count={unreadCount} />
+        </View>
+        {showsListing && (
+          <Text variant="caption" tone="secondary" numberOfLines={1} style={styles.listing}>
+            {joinDetails(
+              thread.isListingAvailable ? listingState : t('listingUnavailable'),
+              listing.title,
+            )}
+          </Text>
+        )}
+      </View>
+    </Pressable>
+  );
+}
+
+function usePreview(thread: Thread): string {
+  const { t } = useTranslation('chat');
+  const { partnerName, formatMessage } = useThreadLabels(thread);
+  const userId = useCurrentUser().id;
+  if (!thread.lastMessage) return t('intro.title', { nickname: partnerName });
+  const text = formatMessage(thread.lastMessage).replace(/\s+/g, ' ');
+  return thread.lastMessage.senderId === userId ? t('message.ownText', { text }) : text;
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  pictures: { paddingRight: spacing.sm, paddingBottom: spacing.sm },
+  cornerAvatar: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    padding: spacing.xxs,
+    borderRadius: CORNER_AVATAR_SIZE * AVATAR_RADIUS_RATIO + spacing.xxs,
+    backgroundColor: colors.background,
+  },
+  fill: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  listing: { marginTop: spacing.xxs },
+}));

@@ -1,0 +1,51 @@
+import { router } from 'expo-router';
+import Clock from 'lucide-react-native/icons/clock';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useTranslation } from 'react-i18next';
+
+import type { ListingStatusChange, Thread } from '@/api/generated/types.gen';
+import type { MenuAction } from '@/components/ui/ActionMenu';
+import { useCurrentUser } from '@/features/auth/SessionProvider';
+import { useListingStatusMutation } from '@/features/market/queries';
+import { useIsOnline } from '@/query/online';
+
+/** The actions of the thread's More button. */
+export function useThreadMenu(thread: Thread): MenuAction[] {
+  const { t } = useTranslation('chat');
+  const isOnline = useIsOnline();
+  const statusChange = useListingStatusMutation();
+  const { partner, listing, isListingAvailable } = thread;
+  const canChangeStatus = useCurrentUser().id === thread.sellerId && isListingAvailable;
+  const setStatus = (body: ListingStatusChange): void =>
+    statusChange.mutate({ path: { id: listing.id }, body });
+
+  const actions: (MenuAction | false | null)[] = [
+    partner && {
+      label: t('menu.viewProfile'),
+      icon: UserRound,
+      onPress: () => router.push(`/users/${partner.id}`),
+    },
+    isListingAvailable && {
+      label: t('menu.viewListing'),
+      icon: ShoppingBag,
+      onPress: () => router.push(`/listings/${listing.id}`),
+    },
+    canChangeStatus &&
+      listing.status === 'active' && {
+        label: t('menu.reserve'),
+        icon: Clock,
+        disabled: !isOnline,
+        onPress: () => setStatus({ status: 'reserved', threadId: thread.id }),
+      },
+    canChangeStatus &&
+      listing.status === 'reserved' && {
+        label: t('menu.cancelReservation'),
+        icon: RotateCcw,
+        disabled: !isOnline,
+        onPress: () => setStatus({ status: 'active' }),
+      },
+  ];
+  return actions.filter((action) => !!action);
+}
