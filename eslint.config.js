@@ -13,6 +13,7 @@ const sourceLayers = [
     ['collabs'],
     ['reviews'],
     ['market'],
+    ['trades'],
     ['chat'],
     ['events', 'listings', 'posts', 'articles'],
     [

@@ -11,6 +11,7 @@ import { Thumbnail } from '@/components/ui/Thumbnail';
 import { useThreadLabels } from '@/features/chat/labels';
 import { joinDetails, useListingLabels } from '@/features/market/labels';
 import { ListingStatusBadge } from '@/features/market/ListingStatusBadge';
+import { ThreadTradeAction } from '@/features/trades/ThreadTradeAction';
 import { formatWon } from '@/lib/numbers';
 import { createStyles } from '@/theme/createStyles';
 import { spacing } from '@/theme/tokens';
@@ -22,6 +23,7 @@ export function ThreadHeader({ thread }: { thread: Thread }): ReactElement {
   return (
     <View style={styles.header}>
       <ListingLink thread={thread} />
+      <ThreadTradeAction thread={thread} />
     </View>
   );
 }

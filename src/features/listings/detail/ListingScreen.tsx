@@ -22,6 +22,8 @@ import { ListingSeller } from '@/features/listings/detail/ListingSeller';
 import type { ListingSectionProps } from '@/features/listings/detail/sectionProps';
 import { useSellerActions } from '@/features/listings/selling/useSellerActions';
 import { useListingQuery } from '@/features/market/queries';
+import { ListingTradeSection } from '@/features/trades/ListingTradeSection';
+import { ListingPriceSection } from '@/features/trades/prices/ListingPriceSection';
 import { useRefreshEntity } from '@/query/useRefreshEntity';
 import { radii, spacing } from '@/theme/tokens';
 
@@ -31,8 +33,10 @@ const SECTION_GAP = 20;
 /** In display order. A section returns null when it has nothing to show. */
 const SECTIONS: ComponentType<ListingSectionProps>[] = [
   ListingOverview,
+  ListingTradeSection,
   ListingThreadsSection,
   ListingSeller,
+  ListingPriceSection,
   ListingDescription,
   ListingCollab,
   SafetyNotice,

@@ -15,6 +15,7 @@ import { showToast } from '@/components/ui/Toast';
 import { BuyerPickerSheet } from '@/features/chat/BuyerPickerSheet';
 import { hasChattingBuyers } from '@/features/chat/queries';
 import { PriceSheet } from '@/features/listings/selling/PriceSheet';
+import { useMarkSold } from '@/features/listings/selling/useMarkSold';
 import { useDeleteListingMutation, useListingStatusMutation } from '@/features/market/queries';
 import { useIsOnline } from '@/query/online';
 
@@ -67,18 +68,11 @@ export function useSellerActions(onDeleted?: () => void): SellerActions {
       showToast({ message: t(`selling.statusChanged.${status}`), tone: 'success' });
   }
 
+  const { markSold, sheets: markSoldSheets } = useMarkSold((listing) => setStatus(listing, 'sold'));
+
   async function reserveListing(listing: ListingCard): Promise<void> {
     if (await hasChattingBuyers(listing.id)) setReservedListing(listing);
     else await setStatus(listing, 'reserved');
-  }
-
-  async function markSold(listing: ListingCard): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('selling.soldElsewhere.title'),
-      message: t('selling.soldElsewhere.message'),
-      confirmLabel: t('selling.actions.markSold'),
-    });
-    if (isConfirmed) await setStatus(listing, 'sold');
   }
 
   async function deleteListing({ id }: ListingCard): Promise<void> {
@@ -126,6 +120,7 @@ export function useSellerActions(onDeleted?: () => void): SellerActions {
           otherLabel={t('chat:reservation.someoneElse')}
           onSelectOther={() => reservedListing && setStatus(reservedListing, 'reserved')}
         />
+        {markSoldSheets}
       </>
     ),
   };
