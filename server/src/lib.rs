@@ -28,6 +28,7 @@ pub mod visibility;
 
 // Features
 pub mod accounts;
+pub mod articles;
 pub mod auth;
 pub mod brands;
 pub mod categories;
@@ -43,6 +44,7 @@ pub mod follows;
 pub mod legal;
 pub mod likes;
 pub mod listings;
+pub mod picks;
 pub mod posts;
 pub mod reviews;
 pub mod service;
@@ -62,6 +64,7 @@ use crate::state::AppState;
 /// Registers every HTTP route, for the server and for the OpenAPI document.
 pub fn configure_routes(routes: &mut ServiceConfig) {
     accounts::configure_routes(routes);
+    articles::configure_routes(routes);
     auth::configure_routes(routes);
     legal::configure_routes(routes);
     brands::configure_routes(routes);
@@ -80,6 +83,7 @@ pub fn configure_routes(routes: &mut ServiceConfig) {
     posts::configure_routes(routes);
     reviews::configure_routes(routes);
     trades::configure_routes(routes);
+    picks::configure_routes(routes);
     service::configure_routes(routes);
     notifications::configure_routes(routes);
     push::configure_routes(routes);
@@ -99,6 +103,7 @@ fn build_job_registry() -> JobRegistry {
     trades::register_jobs(&mut registry);
     media::register_jobs(&mut registry);
     notifications::register_jobs(&mut registry);
+    picks::register_jobs(&mut registry);
     registry
 }
 
@@ -131,6 +136,7 @@ pub async fn start_application(
         state.background_pool.clone(),
     ));
     let entry_writer = Data::new(entries::EntryWriter::spawn(state.background_pool.clone()));
+    let picks_loader = Data::new(picks::PicksLoader::spawn(state.background_pool.clone()));
     let http_server = http::start_server(listeners.http, state.clone(), move |routes| {
         routes.app_data(sign_in_codes.clone());
         routes.app_data(social_settings.clone());
@@ -138,6 +144,7 @@ pub async fn start_application(
         routes.app_data(first_page_loader.clone());
         routes.app_data(entry_writer.clone());
         routes.app_data(message_writer.clone());
+        routes.app_data(picks_loader.clone());
         configure_routes(routes);
     })?;
     Ok(Application { state, http_server })

@@ -16,7 +16,7 @@ use crate::jobs::JobRegistry;
 use crate::notifications::FanOutJob;
 
 pub use cards::{list_collab_cards, load_collab_cards};
-pub use errors::UNKNOWN_CATEGORY;
+pub use errors::{PUBLISH_TIME_PASSED, UNKNOWN_CATEGORY};
 pub use first_page::FirstPageLoader;
 pub use models::{CollabCard, CollabFilter, CollabSummary};
 

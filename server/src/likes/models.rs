@@ -9,6 +9,7 @@ use crate::visibility::TargetType;
 pub enum LikeTargetType {
     Collab,
     Post,
+    Article,
 }
 
 impl From<LikeTargetType> for TargetType {
@@ -16,6 +17,7 @@ impl From<LikeTargetType> for TargetType {
         match target_type {
             LikeTargetType::Collab => Self::Collab,
             LikeTargetType::Post => Self::Post,
+            LikeTargetType::Article => Self::Article,
         }
     }
 }

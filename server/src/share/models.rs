@@ -10,6 +10,7 @@ use crate::media::Image;
 #[derive(Clone, Copy, Deserialize, ToSchema)]
 #[serde(rename_all = "snake_case")]
 pub enum ShareTargetType {
+    Article,
     Brand,
     Collab,
     Listing,

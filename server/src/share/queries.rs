@@ -10,12 +10,25 @@ pub async fn find_preview(
     target: &ShareTarget,
 ) -> sqlx::Result<Option<SharePreview>> {
     match target.target_type {
+        ShareTargetType::Article => find_article_preview(pool, target.id).await,
         ShareTargetType::Brand => find_brand_preview(pool, target.id).await,
         ShareTargetType::Collab => find_collab_preview(pool, target.id).await,
         ShareTargetType::Listing => find_listing_preview(pool, target.id).await,
         ShareTargetType::Event => find_event_preview(pool, target.id).await,
         ShareTargetType::Post => find_post_preview(pool, target.id).await,
     }
+}
+
+async fn find_article_preview(pool: &PgPool, id: Uuid) -> sqlx::Result<Option<SharePreview>> {
+    sqlx::query_as!(
+        SharePreview,
+        r#"SELECT title, subtitle AS description, 'articles/' || id AS "app_path!",
+               describe_image(cover_id) AS "image: _"
+           FROM articles WHERE id = $1 AND can_view_article(NULL, id)"#,
+        id,
+    )
+    .fetch_optional(pool)
+    .await
 }
 
 async fn find_brand_preview(pool: &PgPool, id: Uuid) -> sqlx::Result<Option<SharePreview>> {
