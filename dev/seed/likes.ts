@@ -22,7 +22,7 @@ export async function seedCollabLikes(context: SeedContext): Promise<void> {
 }
 
 /** Inserts `count` likes of a seeded record, spread over the last `hourCount` hours. */
-async function insertBackgroundLikes(
+export async function insertBackgroundLikes(
   context: SeedContext,
   type: string,
   key: string,

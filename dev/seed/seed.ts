@@ -9,6 +9,7 @@ import { seedFollows } from './follows';
 import { seedCollabLikes } from './likes';
 import { seedListings } from './listings';
 import { markOldNotificationsRead } from './notifications';
+import { seedPosts } from './posts';
 
 /** Fills the empty database of `stack` through its API. */
 export async function runSeed(stack: Stack): Promise<SeedIds> {
@@ -22,6 +23,7 @@ export async function runSeed(stack: Stack): Promise<SeedIds> {
   await seedEvents(context);
   await seedListings(context);
   await seedThreads(context);
+  await seedPosts(context);
   await markOldNotificationsRead(context);
   return context.ids;
 }

@@ -2,6 +2,7 @@ import {
   createBrand,
   createCollab,
   createListing,
+  createPost,
   listCategories,
   publishCollab,
 } from '@/api/generated/sdk.gen';
@@ -12,6 +13,8 @@ import type {
   CreateCollabResponse,
   Listing,
   NewListing,
+  NewPost,
+  Post,
 } from '@/api/generated/types.gen';
 
 import { getKoreaTime } from '../seed/times';
@@ -103,6 +106,12 @@ export class Factory {
       },
     });
     return listing;
+  }
+
+  async createPost(author: User, fields: Partial<NewPost> = {}): Promise<Post> {
+    const photoUrls = fields.photoUrls ?? [await uploadArtwork(author, 'posts/outfit-01-1.webp')];
+    const body = { caption: 'Trench season', ...fields, photoUrls };
+    return (await createPost({ client: author.client, body })).data;
   }
 
   async getCategoryId(name: string): Promise<string> {
