@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { ClaimStatus, EventDetail, EventSummary } from '@/api/generated/types.gen';
+import { PromptSheet, type Prompt } from '@/components/form/PromptSheet';
 import { PaginatedList } from '@/components/PaginatedList';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
@@ -20,7 +21,6 @@ import { useClaimActions } from '@/features/studio/claims/useClaimActions';
 import { OwnEventScreen } from '@/features/studio/events/OwnEventScreen';
 import { useEventStatisticsQuery } from '@/features/studio/events/queries';
 import { NoMatchesView } from '@/features/studio/shared/NoMatchesView';
-import { PromptSheet, type Prompt } from '@/components/form/PromptSheet';
 import { StatusFilter } from '@/features/studio/shared/StatusFilter';
 import { formatNumber } from '@/lib/numbers';
 import { useIsOnline } from '@/query/online';

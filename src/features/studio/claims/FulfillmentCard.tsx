@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Thumbnail } from '@/components/ui/Thumbnail';
+import { joinDetails } from '@/lib/text';
 
 interface FulfillmentCardProps {
   event: EventSummary;
@@ -31,7 +32,7 @@ export function FulfillmentCard({
     <Card onPress={onPress}>
       <ListRow
         title={event.title}
-        subtitle={claimed > 0 ? `${progressLabel} · ${taskLabel}` : progressLabel}
+        subtitle={joinDetails(progressLabel, claimed > 0 && taskLabel)}
         leading={<Thumbnail photo={event.cover} />}
         trailing={onPress && <Icon icon={ChevronRight} size={18} tone="secondary" />}
         isCompact

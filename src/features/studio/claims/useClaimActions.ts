@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { limits } from '@/api/generated/limits.gen';
 import type { ManagedClaim } from '@/api/generated/types.gen';
+import type { Prompt } from '@/components/form/PromptSheet';
 import { confirmAction } from '@/components/ui/Confirmation';
 import { useExpireClaimMutation, useFulfillClaimMutation } from '@/features/studio/claims/queries';
-import type { Prompt } from '@/components/form/PromptSheet';
 
 export type ClaimActions = Record<
   'markSent' | 'editTracking' | 'markPickedUp' | 'expireClaim',

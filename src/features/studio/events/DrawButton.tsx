@@ -6,8 +6,8 @@ import type { EventSummary } from '@/api/generated/types.gen';
 import { Button } from '@/components/ui/Button';
 import { confirmAction } from '@/components/ui/Confirmation';
 import { playHaptic } from '@/components/ui/haptics';
+import { useEventPhase } from '@/features/events/phase';
 import { useRunDrawMutation } from '@/features/studio/events/queries';
-import { useManagedStatus } from '@/features/studio/events/useManagedStatus';
 import { useFormat } from '@/i18n/useFormat';
 import { useIsOnline } from '@/query/online';
 
@@ -15,7 +15,7 @@ import { useIsOnline } from '@/query/online';
 export function DrawButton({ event }: { event: EventSummary }): ReactElement {
   const { t } = useTranslation('studio');
   const { formatDateTime } = useFormat();
-  const isDue = useManagedStatus(event) === 'drawDue';
+  const isDue = useEventPhase(event) === 'drawDue';
   const isOnline = useIsOnline();
   const draw = useRunDrawMutation(event.id, () => {
     playHaptic('success');

@@ -9,13 +9,13 @@ import { useTranslation } from 'react-i18next';
 
 import { limits } from '@/api/generated/limits.gen';
 import type { EventDetail } from '@/api/generated/types.gen';
+import { PromptSheet, type Prompt } from '@/components/form/PromptSheet';
 import { showActionMenu, type MenuAction } from '@/components/ui/ActionMenu';
 import { confirmAction } from '@/components/ui/Confirmation';
 import { goBack } from '@/components/ui/goBack';
 import { IconButton } from '@/components/ui/IconButton';
 import { canEditEvent } from '@/features/studio/events/canEditEvent';
 import { useCancelEventMutation, useDeleteEventMutation } from '@/features/studio/events/queries';
-import { PromptSheet, type Prompt } from '@/components/form/PromptSheet';
 import { useIsOnline } from '@/query/online';
 
 export function EventHeaderActions({ event }: { event: EventDetail }): ReactElement {

@@ -13,13 +13,13 @@ import type { EventDetail } from '@/api/generated/types.gen';
 import { InfoRow } from '@/components/ui/InfoRow';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
+import { useEventLabels } from '@/features/events/labels';
 import { useFormat } from '@/i18n/useFormat';
-import { formatWon } from '@/lib/numbers';
 
 export function EventTermsSection({ event }: { event: EventDetail }): ReactElement {
   const { t } = useTranslation('studio', { keyPrefix: 'events' });
   const { formatDateTime } = useFormat();
-  const prizeKind = t(`prizeKinds.${event.prizeKind}`);
+  const { formatPrize } = useEventLabels();
   const isPickup = event.fulfillmentMethod === 'pickup';
   return (
     <Section title={t('terms')}>
@@ -45,9 +45,7 @@ export function EventTermsSection({ event }: { event: EventDetail }): ReactEleme
         <InfoRow
           icon={Trophy}
           label={t('winnerCount', { count: event.winnerCount })}
-          value={
-            event.priceKrw === null ? prizeKind : `${prizeKind} · ${formatWon(event.priceKrw)}`
-          }
+          value={formatPrize(event)}
         />
         <InfoRow
           icon={isPickup ? Store : Truck}

@@ -13,8 +13,8 @@ import { Notice } from '@/components/ui/Notice';
 import { StatRow } from '@/components/ui/StatRow';
 import { Text } from '@/components/ui/Text';
 import { Thumbnail } from '@/components/ui/Thumbnail';
-import { EventStatusBadge } from '@/features/studio/events/EventStatusBadge';
-import type { ManagedStatus } from '@/features/studio/events/useManagedStatus';
+import type { EventPhase } from '@/features/events/phase';
+import { EventPhaseBadge } from '@/features/studio/events/EventPhaseBadge';
 import { useFormat } from '@/i18n/useFormat';
 import { formatNumber } from '@/lib/numbers';
 import { spacing } from '@/theme/tokens';
@@ -31,13 +31,13 @@ const NOTICE_APPEARANCES = {
 
 interface ManagedEventOverviewProps {
   event: EventDetail;
-  status: ManagedStatus;
+  phase: EventPhase;
 }
 
-export function ManagedEventOverview({ event, status }: ManagedEventOverviewProps): ReactElement {
+export function ManagedEventOverview({ event, phase }: ManagedEventOverviewProps): ReactElement {
   const { t } = useTranslation('studio', { keyPrefix: 'events' });
   const { formatDateTime } = useFormat();
-  const statusMessage = t(`statusMessages.${status}`, {
+  const statusMessage = t(`statusMessages.${phase}`, {
     startsAt: formatDateTime(event.startsAt),
     endsAt: formatDateTime(event.endsAt),
     drawAt: formatDateTime(event.drawnAt ?? event.announceAt),
@@ -48,13 +48,13 @@ export function ManagedEventOverview({ event, status }: ManagedEventOverviewProp
       <View style={styles.heading}>
         <Thumbnail photo={event.cover} size={88} />
         <View style={styles.titles}>
-          <EventStatusBadge status={status} />
+          <EventPhaseBadge phase={phase} />
           <Text role="heading" variant="heading">
             {event.title}
           </Text>
         </View>
       </View>
-      {status !== 'draft' && status !== 'upcoming' && (
+      {phase !== 'draft' && phase !== 'upcoming' && (
         <StatRow
           stats={[
             { label: t('stats.entries'), value: formatNumber(event.entryCount) },
@@ -63,7 +63,7 @@ export function ManagedEventOverview({ event, status }: ManagedEventOverviewProp
           ]}
         />
       )}
-      <Notice {...NOTICE_APPEARANCES[status]} message={statusMessage} />
+      <Notice {...NOTICE_APPEARANCES[phase]} message={statusMessage} />
     </View>
   );
 }

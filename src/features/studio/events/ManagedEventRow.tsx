@@ -5,15 +5,15 @@ import { useTranslation } from 'react-i18next';
 import type { ManagedEvent } from '@/api/generated/types.gen';
 import { ListRow } from '@/components/ui/ListRow';
 import { Thumbnail } from '@/components/ui/Thumbnail';
-import { EventStatusBadge } from '@/features/studio/events/EventStatusBadge';
-import { useManagedStatus } from '@/features/studio/events/useManagedStatus';
+import { useEventPhase } from '@/features/events/phase';
+import { EventPhaseBadge } from '@/features/studio/events/EventPhaseBadge';
 import { useFormat } from '@/i18n/useFormat';
 
 export function ManagedEventRow({ event }: { event: ManagedEvent }): ReactElement {
   const { t } = useTranslation('studio', { keyPrefix: 'events' });
   const { formatDateRange } = useFormat();
-  const status = useManagedStatus(event);
-  const hasOpened = status !== 'draft' && status !== 'upcoming';
+  const phase = useEventPhase(event);
+  const hasOpened = phase !== 'draft' && phase !== 'upcoming';
   return (
     <ListRow
       title={event.title}
@@ -23,7 +23,7 @@ export function ManagedEventRow({ event }: { event: ManagedEvent }): ReactElemen
           : formatDateRange(event.startsAt, event.endsAt)
       }
       leading={<Thumbnail photo={event.cover} />}
-      trailing={<EventStatusBadge status={status} />}
+      trailing={<EventPhaseBadge phase={phase} />}
       onPress={() => router.push(`/studio/events/${event.id}`)}
     />
   );

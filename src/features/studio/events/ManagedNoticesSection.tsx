@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 
 import { limits } from '@/api/generated/limits.gen';
 import type { EventDetail } from '@/api/generated/types.gen';
+import { PromptSheet, type Prompt } from '@/components/form/PromptSheet';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { useCreateNoticeMutation } from '@/features/studio/events/queries';
-import { PromptSheet, type Prompt } from '@/components/form/PromptSheet';
 import { useFormat } from '@/i18n/useFormat';
 import { useIsOnline } from '@/query/online';
 

@@ -5,19 +5,16 @@ import { useTranslation } from 'react-i18next';
 import type { EventDetail } from '@/api/generated/types.gen';
 import { Button } from '@/components/ui/Button';
 import { confirmAction } from '@/components/ui/Confirmation';
+import type { EventPhase } from '@/features/events/phase';
 import { DrawButton } from '@/features/studio/events/DrawButton';
 import { usePublishEventMutation } from '@/features/studio/events/queries';
-import type { ManagedStatus } from '@/features/studio/events/useManagedStatus';
 import { useIsOnline } from '@/query/online';
 
-/** The main action for `status`, or null when the event needs none. */
-export function useManagedEventFooter(
-  event: EventDetail,
-  status: ManagedStatus,
-): ReactElement | null {
+/** The main action for `phase`, or null when the event needs none. */
+export function useManagedEventFooter(event: EventDetail, phase: EventPhase): ReactElement | null {
   const { t } = useTranslation('studio', { keyPrefix: 'events' });
   const openClaims = (): void => router.push(`/studio/events/${event.id}/claims`);
-  switch (status) {
+  switch (phase) {
     case 'draft':
       return <PublishButton eventId={event.id} />;
     case 'closed':

@@ -10,6 +10,7 @@ import { Thumbnail } from '@/components/ui/Thumbnail';
 import { FulfillmentCard } from '@/features/studio/claims/FulfillmentCard';
 import { RedeemButton } from '@/features/studio/claims/RedeemButton';
 import { DrawButton } from '@/features/studio/events/DrawButton';
+import { joinDetails } from '@/lib/text';
 
 /** "Needs you": the draws that are due, then the prizes to send or hand over. */
 export function PendingTasksSection({
@@ -46,7 +47,10 @@ function DrawTaskCard({ event }: { event: ManagedEvent }): ReactElement {
     <Card>
       <ListRow
         title={event.title}
-        subtitle={`${t('entryCount', { count: event.entryCount })} · ${t('winnerCount', { count: event.winnerCount })}`}
+        subtitle={joinDetails(
+          t('entryCount', { count: event.entryCount }),
+          t('winnerCount', { count: event.winnerCount }),
+        )}
         leading={<Thumbnail photo={event.cover} />}
         onPress={() => router.push(`/studio/events/${event.id}`)}
         isCompact

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, type BadgeTone } from '@/components/ui/Badge';
-import type { ManagedStatus } from '@/features/studio/events/useManagedStatus';
+import type { EventPhase } from '@/features/events/phase';
 
-const STATUS_TONES: Record<ManagedStatus, BadgeTone> = {
+const PHASE_TONES: Record<EventPhase, BadgeTone> = {
   draft: 'neutral',
   upcoming: 'warning',
   open: 'success',
@@ -14,7 +14,7 @@ const STATUS_TONES: Record<ManagedStatus, BadgeTone> = {
   cancelled: 'danger',
 };
 
-export function EventStatusBadge({ status }: { status: ManagedStatus }): ReactElement {
+export function EventPhaseBadge({ phase }: { phase: EventPhase }): ReactElement {
   const { t } = useTranslation('studio', { keyPrefix: 'events.statuses' });
-  return <Badge label={t(status)} tone={STATUS_TONES[status]} />;
+  return <Badge label={t(phase)} tone={PHASE_TONES[phase]} />;
 }
