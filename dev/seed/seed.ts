@@ -1,5 +1,6 @@
 import type { Stack } from '../stack/stack';
 import { seedAccounts } from './accounts';
+import { seedArticles } from './articles';
 import { seedBrands } from './brands';
 import { seedThreads } from './chat';
 import { seedCollabs } from './collabs';
@@ -9,6 +10,7 @@ import { seedFollows } from './follows';
 import { seedCollabLikes } from './likes';
 import { seedListings } from './listings';
 import { markOldNotificationsRead } from './notifications';
+import { seedPicks } from './picks';
 import { seedPosts } from './posts';
 
 /** Fills the empty database of `stack` through its API. */
@@ -24,6 +26,8 @@ export async function runSeed(stack: Stack): Promise<SeedIds> {
   await seedListings(context);
   await seedThreads(context);
   await seedPosts(context);
+  await seedArticles(context);
+  await seedPicks(context);
   await markOldNotificationsRead(context);
   return context.ids;
 }

@@ -15,3 +15,13 @@ export async function waitForJobs({ database }: Stack, timeoutMs?: number): Prom
   }
   await waitUntil('the due jobs to finish', isQueueIdle, timeoutMs);
 }
+
+/** Runs the periodic task `kind` now, and waits for it. */
+export async function runPeriodicTask(
+  stack: Stack,
+  kind: string,
+  timeoutMs?: number,
+): Promise<void> {
+  await stack.database.query('INSERT INTO jobs (kind) VALUES ($1)', [kind]);
+  await waitForJobs(stack, timeoutMs);
+}

@@ -11,6 +11,8 @@ const AREA_ROLES: Record<string, Role> = {
   profile: 'brand_manager',
   collabs: 'brand_manager',
   events: 'brand_manager',
+  articles: 'editor',
+  picks: 'editor',
   brands: 'admin',
   categories: 'admin',
   roles: 'admin',

@@ -35,7 +35,7 @@ const managerScreens: Screen[] = [
   {
     name: 'collab-schedule',
     path: getCollabPath('scheduled'),
-    steps: pressButtons(({ studio }) => [studio.collabs.schedule.change]),
+    steps: pressButtons(({ studio }) => [studio.schedule.change]),
   },
   { name: 'events', path: '/studio/events' },
   { name: 'event-new', path: '/studio/events/new' },

@@ -1,6 +1,5 @@
-import { Children, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import type { CollabCard } from '@/api/generated/types.gen';
 import { NextPageStatus } from '@/components/PaginatedList';
@@ -8,10 +7,10 @@ import { QueryView } from '@/components/QueryView';
 import { Section } from '@/components/ui/Section';
 import { StateView } from '@/components/ui/StateView';
 import { Text } from '@/components/ui/Text';
+import { TileGrid } from '@/components/ui/TileGrid';
 import { CollabTile, CollabTileSkeleton } from '@/features/collabs/CollabTile';
 import { formatNumber } from '@/lib/numbers';
 import type { CursorList } from '@/query/useCursorList';
-import { spacing } from '@/theme/tokens';
 
 interface BrandCollabsProps {
   list: CursorList<CollabCard>;
@@ -66,18 +65,3 @@ export function BrandCollabs({
     </Section>
   );
 }
-
-function TileGrid({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <View style={styles.grid}>
-      {Children.map(children, (tile) => (
-        <View style={styles.cell}>{tile}</View>
-      ))}
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.cardGap / 2 },
-  cell: { width: '50%', padding: spacing.cardGap / 2 },
-});

@@ -8,6 +8,7 @@ import { StudioButton } from '@/components/StudioButton';
 import { HeroScreen } from '@/components/ui/HeroScreen';
 import { PhotoCarousel } from '@/components/ui/PhotoCarousel';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { CollabArticlesSection } from '@/features/articles/CollabArticlesSection';
 import { useCurrentUser } from '@/features/auth/SessionProvider';
 import { CollabDetails } from '@/features/catalog/CollabDetails';
 import { CollabOverview } from '@/features/catalog/CollabOverview';
@@ -30,6 +31,7 @@ const SECTIONS: ComponentType<{ collab: Collab }>[] = [
   CollabEventsSection,
   CollabDetails,
   CollabPostsSection,
+  CollabArticlesSection,
   CollabPriceSection,
   CollabListingsSection,
 ];

@@ -12,6 +12,8 @@ import { useCollabList } from '@/features/collabs/queries';
 interface CollabPickerProps extends PickerProps<CollabSummary> {
   /** Limits the options to the collabs of one brand. */
   brandId?: string;
+  /** Limits the options to the collabs of one category. */
+  categoryId?: string;
 }
 
 export function CollabPickerSheet(picker: CollabPickerProps): ReactElement {
@@ -34,7 +36,11 @@ interface CollabOptionsProps {
 
 function CollabOptions({ picker, searchQuery }: CollabOptionsProps): ReactElement {
   const { t } = useTranslation('collabs');
-  const list = useCollabList({ brandId: picker.brandId, q: searchQuery });
+  const list = useCollabList({
+    brandId: picker.brandId,
+    categoryId: picker.categoryId,
+    q: searchQuery,
+  });
   const emptyState = searchQuery ? 'noResults' : 'none';
   return (
     <PaginatedList

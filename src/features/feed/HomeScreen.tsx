@@ -9,6 +9,7 @@ import { ChatsButton } from '@/features/chat/ChatsButton';
 import { CollabsFeed } from '@/features/feed/CollabsFeed';
 import { FollowingFeed } from '@/features/feed/FollowingFeed';
 import { useLiveFeeds } from '@/features/feed/useLiveFeeds';
+import { PicksButton } from '@/features/picks/PicksButton';
 import { NotificationBell } from '@/features/push/NotificationBell';
 import { spacing } from '@/theme/tokens';
 
@@ -34,6 +35,7 @@ export function HomeScreen(): ReactElement {
           value={feedName}
           onChange={setFeedName}
         />
+        <PicksButton />
       </View>
       {feedName === 'collabs' ? <CollabsFeed /> : <FollowingFeed />}
     </TabScreen>

@@ -1,3 +1,4 @@
+import { articles } from '@/i18n/en/articles';
 import { auth } from '@/i18n/en/auth';
 import { brands } from '@/i18n/en/brands';
 import { chat } from '@/i18n/en/chat';
@@ -13,6 +14,7 @@ import { likes } from '@/i18n/en/likes';
 import { market } from '@/i18n/en/market';
 import { notifications } from '@/i18n/en/notifications';
 import { photos } from '@/i18n/en/photos';
+import { picks } from '@/i18n/en/picks';
 import { posts } from '@/i18n/en/posts';
 import { profile } from '@/i18n/en/profile';
 import { reviews } from '@/i18n/en/reviews';
@@ -22,6 +24,7 @@ import { studio } from '@/i18n/en/studio';
 import { trades } from '@/i18n/en/trades';
 
 export const en = {
+  articles,
   auth,
   brands,
   chat,
@@ -37,6 +40,7 @@ export const en = {
   market,
   notifications,
   photos,
+  picks,
   posts,
   profile,
   reviews,

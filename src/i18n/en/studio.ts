@@ -1,6 +1,7 @@
 import { brands, categories, roles } from '@/i18n/en/studio/admin';
 import { claims } from '@/i18n/en/studio/claims';
 import { collabs } from '@/i18n/en/studio/collabs';
+import { articles, conflict, picks } from '@/i18n/en/studio/editorial';
 import { events } from '@/i18n/en/studio/events';
 import { home } from '@/i18n/en/studio/home';
 
@@ -9,6 +10,9 @@ export const studio = {
   collabs,
   events,
   claims,
+  articles,
+  picks,
+  conflict,
   brands,
   categories,
   roles,
@@ -21,6 +25,12 @@ export const studio = {
   moveUp: 'Move {{name}} up',
   moveDown: 'Move {{name}} down',
   preview: { title: 'What members see', openPage: 'Open full page' },
+  schedule: {
+    open: 'Schedule',
+    change: 'Reschedule',
+    publishAt: 'Publish on',
+    submit: 'Save schedule',
+  },
   filter: {
     label: 'Status',
     all: 'All',

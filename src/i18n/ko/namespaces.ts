@@ -1,3 +1,4 @@
+import { articles } from '@/i18n/ko/articles';
 import { auth } from '@/i18n/ko/auth';
 import { brands } from '@/i18n/ko/brands';
 import { chat } from '@/i18n/ko/chat';
@@ -13,6 +14,7 @@ import { likes } from '@/i18n/ko/likes';
 import { market } from '@/i18n/ko/market';
 import { notifications } from '@/i18n/ko/notifications';
 import { photos } from '@/i18n/ko/photos';
+import { picks } from '@/i18n/ko/picks';
 import { posts } from '@/i18n/ko/posts';
 import { profile } from '@/i18n/ko/profile';
 import { reviews } from '@/i18n/ko/reviews';
@@ -23,6 +25,7 @@ import { trades } from '@/i18n/ko/trades';
 import type { Translations } from '@/i18n/types';
 
 export const ko: Translations = {
+  articles,
   auth,
   brands,
   chat,
@@ -38,6 +41,7 @@ export const ko: Translations = {
   market,
   notifications,
   photos,
+  picks,
   posts,
   profile,
   reviews,

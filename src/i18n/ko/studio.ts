@@ -1,6 +1,7 @@
 import { brands, categories, roles } from '@/i18n/ko/studio/admin';
 import { claims } from '@/i18n/ko/studio/claims';
 import { collabs } from '@/i18n/ko/studio/collabs';
+import { articles, conflict, picks } from '@/i18n/ko/studio/editorial';
 import { events } from '@/i18n/ko/studio/events';
 import { home } from '@/i18n/ko/studio/home';
 import type { Translation } from '@/i18n/types';
@@ -10,6 +11,9 @@ export const studio: Translation<'studio'> = {
   collabs,
   events,
   claims,
+  articles,
+  picks,
+  conflict,
   brands,
   categories,
   roles,
@@ -22,6 +26,12 @@ export const studio: Translation<'studio'> = {
   moveUp: '{{name}} 위로 이동',
   moveDown: '{{name}} 아래로 이동',
   preview: { title: '회원에게 보이는 모습', openPage: '상세 화면 보기' },
+  schedule: {
+    open: '예약',
+    change: '예약 변경',
+    publishAt: '공개 일시',
+    submit: '예약하기',
+  },
   filter: { label: '상태', all: '전체', noMatches: '해당하는 항목이 없어요', showAll: '전체 보기' },
   list: {
     tooMany: '최대 {{max, number}}개까지 입력할 수 있어요.',

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import PenLine from 'lucide-react-native/icons/pen-line';
 import Shapes from 'lucide-react-native/icons/shapes';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Store from 'lucide-react-native/icons/store';
@@ -14,6 +15,7 @@ import { NewButton } from '@/features/studio/shared/NewButton';
 const CREATE_ACTIONS = [
   { role: 'brand_manager', name: 'collab', icon: Sparkles, path: '/studio/collabs/new' },
   { role: 'brand_manager', name: 'event', icon: Ticket, path: '/studio/events/new' },
+  { role: 'editor', name: 'article', icon: PenLine, path: '/studio/articles/new' },
   { role: 'admin', name: 'brand', icon: Store, path: '/studio/brands/new' },
   { role: 'admin', name: 'category', icon: Shapes, path: '/studio/categories/new' },
 ] as const;

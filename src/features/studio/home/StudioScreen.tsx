@@ -8,11 +8,13 @@ import { TabScreen } from '@/components/ui/TabScreen';
 import { useCurrentUser } from '@/features/auth/SessionProvider';
 import { AdminSection } from '@/features/studio/home/AdminSection';
 import { CreateMenuButton } from '@/features/studio/home/CreateMenuButton';
+import { EditorSection } from '@/features/studio/home/EditorSection';
 import { ManagerSection } from '@/features/studio/home/ManagerSection';
 
 /** In display order. A user sees the section of each role that they have. */
 const ROLE_SECTIONS: { role: Role; RoleSection: ComponentType }[] = [
   { role: 'brand_manager', RoleSection: ManagerSection },
+  { role: 'editor', RoleSection: EditorSection },
   { role: 'admin', RoleSection: AdminSection },
 ];
 

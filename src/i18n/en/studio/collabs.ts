@@ -62,12 +62,8 @@ export const collabs = {
     },
   },
   schedule: {
-    open: 'Schedule',
-    change: 'Reschedule',
     title: 'Schedule this collab',
-    publishAt: 'Publish on',
     hint: 'Korea time. Followers are notified when it goes live.',
-    submit: 'Save schedule',
     saved: 'Your collab is scheduled',
   },
   form: {

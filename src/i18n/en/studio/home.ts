@@ -5,6 +5,7 @@ export const home = {
     title: 'Create',
     collab: { title: 'New collab', subtitle: 'Announce a product to your followers' },
     event: { title: 'New event', subtitle: 'Run a raffle or a giveaway' },
+    article: { title: 'New article', subtitle: 'A story on trends or styling' },
     brand: { title: 'New brand', subtitle: 'A brand or creator that members can follow' },
     category: { title: 'New category', subtitle: 'A kind of product, with its sizes' },
   },

@@ -57,12 +57,8 @@ export const collabs: Translation<'studio'>['collabs'] = {
     },
   },
   schedule: {
-    open: '예약',
-    change: '예약 변경',
     title: '공개 예약',
-    publishAt: '공개 일시',
     hint: '한국 시간 기준이에요. 공개되는 순간 팔로워에게 알림이 가요.',
-    submit: '예약하기',
     saved: '공개를 예약했어요',
   },
   form: {

@@ -7,6 +7,7 @@ export const home: Translation<'studio'>['home'] = {
     title: '새로 만들기',
     collab: { title: '새 콜라보', subtitle: '팔로워에게 새 상품을 알려요' },
     event: { title: '새 이벤트', subtitle: '래플이나 증정 이벤트를 열어요' },
+    article: { title: '새 아티클', subtitle: '트렌드와 스타일링을 소개해요' },
     brand: { title: '새 브랜드', subtitle: '회원이 팔로우할 브랜드나 크리에이터를 등록해요' },
     category: { title: '새 카테고리', subtitle: '상품 종류와 사이즈를 정해요' },
   },

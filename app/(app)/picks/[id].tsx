@@ -1,0 +1,1 @@
+export { PicksSectionScreen as default } from '@/features/picks/PicksSectionScreen';

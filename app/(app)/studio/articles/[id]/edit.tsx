@@ -1,0 +1,1 @@
+export { EditArticleScreen as default } from '@/features/studio/articles/editor/EditArticleScreen';

@@ -1,0 +1,1 @@
+export { ArticlePreviewScreen as default } from '@/features/studio/articles/ArticlePreviewScreen';

@@ -1,0 +1,1 @@
+export { ManagedArticlesScreen as default } from '@/features/studio/articles/ManagedArticlesScreen';

@@ -1,0 +1,1 @@
+export { NewArticleScreen as default } from '@/features/studio/articles/editor/NewArticleScreen';

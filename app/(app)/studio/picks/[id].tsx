@@ -1,0 +1,1 @@
+export { EditSectionScreen as default } from '@/features/studio/picks/editor/EditSectionScreen';

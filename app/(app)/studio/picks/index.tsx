@@ -1,0 +1,1 @@
+export { ManagedPicksScreen as default } from '@/features/studio/picks/ManagedPicksScreen';

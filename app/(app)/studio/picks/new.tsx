@@ -1,0 +1,1 @@
+export { NewSectionScreen as default } from '@/features/studio/picks/editor/NewSectionScreen';

@@ -1,0 +1,1 @@
+export { PicksPreviewScreen as default } from '@/features/studio/picks/PicksPreviewScreen';

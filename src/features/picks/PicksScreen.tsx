@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/ui/Screen';
+import { PicksView } from '@/features/picks/PicksView';
+import { usePicksQuery } from '@/features/picks/queries';
+
+export function PicksScreen(): ReactElement {
+  const { t } = useTranslation('picks');
+  const query = usePicksQuery();
+  return (
+    <Screen title={t('title')}>
+      <PicksView query={query} />
+    </Screen>
+  );
+}

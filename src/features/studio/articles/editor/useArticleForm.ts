@@ -1,0 +1,101 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useEffectEvent } from 'react';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
+
+import { createArticle, updateArticle } from '@/api/generated/sdk.gen';
+import type { Article } from '@/api/generated/types.gen';
+import { useDiscardWarning } from '@/components/form/useDiscardWarning';
+import { useFormDraft } from '@/components/form/useFormDraft';
+import { usePhotoUploader } from '@/components/photos/uploads';
+import {
+  articleSchema,
+  buildArticleBody,
+  buildArticleValues,
+  type ArticleForm,
+  type ArticleValues,
+} from '@/features/studio/articles/editor/articleForm';
+import { useArticleEffects } from '@/features/studio/articles/queries';
+import { isVersionConflict } from '@/features/studio/shared/ConflictPanel';
+import { getDraftKey } from '@/query/draftStorage';
+import { useIsOnline } from '@/query/online';
+import { useUserStorage } from '@/query/useStoredValue';
+import { useWriteMutation, type WriteMutation } from '@/query/useWriteMutation';
+
+const AUTOSAVE_DELAY_MS = 1000;
+const NEW_ARTICLE_DRAFT_NAME = 'new-article';
+
+export interface ArticleFormState {
+  form: ArticleForm;
+  /** Saves the form's current values. */
+  saveMutation: WriteMutation<Article>;
+  /** False for a scheduled or published article, whose edits members would see. */
+  hasAutosave: boolean;
+}
+
+/** The form of `article`, or of a new one. Input that the server lacks is stored on the device. */
+export function useArticleForm(article: Article | null): ArticleFormState {
+  const form = useForm<ArticleValues>({
+    resolver: zodResolver(articleSchema),
+    defaultValues: buildArticleValues(article),
+    mode: 'onChange',
+  });
+  const { isDirty } = useFormState({ control: form.control });
+  const base = useWatch({ control: form.control, name: 'base' });
+  const isOnline = useIsOnline();
+  const storage = useUserStorage();
+  const saveMutation = useSaveMutation(form);
+  const hasAutosave = !base || base.status === 'draft';
+  const wasCreated = !article && !!base;
+
+  useFormDraft(form, base ? `article-${base.id}` : NEW_ARTICLE_DRAFT_NAME);
+  useEffect(() => {
+    if (wasCreated) storage.removeItem(getDraftKey(NEW_ARTICLE_DRAFT_NAME));
+  }, [storage, wasCreated]);
+  useDiscardWarning(isDirty, () => form.reset());
+  useAutosave(form, hasAutosave && isOnline && !isVersionConflict(saveMutation.error), () => {
+    if (isDirty && articleSchema.safeParse(form.getValues()).success) saveMutation.mutate();
+  });
+
+  return { form, saveMutation, hasAutosave };
+}
+
+function useSaveMutation(form: ArticleForm): WriteMutation<Article> {
+  const { uploadPhoto } = usePhotoUploader();
+  return useWriteMutation({
+    ...useArticleEffects(),
+    showsError: false,
+    // Saves run one at a time, so each sends the version that the previous one returned.
+    scope: { id: 'save-article' },
+    mutationFn: async () => {
+      const values = structuredClone(form.getValues());
+      const { base } = values;
+      const body = await buildArticleBody(values, uploadPhoto);
+      const { data: article } = base
+        ? await updateArticle({ path: { id: base.id }, body: { ...body, version: base.version } })
+        : await createArticle({ body });
+      form.setValue('base', article);
+      // Text typed during the request differs from these defaults, so it keeps the form dirty.
+      form.resetDefaultValues({ ...values, base: article });
+      return article;
+    },
+  });
+}
+
+/** Calls `onSave` once `form` has been unchanged for `AUTOSAVE_DELAY_MS`. */
+function useAutosave({ subscribe }: ArticleForm, isEnabled: boolean, onSave: () => void): void {
+  const handleTimeout = useEffectEvent(onSave);
+  useEffect(() => {
+    if (!isEnabled) return;
+    let timeout: ReturnType<typeof setTimeout> | undefined;
+    function restartTimeout(): void {
+      clearTimeout(timeout);
+      timeout = setTimeout(() => handleTimeout(), AUTOSAVE_DELAY_MS);
+    }
+    restartTimeout();
+    const unsubscribe = subscribe({ formState: { values: true }, callback: restartTimeout });
+    return (): void => {
+      unsubscribe();
+      clearTimeout(timeout);
+    };
+  }, [isEnabled, subscribe]);
+}

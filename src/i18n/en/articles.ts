@@ -1,0 +1,21 @@
+export const articles = {
+  title: 'Editorial',
+  masthead: 'Twofold Editorial',
+  byline: 'Words by {{name}}',
+  staffAuthor: 'Twofold',
+  readingTime: '{{minutes, number}} min read',
+  stylingTip: 'Styling tip',
+  enlargePhoto: 'Enlarge photo',
+  thisArticle: 'this article',
+  likeCount_one: '{{count, number}} like',
+  likeCount_other: '{{count, number}} likes',
+  noLikes: 'Be the first to like it',
+  linkedCollabs: 'In this story',
+  readNext: 'Read next',
+  featuredIn: 'Featured in Editorial',
+  showMore: 'Show more articles',
+  empty: {
+    title: 'The first story is on its way',
+    message: 'Check back soon for trends and styling tips from our editors.',
+  },
+} as const;
