@@ -11,8 +11,8 @@ import { Sheet } from '@/components/ui/Sheet';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { TextLink } from '@/components/ui/TextLink';
 import { useThreadList } from '@/features/chat/queries';
-import { joinDetails } from '@/features/market/labels';
 import { useFormat } from '@/i18n/useFormat';
+import { joinDetails } from '@/lib/text';
 
 interface BuyerOptionsProps {
   listingId: string;

@@ -13,9 +13,9 @@ import { Thumbnail } from '@/components/ui/Thumbnail';
 import { useCurrentUser } from '@/features/auth/SessionProvider';
 import { useThreadLabels } from '@/features/chat/labels';
 import { cacheThread } from '@/features/chat/queries';
-import { joinDetails } from '@/features/market/labels';
 import { useFormat } from '@/i18n/useFormat';
 import { formatWon } from '@/lib/numbers';
+import { joinDetails } from '@/lib/text';
 import { createStyles } from '@/theme/createStyles';
 import { AVATAR_RADIUS_RATIO, spacing } from '@/theme/tokens';
 

@@ -12,9 +12,9 @@ import { MessagePhoto } from '@/features/chat/thread/MessagePhoto';
 import { SafetyNotice } from '@/features/chat/thread/SafetyNotice';
 import type { TimelineEntry } from '@/features/chat/thread/timeline';
 import { useMessageMenu } from '@/features/chat/thread/useMessageMenu';
-import { joinDetails } from '@/features/market/labels';
 import { useFormat } from '@/i18n/useFormat';
 import { formatTime } from '@/lib/dates';
+import { joinDetails } from '@/lib/text';
 import { spacing } from '@/theme/tokens';
 
 interface MessageRowProps extends TimelineEntry {

@@ -9,10 +9,11 @@ import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { Thumbnail } from '@/components/ui/Thumbnail';
 import { useThreadLabels } from '@/features/chat/labels';
-import { joinDetails, useListingLabels } from '@/features/market/labels';
+import { useListingLabels } from '@/features/market/labels';
 import { ListingStatusBadge } from '@/features/market/ListingStatusBadge';
 import { ThreadTradeAction } from '@/features/trades/ThreadTradeAction';
 import { formatWon } from '@/lib/numbers';
+import { joinDetails } from '@/lib/text';
 import { createStyles } from '@/theme/createStyles';
 import { spacing } from '@/theme/tokens';
 
