@@ -7,7 +7,7 @@ import { buildImage } from './image';
 export type TestBrand = Brand & BrandPreview;
 
 /** Has the fields of every collab response. */
-export type TestCollab = Collab & Omit<CollabCard, 'partners' | 'publishedAt'>;
+export type TestCollab = Collab & Omit<CollabCard, 'partners'>;
 
 export const sneakersCategory: Category = {
   id: buildId(),

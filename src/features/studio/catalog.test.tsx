@@ -1,22 +1,22 @@
-import { catalogState } from '@test/api/handlers/catalog';
+import { catalogState, findById } from '@test/api/handlers/catalog';
 import { sessionState } from '@test/api/handlers/session';
 import { addManagedBrand } from '@test/api/handlers/studio';
 import { paginate } from '@test/api/paginate';
 import { api, HttpError } from '@test/api/server';
 import { buildAccount } from '@test/builders/account';
-import { buildBrand, buildCollab, sneakersCategory, type TestCollab } from '@test/builders/catalog';
+import { buildBrand, buildCollab, sneakersCategory } from '@test/builders/catalog';
 import { buildId } from '@test/builders/id';
 import { advanceTime, pressButton, renderApp } from '@test/renderApp';
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import type { Collab } from '@/api/generated/types.gen';
+
 const admin = buildAccount({ roles: ['admin'] });
 
-async function openOwnCollab(overrides: Partial<TestCollab>) {
+async function openOwnCollab(overrides: Partial<Collab>) {
   const { brand, user } = addManagedBrand();
-  const collab = buildCollab({
-    partners: [brand, buildBrand({ name: 'Jogak Studio' })],
-    ...overrides,
-  });
+  const partners = [brand, buildBrand({ name: 'Jogak Studio' })];
+  const collab = Object.assign(buildCollab({ partners }), overrides);
   catalogState.collabs.push(collab);
   const app = await renderApp({ user, url: `/studio/collabs/${collab.id}` });
   return { app, collab };
@@ -114,10 +114,11 @@ describe('collabs', () => {
   });
 
   test('the notified count grows while the fan-out runs', async () => {
-    const { collab } = await openOwnCollab({
+    api.on('getCollab', ({ path }) => ({
+      ...findById(catalogState.collabs, path.id),
       publishedAt: new Date().toISOString(),
-      notifiedCount: 5000,
-    });
+    }));
+    const { collab } = await openOwnCollab({ notifiedCount: 5000 });
     await screen.findByText('5,000');
 
     collab.notifiedCount = 84_102;

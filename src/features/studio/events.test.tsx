@@ -1,3 +1,5 @@
+import { findById } from '@test/api/handlers/catalog';
+import { eventState } from '@test/api/handlers/events';
 import { addManagedBrand } from '@test/api/handlers/studio';
 import { paginate } from '@test/api/paginate';
 import { api, HttpError } from '@test/api/server';
@@ -15,15 +17,10 @@ const pastSchedule = {
   announceAt: '2026-01-06T02:00:00Z',
 };
 
-function addOwnEvent(overrides: Partial<TestEvent>) {
+async function openOwnEvent(overrides: Partial<TestEvent>, subpath = '') {
   const { brand, user } = addManagedBrand();
   const event = buildEvent({ brand, ...overrides });
-  api.on('getEvent', () => event);
-  return { event, user };
-}
-
-async function openOwnEvent(overrides: Partial<TestEvent>, subpath = '') {
-  const { event, user } = addOwnEvent(overrides);
+  eventState.events.push(event);
   const app = await renderApp({ user, url: `/studio/events/${event.id}${subpath}` });
   return { app, event };
 }
@@ -110,6 +107,14 @@ describe('the event form', () => {
 });
 
 describe('managing an event', () => {
+  test('a draft is previewed on the members’ page', async () => {
+    await openOwnEvent({ state: 'draft' });
+
+    await pressButton('Open full page');
+
+    expect(await screen.findByText(/^This is a preview/)).toBeOnTheScreen();
+  });
+
   test('a drawn event shows entries and winners by size', async () => {
     const { claimCounts } = buildEvent();
     api.on('getEventStatistics', () => ({
@@ -170,8 +175,11 @@ describe('managing an event', () => {
   });
 
   test('the draw becomes available when the announcement time passes', async () => {
-    const announceAt = new Date(Date.now() + 60_000).toISOString();
-    await openOwnEvent({ state: 'closed', ...pastSchedule, announceAt });
+    api.once('getEvent', ({ path }) => ({
+      ...findById(eventState.events, path.id),
+      announceAt: new Date(Date.now() + 60_000).toISOString(),
+    }));
+    await openOwnEvent({ state: 'closed', ...pastSchedule });
     expect(await screen.findByRole('button', { name: /^Draw from/ })).toBeDisabled();
 
     await advanceTime(120_000);
