@@ -32,7 +32,8 @@ export const screens: Screen[] = [
   {
     name: 'size-sheet',
     path: getEventPath('celadon-court'),
-    steps: ({ page, strings }) => page.getByRole('button', { name: strings.events.entry.enter, exact: true }).click(),
+    steps: ({ page, strings }) =>
+      page.getByRole('button', { name: strings.events.entry.enter, exact: true }).click(),
   },
   { name: 'entered', path: getEventPath('patchwork-runner') },
   { name: 'reminder', path: getEventPath('dancheong-varsity') },
@@ -45,7 +46,8 @@ export const screens: Screen[] = [
   {
     name: 'check-passed',
     path: getEventPath('ink-high', '/check'),
-    steps: ({ page, strings }) => page.getByRole('heading', { name: strings.events.check.passed }).waitFor(),
+    steps: ({ page, strings }) =>
+      page.getByRole('heading', { name: strings.events.check.passed }).waitFor(),
   },
   { name: 'check-failed', path: getEventPath('ink-high'), steps: truncateTicketList },
   { name: 'claim', path: getEventPath('ink-high', '/claim') },

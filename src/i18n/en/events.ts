@@ -229,7 +229,7 @@ export const events = {
     shows: 'The brand couldn’t choose the winners or draw again.',
     limitsTitle: 'What it doesn’t show',
     limits:
-      'That every entrant is a different person, or that {{organizer}}, which keeps the random number until the draw, added no ticket of its own.',
+      'That every entrant is a different person, that every skipped account deserved it, or that {{organizer}}, which keeps the random number until the draw, added no ticket of its own.',
     record: 'The record',
     saveRecord: 'Save the record',
     values: {

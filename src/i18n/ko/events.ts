@@ -227,7 +227,7 @@ export const events: Translation<'events'> = {
     shows: '브랜드가 당첨자를 고르거나 다시 추첨할 수 없었다는 점이에요.',
     limitsTitle: '검증으로 알 수 없는 것',
     limits:
-      '응모자가 모두 서로 다른 사람인지, 추첨 전까지 난수를 보관하는 {{organizer}}에서 응모권을 따로 넣지 않았는지는 알 수 없어요.',
+      '응모자가 모두 서로 다른 사람인지, 제외 사유가 모두 정당한지, 추첨 전까지 난수를 보관하는 {{organizer}}에서 응모권을 따로 넣지 않았는지는 알 수 없어요.',
     record: '검증 기록',
     saveRecord: '검증 기록 저장',
     values: {

@@ -30,11 +30,9 @@ const deliverySchema = z.object({
   address: createTextSchema(fieldLimits.address),
   addressDetail: createTextSchema(fieldLimits.addressDetail),
   postalCode: createTextSchema(fieldLimits.postalCode),
-  consentAccepted: z
-    .boolean()
-    .refine((isAccepted) => isAccepted, {
-      error: () => i18n.t('claim.consentRequired', { ns: 'events' }),
-    }),
+  consentAccepted: z.boolean().refine((isAccepted) => isAccepted, {
+    error: () => i18n.t('claim.consentRequired', { ns: 'events' }),
+  }),
 });
 
 /** Claims a delivered prize, or corrects the address of one that is claimed. */

@@ -61,6 +61,7 @@ function EventContent({ event }: { event: EventDetail }): ReactElement {
   // Until the first entry, an edit of the event can remove the selected size.
   const size = event.sizes.find((value) => value === selectedSize);
   const sizeSelection = { event, size, onSizeChange: setSelectedSize };
+  const canEnter = !entry && !event.entryRestriction && ['upcoming', 'open'].includes(phase);
   const hasResultHero = entry !== null && entry.result !== 'pending' && !isForfeited(claimStatus);
   const overview = (
     <View style={styles.overview}>
@@ -74,7 +75,7 @@ function EventContent({ event }: { event: EventDetail }): ReactElement {
         />
       )}
       <EventFacts event={event} phase={phase} />
-      {!entry && event.sizes.length > 0 && ['draft', 'upcoming', 'open'].includes(phase) && (
+      {(canEnter || phase === 'draft') && event.sizes.length > 0 && (
         <SizeField {...sizeSelection} />
       )}
     </View>

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { colorsByScheme } from '@/theme/colors';
+import { spacing } from '@/theme/tokens';
 
 const { success, warning, accentText, onAccent } = colorsByScheme.dark;
 const PIECE_COLORS = [success, warning, accentText, onAccent];
@@ -43,6 +44,11 @@ function ConfettiPiece({ index, progress }: ConfettiProps & { index: number }): 
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  container: {
+    paddingBottom: spacing.xl,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
   piece: { position: 'absolute', width: 11, height: 6, borderRadius: 2 },
 });

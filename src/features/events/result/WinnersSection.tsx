@@ -12,7 +12,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { useCurrentUser } from '@/features/auth/SessionProvider';
 
-const MAX_CHIP_COUNT = 8;
+const MAX_CHIP_COUNT = 5;
 
 export function WinnersSection({ event }: { event: EventDetail }): ReactElement {
   const { t } = useTranslation('events');

@@ -1,0 +1,166 @@
+import { catalogState } from '@test/api/handlers/catalog';
+import { eventState } from '@test/api/handlers/events';
+import { api, HttpError } from '@test/api/server';
+import { buildCollab } from '@test/builders/catalog';
+import { buildEntry } from '@test/builders/entry';
+import { buildEvent, type TestEvent } from '@test/builders/event';
+import { advanceTime, pressButton, renderApp } from '@test/renderApp';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+const SCHEDULE = {
+  startsAt: '2027-02-27T01:00:00Z',
+  endsAt: '2027-03-02T09:00:00Z',
+  announceAt: '2027-03-03T02:00:00Z',
+};
+
+/** Starts the app at `serverTime`, which differs from the device's clock. */
+async function openEvent(
+  { serverTime = '2027-03-01T03:00:00Z', ...overrides }: Partial<TestEvent> = {},
+  url = '/events/raffle',
+) {
+  const event = buildEvent({ id: 'raffle', ...SCHEDULE, serverTime, ...overrides });
+  eventState.events = [event];
+  api.on('getConfig', () => ({ socketUrl: 'http://socket.test', serverTime, socialProviders: [] }));
+  api.on('createEntry', ({ body }) => (event.entry = buildEntry({ size: body.size ?? null })));
+  api.on('withdrawEntry', () => void (event.entry = null));
+  const app = await renderApp({ url });
+  await screen.findAllByText(event.title);
+  return app;
+}
+
+describe('the Events tab', () => {
+  test('D-1 becomes D-Day at midnight in Korea, by the server’s clock', async () => {
+    await openEvent({ serverTime: '2027-03-01T14:59:59Z', dday: 'D-1' }, '/events');
+    expect(screen.getByText('D-1')).toBeOnTheScreen();
+
+    jest.setSystemTime(new Date('2020-06-01T00:00:00Z'));
+    await advanceTime(1000);
+
+    expect(screen.getByText('D-Day')).toBeOnTheScreen();
+  });
+
+  test('an event leaves the Open list when it ends', async () => {
+    await openEvent({ serverTime: '2027-03-02T08:59:58Z' }, '/events');
+    eventState.events[0]!.state = 'closed';
+
+    await advanceTime(2000);
+
+    expect(await screen.findByText('Nothing is open right now')).toBeOnTheScreen();
+  });
+
+  test('a card shows the member’s entry', async () => {
+    await openEvent({ entry: buildEntry() }, '/events');
+
+    expect(screen.getByText('Entered')).toBeOnTheScreen();
+  });
+});
+
+describe('the main button', () => {
+  test.each([
+    ['Remind me', 'Enter', 'upcoming', '2027-02-27T00:59:58Z'],
+    ['Enter', 'Entry closed', 'open', '2027-03-02T08:59:58Z'],
+    ['Entry closed', 'Results pending', 'closed', '2027-03-03T01:59:58Z'],
+  ] as const)('changes from %s to %s by itself', async (label, nextLabel, state, serverTime) => {
+    await openEvent({ state, serverTime });
+    expect(screen.getByRole('button', { name: label })).toBeOnTheScreen();
+
+    await advanceTime(2000);
+
+    expect(screen.getByRole('button', { name: nextLabel })).toBeOnTheScreen();
+  });
+
+  test.each<[string, Partial<TestEvent>, string | RegExp]>([
+    [
+      'Cancelled',
+      { state: 'closed', cancelledAt: SCHEDULE.startsAt, cancellationReason: 'Out of stock' },
+      'Out of stock',
+    ],
+    ['Enter', { entryRestriction: 'own_brand' }, /^You manage this brand/],
+    ['Not published yet', { state: 'draft' }, /^This is a preview/],
+  ])('%s is disabled and explained for %j', async (label, overrides, explanation) => {
+    await openEvent(overrides);
+
+    expect(screen.getByRole('button', { name: label })).toBeDisabled();
+    expect(screen.getByText(explanation)).toBeOnTheScreen();
+  });
+
+  test('is disabled offline', async () => {
+    const app = await openEvent();
+
+    await app.setOnline(false);
+
+    expect(screen.getByRole('button', { name: 'Enter' })).toBeDisabled();
+  });
+});
+
+test('the countdown ticks from server time', async () => {
+  await openEvent({ serverTime: '2027-03-01T03:17:42Z' });
+
+  await advanceTime(1000);
+
+  expect(screen.getByRole('timer')).toHaveTextContent('Entry closes in01days05hours42min17sec');
+});
+
+describe('entering', () => {
+  test('asks for a size when none is selected', async () => {
+    await openEvent({ sizes: ['260', '265'] });
+
+    await pressButton('Enter');
+    fireEvent.press(screen.getAllByRole('radio', { name: '265' }).at(-1)!);
+    await pressButton('Enter with size 265');
+
+    expect(api.getRequests('createEntry')).toMatchObject([{ body: { size: '265' } }]);
+  });
+
+  test('shows the server’s refusal', async () => {
+    await openEvent();
+    api.on('createEntry', () => {
+      throw new HttpError(409, 'entry_closed', 'Entry closed');
+    });
+
+    await pressButton('Enter');
+
+    expect(screen.getByText('Entry closed')).toBeOnTheScreen();
+  });
+
+  test('asks for push permission and schedules the result reminder', async () => {
+    const { services } = await openEvent();
+
+    await pressButton('Enter');
+    await pressButton('Turn on notifications');
+
+    expect(await services.push.listScheduledAlertIds()).toEqual(['reminder:event_result:raffle']);
+  });
+
+  test('withdrawing cancels the result reminder', async () => {
+    const { services } = await openEvent();
+    await pressButton('Enter');
+    await pressButton('Turn on notifications');
+
+    await pressButton('Withdraw');
+    await pressButton('Withdraw entry');
+
+    await screen.findByRole('button', { name: 'Enter' });
+    expect(await services.push.listScheduledAlertIds()).toEqual([]);
+  });
+});
+
+test('Remind me schedules the opening reminder', async () => {
+  const { services } = await openEvent({ state: 'upcoming', serverTime: '2027-02-26T01:00:00Z' });
+
+  await pressButton('Remind me');
+  await pressButton('Turn on notifications');
+
+  expect(await services.push.listScheduledAlertIds()).toEqual(['reminder:event_open:raffle']);
+});
+
+test('the bottom button of a collab opens its event', async () => {
+  catalogState.collabs = [
+    buildCollab({ id: 'runner', currentEvent: { id: 'raffle', ...SCHEDULE } }),
+  ];
+  const app = await openEvent({}, '/collabs/runner');
+
+  await pressButton('Raffle D-1');
+
+  expect(app.getPathname()).toBe('/events/raffle');
+});
