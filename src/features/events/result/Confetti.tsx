@@ -10,7 +10,7 @@ const PIECE_COLORS = [success, warning, accentText, onAccent];
 const PIECE_COUNT = 30;
 /** Successive multiples of this angle spread evenly around a circle. */
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
-const VERTICAL_SCALE = 0.62;
+const VERTICAL_SCALE = 0.52;
 
 interface ConfettiProps {
   /** At 0 every piece is at the parent's center; at 1 it is at its final position. */
