@@ -44,6 +44,7 @@ pub mod follows;
 pub mod legal;
 pub mod likes;
 pub mod listings;
+pub mod moderation;
 pub mod picks;
 pub mod posts;
 pub mod reviews;
@@ -80,6 +81,7 @@ pub fn configure_routes(routes: &mut ServiceConfig) {
     follows::configure_routes(routes);
     likes::configure_routes(routes);
     listings::configure_routes(routes);
+    moderation::configure_routes(routes);
     posts::configure_routes(routes);
     reviews::configure_routes(routes);
     trades::configure_routes(routes);
@@ -102,6 +104,7 @@ fn build_job_registry() -> JobRegistry {
     listings::register_jobs(&mut registry);
     trades::register_jobs(&mut registry);
     media::register_jobs(&mut registry);
+    moderation::register_jobs(&mut registry);
     notifications::register_jobs(&mut registry);
     picks::register_jobs(&mut registry);
     registry

@@ -74,18 +74,6 @@ pub async fn set_roles(
     .ok_or(NOT_FOUND)
 }
 
-pub async fn has_active_admin(connection: &mut PgConnection) -> sqlx::Result<bool> {
-    sqlx::query_scalar!(
-        r#"SELECT EXISTS (
-               SELECT FROM users
-               WHERE roles <> '{}' AND 'admin' = ANY (roles) AND status = 'active'
-                   AND registered_at IS NOT NULL AND deleted_at IS NULL
-           ) AS "exists!""#,
-    )
-    .fetch_one(connection)
-    .await
-}
-
 /// Returns false when no user has `grant.email`.
 pub async fn add_role(connection: &mut PgConnection, grant: &RoleGrant) -> sqlx::Result<bool> {
     let result = sqlx::query!(

@@ -2,15 +2,14 @@ use actix_web::web::{Data, Path};
 use actix_web::{get, put};
 use uuid::Uuid;
 
+use super::last_admin::{lock_roles, require_other_admin};
 use super::models::{RoleAssignment, UserWithRoles};
 use super::queries;
-use crate::accounts::errors::LAST_ADMIN;
-use crate::database;
 use crate::error::ApiResult;
 use crate::http::{Json, Query};
 use crate::pagination::{Page, PageQuery};
 use crate::search::SearchQuery;
-use crate::session::Admin;
+use crate::session::{Admin, Role};
 use crate::state::AppState;
 
 /// Searches users by nickname, newest first.
@@ -56,12 +55,11 @@ pub async fn set_user_roles(
     Json(assignment): Json<RoleAssignment>,
 ) -> ApiResult<Json<UserWithRoles>> {
     let mut transaction = state.pool.begin().await?;
-    // Without the lock, two concurrent demotions would each count the other user as an admin.
-    database::acquire_advisory_lock(&mut transaction, "user_roles").await?;
-    let user = queries::set_roles(&mut transaction, *id, &assignment).await?;
-    if !queries::has_active_admin(&mut transaction).await? {
-        return Err(LAST_ADMIN);
+    lock_roles(&mut transaction).await?;
+    if !assignment.roles.contains(&Role::Admin) {
+        require_other_admin(&mut transaction, *id).await?;
     }
+    let user = queries::set_roles(&mut transaction, *id, &assignment).await?;
     transaction.commit().await?;
     Ok(Json(user))
 }
