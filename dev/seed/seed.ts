@@ -12,6 +12,7 @@ import { seedListings } from './listings';
 import { markOldNotificationsRead } from './notifications';
 import { seedPicks } from './picks';
 import { seedPosts } from './posts';
+import { seedTrades } from './trades';
 
 /** Fills the empty database of `stack` through its API. */
 export async function runSeed(stack: Stack): Promise<SeedIds> {
@@ -28,6 +29,7 @@ export async function runSeed(stack: Stack): Promise<SeedIds> {
   await seedPosts(context);
   await seedArticles(context);
   await seedPicks(context);
+  await seedTrades(context);
   await markOldNotificationsRead(context);
   return context.ids;
 }

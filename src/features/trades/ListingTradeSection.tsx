@@ -2,11 +2,13 @@ import { router } from 'expo-router';
 import Handshake from 'lucide-react-native/icons/handshake';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Listing } from '@/api/generated/types.gen';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { useCurrentUser } from '@/features/auth/SessionProvider';
+import { spacing } from '@/theme/tokens';
 
 /** Links a sold listing to its trade, for the two parties. */
 export function ListingTradeSection({ listing }: { listing: Listing }): ReactElement | null {
@@ -14,7 +16,7 @@ export function ListingTradeSection({ listing }: { listing: Listing }): ReactEle
   const role = useCurrentUser().id === listing.sellerId ? 'seller' : 'buyer';
   if (listing.tradeId === null) return null;
   return (
-    <Card variant="accent">
+    <Card variant="accent" style={styles.card}>
       <ListRow
         title={t(`listingNotice.${role}`)}
         icon={Handshake}
@@ -25,3 +27,7 @@ export function ListingTradeSection({ listing }: { listing: Listing }): ReactEle
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.xs },
+});

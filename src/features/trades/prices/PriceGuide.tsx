@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { limits } from '@/api/generated/limits.gen';
-import { StatRow } from '@/components/ui/StatRow';
+import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
 import { Text } from '@/components/ui/Text';
 import { usePriceHistoryQuery } from '@/features/trades/queries';
 import { formatWon } from '@/lib/numbers';
@@ -30,13 +31,16 @@ export function PriceGuide({ collabId, onSelect }: PriceGuideProps): ReactElemen
   ] as const;
   return (
     <View style={styles.guide}>
-      <StatRow
-        stats={suggestions.map(({ name, priceKrw }) => ({
-          label: t(`prices.guide.${name}`),
-          value: formatWon(priceKrw),
-          onPress: () => onSelect(priceKrw),
-        }))}
-      />
+      <ChipRow>
+        {suggestions.map(({ name, priceKrw }) => (
+          <Chip
+            key={name}
+            label={`${t(`prices.guide.${name}`)} ${formatWon(priceKrw)}`}
+            variant={name === 'median' ? 'tonal' : 'outline'}
+            onPress={() => onSelect(priceKrw)}
+          />
+        ))}
+      </ChipRow>
       <Text variant="caption" tone="secondary">
         {t('prices.guide.hint', { count: prices.length })}
       </Text>
@@ -45,5 +49,5 @@ export function PriceGuide({ collabId, onSelect }: PriceGuideProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  guide: { gap: spacing.sm, paddingTop: spacing.md },
+  guide: { gap: spacing.xs, paddingTop: spacing.sm },
 });

@@ -1,4 +1,4 @@
-export const CHART_HEIGHT = 84;
+export const CHART_HEIGHT = 68;
 
 /** Keeps the marker inside the canvas. */
 const INSET = 6;
