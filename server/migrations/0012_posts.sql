@@ -21,7 +21,11 @@ CREATE TABLE posts (
 CREATE INDEX posts_newest_index ON posts (created_at, id);
 -- hidden_at lets the Following feed read the index alone.
 CREATE INDEX posts_author_index ON posts (author_id, created_at, id) INCLUDE (hidden_at);
-CREATE INDEX posts_search_index ON posts USING gin (build_search_grams(search_text));
+-- Bucketed by week, as listings_search_newest_index is.
+CREATE INDEX posts_search_index ON posts
+    USING gin (build_bucket_grams(build_search_grams(search_text), get_week_bucket(created_at)))
+    WITH (fastupdate = off);
+ALTER INDEX posts_search_index ALTER COLUMN 1 SET STATISTICS 0;
 
 CREATE FUNCTION can_view_post(viewer_id uuid, post_id uuid) RETURNS boolean
 LANGUAGE plpgsql STABLE AS $$
@@ -157,12 +161,7 @@ BEGIN
         SELECT jsonb_build_object(
             'id', post.id,
             'authorId', post.author_id,
-            'author', (
-                SELECT describe_user(id)
-                    || jsonb_build_object('followerCount', follower_count, 'isFollowing', is_following(viewer_id, id))
-                FROM users
-                WHERE id = post.author_id
-            ),
+            'author', describe_user_card(viewer_id, post.author_id),
             'photos', describe_images(post.image_ids),
             'caption', post.caption,
             'taggedCollabIds', coalesce(jsonb_agg(tag -> 'id'), '[]'),

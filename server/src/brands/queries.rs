@@ -6,7 +6,7 @@ use uuid::Uuid;
 use super::models::{Brand, BrandCard, BrandKind, BrandPreview};
 use crate::error::{ApiResult, NOT_FOUND};
 use crate::pagination::{Page, PageQuery};
-use crate::search::{SearchQuery, begin_search};
+use crate::search::begin_search;
 
 pub async fn get_brand(pool: &PgPool, viewer_id: Uuid, id: Uuid) -> ApiResult<Brand> {
     sqlx::query_as!(
@@ -29,7 +29,7 @@ pub async fn list_brands(
     pool: &PgPool,
     viewer_id: Uuid,
     kind: Option<BrandKind>,
-    search: &SearchQuery,
+    search: Option<&str>,
     page: &PageQuery,
 ) -> ApiResult<Page<BrandPreview>> {
     let cursor = page.decode_descending::<i32>()?;
@@ -51,7 +51,7 @@ pub async fn list_brands(
         cursor.key,
         cursor.id,
         kind as Option<BrandKind>,
-        search.as_deref(),
+        search,
     )
     .fetch_all(&mut *begin_search(pool).await?)
     .await?;

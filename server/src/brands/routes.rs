@@ -27,7 +27,14 @@ pub async fn list_brands(
     Query(search): Query<SearchQuery>,
     page: PageQuery,
 ) -> ApiResult<Json<Page<BrandPreview>>> {
-    let brands = queries::list_brands(&state.pool, member.id, filter.kind, &search, &page).await?;
+    let brands = queries::list_brands(
+        &state.pool,
+        member.id,
+        filter.kind,
+        search.as_deref(),
+        &page,
+    )
+    .await?;
     Ok(Json(brands))
 }
 

@@ -6,20 +6,11 @@ use uuid::Uuid;
 
 use crate::collabs::CollabSummary;
 use crate::media::Image;
-use crate::users::models::UserSummary;
+use crate::users::models::UserCard;
 use crate::validation::{List, Text};
 
 type Caption = Text<0, 1000>;
 type PhotoUrls = List<String, 1, 10>;
-
-#[derive(Clone, Debug, Serialize, Deserialize, ToSchema)]
-#[serde(rename_all = "camelCase")]
-pub struct PostAuthor {
-    #[serde(flatten)]
-    pub summary: UserSummary,
-    pub follower_count: i32,
-    pub is_following: bool,
-}
 
 /// A collab that a post tags.
 #[derive(Clone, Debug, Serialize, Deserialize, ToSchema)]
@@ -36,7 +27,7 @@ pub struct PostTag {
 pub struct PostCard {
     pub id: Uuid,
     pub author_id: Uuid,
-    pub author: PostAuthor,
+    pub author: UserCard,
     /// The first is the cover.
     pub photos: Vec<Image>,
     pub caption: String,

@@ -16,6 +16,7 @@ pub enum ShareTargetType {
     Listing,
     Event,
     Post,
+    User,
 }
 
 #[derive(Deserialize, IntoParams)]

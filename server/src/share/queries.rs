@@ -15,6 +15,7 @@ pub async fn find_preview(
         ShareTargetType::Collab => find_collab_preview(pool, target.id).await,
         ShareTargetType::Listing => find_listing_preview(pool, target.id).await,
         ShareTargetType::Event => find_event_preview(pool, target.id).await,
+        ShareTargetType::User => find_user_preview(pool, target.id).await,
         ShareTargetType::Post => find_post_preview(pool, target.id).await,
     }
 }
@@ -85,6 +86,18 @@ async fn find_post_preview(pool: &PgPool, id: Uuid) -> sqlx::Result<Option<Share
         r#"SELECT describe_user(author_id) ->> 'nickname' AS "title!", caption AS description,
                'posts/' || id AS "app_path!", describe_image(image_ids[1]) AS "image: _"
            FROM posts WHERE id = $1 AND can_view_post(NULL, id)"#,
+        id,
+    )
+    .fetch_optional(pool)
+    .await
+}
+
+async fn find_user_preview(pool: &PgPool, id: Uuid) -> sqlx::Result<Option<SharePreview>> {
+    sqlx::query_as!(
+        SharePreview,
+        r#"SELECT nickname AS "title!", coalesce(bio, '') AS "description!",
+               'users/' || id AS "app_path!", describe_image(avatar_image_id) AS "image: _"
+           FROM users WHERE id = $1 AND can_view_user(NULL, id)"#,
         id,
     )
     .fetch_optional(pool)

@@ -11,3 +11,13 @@ pub struct UserSummary {
     pub nickname: String,
     pub avatar: Option<Image>,
 }
+
+/// A user with the state of their Follow toggle. The SQL function `describe_user_card` returns it.
+#[derive(Clone, Debug, Serialize, Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct UserCard {
+    #[serde(flatten)]
+    pub summary: UserSummary,
+    pub follower_count: i32,
+    pub is_following: bool,
+}

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { SearchButton } from '@/components/SearchButton';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { Wordmark } from '@/components/ui/Wordmark';
@@ -24,6 +25,7 @@ export function HomeScreen(): ReactElement {
       title={<Wordmark />}
       actions={
         <>
+          <SearchButton />
           <ChatsButton />
           <NotificationBell />
         </>

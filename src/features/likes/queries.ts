@@ -1,3 +1,4 @@
+import { listMyLikesQueryKey } from '@/api/generated/@tanstack/react-query.gen';
 import { likeTarget, unlikeTarget } from '@/api/generated/sdk.gen';
 import type { LikeTargetData } from '@/api/generated/types.gen';
 import { useToggleMutation } from '@/query/useToggleMutation';
@@ -12,5 +13,6 @@ export function useLikeMutation(type: LikeTargetType, id: string): WriteMutation
     flagField: 'isLiked',
     countField: 'likeCount',
     saveFlag: (isLiked) => (isLiked ? likeTarget : unlikeTarget)({ path: { type, id } }),
+    invalidates: [listMyLikesQueryKey({ query: { type } })],
   });
 }

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SearchButton } from '@/components/SearchButton';
 import { Button } from '@/components/ui/Button';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { NoPostsView } from '@/features/posts/NoPostsView';
@@ -16,12 +17,15 @@ export function StyleScreen(): ReactElement {
     <TabScreen
       title={t('common:tabs.style')}
       actions={
-        <Button
-          label={t('create')}
-          icon={Plus}
-          size="small"
-          onPress={() => router.push('/posts/new')}
-        />
+        <>
+          <SearchButton tab="posts" />
+          <Button
+            label={t('create')}
+            icon={Plus}
+            size="small"
+            onPress={() => router.push('/posts/new')}
+          />
+        </>
       }
     >
       <PostGrid list={list} empty={<NoPostsView />} />

@@ -1,68 +1,65 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import Bell from 'lucide-react-native/icons/bell';
-import Compass from 'lucide-react-native/icons/compass';
-import Settings from 'lucide-react-native/icons/settings';
-import type { ReactElement } from 'react';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getAccountQueryKey } from '@/api/generated/@tanstack/react-query.gen';
+import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
 import { IconButton } from '@/components/ui/IconButton';
-import { ListGroup } from '@/components/ui/ListGroup';
-import { ListRow } from '@/components/ui/ListRow';
-import { ScreenScroll } from '@/components/ui/ScreenScroll';
-import { StatRow } from '@/components/ui/StatRow';
+import { Tabs } from '@/components/ui/Tabs';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { useCurrentUser } from '@/features/auth/SessionProvider';
+import { EntryList } from '@/features/events/entries/EntryList';
+import { WinBanner } from '@/features/events/entries/WinBanner';
 import { useMarketLinks } from '@/features/market/useMarketLinks';
-import { ProfileSummary } from '@/features/profile/ProfileSummary';
-import { SignOutRow } from '@/features/settings/SignOutRow';
-import { formatNumber } from '@/lib/numbers';
-import { spacing } from '@/theme/tokens';
+import { LikedList } from '@/features/profile/LikedList';
+import { MyPageActions } from '@/features/profile/MyPageActions';
+import { ProfileListings, ProfilePosts } from '@/features/profile/ProfileContent';
+import { ProfileHeader } from '@/features/profile/ProfileHeader';
+import { useProfileQuery } from '@/features/profile/queries';
+
+const TAB_NAMES = ['posts', 'liked', 'listings', 'entries'] as const;
 
 export function MyPageScreen(): ReactElement {
   const { t } = useTranslation('profile');
   const user = useCurrentUser();
-  const queryClient = useQueryClient();
+  const { data: profile } = useProfileQuery(user.id);
   const marketLinks = useMarketLinks();
-  const stats = [
-    { label: t('trades'), value: formatNumber(user.tradeCount) },
-    { label: t('followers'), value: formatNumber(user.followerCount) },
-    { label: t('following'), value: formatNumber(user.followingCount) },
-  ];
+  const [tabName, setTabName] = useState<(typeof TAB_NAMES)[number]>('posts');
+
+  const editButton = (
+    <IconButton
+      icon={Pencil}
+      label={t('edit.title')}
+      variant="secondary"
+      size="small"
+      onPress={() => router.push('/settings/profile')}
+    />
+  );
+  const header = (
+    <ProfileHeader profile={profile ?? user} action={editButton}>
+      <WinBanner />
+      <Tabs
+        options={TAB_NAMES.map((value) => ({ value, label: t(`myTabs.${value}`) }))}
+        value={tabName}
+        onChange={setTabName}
+      />
+      {tabName === 'listings' && (
+        <ChipRow isScrollable>
+          {marketLinks.map(({ label, icon, onPress }) => (
+            <Chip key={label} role="link" label={label} icon={icon} onPress={onPress} />
+          ))}
+        </ChipRow>
+      )}
+    </ProfileHeader>
+  );
 
   return (
-    <TabScreen
-      title={t('title')}
-      actions={
-        <IconButton
-          icon={Settings}
-          label={t('settings')}
-          onPress={() => router.push('/settings')}
-        />
-      }
-    >
-      <ScreenScroll
-        gap={spacing.lg}
-        onRefresh={() => queryClient.refetchQueries({ queryKey: getAccountQueryKey() })}
-      >
-        <ProfileSummary profile={user} />
-        <StatRow stats={stats} />
-        <ListGroup>
-          {marketLinks.map(({ label, icon, onPress }) => (
-            <ListRow key={label} title={label} icon={icon} onPress={onPress} />
-          ))}
-        </ListGroup>
-        <ListGroup>
-          <ListRow title={t('discover')} icon={Compass} onPress={() => router.push('/discover')} />
-          <ListRow
-            title={t('notifications')}
-            icon={Bell}
-            onPress={() => router.push('/notifications')}
-          />
-          <SignOutRow />
-        </ListGroup>
-      </ScreenScroll>
+    <TabScreen title={t('title')} actions={<MyPageActions />}>
+      {tabName === 'posts' && <ProfilePosts userId={user.id} header={header} />}
+      {tabName === 'liked' && <LikedList userId={user.id} header={header} />}
+      {tabName === 'listings' && <ProfileListings userId={user.id} header={header} />}
+      {tabName === 'entries' && <EntryList header={header} />}
     </TabScreen>
   );
 }

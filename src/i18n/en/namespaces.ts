@@ -18,6 +18,7 @@ import { picks } from '@/i18n/en/picks';
 import { posts } from '@/i18n/en/posts';
 import { profile } from '@/i18n/en/profile';
 import { reviews } from '@/i18n/en/reviews';
+import { search } from '@/i18n/en/search';
 import { settings } from '@/i18n/en/settings';
 import { shell } from '@/i18n/en/shell';
 import { studio } from '@/i18n/en/studio';
@@ -44,6 +45,7 @@ export const en = {
   posts,
   profile,
   reviews,
+  search,
   settings,
   shell,
   studio,

@@ -18,6 +18,7 @@ import { picks } from '@/i18n/ko/picks';
 import { posts } from '@/i18n/ko/posts';
 import { profile } from '@/i18n/ko/profile';
 import { reviews } from '@/i18n/ko/reviews';
+import { search } from '@/i18n/ko/search';
 import { settings } from '@/i18n/ko/settings';
 import { shell } from '@/i18n/ko/shell';
 import { studio } from '@/i18n/ko/studio';
@@ -45,6 +46,7 @@ export const ko: Translations = {
   posts,
   profile,
   reviews,
+  search,
   settings,
   shell,
   studio,

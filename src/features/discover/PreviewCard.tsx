@@ -1,35 +1,46 @@
-import { router } from 'expo-router';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { router, type Href } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
 
-import type { BrandPreview } from '@/api/generated/types.gen';
+import type { Image } from '@/api/generated/types.gen';
 import { Card } from '@/components/ui/Card';
 import { Photo } from '@/components/ui/Photo';
 import { Pressable } from '@/components/ui/Pressable';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { FollowableBrandRow } from '@/features/brands/BrandRow';
 import { createStyles } from '@/theme/createStyles';
 import { radii, sizes, spacing } from '@/theme/tokens';
 
 const IMAGE_INDEXES = [0, 1, 2];
 const IMAGE_ROW_ASPECT_RATIO = 2.7;
 
-export function BrandPreviewCard({ brand }: { brand: BrandPreview }): ReactElement {
-  const { t } = useTranslation('discover');
+interface PreviewCardProps {
+  images: Image[];
+  /** The accessible name of the images, which link to `href`. */
+  imagesLabel: string;
+  href: Href;
+  children: ReactNode;
+}
+
+/** The row of a brand or member above up to three of their recent images. */
+export function PreviewCard({
+  images,
+  imagesLabel,
+  href,
+  children,
+}: PreviewCardProps): ReactElement {
   const styles = useStyles();
   return (
     <Card>
-      <FollowableBrandRow brand={brand} isCompact />
-      {brand.recentImages.length > 0 && (
+      {children}
+      {images.length > 0 && (
         <Pressable
           role="link"
-          aria-label={t('collabsOf', { name: brand.name })}
+          aria-label={imagesLabel}
           feedback="fade"
-          onPress={() => router.push(`/brands/${brand.id}`)}
+          onPress={() => router.push(href)}
           style={styles.imageRow}
         >
           {IMAGE_INDEXES.map((index) => (
-            <Photo key={index} photo={brand.recentImages[index]} style={styles.image} />
+            <Photo key={index} photo={images[index]} style={styles.image} />
           ))}
         </Pressable>
       )}
@@ -37,7 +48,7 @@ export function BrandPreviewCard({ brand }: { brand: BrandPreview }): ReactEleme
   );
 }
 
-export function BrandPreviewSkeleton(): ReactElement {
+export function PreviewCardSkeleton(): ReactElement {
   return (
     <Card>
       <Skeleton width="60%" height={sizes.touchTarget} radius={radii.thumbnail} />

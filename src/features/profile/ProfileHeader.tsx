@@ -1,0 +1,107 @@
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Account, Profile } from '@/api/generated/types.gen';
+import { Avatar } from '@/components/ui/Avatar';
+import { Badge } from '@/components/ui/Badge';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { StatRow } from '@/components/ui/StatRow';
+import { Text } from '@/components/ui/Text';
+import { TrustBadge } from '@/features/reviews/TrustBadge';
+import { formatNumber } from '@/lib/numbers';
+import { radii, sizes, spacing } from '@/theme/tokens';
+
+const AVATAR_SIZE = 80;
+
+interface ProfileHeaderProps {
+  /** An account, which has no post count, serves while the user's own profile loads. */
+  profile: Profile | Account;
+  /** A control beside the name. */
+  action?: ReactNode;
+  /** The content under the counts. */
+  children: ReactNode;
+}
+
+export function ProfileHeader({ profile, action, children }: ProfileHeaderProps): ReactElement {
+  const { t } = useTranslation('profile');
+  const { id, nickname, avatar, bio } = profile;
+  const stats = [
+    { label: t('posts'), value: 'postCount' in profile ? formatNumber(profile.postCount) : '–' },
+    {
+      label: t('follows.followers'),
+      value: formatNumber(profile.followerCount),
+      onPress: (): void => router.push(`/users/${id}/follows?tab=followers`),
+    },
+    {
+      label: t('follows.following'),
+      value: formatNumber(profile.followingCount),
+      onPress: (): void => router.push(`/users/${id}/follows?tab=following`),
+    },
+  ];
+  return (
+    <View style={styles.header}>
+      <View style={styles.summary}>
+        <Avatar photo={avatar} name={nickname ?? ''} size={AVATAR_SIZE} />
+        <View style={styles.details}>
+          <View style={styles.nameRow}>
+            <Text variant="title" style={styles.name}>
+              {nickname}
+            </Text>
+            {!!action && <View style={styles.action}>{action}</View>}
+          </View>
+          {!!bio && (
+            <Text variant="label" tone="secondary">
+              {bio}
+            </Text>
+          )}
+          <View style={styles.badges}>
+            <TrustBadge user={profile} />
+            {'followsViewer' in profile && profile.followsViewer && (
+              <Badge label={t('followsYou')} tone="accent" />
+            )}
+          </View>
+        </View>
+      </View>
+      <StatRow stats={stats} />
+      {children}
+    </View>
+  );
+}
+
+export function ProfileSkeleton(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('loading')}
+      style={[styles.header, styles.skeleton]}
+    >
+      <View style={styles.summary}>
+        <Skeleton width={AVATAR_SIZE} height={AVATAR_SIZE} radius={radii.sheet} />
+        <View style={styles.details}>
+          <Skeleton width="55%" height={26} />
+          <Skeleton width="80%" height={16} />
+          <Skeleton width="40%" height={22} />
+        </View>
+      </View>
+      <Skeleton height={64} radius={radii.card} />
+      <Skeleton height={sizes.button} radius={radii.card} />
+      <Skeleton aspectRatio={1} radius={radii.card} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.md },
+  skeleton: { paddingHorizontal: spacing.gutter },
+  summary: { flexDirection: 'row', gap: spacing.lg, marginBottom: spacing.xs },
+  details: { flex: 1, justifyContent: 'center', gap: spacing.xs },
+  nameRow: { flexDirection: 'row', alignItems: 'flex-start' },
+  name: { flex: 1 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
+  // The touch target overflows the row, so that it adds no height.
+  action: { marginVertical: -spacing.sm, marginRight: -6 },
+});

@@ -1,0 +1,29 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Profile } from '@/api/generated/types.gen';
+import { showActionMenu, type MenuAction } from '@/components/ui/ActionMenu';
+import { IconButton } from '@/components/ui/IconButton';
+import { useServices } from '@/services/ServicesContext';
+
+export function ProfileMenuButton({ profile }: { profile: Profile }): ReactElement {
+  const { t } = useTranslation();
+  const services = useServices();
+  const actions: MenuAction[] = [
+    {
+      label: t('actions.share'),
+      icon: Share,
+      disabled: profile.isHidden,
+      onPress: () => services.shareLink({ title: profile.nickname, url: profile.shareUrl }),
+    },
+  ];
+  return (
+    <IconButton
+      icon={Ellipsis}
+      label={t('actions.more')}
+      onPress={() => showActionMenu({ title: profile.nickname, actions })}
+    />
+  );
+}

@@ -1,0 +1,22 @@
+import type { Profile } from '@/api/generated/types.gen';
+
+import { buildProfile } from '../../builders/profile';
+import { paginate } from '../paginate';
+import type { Handlers } from '../server';
+import { defineState } from '../state';
+import { findById } from './catalog';
+import { sessionState } from './session';
+
+export const profileState = defineState(() => ({ profiles: [] as Profile[] }));
+
+export const handlers: Handlers = {
+  getProfile: ({ path }) => {
+    const { account } = sessionState;
+    const ownProfile = buildProfile({ ...account, nickname: account.nickname ?? '' });
+    return findById([...profileState.profiles, ownProfile], path.id);
+  },
+  listFollowers: () => paginate([]),
+  listFollowedUsers: () => paginate([]),
+  listMyLikes: () => paginate([]),
+  listSuggestedUsers: () => paginate([]),
+};
