@@ -9,6 +9,7 @@ import { seedEvents } from './events';
 import { seedFollows } from './follows';
 import { seedCollabLikes } from './likes';
 import { seedListings } from './listings';
+import { seedModeration } from './moderation';
 import { markOldNotificationsRead } from './notifications';
 import { seedPicks } from './picks';
 import { seedPosts } from './posts';
@@ -30,6 +31,7 @@ export async function runSeed(stack: Stack): Promise<SeedIds> {
   await seedArticles(context);
   await seedPicks(context);
   await seedTrades(context);
+  await seedModeration(context);
   await markOldNotificationsRead(context);
   return context.ids;
 }

@@ -5,14 +5,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/ui/Screen';
 import { StateView } from '@/components/ui/StateView';
+import { HOME_PATHS } from '@/features/auth/homePaths';
 import { useSession } from '@/features/auth/SessionProvider';
-
-const START_PATHS = { signedOut: '/sign-in', unregistered: '/register', signedIn: '/' };
 
 export function NotFoundScreen(): ReactElement {
   const { t } = useTranslation('shell');
   const { status } = useSession();
-  const openStartScreen = (): void => router.dismissTo(START_PATHS[status]);
+  const openStartScreen = (): void => router.dismissTo(HOME_PATHS[status]);
   return (
     <Screen onBack={() => (router.canGoBack() ? router.back() : openStartScreen())}>
       <StateView

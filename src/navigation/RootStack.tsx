@@ -29,6 +29,9 @@ export function RootStack(): ReactElement {
         <Stack.Protected guard={status === 'unregistered'}>
           <Stack.Screen name="register" options={{ animation: 'fade' }} />
         </Stack.Protected>
+        <Stack.Protected guard={status === 'suspended'}>
+          <Stack.Screen name="suspended" options={{ animation: 'fade' }} />
+        </Stack.Protected>
         <Stack.Protected guard={status === 'signedOut'}>
           <Stack.Screen name="(auth)" options={{ animation: 'fade' }} />
         </Stack.Protected>

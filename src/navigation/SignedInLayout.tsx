@@ -3,8 +3,10 @@ import type { ReactElement } from 'react';
 
 import { useSession } from '@/features/auth/SessionProvider';
 import { ChatHost } from '@/features/chat/ChatHost';
+import { ReportSheetHost } from '@/features/moderation/ReportSheet';
 import { PushHost } from '@/features/push/PushHost';
 import { useLanguageSync } from '@/features/settings/useLanguageSync';
+import { SuspensionListener } from '@/features/suspension/SuspensionListener';
 import { guardStudioRoute } from '@/navigation/StudioGuard';
 import { SocketProvider } from '@/realtime/SocketProvider';
 
@@ -20,6 +22,8 @@ export function SignedInLayout(): ReactElement | null {
       <Stack screenOptions={{ headerShown: false }} screenLayout={guardStudioRoute} />
       <ChatHost />
       <PushHost />
+      <ReportSheetHost />
+      <SuspensionListener />
     </SocketProvider>
   );
 }

@@ -13,6 +13,7 @@ const AREA_ROLES: Record<string, Role> = {
   events: 'brand_manager',
   articles: 'editor',
   picks: 'editor',
+  moderation: 'moderator',
   brands: 'admin',
   categories: 'admin',
   roles: 'admin',

@@ -4,8 +4,8 @@ import { useEffect, useRef } from 'react';
 
 const APP_SCHEME = 'twofold';
 
-/** Home, and the routes that a signed-out user reaches. */
-const UNDEFERRED_PATH_PATTERN = /^\/(sign-in|verify|register|legal\/.*)?$/;
+/** Home, and the routes that a signed-out or suspended user reaches. */
+const UNDEFERRED_PATH_PATTERN = /^\/(sign-in|verify|register|suspended|legal\/.*)?$/;
 
 function openDeepLink(url: string): void {
   const { scheme, hostname, path, queryParams } = parse(url);

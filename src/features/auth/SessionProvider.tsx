@@ -18,7 +18,7 @@ import { createQueryClient, type WriteFeedback } from '@/query/queryClient';
 import { UserStorageContext } from '@/query/useStoredValue';
 import { useServices } from '@/services/ServicesContext';
 
-type SessionStatus = 'signedOut' | 'unregistered' | 'signedIn';
+type SessionStatus = 'signedOut' | 'unregistered' | 'suspended' | 'signedIn';
 
 interface Session extends Pick<SessionStore, 'signIn' | 'signOut' | 'updateUser'> {
   status: SessionStatus;
@@ -59,6 +59,7 @@ function useSessionStore(): SessionStore {
 
 function getSessionStatus(user: Account | null): SessionStatus {
   if (!user) return 'signedOut';
+  if (user.status === 'suspended') return 'suspended';
   return user.isRegistered ? 'signedIn' : 'unregistered';
 }
 

@@ -11,13 +11,11 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenScroll } from '@/components/ui/ScreenScroll';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import { HOME_PATHS } from '@/features/auth/homePaths';
 import { useSession } from '@/features/auth/SessionProvider';
 import { spacing } from '@/theme/tokens';
 
 const SKELETON_SECTION_COUNT = 5;
-
-/** Where Back leads after a deep link. The route guard refuses Home until registration. */
-const INITIAL_ROUTES = { signedOut: '/sign-in', unregistered: '/register', signedIn: '/' } as const;
 
 export function LegalDocumentScreen(): ReactElement {
   const params = useLocalSearchParams<{ document: LegalDocumentName }>();
@@ -26,7 +24,7 @@ export function LegalDocumentScreen(): ReactElement {
 
   function closeDocument(): void {
     if (router.canGoBack()) router.back();
-    else router.replace(INITIAL_ROUTES[status]);
+    else router.replace(HOME_PATHS[status]);
   }
 
   return (

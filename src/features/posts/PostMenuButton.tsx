@@ -11,6 +11,7 @@ import { showActionMenu, type MenuAction } from '@/components/ui/ActionMenu';
 import { confirmAction } from '@/components/ui/Confirmation';
 import { IconButton } from '@/components/ui/IconButton';
 import { useCurrentUser } from '@/features/auth/SessionProvider';
+import { useReportActions } from '@/features/moderation/useReportActions';
 import { useDeletePostMutation } from '@/features/posts/queries';
 import { useIsOnline } from '@/query/online';
 import { useServices } from '@/services/ServicesContext';
@@ -57,6 +58,11 @@ export function PostMenuButton({ post, onDeleted }: PostMenuProps): ReactElement
   const services = useServices();
   const isAuthor = useCurrentUser().id === post.authorId;
   const authorActions = useAuthorActions({ post, onDeleted });
+  const reportActions = useReportActions({
+    targetType: 'post',
+    targetId: post.id,
+    ownerId: post.authorId,
+  });
   const title = t('postBy', { nickname: post.author.nickname });
   const shareAction: MenuAction = {
     label: t('common:actions.share'),
@@ -64,7 +70,7 @@ export function PostMenuButton({ post, onDeleted }: PostMenuProps): ReactElement
     disabled: post.isHidden,
     onPress: () => services.shareLink({ title, url: post.shareUrl }),
   };
-  const actions = isAuthor ? [shareAction, ...authorActions] : [shareAction];
+  const actions = [shareAction, ...(isAuthor ? authorActions : reportActions)];
 
   return (
     <IconButton

@@ -1,15 +1,18 @@
-import EyeOff from 'lucide-react-native/icons/eye-off';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Review } from '@/api/generated/types.gen';
+import { showActionMenu } from '@/components/ui/ActionMenu';
 import { Avatar } from '@/components/ui/Avatar';
-import { Notice } from '@/components/ui/Notice';
+import { IconButton } from '@/components/ui/IconButton';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { TextLink } from '@/components/ui/TextLink';
 import { useCurrentUser } from '@/features/auth/SessionProvider';
+import { HiddenBanner } from '@/features/moderation/HiddenBanner';
+import { useReportActions } from '@/features/moderation/useReportActions';
 import { openReviews } from '@/features/reviews/openReviews';
 import { Stars } from '@/features/reviews/Stars';
 import { useFormat } from '@/i18n/useFormat';
@@ -34,16 +37,33 @@ export function ReviewItem({
   const isOnline = useIsOnline();
   const { comment, listingTitle, reply } = review;
   const canReply = useCurrentUser().id === review.toUserId && reply === null;
+  const actions = useReportActions({
+    targetType: 'review',
+    targetId: review.id,
+    ownerId: review.fromUserId,
+  });
   return (
     <View style={styles.review}>
-      <ReviewHeader review={review} />
+      <View style={styles.headerRow}>
+        <ReviewHeader review={review} />
+        {actions.length > 0 && (
+          <IconButton
+            icon={Ellipsis}
+            label={t('options')}
+            size="small"
+            tone="secondary"
+            onPress={() => showActionMenu({ actions })}
+            style={styles.menuButton}
+          />
+        )}
+      </View>
       {comment !== null && <Text selectable>{comment}</Text>}
       {showsListingTitle && listingTitle !== null && (
         <Text variant="caption" tone="secondary" numberOfLines={1}>
           {listingTitle}
         </Text>
       )}
-      {review.isHidden && <Notice tone="warning" icon={EyeOff} message={t('hidden')} />}
+      {review.isHidden && <HiddenBanner targetType="review" targetId={review.id} />}
       {reply && (
         <View style={styles.reply}>
           <Text variant="captionStrong" tone="secondary">
@@ -98,7 +118,10 @@ function ReviewHeader({ review }: { review: Review }): ReactElement {
 
 const useStyles = createStyles(({ colors }) => ({
   review: { gap: spacing.sm },
+  headerRow: { flexDirection: 'row', alignItems: 'center' },
+  menuButton: { marginRight: -spacing.md },
   header: {
+    flex: 1,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',

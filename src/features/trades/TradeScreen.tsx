@@ -19,6 +19,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { Thumbnail } from '@/components/ui/Thumbnail';
 import { useListingLabels } from '@/features/market/labels';
+import { DisputeSection } from '@/features/moderation/DisputeSection';
 import { openReviews } from '@/features/reviews/openReviews';
 import { useTradeQuery } from '@/features/trades/queries';
 import { TradeReviews } from '@/features/trades/TradeReviews';
@@ -45,6 +46,9 @@ export function TradeScreen(): ReactElement {
               />
             ) : (
               <TradeReviews trade={trade} />
+            )}
+            {trade.role === 'buyer' && trade.reviewState !== 'voided' && (
+              <DisputeSection tradeId={trade.id} />
             )}
           </ScreenScroll>
         )}

@@ -43,7 +43,6 @@ export const chat = {
     ownPhoto: 'Photo you sent',
     ownText: 'You: {{text}}',
     hidden: 'This message is no longer available',
-    hiddenFromPartner: 'Hidden after reports',
     sending: 'Sending…',
     sent: 'Sent',
     read: 'Read',

@@ -12,6 +12,8 @@ import { forms } from '@/i18n/en/forms';
 import { legal } from '@/i18n/en/legal';
 import { likes } from '@/i18n/en/likes';
 import { market } from '@/i18n/en/market';
+import { moderation } from '@/i18n/en/moderation';
+import { moderator } from '@/i18n/en/moderator';
 import { notifications } from '@/i18n/en/notifications';
 import { photos } from '@/i18n/en/photos';
 import { picks } from '@/i18n/en/picks';
@@ -39,6 +41,8 @@ export const en = {
   legal,
   likes,
   market,
+  moderation,
+  moderator,
   notifications,
   photos,
   picks,

@@ -1,5 +1,6 @@
 export const reviews = {
   title: 'Reviews',
+  options: 'Review options',
   anonymous: 'Anonymous',
   starCount_one: '{{count}} star',
   starCount_other: '{{count}} stars',
@@ -29,7 +30,6 @@ export const reviews = {
     sellers: 'From sellers',
     critical: '1–3 stars',
   },
-  hidden: 'This review was hidden. Only you can see it, and its rating still counts.',
   empty: {
     title: 'No reviews yet',
     message: 'Buyers and sellers review each other after they complete a trade.',

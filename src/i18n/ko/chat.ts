@@ -45,7 +45,6 @@ export const chat: Translation<'chat'> = {
     ownPhoto: '내가 보낸 사진',
     ownText: '나: {{text}}',
     hidden: '더 이상 볼 수 없는 메시지예요',
-    hiddenFromPartner: '신고로 숨겨짐',
     sending: '보내는 중…',
     sent: '전송됨',
     read: '읽음',

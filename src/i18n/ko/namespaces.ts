@@ -12,6 +12,8 @@ import { forms } from '@/i18n/ko/forms';
 import { legal } from '@/i18n/ko/legal';
 import { likes } from '@/i18n/ko/likes';
 import { market } from '@/i18n/ko/market';
+import { moderation } from '@/i18n/ko/moderation';
+import { moderator } from '@/i18n/ko/moderator';
 import { notifications } from '@/i18n/ko/notifications';
 import { photos } from '@/i18n/ko/photos';
 import { picks } from '@/i18n/ko/picks';
@@ -40,6 +42,8 @@ export const ko: Translations = {
   legal,
   likes,
   market,
+  moderation,
+  moderator,
   notifications,
   photos,
   picks,

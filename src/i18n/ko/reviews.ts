@@ -2,6 +2,7 @@ import type { Translation } from '@/i18n/types';
 
 export const reviews: Translation<'reviews'> = {
   title: '거래 후기',
+  options: '후기 메뉴',
   anonymous: '익명',
   starCount_one: '{{count}}점',
   starCount_other: '{{count}}점',
@@ -31,7 +32,6 @@ export const reviews: Translation<'reviews'> = {
     sellers: '판매자 후기',
     critical: '3점 이하',
   },
-  hidden: '숨김 처리된 후기예요. 나에게만 보이고, 별점은 그대로 반영돼요.',
   empty: {
     title: '아직 받은 후기가 없어요',
     message: '거래를 완료하면 구매자와 판매자가 서로 후기를 남길 수 있어요.',

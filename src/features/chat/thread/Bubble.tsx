@@ -27,6 +27,7 @@ export const messageStyles = StyleSheet.create({
   row: { alignItems: 'flex-start', gap: spacing.xs, paddingBottom: spacing.xs },
   ownRow: { alignItems: 'flex-end' },
   text: { maxWidth: '80%' },
+  notice: { width: '88%' },
   photo: { width: 184, aspectRatio: 1, overflow: 'hidden', borderRadius: radii.card },
   status: { paddingHorizontal: spacing.xs, paddingBottom: spacing.xs },
 });

@@ -12,6 +12,7 @@ import { MessagePhoto } from '@/features/chat/thread/MessagePhoto';
 import { SafetyNotice } from '@/features/chat/thread/SafetyNotice';
 import type { TimelineEntry } from '@/features/chat/thread/timeline';
 import { useMessageMenu } from '@/features/chat/thread/useMessageMenu';
+import { HiddenBanner } from '@/features/moderation/HiddenBanner';
 import { useFormat } from '@/i18n/useFormat';
 import { formatTime } from '@/lib/dates';
 import { joinDetails } from '@/lib/text';
@@ -55,7 +56,6 @@ function MemberMessage({
   const actions = useMessageMenu(message);
   const openMenu = actions.length > 0 ? (): void => showActionMenu({ actions }) : undefined;
   const { text, image } = message;
-  const status = isOwn && message.isHidden ? 'hiddenFromPartner' : receipt;
 
   return (
     <View style={[messageStyles.row, isOwn && messageStyles.ownRow]}>
@@ -81,9 +81,12 @@ function MemberMessage({
         </View>
       )}
       {!isOwn && <SafetyNotice message={message} />}
-      {(endsGroup || status !== null) && (
+      {isOwn && message.isHidden && (
+        <HiddenBanner targetType="message" targetId={message.id} style={messageStyles.notice} />
+      )}
+      {(endsGroup || receipt !== null) && (
         <Text variant="caption" tone="secondary" style={messageStyles.status}>
-          {joinDetails(status && t(`message.${status}`), formatTime(message.createdAt))}
+          {joinDetails(receipt && t(`message.${receipt}`), formatTime(message.createdAt))}
         </Text>
       )}
     </View>

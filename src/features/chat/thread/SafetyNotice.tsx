@@ -1,14 +1,15 @@
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { Message } from '@/api/generated/types.gen';
 import { Notice } from '@/components/ui/Notice';
+import { messageStyles } from '@/features/chat/thread/Bubble';
+import { showReportSheet } from '@/features/moderation/ReportSheet';
 
 /** The warning under a received message that has a link, an account number or a messenger ID. */
 export function SafetyNotice({ message }: { message: Message }): ReactElement | null {
-  const { t } = useTranslation('chat');
+  const { t } = useTranslation(['chat', 'moderation']);
   if (!message.safetyNotice) return null;
   return (
     <Notice
@@ -16,11 +17,11 @@ export function SafetyNotice({ message }: { message: Message }): ReactElement | 
       icon={ShieldAlert}
       title={t(`safety.${message.safetyNotice}.title`)}
       message={t(`safety.${message.safetyNotice}.message`)}
-      style={styles.notice}
+      action={{
+        label: t('moderation:report.action'),
+        onPress: () => showReportSheet({ targetType: 'message', targetId: message.id }),
+      }}
+      style={messageStyles.notice}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  notice: { width: '88%' },
-});

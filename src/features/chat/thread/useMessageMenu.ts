@@ -5,15 +5,22 @@ import { useTranslation } from 'react-i18next';
 import type { Message } from '@/api/generated/types.gen';
 import type { MenuAction } from '@/components/ui/ActionMenu';
 import { showToast } from '@/components/ui/Toast';
+import { useReportActions } from '@/features/moderation/useReportActions';
 
 /** The actions of a long press on `message`. */
-export function useMessageMenu({ text }: Message): MenuAction[] {
+export function useMessageMenu({ id, senderId, text }: Message): MenuAction[] {
   const { t } = useTranslation('chat');
+  const reportActions = useReportActions({
+    targetType: 'message',
+    targetId: id,
+    ownerId: senderId,
+  });
 
   async function copyText(copiedText: string): Promise<void> {
     await setStringAsync(copiedText);
     showToast({ message: t('menu.copied') });
   }
 
-  return text ? [{ label: t('menu.copy'), icon: Copy, onPress: () => copyText(text) }] : [];
+  if (!text) return reportActions;
+  return [{ label: t('menu.copy'), icon: Copy, onPress: () => copyText(text) }, ...reportActions];
 }

@@ -9,6 +9,7 @@ import type { ListingStatusChange, Thread } from '@/api/generated/types.gen';
 import type { MenuAction } from '@/components/ui/ActionMenu';
 import { useCurrentUser } from '@/features/auth/SessionProvider';
 import { useListingStatusMutation } from '@/features/market/queries';
+import { useReportActions } from '@/features/moderation/useReportActions';
 import { useIsOnline } from '@/query/online';
 
 /** The actions of the thread's More button. */
@@ -17,7 +18,14 @@ export function useThreadMenu(thread: Thread): MenuAction[] {
   const isOnline = useIsOnline();
   const statusChange = useListingStatusMutation();
   const { partner, listing, isListingAvailable } = thread;
-  const canChangeStatus = useCurrentUser().id === thread.sellerId && isListingAvailable;
+  const isSeller = useCurrentUser().id === thread.sellerId;
+  const canChangeStatus = isSeller && isListingAvailable;
+  const partnerId = isSeller ? thread.buyerId : thread.sellerId;
+  const reportActions = useReportActions({
+    targetType: 'user',
+    targetId: partnerId,
+    ownerId: partnerId,
+  });
   const setStatus = (body: ListingStatusChange): void =>
     statusChange.mutate({ path: { id: listing.id }, body });
 
@@ -46,6 +54,7 @@ export function useThreadMenu(thread: Thread): MenuAction[] {
         disabled: !isOnline,
         onPress: () => setStatus({ status: 'active' }),
       },
+    ...(partner ? reportActions : []),
   ];
   return actions.filter((action) => !!action);
 }

@@ -22,6 +22,8 @@ import { ListingSeller } from '@/features/listings/detail/ListingSeller';
 import type { ListingSectionProps } from '@/features/listings/detail/sectionProps';
 import { useSellerActions } from '@/features/listings/selling/useSellerActions';
 import { useListingQuery } from '@/features/market/queries';
+import { HiddenBanner } from '@/features/moderation/HiddenBanner';
+import { useReportActions } from '@/features/moderation/useReportActions';
 import { ListingTradeSection } from '@/features/trades/ListingTradeSection';
 import { ListingPriceSection } from '@/features/trades/prices/ListingPriceSection';
 import { useRefreshEntity } from '@/query/useRefreshEntity';
@@ -58,6 +60,11 @@ function ListingContent({ listing }: { listing: Listing }): ReactElement {
   const refreshListing = useRefreshEntity(listing.id);
   const { listActions, sheets } = useSellerActions(goBack);
   const sellerActions = isSeller ? listActions(listing) : [];
+  const reportActions = useReportActions({
+    targetType: 'listing',
+    targetId: listing.id,
+    ownerId: listing.sellerId,
+  });
 
   return (
     <HeroScreen
@@ -68,18 +75,17 @@ function ListingContent({ listing }: { listing: Listing }): ReactElement {
       actions={
         <>
           <ShareButton title={listing.title} url={listing.shareUrl} />
-          {isSeller && (
-            <IconButton
-              icon={Ellipsis}
-              label={t('actions.more')}
-              onPress={() => showActionMenu({ actions: sellerActions })}
-            />
-          )}
+          <IconButton
+            icon={Ellipsis}
+            label={t('actions.more')}
+            onPress={() => showActionMenu({ actions: [...sellerActions, ...reportActions] })}
+          />
         </>
       }
       footer={<ListingBottomBar listing={listing} sellerActions={sellerActions} />}
       onRefresh={refreshListing}
     >
+      {listing.isHidden && <HiddenBanner targetType="listing" targetId={listing.id} />}
       {SECTIONS.map((Section, index) => (
         <Section key={index} listing={listing} sellerActions={sellerActions} />
       ))}

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,10 +7,10 @@ import { StyleSheet, View } from 'react-native';
 import type { Comment } from '@/api/generated/types.gen';
 import { showActionMenu } from '@/components/ui/ActionMenu';
 import { Avatar } from '@/components/ui/Avatar';
-import { Badge } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/IconButton';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
+import { HiddenBanner } from '@/features/moderation/HiddenBanner';
 import { useCommentActions } from '@/features/posts/comments/useCommentActions';
 import { useFormat } from '@/i18n/useFormat';
 import { sizes, spacing } from '@/theme/tokens';
@@ -49,7 +48,7 @@ export function CommentRow({ comment, postAuthorId }: CommentRowProps): ReactEle
           </Text>
         </View>
         <Text selectable>{comment.body}</Text>
-        {comment.isHidden && <Badge label={t('hidden')} icon={EyeOff} tone="warning" />}
+        {comment.isHidden && <HiddenBanner targetType="comment" targetId={comment.id} />}
       </View>
       <IconButton
         icon={Ellipsis}

@@ -7,6 +7,7 @@ import type { Comment } from '@/api/generated/types.gen';
 import type { MenuAction } from '@/components/ui/ActionMenu';
 import { confirmAction } from '@/components/ui/Confirmation';
 import { useCurrentUser } from '@/features/auth/SessionProvider';
+import { useReportActions } from '@/features/moderation/useReportActions';
 import { useDeleteCommentMutation } from '@/features/posts/comments/queries';
 import { useIsOnline } from '@/query/online';
 
@@ -16,6 +17,11 @@ export function useCommentActions(comment: Comment, postAuthorId: string): MenuA
   const isOnline = useIsOnline();
   const user = useCurrentUser();
   const deletion = useDeleteCommentMutation(comment.postId);
+  const reportActions = useReportActions({
+    targetType: 'comment',
+    targetId: comment.id,
+    ownerId: comment.authorId,
+  });
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -33,6 +39,7 @@ export function useCommentActions(comment: Comment, postAuthorId: string): MenuA
       icon: UserRound,
       onPress: () => router.push(`/users/${comment.authorId}`),
     },
+    ...reportActions,
   ];
   if (user.id === comment.authorId || user.id === postAuthorId) {
     actions.push({

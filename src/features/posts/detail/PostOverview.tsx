@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { useCurrentUser } from '@/features/auth/SessionProvider';
 import { CollabRow } from '@/features/collabs/CollabRow';
 import { FollowButton } from '@/features/follows/FollowButton';
+import { HiddenBanner } from '@/features/moderation/HiddenBanner';
 import { DEFAULT_FRAME_RATIO } from '@/features/posts/frameRatio';
 import { PostAuthorRow } from '@/features/posts/PostAuthorRow';
 import { PostPhotos } from '@/features/posts/PostPhotos';
@@ -29,6 +30,7 @@ export function PostOverview({ post, onCommentsPress }: PostOverviewProps): Reac
   return (
     <>
       <View>
+        {post.isHidden && <HiddenBanner targetType="post" targetId={post.id} />}
         <PostAuthorRow
           post={post}
           action={!isAuthor && <FollowButton type="user" target={author} name={author.nickname} />}

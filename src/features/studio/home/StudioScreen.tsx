@@ -10,11 +10,13 @@ import { AdminSection } from '@/features/studio/home/AdminSection';
 import { CreateMenuButton } from '@/features/studio/home/CreateMenuButton';
 import { EditorSection } from '@/features/studio/home/EditorSection';
 import { ManagerSection } from '@/features/studio/home/ManagerSection';
+import { ModeratorSection } from '@/features/studio/home/ModeratorSection';
 
 /** In display order. A user sees the section of each role that they have. */
 const ROLE_SECTIONS: { role: Role; RoleSection: ComponentType }[] = [
   { role: 'brand_manager', RoleSection: ManagerSection },
   { role: 'editor', RoleSection: EditorSection },
+  { role: 'moderator', RoleSection: ModeratorSection },
   { role: 'admin', RoleSection: AdminSection },
 ];
 

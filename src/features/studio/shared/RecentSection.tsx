@@ -18,7 +18,7 @@ interface RecentSectionProps<Item> {
 }
 
 /** The first rows of `list`, for Studio's first screen. */
-export function RecentSection<Item extends { id: string }>({
+export function RecentSection<Item>({
   title,
   list: { items, query },
   renderRow,
@@ -27,7 +27,7 @@ export function RecentSection<Item extends { id: string }>({
 }: RecentSectionProps<Item>): ReactElement {
   const rows = items
     .slice(0, ROW_COUNT)
-    .map((item) => <Fragment key={item.id}>{renderRow(item)}</Fragment>);
+    .map((item, index) => <Fragment key={index}>{renderRow(item)}</Fragment>);
   return (
     <View style={styles.section}>
       <SectionHeader title={title} onSeeAll={rows.length > 0 ? onSeeAll : undefined} />

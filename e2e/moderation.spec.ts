@@ -1,0 +1,80 @@
+import type { Page } from '@playwright/test';
+
+import { createModerationAction, createPost } from '@/api/generated/sdk.gen';
+
+import { uploadArtwork } from '../dev/stack/users';
+import { expect, test } from './support/fixtures';
+
+const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+const getSheetButton = (page: Page, name: string) =>
+  page.getByRole('dialog').getByRole('button', { name, exact: true });
+
+async function reportPost(page: Page) {
+  await getButton(page, 'Post options').click();
+  await getButton(page, 'Report').click();
+  await page.getByRole('radio', { name: /^Spam/ }).click();
+  await getButton(page, 'Send report').click();
+  await expect(page.getByText('Thanks. A moderator will review your report.')).toBeVisible();
+}
+
+test('acceptance check 11: three reports hide a post and put it in the queue', async ({
+  factory,
+  openApp,
+}) => {
+  test.slow();
+  const publishPost = async (nickname: string, caption: string) => {
+    const author = await factory.createMember(nickname);
+    const photoUrls = [await uploadArtwork(author, 'posts/outfit-01-1.webp')];
+    return (await createPost({ client: author.client, body: { caption, photoUrls } })).data;
+  };
+  await publishPost('yuna.k', 'Cream on cream');
+  const { id } = await publishPost('daily.deal', 'Everything 70% off');
+  const page = await openApp(await factory.createStaff('moderator'), '/style');
+  await expect(page.getByText('daily.deal')).toBeVisible();
+
+  for (const nickname of ['sora', 'hyun', 'mingle']) {
+    await reportPost(await openApp(await factory.createMember(nickname), `/posts/${id}`));
+  }
+
+  const memberPage = await openApp(await factory.createMember(), '/style');
+  await expect(memberPage.getByText('yuna.k')).toBeVisible();
+  await expect(memberPage.getByText('daily.deal')).toBeHidden();
+  await page.getByRole('tab', { name: 'Studio' }).click();
+  await expect(
+    page.getByRole('button', { name: /^Everything 70% off.*Spam · 3.*Auto-hidden/ }),
+  ).toBeVisible();
+});
+
+test('a suspended member appeals and is reinstated', async ({ factory, openApp }) => {
+  const member = await factory.createMember('jun.archive');
+  const moderator = await factory.createStaff('moderator');
+  const memberPage = await openApp(member);
+  await expect(memberPage.getByRole('tab', { name: 'Market' })).toBeVisible();
+
+  await createModerationAction({
+    client: moderator.client,
+    body: {
+      targetType: 'user',
+      targetId: member.id,
+      action: 'suspend',
+      reason: 'Selling replicas',
+    },
+  });
+  await expect(memberPage.getByText('Selling replicas', { exact: true })).toBeVisible();
+  await getButton(memberPage, 'Appeal this decision').click();
+  await memberPage.getByRole('textbox').fill('I have the receipts.');
+  await getButton(memberPage, 'Send appeal').click();
+  await expect(memberPage.getByText('Your appeal is being reviewed.')).toBeVisible();
+
+  const page = await openApp(moderator, '/studio/moderation');
+  await page.getByRole('tab', { name: 'Appeals 1' }).click();
+  await page.getByRole('button', { name: /^jun\.archive/ }).click();
+  await expect(page.getByText('I have the receipts.')).toBeVisible();
+  await getButton(page, 'Reinstate').click();
+  await page.getByRole('textbox').fill('The receipts are genuine.');
+  await getSheetButton(page, 'Reinstate').click();
+  await expect(page.getByText('Closed', { exact: true })).toBeVisible();
+
+  await memberPage.reload();
+  await expect(memberPage.getByRole('tab', { name: 'Market' })).toBeVisible();
+});

@@ -1,0 +1,152 @@
+import { moderationState } from '@test/api/handlers/moderation';
+import { postState } from '@test/api/handlers/posts';
+import { tradeState } from '@test/api/handlers/trades';
+import { paginate } from '@test/api/paginate';
+import { api, HttpError } from '@test/api/server';
+import { buildAccount } from '@test/builders/account';
+import { buildCase, buildRestriction } from '@test/builders/moderation';
+import { buildPost } from '@test/builders/post';
+import { buildTrade } from '@test/builders/trade';
+import { advanceTime, pressButton, renderApp } from '@test/renderApp';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import type { ModerationCase, Post } from '@/api/generated/types.gen';
+
+const user = buildAccount();
+const moderator = buildAccount({ roles: ['moderator'] });
+
+async function openPost(overrides: Partial<Post> = {}) {
+  const post = buildPost(overrides);
+  postState.posts.push(post);
+  await renderApp({ user, url: `/posts/${post.id}` });
+  return post;
+}
+
+async function typeText(label: RegExp, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await advanceTime(0);
+}
+
+describe('reporting', () => {
+  async function sendReport() {
+    await pressButton('Post options');
+    await pressButton('Report');
+    fireEvent.press(await screen.findByRole('radio', { name: /^Scam/ }));
+    await typeText(/^Details/, 'A fake shop');
+    await pressButton('Send report');
+  }
+
+  test('sends the target, the reason and the details', async () => {
+    const post = await openPost();
+
+    await sendReport();
+
+    expect(api.getRequests('createReport')).toMatchObject([
+      { body: { targetType: 'post', targetId: post.id, reason: 'scam', details: 'A fake shop' } },
+    ]);
+  });
+
+  test('a refused report keeps its details', async () => {
+    api.on('createReport', () => {
+      throw new HttpError(429, 'report_limit_reached', 'You can send 20 reports a day.');
+    });
+    await openPost();
+
+    await sendReport();
+
+    expect(screen.getByDisplayValue('A fake shop')).toBeOnTheScreen();
+  });
+
+  test('is not offered to the owner', async () => {
+    await openPost({ authorId: user.id });
+
+    await pressButton('Post options');
+
+    expect(screen.getByRole('button', { name: 'Edit post' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Report' })).toBeNull();
+  });
+});
+
+test('the owner of a hidden post sees the reason and appeals once', async () => {
+  await openPost({ authorId: user.id, isHidden: true });
+
+  await pressButton('Appeal');
+  await typeText(/^Why is this a mistake/, 'It is no ad.');
+  await pressButton('Send appeal');
+
+  expect(
+    await screen.findByText('Reason: No advertising. Your appeal is being reviewed.'),
+  ).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Appeal' })).toBeNull();
+});
+
+test('a buyer disputes a trade', async () => {
+  const trade = buildTrade({ role: 'buyer' });
+  tradeState.trades.push(trade);
+  await renderApp({ user, url: `/trades/${trade.id}` });
+
+  fireEvent.press(await screen.findByRole('button', { name: /^I didn’t make this trade/ }));
+  await pressButton('Send dispute');
+
+  expect(await screen.findByText('Your dispute is being reviewed')).toBeOnTheScreen();
+});
+
+test('a suspended user reaches only the suspension screen', async () => {
+  moderationState.restriction = buildRestriction({ kind: 'suspended', reason: 'Selling replicas' });
+
+  const app = await renderApp({ user: buildAccount({ status: 'suspended' }), url: '/market' });
+
+  expect(await screen.findByText('Selling replicas')).toBeOnTheScreen();
+  expect(app.getPathname()).toBe('/suspended');
+});
+
+describe('Studio', () => {
+  async function openCase(overrides: Partial<ModerationCase> = {}) {
+    const moderationCase = buildCase(overrides);
+    moderationState.cases.push(moderationCase);
+    api.on('getModerationCase', () => moderationCase);
+    await renderApp({ user: moderator, url: '/studio' });
+    fireEvent.press(await screen.findByRole('button', { name: /^Everything 70% off/ }));
+    await screen.findByText('Reported post');
+    return moderationCase;
+  }
+
+  test('hiding suggests a reason from the reports', async () => {
+    const { targetId } = await openCase();
+
+    await pressButton('Hide');
+    await pressButton('Hide');
+
+    expect(api.getRequests('createModerationAction')).toMatchObject([
+      { body: { targetId, action: 'hide', reason: 'Advertising and spam aren’t allowed.' } },
+    ]);
+  });
+
+  test('a moderator gets no action in a case that involves them', async () => {
+    await openCase({ isOwnCase: true, availableActions: [] });
+
+    expect(screen.getByText(/another moderator must decide it/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Hide' })).toBeNull();
+  });
+
+  test('a duplicate term shows its error beside the field', async () => {
+    const message = 'This term is already on the list.';
+    api.on('listModerationTerms', ({ query }) => paginate([], query.page));
+    api.on('createModerationTerm', () => {
+      throw new HttpError(409, 'term_exists', 'Check the term.', { text: message });
+    });
+    await renderApp({ user: moderator, url: '/studio/moderation/terms' });
+
+    await pressButton('New');
+    await typeText(/^Word or phrase/, 'replica');
+    await pressButton('Add');
+
+    expect(screen.getByText(message)).toBeOnTheScreen();
+  });
+
+  test('the queue needs the moderator role', async () => {
+    await renderApp({ user: buildAccount({ roles: ['admin'] }), url: '/studio/moderation' });
+
+    expect(screen.getByText('You don’t have access')).toBeOnTheScreen();
+  });
+});
