@@ -21,6 +21,7 @@ mod likes;
 mod listings;
 mod media;
 mod notifications;
+mod posts;
 mod realtime;
 mod share;
 mod trades;
