@@ -10,7 +10,7 @@ import { type CleanupStack, SetupError } from './command';
 import { loopbackHost } from './httpServer';
 import { serveWebApp } from './webApp';
 
-const chromiumNames = ['chromium', 'chromium-browser', 'google-chrome'];
+const chromiumNames = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 export function getLaunchOptions(): LaunchOptions {
   const candidates = process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : chromiumNames;
