@@ -1,6 +1,7 @@
 import type { Stack } from '../stack/stack';
 import { seedAccounts } from './accounts';
 import { seedArticles } from './articles';
+import { seedBlocks } from './blocks';
 import { seedBrands } from './brands';
 import { seedThreads } from './chat';
 import { seedCollabs } from './collabs';
@@ -32,6 +33,7 @@ export async function runSeed(stack: Stack): Promise<SeedIds> {
   await seedPicks(context);
   await seedTrades(context);
   await seedModeration(context);
+  await seedBlocks(context);
   await markOldNotificationsRead(context);
   return context.ids;
 }

@@ -126,11 +126,15 @@ END $$;
 
 -- Visibility
 
--- Returns 'active', 'suspended' or 'deleted'.
+-- Returns 'active', 'suspended' or 'deleted'. A suspension outlasts the account, so that deleting it
+-- does not reveal its messages again.
 CREATE FUNCTION get_participant_status(user_id uuid) RETURNS text
 LANGUAGE plpgsql STABLE AS $$
 BEGIN
-    RETURN (SELECT CASE WHEN deleted_at IS NULL THEN status::text ELSE 'deleted' END FROM users WHERE id = user_id);
+    RETURN (
+        SELECT CASE WHEN deleted_at IS NULL OR status = 'suspended' THEN status::text ELSE 'deleted' END
+        FROM users WHERE id = user_id
+    );
 END $$;
 
 -- A thread outlives its listing and the other participant's account. Only a block hides it.

@@ -27,15 +27,18 @@ pub mod validation;
 pub mod visibility;
 
 // Features
+pub mod account_deletion;
 pub mod accounts;
 pub mod articles;
 pub mod auth;
+pub mod blocks;
 pub mod brands;
 pub mod categories;
 pub mod chat;
 pub mod claims;
 pub mod collabs;
 pub mod comments;
+pub mod data_export;
 pub mod draws;
 pub mod entries;
 pub mod events;
@@ -67,6 +70,9 @@ use crate::state::AppState;
 /// Registers every HTTP route, for the server and for the OpenAPI document.
 pub fn configure_routes(routes: &mut ServiceConfig) {
     accounts::configure_routes(routes);
+    account_deletion::configure_routes(routes);
+    blocks::configure_routes(routes);
+    data_export::configure_routes(routes);
     articles::configure_routes(routes);
     auth::configure_routes(routes);
     legal::configure_routes(routes);
@@ -100,6 +106,7 @@ pub fn configure_routes(routes: &mut ServiceConfig) {
 fn build_job_registry() -> JobRegistry {
     let mut registry = JobRegistry::default();
     registry.add_job::<mail::Mail>();
+    account_deletion::register_jobs(&mut registry);
     claims::register_jobs(&mut registry);
     collabs::register_jobs(&mut registry);
     events::register_jobs(&mut registry);

@@ -36,6 +36,8 @@
     dl { margin: 0; padding: 4px 16px 16px; border-radius: 16px; background: var(--surface-muted); }
     dt { margin-top: 12px; font-size: 13px; color: var(--text-secondary); }
     dd { margin: 0; }
+    footer { display: flex; flex-wrap: wrap; gap: 0 20px; margin-top: 40px; padding-top: 12px; border-top: 1px solid var(--border); font-size: 13px; }
+    footer a { padding: 12px 0; color: var(--text-secondary); }
     .muted { color: var(--text-secondary); }
     .hero { display: block; width: 100%; height: auto; border-radius: 24px; background: var(--surface-muted); }
     .button {
@@ -57,5 +59,6 @@
   <main>
     {%- block content %}{% endblock %}
   </main>
+  {%- block footer %}{% endblock %}
 </body>
 </html>

@@ -32,6 +32,9 @@ export function RootStack(): ReactElement {
         <Stack.Protected guard={status === 'suspended'}>
           <Stack.Screen name="suspended" options={{ animation: 'fade' }} />
         </Stack.Protected>
+        <Stack.Protected guard={status === 'signedIn' || status === 'suspended'}>
+          <Stack.Screen name="delete-account" />
+        </Stack.Protected>
         <Stack.Protected guard={status === 'signedOut'}>
           <Stack.Screen name="(auth)" options={{ animation: 'fade' }} />
         </Stack.Protected>

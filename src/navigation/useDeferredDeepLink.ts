@@ -5,7 +5,7 @@ import { useEffect, useRef } from 'react';
 const APP_SCHEME = 'twofold';
 
 /** Home, and the routes that a signed-out or suspended user reaches. */
-const UNDEFERRED_PATH_PATTERN = /^\/(sign-in|verify|register|suspended|legal\/.*)?$/;
+const UNDEFERRED_PATH_PATTERN = /^\/(sign-in|verify|register|suspended|delete-account|legal\/.*)?$/;
 
 function openDeepLink(url: string): void {
   const { scheme, hostname, path, queryParams } = parse(url);

@@ -2,5 +2,6 @@ import type { Screen } from '../screen';
 
 export const screens: Screen[] = [
   { name: 'terms', account: null, path: '/legal/terms' },
+  { name: 'contact', account: null, path: '/legal/contact' },
   { name: 'loading', account: null, path: '/legal/terms', stalledRequests: /^\/legal\// },
 ];

@@ -63,7 +63,7 @@ pub(super) async fn register_user(
          SET nickname = $2,
              registered_at = coalesce(registered_at, now()),
              terms_version = coalesce(terms_version, $3)
-         WHERE id = $1 AND (registered_at IS NULL OR nickname = $2)",
+         WHERE id = $1 AND deleted_at IS NULL AND (registered_at IS NULL OR nickname = $2)",
         user_id,
         nickname.as_str(),
         legal::TERMS_VERSION,
@@ -87,7 +87,7 @@ pub(super) async fn update_profile(
          SET nickname = coalesce($2, nickname),
              language = coalesce($3, language),
              bio = CASE WHEN $4 THEN $5 ELSE bio END
-         WHERE id = $1",
+         WHERE id = $1 AND deleted_at IS NULL",
         user_id,
         update.nickname.as_ref().map(Nickname::as_str),
         update.language as _,
@@ -107,7 +107,7 @@ pub(super) async fn set_avatar(
 ) -> ApiResult<()> {
     let image_id = media::replace_image(connection, AVATAR, user_id, user_id, avatar_url).await?;
     sqlx::query!(
-        "UPDATE users SET avatar_image_id = $2 WHERE id = $1",
+        "UPDATE users SET avatar_image_id = $2 WHERE id = $1 AND deleted_at IS NULL",
         user_id,
         image_id,
     )

@@ -67,3 +67,10 @@ pub const SOCIAL_CODE_INVALID: ApiError = ApiError::new(
     "This sign-in has expired. Try again.",
     "로그인 시간이 지났어요. 다시 시도해 주세요.",
 );
+
+pub const ACCOUNT_BARRED: ApiError = ApiError::new(
+    StatusCode::FORBIDDEN,
+    "account_barred",
+    "You can't sign up again, because your previous account was suspended.",
+    "이용 정지 중에 탈퇴한 계정이라 다시 가입할 수 없어요.",
+);

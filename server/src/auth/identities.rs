@@ -3,9 +3,12 @@
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::secrets::{generate_token, hash_token};
+use super::errors::ACCOUNT_BARRED;
+use super::secrets::{compute_keyed_hash, generate_token, hash_token};
 use crate::accounts::email::Email;
+use crate::config::SessionSecret;
 use crate::database;
+use crate::error::ApiResult;
 use crate::language::Language;
 
 /// The claims of a verified ID token.
@@ -18,22 +21,32 @@ pub struct SocialIdentity {
 
 pub async fn find_or_create_email_user(
     connection: &mut PgConnection,
+    secret: &SessionSecret,
     email: &Email,
     language: Language,
-) -> sqlx::Result<Uuid> {
+) -> ApiResult<Uuid> {
     let auth_subject = format!("email:{}", email.as_str());
-    insert_user(connection, &auth_subject, Some(email.as_str()), language).await?;
-    sqlx::query_scalar!("SELECT id FROM users WHERE email = $1", email.as_str())
+    insert_user(
+        connection,
+        secret,
+        &auth_subject,
+        Some(email.as_str()),
+        language,
+    )
+    .await?;
+    let user_id = sqlx::query_scalar!("SELECT id FROM users WHERE email = $1", email.as_str())
         .fetch_one(connection)
-        .await
+        .await?;
+    Ok(user_id)
 }
 
 /// Returns `None` when `identity` is new and its email belongs to an existing user.
 pub async fn find_or_create_social_user(
     connection: &mut PgConnection,
+    secret: &SessionSecret,
     identity: &SocialIdentity,
     language: Language,
-) -> sqlx::Result<Option<Uuid>> {
+) -> ApiResult<Option<Uuid>> {
     let auth_subject = format!("{}#{}", identity.issuer, identity.subject);
     database::acquire_advisory_lock(connection, &auth_subject).await?;
     let linked_user_id = sqlx::query_scalar!(
@@ -48,7 +61,8 @@ pub async fn find_or_create_social_user(
     }
 
     let email = identity.email.as_deref();
-    let Some(user_id) = insert_user(connection, &auth_subject, email, language).await? else {
+    let Some(user_id) = insert_user(connection, secret, &auth_subject, email, language).await?
+    else {
         return Ok(None);
     };
     sqlx::query!(
@@ -62,22 +76,69 @@ pub async fn find_or_create_social_user(
     Ok(Some(user_id))
 }
 
-/// Returns `None` when a user already has `auth_subject` or `email`.
+/// Returns `None` when a user already has `auth_subject` or `email`. After `ACCOUNT_BARRED`, the
+/// caller's transaction must roll back.
 async fn insert_user(
     connection: &mut PgConnection,
+    secret: &SessionSecret,
     auth_subject: &str,
     email: Option<&str>,
     language: Language,
-) -> sqlx::Result<Option<Uuid>> {
-    sqlx::query_scalar!(
+) -> ApiResult<Option<Uuid>> {
+    let identity_hash = hash_identity(connection, secret, auth_subject, email).await?;
+    let user_id = sqlx::query_scalar!(
         "INSERT INTO users (auth_subject, email, language) VALUES ($1, $2, $3)
          ON CONFLICT DO NOTHING RETURNING id",
         auth_subject,
         email,
         language.as_str(),
     )
-    .fetch_optional(connection)
+    .fetch_optional(&mut *connection)
+    .await?;
+    if user_id.is_some() && is_barred(connection, &identity_hash).await? {
+        return Err(ACCOUNT_BARRED);
+    }
+    Ok(user_id)
+}
+
+/// Refuses every later account with this identity.
+pub async fn bar_identity(
+    connection: &mut PgConnection,
+    secret: &SessionSecret,
+    auth_subject: &str,
+    email: Option<&str>,
+) -> ApiResult<()> {
+    let identity_hash = hash_identity(connection, secret, auth_subject, email).await?;
+    sqlx::query!(
+        "INSERT INTO barred_identities (identity_hash) VALUES ($1) ON CONFLICT DO NOTHING",
+        identity_hash
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+async fn is_barred(connection: &mut PgConnection, identity_hash: &[u8]) -> sqlx::Result<bool> {
+    sqlx::query_scalar!(
+        r#"SELECT EXISTS (SELECT FROM barred_identities WHERE identity_hash = $1) AS "is_barred!""#,
+        identity_hash,
+    )
+    .fetch_one(connection)
     .await
+}
+
+/// Hashes the mailbox of `email`, which covers its aliases, or `auth_subject` when there is no email.
+async fn hash_identity(
+    connection: &mut PgConnection,
+    secret: &SessionSecret,
+    auth_subject: &str,
+    email: Option<&str>,
+) -> ApiResult<Vec<u8>> {
+    let mailbox_hash = sqlx::query_scalar!("SELECT hash_mailbox($1)", email)
+        .fetch_one(connection)
+        .await?;
+    let identity = mailbox_hash.as_deref().unwrap_or(auth_subject.as_bytes());
+    Ok(compute_keyed_hash(secret, "barred_identity:", identity)?)
 }
 
 /// Returns the token that [`redeem_link_token`] takes once the user has proven `identity.email`.

@@ -15,7 +15,9 @@ use utoipa_actix_web::service_config::ServiceConfig;
 use crate::jobs::JobRegistry;
 use crate::state::AppState;
 
-pub use codes::SignInCodes;
+pub use codes::queries::mark_code_used;
+pub use codes::{CodePurpose, SignInCodes};
+pub use identities::bar_identity;
 pub use social::{SocialProvider, SocialSettings};
 
 const CLEANUP_INTERVAL: Duration = Duration::from_hours(1);

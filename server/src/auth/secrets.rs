@@ -19,12 +19,22 @@ pub fn hash_token(token: &str) -> Vec<u8> {
 /// Derives the refresh token that replaces `token`. Every retry of a refresh therefore receives
 /// the same successor, although the database holds only its hash.
 pub fn derive_successor(secret: &SessionSecret, token: &str) -> anyhow::Result<String> {
+    let tag = compute_keyed_hash(secret, "refresh_token:", token.as_bytes())?;
+    Ok(URL_SAFE_NO_PAD.encode(tag))
+}
+
+/// HMAC-SHA256. `domain` separates the uses of `secret`.
+pub fn compute_keyed_hash(
+    secret: &SessionSecret,
+    domain: &str,
+    value: &[u8],
+) -> anyhow::Result<Vec<u8>> {
     let tag = Hmac::<Sha256>::new_from_slice(secret.as_bytes())
         .context("SESSION_SECRET is not a valid HMAC key")?
-        .chain_update("refresh_token:")
-        .chain_update(token)
+        .chain_update(domain)
+        .chain_update(value)
         .finalize();
-    Ok(URL_SAFE_NO_PAD.encode(tag.into_bytes()))
+    Ok(tag.into_bytes().to_vec())
 }
 
 /// The S256 transformation of RFC 7636.

@@ -9,10 +9,13 @@ use crate::visibility::{TargetType, require_visible};
 /// Locks the users among `ids` in ID order. Whatever changes the follows or blocks between two
 /// users takes this lock first, so that counter updates cannot deadlock and no follow is inserted
 /// across a concurrent block.
-pub async fn lock_users(connection: &mut PgConnection, ids: [Uuid; 2]) -> sqlx::Result<()> {
+pub async fn lock_users(
+    connection: &mut PgConnection,
+    ids: impl AsRef<[Uuid]>,
+) -> sqlx::Result<()> {
     sqlx::query!(
         "SELECT id FROM users WHERE id = ANY ($1) ORDER BY id FOR NO KEY UPDATE",
-        &ids
+        ids.as_ref()
     )
     .fetch_all(connection)
     .await?;

@@ -13,6 +13,9 @@ use crate::language::Language;
 pub enum LegalDocumentName {
     Terms,
     Privacy,
+    Community,
+    Reviews,
+    Contact,
 }
 
 impl LegalDocumentName {
@@ -22,6 +25,12 @@ impl LegalDocumentName {
             (Self::Terms, Language::Ko) => include_str!("documents/terms.ko.md"),
             (Self::Privacy, Language::En) => include_str!("documents/privacy.en.md"),
             (Self::Privacy, Language::Ko) => include_str!("documents/privacy.ko.md"),
+            (Self::Community, Language::En) => include_str!("documents/community.en.md"),
+            (Self::Community, Language::Ko) => include_str!("documents/community.ko.md"),
+            (Self::Reviews, Language::En) => include_str!("documents/reviews.en.md"),
+            (Self::Reviews, Language::Ko) => include_str!("documents/reviews.ko.md"),
+            (Self::Contact, Language::En) => include_str!("documents/contact.en.md"),
+            (Self::Contact, Language::Ko) => include_str!("documents/contact.ko.md"),
         }
     }
 }
@@ -36,6 +45,7 @@ pub struct LegalDocument {
     pub sections: Vec<LegalSection>,
     /// Shown at the end of the last section.
     pub operator_details: Vec<OperatorDetail>,
+    pub operator_email: String,
 }
 
 #[derive(Default, Serialize, ToSchema)]
@@ -58,6 +68,7 @@ impl LegalDocument {
                 .map(|source| parse_section(source, operator))
                 .collect(),
             operator_details: operator.list_details(language),
+            operator_email: operator.email.clone(),
         }
     }
 }

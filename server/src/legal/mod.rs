@@ -7,6 +7,7 @@ mod routes;
 use utoipa_actix_web::service_config::ServiceConfig;
 
 pub use operator::Operator;
+pub use routes::LanguageQuery;
 
 /// The date on which the files in `documents/` took effect. Registration stores it with the
 /// consent, so change it whenever their text changes.

@@ -25,9 +25,9 @@ struct DocumentPath {
 
 #[derive(Deserialize, IntoParams)]
 #[into_params(parameter_in = Query)]
-struct LanguageQuery {
+pub struct LanguageQuery {
     /// Overrides `Accept-Language`.
-    language: Option<Language>,
+    pub language: Option<Language>,
 }
 
 /// Shows a legal document as a web page.

@@ -61,7 +61,7 @@ pub async fn delete_listing(
 
 /// Marks listings as deleted and erases what their threads and trades do not show. The prize of an
 /// unsold listing can be listed again.
-pub async fn erase_listings(connection: &mut PgConnection, ids: &[Uuid]) -> sqlx::Result<()> {
+async fn erase_listings(connection: &mut PgConnection, ids: &[Uuid]) -> sqlx::Result<()> {
     sqlx::query!(
         "UPDATE listings
          SET deleted_at = now(), image_ids = '{}', description = '', area = NULL,

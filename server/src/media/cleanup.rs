@@ -53,6 +53,19 @@ async fn delete_expired_images(state: Data<AppState>) -> anyhow::Result<()> {
     }
 }
 
+/// Detaches up to `limit` uploads of `uploader_id` from the records of `owner_types`, and deletes
+/// them. An image that another record uses stays, without its uploader. Returns the number handled.
+pub async fn delete_uploads(
+    transaction: &mut PgConnection,
+    uploader_id: Uuid,
+    owner_types: &[&str],
+    limit: i64,
+) -> sqlx::Result<usize> {
+    let image_ids = queries::unlink_uploads(transaction, uploader_id, owner_types, limit).await?;
+    delete_unattached_images(transaction, &image_ids).await?;
+    Ok(image_ids.len())
+}
+
 /// Deletes each of `image_ids` that has no attachment, and enqueues the deletion of its files.
 pub(super) async fn delete_unattached_images(
     transaction: &mut PgConnection,

@@ -12,7 +12,7 @@ mod upload;
 use utoipa_actix_web::service_config::ServiceConfig;
 
 pub use attachments::{ImageField, release_images, replace_image, replace_images};
-pub use cleanup::register_jobs;
+pub use cleanup::{delete_uploads, register_jobs};
 pub use models::Image;
 pub use queries::attach_images;
 pub use store::MediaStore;

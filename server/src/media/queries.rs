@@ -168,3 +168,25 @@ pub async fn clear_release_times(
     .await?;
     Ok(())
 }
+
+/// Clears the uploader of up to `limit` images and detaches them from the records of `owner_types`.
+pub async fn unlink_uploads(
+    transaction: &mut PgConnection,
+    uploader_id: Uuid,
+    owner_types: &[&str],
+    limit: i64,
+) -> sqlx::Result<Vec<Uuid>> {
+    sqlx::query_scalar!(
+        "WITH batch AS (SELECT id FROM images WHERE uploader_id = $1 LIMIT $3 FOR UPDATE),
+             detached AS (
+                 DELETE FROM image_attachments
+                 WHERE image_id IN (SELECT id FROM batch) AND owner_type = ANY ($2)
+             )
+         UPDATE images SET uploader_id = NULL WHERE id IN (SELECT id FROM batch) RETURNING id",
+        uploader_id,
+        owner_types as &[&str],
+        limit,
+    )
+    .fetch_all(transaction)
+    .await
+}

@@ -1,10 +1,6 @@
-{% extends "page.html" %}
+{% extends "legal/layout.html" %}
 
 {% block title %}{{ document.title }}{% endblock %}
-
-{% block navigation %}
-<nav><a href="?language=ko" lang="ko">한국어</a> · <a href="?language=en" lang="en">English</a></nav>
-{% endblock %}
 
 {% block content %}
 <h1>{{ document.title }}</h1>

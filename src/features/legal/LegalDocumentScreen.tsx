@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,8 +11,8 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenScroll } from '@/components/ui/ScreenScroll';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
-import { HOME_PATHS } from '@/features/auth/homePaths';
-import { useSession } from '@/features/auth/SessionProvider';
+import { useGoBack } from '@/features/auth/useGoBack';
+import { EmailButton } from '@/features/legal/EmailButton';
 import { spacing } from '@/theme/tokens';
 
 const SKELETON_SECTION_COUNT = 5;
@@ -20,15 +20,15 @@ const SKELETON_SECTION_COUNT = 5;
 export function LegalDocumentScreen(): ReactElement {
   const params = useLocalSearchParams<{ document: LegalDocumentName }>();
   const query = useQuery(getLegalDocumentOptions({ path: { document: params.document } }));
-  const { status } = useSession();
-
-  function closeDocument(): void {
-    if (router.canGoBack()) router.back();
-    else router.replace(HOME_PATHS[status]);
-  }
+  const goBack = useGoBack();
+  const contactEmail = params.document === 'contact' && query.data?.operatorEmail;
 
   return (
-    <Screen title={query.data?.title} onBack={closeDocument}>
+    <Screen
+      title={query.data?.title}
+      onBack={goBack}
+      footer={contactEmail && <EmailButton email={contactEmail} />}
+    >
       <QueryView query={query} skeleton={<DocumentSkeleton />}>
         {(document) => <DocumentView document={document} />}
       </QueryView>

@@ -11,6 +11,7 @@ import { showActionMenu, type MenuAction } from '@/components/ui/ActionMenu';
 import { confirmAction } from '@/components/ui/Confirmation';
 import { IconButton } from '@/components/ui/IconButton';
 import { useCurrentUser } from '@/features/auth/SessionProvider';
+import { useBlockActions } from '@/features/blocks/useBlockActions';
 import { useReportActions } from '@/features/moderation/useReportActions';
 import { useDeletePostMutation } from '@/features/posts/queries';
 import { useIsOnline } from '@/query/online';
@@ -18,10 +19,11 @@ import { useServices } from '@/services/ServicesContext';
 
 interface PostMenuProps {
   post: PostCard;
-  onDeleted?: () => void;
+  /** Called after the post is deleted or its author is blocked. */
+  onRemoved?: () => void;
 }
 
-function useAuthorActions({ post, onDeleted }: PostMenuProps): MenuAction[] {
+function useAuthorActions({ post, onRemoved }: PostMenuProps): MenuAction[] {
   const { t } = useTranslation(['posts', 'common']);
   const disabled = !useIsOnline();
   const deletion = useDeletePostMutation();
@@ -33,7 +35,7 @@ function useAuthorActions({ post, onDeleted }: PostMenuProps): MenuAction[] {
       confirmLabel: t('common:actions.delete'),
       isDestructive: true,
     });
-    if (isConfirmed) deletion.mutate({ path: { id: post.id } }, { onSuccess: onDeleted });
+    if (isConfirmed) deletion.mutate({ path: { id: post.id } }, { onSuccess: onRemoved });
   }
 
   return [
@@ -53,16 +55,17 @@ function useAuthorActions({ post, onDeleted }: PostMenuProps): MenuAction[] {
   ];
 }
 
-export function PostMenuButton({ post, onDeleted }: PostMenuProps): ReactElement {
+export function PostMenuButton({ post, onRemoved }: PostMenuProps): ReactElement {
   const { t } = useTranslation(['posts', 'common']);
   const services = useServices();
   const isAuthor = useCurrentUser().id === post.authorId;
-  const authorActions = useAuthorActions({ post, onDeleted });
+  const authorActions = useAuthorActions({ post, onRemoved });
   const reportActions = useReportActions({
     targetType: 'post',
     targetId: post.id,
     ownerId: post.authorId,
   });
+  const blockActions = useBlockActions(post.author, onRemoved);
   const title = t('postBy', { nickname: post.author.nickname });
   const shareAction: MenuAction = {
     label: t('common:actions.share'),
@@ -70,7 +73,7 @@ export function PostMenuButton({ post, onDeleted }: PostMenuProps): ReactElement
     disabled: post.isHidden,
     onPress: () => services.shareLink({ title, url: post.shareUrl }),
   };
-  const actions = [shareAction, ...(isAuthor ? authorActions : reportActions)];
+  const actions = [shareAction, ...(isAuthor ? authorActions : reportActions), ...blockActions];
 
   return (
     <IconButton

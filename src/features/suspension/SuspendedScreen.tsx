@@ -19,10 +19,12 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { StateIllustration } from '@/components/ui/StateIllustration';
 import { Text } from '@/components/ui/Text';
 import { useCurrentUser } from '@/features/auth/SessionProvider';
+import { LegalDocumentRow } from '@/features/legal/LegalDocumentRow';
 import { AppealSheet } from '@/features/moderation/AppealSheet';
 import { useRestrictionQuery } from '@/features/moderation/queries';
 import { Statement } from '@/features/moderation/Statement';
 import { useRestrictionText } from '@/features/moderation/useRestrictionText';
+import { DeleteAccountRow } from '@/features/privacy/DeleteAccountRow';
 import { SignOutRow } from '@/features/settings/SignOutRow';
 import { radii, spacing } from '@/theme/tokens';
 
@@ -60,6 +62,8 @@ export function SuspendedScreen(): ReactElement {
           {(restriction) => <SuspensionDetails userId={id} restriction={restriction} />}
         </QueryView>
         <ListGroup>
+          <LegalDocumentRow name="community" />
+          <DeleteAccountRow />
           <SignOutRow />
         </ListGroup>
       </ScreenScroll>

@@ -1,5 +1,6 @@
 import { articles } from '@/i18n/en/articles';
 import { auth } from '@/i18n/en/auth';
+import { blocks } from '@/i18n/en/blocks';
 import { brands } from '@/i18n/en/brands';
 import { chat } from '@/i18n/en/chat';
 import { collabs } from '@/i18n/en/collabs';
@@ -18,6 +19,7 @@ import { notifications } from '@/i18n/en/notifications';
 import { photos } from '@/i18n/en/photos';
 import { picks } from '@/i18n/en/picks';
 import { posts } from '@/i18n/en/posts';
+import { privacy } from '@/i18n/en/privacy';
 import { profile } from '@/i18n/en/profile';
 import { reviews } from '@/i18n/en/reviews';
 import { search } from '@/i18n/en/search';
@@ -29,6 +31,7 @@ import { trades } from '@/i18n/en/trades';
 export const en = {
   articles,
   auth,
+  blocks,
   brands,
   chat,
   collabs,
@@ -47,6 +50,7 @@ export const en = {
   photos,
   picks,
   posts,
+  privacy,
   profile,
   reviews,
   search,

@@ -1,11 +1,14 @@
 export const settings = {
   title: 'Settings',
-  groups: { preferences: 'Preferences', about: 'About', account: 'Account' },
+  groups: {
+    preferences: 'Preferences',
+    privacy: 'Privacy and safety',
+    about: 'About',
+    account: 'Account',
+  },
   notifications: 'Notifications',
   language: { title: 'Language', system: 'Device setting', en: 'English', ko: '한국어' },
   appearance: { title: 'Appearance', system: 'Device setting', light: 'Light', dark: 'Dark' },
-  terms: 'Terms of Service',
-  privacy: 'Privacy Policy',
   version: 'Version',
   email: 'Email',
   signOut: {

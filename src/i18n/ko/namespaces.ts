@@ -1,5 +1,6 @@
 import { articles } from '@/i18n/ko/articles';
 import { auth } from '@/i18n/ko/auth';
+import { blocks } from '@/i18n/ko/blocks';
 import { brands } from '@/i18n/ko/brands';
 import { chat } from '@/i18n/ko/chat';
 import { collabs } from '@/i18n/ko/collabs';
@@ -18,6 +19,7 @@ import { notifications } from '@/i18n/ko/notifications';
 import { photos } from '@/i18n/ko/photos';
 import { picks } from '@/i18n/ko/picks';
 import { posts } from '@/i18n/ko/posts';
+import { privacy } from '@/i18n/ko/privacy';
 import { profile } from '@/i18n/ko/profile';
 import { reviews } from '@/i18n/ko/reviews';
 import { search } from '@/i18n/ko/search';
@@ -30,6 +32,7 @@ import type { Translations } from '@/i18n/types';
 export const ko: Translations = {
   articles,
   auth,
+  blocks,
   brands,
   chat,
   collabs,
@@ -48,6 +51,7 @@ export const ko: Translations = {
   photos,
   picks,
   posts,
+  privacy,
   profile,
   reviews,
   search,

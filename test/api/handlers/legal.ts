@@ -7,5 +7,6 @@ export const handlers: Handlers = {
     subtitle: 'Effective 2027-01-01',
     sections: [{ heading: '1. Scope', paragraphs: [`Text of ${path.document}`], listItems: [] }],
     operatorDetails: [{ label: 'Business name', value: 'Example Co.' }],
+    operatorEmail: 'help@example.com',
   }),
 };

@@ -6,6 +6,38 @@ use crate::accounts::email::Email;
 use crate::language::Language;
 use crate::mail::Mail;
 
+/// Selects the wording of the mail. Every code proves the same thing: access to the mailbox.
+#[derive(Clone, Copy)]
+pub enum CodePurpose {
+    SignIn,
+    AccountDeletion,
+}
+
+impl CodePurpose {
+    fn get_heading(self, language: Language) -> &'static str {
+        match self {
+            Self::SignIn => language.select("Your sign-in code", "로그인 인증 코드"),
+            Self::AccountDeletion => {
+                language.select("Your code to delete your account", "회원 탈퇴 인증 코드")
+            }
+        }
+    }
+
+    fn format_instruction(self, language: Language) -> String {
+        let minutes = CODE_LIFETIME.as_secs() / 60;
+        match self {
+            Self::SignIn => language.select(
+                format!("Enter this code in the Twofold app within {minutes} minutes."),
+                format!("{minutes}분 안에 Twofold 앱에 입력해 주세요."),
+            ),
+            Self::AccountDeletion => language.select(
+                format!("Enter this code on the deletion page within {minutes} minutes."),
+                format!("{minutes}분 안에 회원 탈퇴 페이지에 입력해 주세요."),
+            ),
+        }
+    }
+}
+
 #[derive(Template)]
 #[template(path = "auth/code_mail.html")]
 struct CodeMail<'a> {
@@ -16,13 +48,15 @@ struct CodeMail<'a> {
     warning: &'a str,
 }
 
-pub fn build_code_mail(email: &Email, code: &Code, language: Language) -> askama::Result<Mail> {
-    let (code, minutes) = (code.as_str(), CODE_LIFETIME.as_secs() / 60);
-    let heading = language.select("Your sign-in code", "로그인 인증 코드");
-    let instruction = &language.select(
-        format!("Enter this code in the Twofold app within {minutes} minutes."),
-        format!("{minutes}분 안에 Twofold 앱에 입력해 주세요."),
-    );
+pub fn build_code_mail(
+    email: &Email,
+    code: &Code,
+    purpose: CodePurpose,
+    language: Language,
+) -> askama::Result<Mail> {
+    let code = code.as_str();
+    let heading = purpose.get_heading(language);
+    let instruction = &purpose.format_instruction(language);
     let warning = language.select(
         "Never share this code: no one from Twofold will ask for it. \
          If you didn't request it, you can ignore this email.",

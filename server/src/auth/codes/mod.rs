@@ -23,6 +23,8 @@ use hasher::CodeHasher;
 use models::{Code, CodeDelivery};
 use quota::CodeQuota;
 
+pub use mail::CodePurpose;
+
 const CODE_LIFETIME: Duration = Duration::from_mins(10);
 const MAX_ATTEMPT_COUNT: i32 = 5;
 
@@ -46,10 +48,11 @@ impl SignInCodes {
     }
 
     /// Replaces the code of `email`. After a failure, the quotas and the old code are unchanged.
-    async fn send_code(
+    pub async fn send_code(
         &self,
         state: &AppState,
         email: &Email,
+        purpose: CodePurpose,
         client_ip: IpAddr,
         language: Language,
     ) -> ApiResult<CodeDelivery> {
@@ -63,7 +66,7 @@ impl SignInCodes {
             queries::set_code_hash(&state.pool, code_id, &code_hash).await?;
             state
                 .mailer
-                .send(&mail::build_code_mail(email, &code, language)?)
+                .send(&mail::build_code_mail(email, &code, purpose, language)?)
                 .await
         };
         if let Err(error) = delivery.await {
@@ -78,7 +81,7 @@ impl SignInCodes {
 
     /// Returns the ID of the stored code if `code` matches it. The attempt is committed before
     /// the comparison, so concurrent guesses cannot exceed `MAX_ATTEMPT_COUNT` comparisons.
-    async fn check_code(&self, pool: &PgPool, email: &Email, code: Code) -> ApiResult<i64> {
+    pub async fn check_code(&self, pool: &PgPool, email: &Email, code: Code) -> ApiResult<i64> {
         let stored = queries::count_attempt(pool, email)
             .await?
             .ok_or(CODE_EXPIRED)?;

@@ -2,7 +2,7 @@ use actix_web::post;
 use actix_web::web::Data;
 
 use super::models::{CodeDelivery, CodeRequest, CodeVerification};
-use super::{SignInCodes, queries};
+use super::{CodePurpose, SignInCodes, queries};
 use crate::auth::identities;
 use crate::auth::sessions::{SignIn, create_session};
 use crate::error::ApiResult;
@@ -21,7 +21,13 @@ pub async fn request_code(
     Json(request): Json<CodeRequest>,
 ) -> ApiResult<Json<CodeDelivery>> {
     let delivery = codes
-        .send_code(&state, &request.email, client_ip, language)
+        .send_code(
+            &state,
+            &request.email,
+            CodePurpose::SignIn,
+            client_ip,
+            language,
+        )
         .await?;
     Ok(Json(delivery))
 }
@@ -41,7 +47,13 @@ pub async fn verify_code(
         .await?;
     let mut transaction = state.pool.begin().await?;
     queries::mark_code_used(&mut transaction, code_id).await?;
-    let user_id = identities::find_or_create_email_user(&mut transaction, email, language).await?;
+    let user_id = identities::find_or_create_email_user(
+        &mut transaction,
+        &state.config.session_secret,
+        email,
+        language,
+    )
+    .await?;
     if let Some(link_token) = &verification.link_token {
         identities::redeem_link_token(&mut transaction, link_token, user_id).await?;
     }

@@ -81,7 +81,9 @@ pub async fn exchange_social_code(
         .await?
         .ok_or(SOCIAL_CODE_INVALID)?;
     let mut transaction = state.pool.begin().await?;
-    let response = match find_or_create_social_user(&mut transaction, &identity, language).await? {
+    let secret = &state.config.session_secret;
+    let user_id = find_or_create_social_user(&mut transaction, secret, &identity, language).await?;
+    let response = match user_id {
         Some(user_id) => {
             let sign_in = create_session(&mut transaction, &state.sessions, user_id).await?;
             HttpResponse::Ok().json(sign_in)

@@ -7,7 +7,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { ListingStatusChange, Thread } from '@/api/generated/types.gen';
 import type { MenuAction } from '@/components/ui/ActionMenu';
+import { goBack } from '@/components/ui/goBack';
 import { useCurrentUser } from '@/features/auth/SessionProvider';
+import { useBlockActions } from '@/features/blocks/useBlockActions';
 import { useListingStatusMutation } from '@/features/market/queries';
 import { useReportActions } from '@/features/moderation/useReportActions';
 import { useIsOnline } from '@/query/online';
@@ -26,6 +28,7 @@ export function useThreadMenu(thread: Thread): MenuAction[] {
     targetId: partnerId,
     ownerId: partnerId,
   });
+  const blockActions = useBlockActions(partner, goBack);
   const setStatus = (body: ListingStatusChange): void =>
     statusChange.mutate({ path: { id: listing.id }, body });
 
@@ -55,6 +58,7 @@ export function useThreadMenu(thread: Thread): MenuAction[] {
         onPress: () => setStatus({ status: 'active' }),
       },
     ...(partner ? reportActions : []),
+    ...blockActions,
   ];
   return actions.filter((action) => !!action);
 }

@@ -13,6 +13,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { PhotoCarousel } from '@/components/ui/PhotoCarousel';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useCurrentUser } from '@/features/auth/SessionProvider';
+import { useBlockActions } from '@/features/blocks/useBlockActions';
 import { ListingThreadsSection } from '@/features/chat/ListingThreadsSection';
 import { ListingBottomBar } from '@/features/listings/detail/ListingBottomBar';
 import { ListingCollab } from '@/features/listings/detail/ListingCollab';
@@ -65,6 +66,8 @@ function ListingContent({ listing }: { listing: Listing }): ReactElement {
     targetId: listing.id,
     ownerId: listing.sellerId,
   });
+  const blockActions = useBlockActions(listing.seller, goBack);
+  const menuActions = [...sellerActions, ...reportActions, ...blockActions];
 
   return (
     <HeroScreen
@@ -78,7 +81,7 @@ function ListingContent({ listing }: { listing: Listing }): ReactElement {
           <IconButton
             icon={Ellipsis}
             label={t('actions.more')}
-            onPress={() => showActionMenu({ actions: [...sellerActions, ...reportActions] })}
+            onPress={() => showActionMenu({ actions: menuActions })}
           />
         </>
       }

@@ -6,7 +6,9 @@ import { useTranslation } from 'react-i18next';
 import type { Comment } from '@/api/generated/types.gen';
 import type { MenuAction } from '@/components/ui/ActionMenu';
 import { confirmAction } from '@/components/ui/Confirmation';
+import { goBack } from '@/components/ui/goBack';
 import { useCurrentUser } from '@/features/auth/SessionProvider';
+import { useBlockActions } from '@/features/blocks/useBlockActions';
 import { useReportActions } from '@/features/moderation/useReportActions';
 import { useDeleteCommentMutation } from '@/features/posts/comments/queries';
 import { useIsOnline } from '@/query/online';
@@ -22,6 +24,8 @@ export function useCommentActions(comment: Comment, postAuthorId: string): MenuA
     targetId: comment.id,
     ownerId: comment.authorId,
   });
+  const isByPostAuthor = comment.authorId === postAuthorId;
+  const blockActions = useBlockActions(comment.author, isByPostAuthor ? goBack : undefined);
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -40,6 +44,7 @@ export function useCommentActions(comment: Comment, postAuthorId: string): MenuA
       onPress: () => router.push(`/users/${comment.authorId}`),
     },
     ...reportActions,
+    ...blockActions,
   ];
   if (user.id === comment.authorId || user.id === postAuthorId) {
     actions.push({

@@ -66,7 +66,7 @@ function PostContent({ post, onRefetch }: PostContentProps): ReactElement {
   return (
     <ComposerScreen
       title={t('title')}
-      actions={<PostMenuButton post={post} onDeleted={closeDeletedPost} />}
+      actions={<PostMenuButton post={post} onRemoved={closeDeletedPost} />}
       footer={
         <Composer
           ref={inputRef}
