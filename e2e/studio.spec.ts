@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import {
   claimPrize,
@@ -13,16 +13,9 @@ import {
 
 import { createPublishedEvent, makeDrawDue } from '../dev/stack/events';
 import { waitForJobs } from '../dev/stack/jobs';
+import { clickButton, fillField } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { chooseFromLibrary } from './support/photos';
-
-function clickButton(scope: Page | Locator, name: string | RegExp) {
-  return scope.getByRole('button', { name, exact: true }).click();
-}
-
-function fillField(page: Page, name: string, text: string) {
-  return page.getByRole('textbox', { name, exact: true }).fill(text);
-}
 
 async function addBrand(page: Page, name: string, kind: string) {
   await clickButton(page, 'New');

@@ -6,22 +6,28 @@ import type { Article } from '@/api/generated/types.gen';
 import { Avatar } from '@/components/ui/Avatar';
 import { HeroScreen } from '@/components/ui/HeroScreen';
 import { ListRow } from '@/components/ui/ListRow';
-import { PhotoCarousel } from '@/components/ui/PhotoCarousel';
+import { Photo } from '@/components/ui/Photo';
 import { Rail } from '@/components/ui/Rail';
 import type { ScreenProps } from '@/components/ui/Screen';
+import { Scrim } from '@/components/ui/Scrim';
 import { Section } from '@/components/ui/Section';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { ArticleBlockView } from '@/features/articles/ArticleBlockView';
 import { useDateline } from '@/features/articles/useDateline';
 import { CollabTile } from '@/features/collabs/CollabTile';
+import { countCharacters } from '@/lib/text';
 import { useRefreshEntity } from '@/query/useRefreshEntity';
 import { createStyles } from '@/theme/createStyles';
-import { spacing } from '@/theme/tokens';
+import { radii, spacing } from '@/theme/tokens';
+import { maxFontScales } from '@/theme/typography';
+
+/** A longer title is set smaller, so that it fits on the cover. */
+const MAX_HEADLINE_LENGTH = 30;
 
 interface ArticleLayoutProps extends Pick<ScreenProps, 'actions' | 'footer'> {
   article: Article;
-  /** Shown above the title. */
+  /** Shown under the cover. */
   notice?: ReactNode;
   /** Shown after the last block. */
   closing?: ReactNode;
@@ -42,7 +48,7 @@ export function ArticleLayout({
   return (
     <HeroScreen
       title={article.title}
-      hero={article.cover && <PhotoCarousel photos={[article.cover]} />}
+      hero={<ArticleCover article={article} />}
       onRefresh={refreshArticle}
       {...screenProps}
     >
@@ -66,6 +72,29 @@ export function ArticleLayout({
   );
 }
 
+function ArticleCover({ article: { cover, title } }: { article: Article }): ReactElement {
+  const { t } = useTranslation('articles');
+  const styles = useStyles();
+  return (
+    <Photo photo={cover} size="full" style={styles.cover}>
+      <Scrim>
+        <Text variant="overline" tone="onPhoto">
+          {t('masthead')}
+        </Text>
+        <Text
+          role="heading"
+          variant={countCharacters(title) > MAX_HEADLINE_LENGTH ? 'title' : 'headline'}
+          tone="onPhoto"
+          maxFontSizeMultiplier={maxFontScales.compact}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+      </Scrim>
+    </Photo>
+  );
+}
+
 function ArticleHeader({ article }: { article: Article }): ReactElement {
   const { t } = useTranslation('articles');
   const styles = useStyles();
@@ -73,17 +102,7 @@ function ArticleHeader({ article }: { article: Article }): ReactElement {
   const name = article.editor?.nickname ?? t('staffAuthor');
   return (
     <View style={styles.header}>
-      <Text variant="overline" tone="accent">
-        {t('masthead')}
-      </Text>
-      <Text role="heading" variant="headline">
-        {article.title}
-      </Text>
-      {!!article.subtitle && (
-        <Text variant="prose" tone="secondary">
-          {article.subtitle}
-        </Text>
-      )}
+      {!!article.subtitle && <Text variant="heading">{article.subtitle}</Text>}
       <View style={styles.byline}>
         <ListRow
           title={t('byline', { name })}
@@ -98,9 +117,9 @@ function ArticleHeader({ article }: { article: Article }): ReactElement {
 export function ArticleSkeleton(): ReactElement {
   return (
     <HeroScreen gap={spacing.md}>
-      <Skeleton width={120} />
-      <Skeleton height={34} />
-      <Skeleton width="60%" height={34} />
+      <Skeleton height={20} />
+      <Skeleton width="60%" height={20} />
+      <Skeleton height={56} radius={radii.card} />
       <Skeleton />
       <Skeleton />
       <Skeleton width="72%" />
@@ -109,6 +128,9 @@ export function ArticleSkeleton(): ReactElement {
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  cover: { flex: 1 },
+  // The sheet of the HeroScreen overlaps the cover's bottom edge.
+  title: { marginBottom: radii.sheet },
   header: { gap: spacing.md, paddingTop: spacing.sm },
   byline: {
     marginTop: spacing.sm,

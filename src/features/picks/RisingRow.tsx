@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,10 +6,12 @@ import { StyleSheet, View } from 'react-native';
 
 import type { PicksItem } from '@/api/generated/types.gen';
 import { Badge } from '@/components/ui/Badge';
+import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { Thumbnail } from '@/components/ui/Thumbnail';
-import { CollabRow } from '@/features/collabs/CollabRow';
+import { formatPartnerNames } from '@/features/collabs/labels';
 import { useFormat } from '@/i18n/useFormat';
+import { formatWon } from '@/lib/numbers';
 import { spacing } from '@/theme/tokens';
 
 const MAX_HIGHLIGHTED_RANK = 3;
@@ -19,40 +22,48 @@ interface RisingRowProps {
 }
 
 export function RisingRow({ item: { collab, score }, rank }: RisingRowProps): ReactElement | null {
-  const { t } = useTranslation('picks');
+  const { t } = useTranslation(['picks', 'collabs']);
   const { formatCompactCount } = useFormat();
   if (!collab || score === null) return null;
-  const isHighlighted = rank <= MAX_HIGHLIGHTED_RANK;
+  const tone = rank <= MAX_HIGHLIGHTED_RANK ? 'accent' : undefined;
   return (
-    <CollabRow
-      collab={collab}
+    <Pressable
       role="link"
       aria-label={t('rankLabel', { rank, title: collab.title })}
-      leading={
-        <View style={styles.leading}>
-          <Text
-            variant="numericMedium"
-            tone={isHighlighted ? 'accent' : 'default'}
-            align="center"
-            style={styles.rank}
-          >
-            {rank}
+      feedback="fade"
+      onPress={() => router.push(`/collabs/${collab.id}`)}
+      style={styles.row}
+    >
+      <Text variant="numericMedium" tone={tone} align="center" style={styles.rank}>
+        {rank}
+      </Text>
+      <Thumbnail photo={collab.images[0]} size={68} />
+      <View style={styles.labels}>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {collab.title}
+        </Text>
+        <Text variant="label" tone="secondary">
+          {formatPartnerNames(collab)}
+        </Text>
+        <View style={styles.figures}>
+          <Text variant="bodyStrong">
+            {collab.priceKrw === null ? t('collabs:priceUnknown') : formatWon(collab.priceKrw)}
           </Text>
-          <Thumbnail photo={collab.images[0]} />
+          <Badge icon={TrendingUp} label={formatCompactCount(score)} tone={tone} />
         </View>
-      }
-      trailing={
-        <Badge
-          icon={TrendingUp}
-          label={formatCompactCount(score)}
-          tone={isHighlighted ? 'accent' : 'neutral'}
-        />
-      }
-    />
+      </View>
+    </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
-  leading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
   rank: { minWidth: 28 },
+  labels: { flex: 1 },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
 });

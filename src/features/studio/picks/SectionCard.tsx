@@ -54,7 +54,7 @@ export function SectionCard({ section, moveButtons }: SectionCardProps): ReactEl
 function SectionImage({ section }: { section: ManagedPicksSection }): ReactElement {
   const styles = useStyles();
   const [firstItem] = section.items;
-  if (firstItem) return <Thumbnail photo={firstItem.image ?? firstItem.targetImage} size={48} />;
+  if (firstItem) return <Thumbnail photo={firstItem.targetImage} size={48} />;
   return (
     <View style={styles.iconTile}>
       <Icon icon={SECTION_ICONS[section.kind]} size={24} tone="accent" />

@@ -72,6 +72,7 @@ export const articles = {
     name: 'block {{position}}',
     options: 'Options for {{name}}',
     add: 'Add a block',
+    addType: 'Add {{type}}',
     caption: 'Caption',
     attribution: 'Source',
     chooseCollab: 'Choose a collab',

@@ -73,6 +73,7 @@ export const articles: Translation<'studio'>['articles'] = {
     name: '{{position}}번째 블록',
     options: '{{name}} 메뉴',
     add: '블록 추가',
+    addType: '{{type}} 추가',
     caption: '사진 설명',
     attribution: '출처',
     chooseCollab: '콜라보 선택하기',

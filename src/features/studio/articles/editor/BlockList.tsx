@@ -88,6 +88,7 @@ export function BlockList({ form: { control, getValues } }: { form: ArticleForm 
             <Chip
               key={block.type}
               label={t(`types.${block.type}`)}
+              aria-label={t('addType', { type: t(`types.${block.type}`) })}
               icon={BLOCK_ICONS[block.type]}
               variant="tonal"
               disabled={isFull}

@@ -1,0 +1,179 @@
+import { paginate } from '@test/api/paginate';
+import { api, HttpError } from '@test/api/server';
+import { buildAccount } from '@test/builders/account';
+import { buildArticle, buildManagedItem, buildManagedSection } from '@test/builders/editorial';
+import { advanceTime, pressButton, renderApp } from '@test/renderApp';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import type { Article } from '@/api/generated/types.gen';
+import { mergeValues } from '@/features/studio/shared/mergeValues';
+
+const user = buildAccount({ roles: ['editor'] });
+
+function throwVersionConflict(): never {
+  throw new HttpError(409, 'version_conflict', 'Another editor saved a newer version.');
+}
+
+async function openEditor(overrides: Partial<Article> = { status: 'draft', publishedAt: null }) {
+  const article = buildArticle(overrides);
+  api.on('getArticle', () => article);
+  api.on('updateArticle', ({ body }) => {
+    if (body.version !== article.version) throwVersionConflict();
+    article.version += 1;
+    return article;
+  });
+  return { article, app: await renderApp({ user, url: `/studio/articles/${article.id}/edit` }) };
+}
+
+/** Types `text`, then advances past the autosave delay. */
+async function typeAndWait(label: string, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await advanceTime(100);
+  await advanceTime(1500);
+}
+
+describe('the article editor', () => {
+  test('creates a draft once it has a title, and updates it afterwards', async () => {
+    const draft = buildArticle({ status: 'draft', publishedAt: null });
+    api.on('createArticle', () => draft);
+    api.on('updateArticle', () => ({ ...draft, version: 2 }));
+    await renderApp({ user, url: '/studio/articles/new' });
+
+    await typeAndWait('Paragraph', 'Look up.');
+    await typeAndWait('Title', 'Seoul');
+    await typeAndWait('Title', 'Seoul motifs');
+
+    expect(api.getRequests('createArticle')).toMatchObject([{ body: { title: 'Seoul' } }]);
+    expect(api.getRequests('updateArticle')).toMatchObject([
+      { body: { title: 'Seoul motifs', version: 1 } },
+    ]);
+  });
+
+  test('saves text that was typed during a save', async () => {
+    const { article } = await openEditor();
+    api.once('updateArticle', async () => {
+      await new Promise((resolve) => setTimeout(resolve, 3000));
+      article.version += 1;
+      return article;
+    });
+
+    await typeAndWait('Paragraph', 'First');
+    await typeAndWait('Paragraph', 'First and second');
+    await advanceTime(3000);
+
+    expect(api.getRequests('updateArticle').at(-1)).toMatchObject({
+      body: { blocks: [{ text: 'First and second' }] },
+    });
+    expect(screen.getByText('Draft saved')).toBeOnTheScreen();
+  });
+
+  test('leaves blank blocks out of a save', async () => {
+    await openEditor();
+
+    await pressButton('Add Quote');
+    await pressButton('Add Photo');
+    await typeAndWait('Title', 'Eaves');
+
+    expect(api.getRequests('updateArticle').at(-1)?.body.blocks).toEqual([
+      { type: 'paragraph', text: 'Look up.' },
+    ]);
+  });
+
+  test('saves a live article only on Update', async () => {
+    await openEditor({ status: 'published' });
+
+    await typeAndWait('Title', 'Eaves');
+    expect(api.getRequests('updateArticle')).toEqual([]);
+
+    await pressButton('Update');
+    expect(api.getRequests('updateArticle')).toMatchObject([{ body: { title: 'Eaves' } }]);
+  });
+
+  test('saves text typed offline after reconnecting', async () => {
+    const { app } = await openEditor();
+    await app.setOnline(false);
+    await typeAndWait('Title', 'Eaves');
+
+    await app.setOnline(true);
+    await advanceTime(1500);
+
+    expect(api.getRequests('updateArticle')).toMatchObject([{ body: { title: 'Eaves' } }]);
+  });
+
+  test('keeps conflicting text across a restart without overwriting the newer version', async () => {
+    const { app, article } = await openEditor();
+    article.version = 2;
+    await typeAndWait('Paragraph', 'My paragraph');
+
+    await app.restart();
+    await advanceTime(1500);
+
+    expect(screen.getByLabelText('Paragraph')).toHaveDisplayValue('My paragraph');
+    expect(screen.getByText('Another editor saved a newer version')).toBeOnTheScreen();
+  });
+});
+
+describe('arranging Picks', () => {
+  test('a refused order is rolled back', async () => {
+    const sections = ['Tops', 'Bags'].map((title) => buildManagedSection({ title }));
+    api.on('listManagedPicksSections', () => paginate(sections));
+    api.on('reorderPicksSections', () => {
+      throw new HttpError(409, 'section_order_outdated', 'Check the order.');
+    });
+    await renderApp({ user, url: '/studio/picks' });
+
+    await pressButton('Move Bags up');
+
+    expect(screen.getByText('Check the order.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Move Tops up' })).toBeDisabled();
+  });
+
+  test('a section is saved with its items as they were moved and removed', async () => {
+    const items = ['Cap', 'Tee', 'Tote', 'Knit'].map((name) =>
+      buildManagedItem({ collabId: name, targetTitle: name }),
+    );
+    const section = buildManagedSection({ items });
+    api.on('getManagedPicksSection', () => section);
+    api.on('updatePicksSection', () => section);
+    await renderApp({ user, url: `/studio/picks/${section.id}` });
+
+    await pressButton('Remove Knit');
+    await pressButton('Remove Cap');
+    await pressButton('Move Tote up');
+    await pressButton('Save');
+
+    expect(api.getRequests('updatePicksSection')).toMatchObject([
+      { body: { items: [{ collabId: 'Tote' }, { collabId: 'Tee' }] } },
+    ]);
+  });
+
+  test('a conflicting section is saved with the changes of both editors', async () => {
+    const section = buildManagedSection();
+    api.on('getManagedPicksSection', () => section);
+    api.on('updatePicksSection', ({ body }) =>
+      body.version === 2 ? section : throwVersionConflict(),
+    );
+    await renderApp({ user, url: `/studio/picks/${section.id}` });
+    Object.assign(section, { version: 2, titleKo: '러닝화' });
+
+    fireEvent.changeText(screen.getByLabelText('Section title'), 'Runners');
+    await pressButton('Save');
+    await pressButton('Combine both');
+    await pressButton('Save');
+
+    expect(api.getRequests('updatePicksSection').at(-1)).toMatchObject({
+      body: { version: 2, title: 'Runners', titleKo: '러닝화' },
+    });
+  });
+});
+
+test.each([
+  { base: 'a', local: 'a', remote: 'c', expected: 'c' },
+  { base: 'a', local: 'b', remote: 'c', expected: 'b' },
+  { base: [1, 2], local: [1, 2], remote: [2], expected: [2] },
+  { base: [1, 2], local: [3, 1], remote: [4, 1, 2, 3], expected: [3, 1, 4] },
+])('merging $local and $remote over $base gives $expected', ({ base, local, remote, expected }) => {
+  expect(mergeValues({ field: base }, { field: local }, { field: remote })).toEqual({
+    field: expected,
+  });
+});
