@@ -28,11 +28,11 @@ export function PostCard({ post }: { post: PostCardData }): ReactElement {
           </View>
         }
       />
-      <View>
-        <PostPhotos post={post} onPhotoPress={openPost} style={styles.photos} />
+      <PostPhotos post={post} onPhotoPress={openPost} style={styles.photos} />
+      <View style={styles.footer}>
+        <PostReactions post={post} onCommentsPress={openPost} />
         {firstTag && <TagLink tag={firstTag} />}
       </View>
-      <PostReactions post={post} onCommentsPress={openPost} />
       {post.caption !== '' && (
         <Pressable role="link" feedback="fade" onPress={openPost} style={styles.caption}>
           <Text numberOfLines={2}>{post.caption}</Text>
@@ -48,7 +48,7 @@ function TagLink({ tag }: { tag: PostTag }): ReactElement {
     <Pressable role="link" onPress={() => router.push(`/collabs/${tag.id}`)} style={styles.tagLink}>
       <View style={styles.tag}>
         <Photo photo={tag.cover} style={styles.tagCover} />
-        <Text variant="labelStrong" tone="onPhoto" numberOfLines={1} style={styles.tagTitle}>
+        <Text variant="labelStrong" numberOfLines={1} style={styles.tagTitle}>
           {tag.title}
         </Text>
       </View>
@@ -61,7 +61,8 @@ const useStyles = createStyles(({ colors }) => ({
   menu: { marginRight: -10 },
   photos: { borderRadius: radii.card },
   caption: { paddingBottom: spacing.md },
-  tagLink: { position: 'absolute', top: 0, left: 0, maxWidth: '80%', padding: spacing.md },
+  footer: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
+  tagLink: { flexShrink: 1, paddingTop: 10, paddingBottom: 6 },
   tag: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -69,8 +70,8 @@ const useStyles = createStyles(({ colors }) => ({
     padding: spacing.xs,
     paddingRight: spacing.md,
     borderRadius: radii.thumbnail,
-    backgroundColor: colors.photoBadge,
+    backgroundColor: colors.surfaceMuted,
   },
-  tagCover: { width: 28, height: 28, borderRadius: radii.badge },
+  tagCover: { width: 24, height: 24, borderRadius: radii.badge },
   tagTitle: { flexShrink: 1 },
 }));
