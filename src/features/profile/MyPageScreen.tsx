@@ -12,6 +12,7 @@ import { useCurrentUser } from '@/features/auth/SessionProvider';
 import { EntryList } from '@/features/events/entries/EntryList';
 import { WinBanner } from '@/features/events/entries/WinBanner';
 import { useMarketLinks } from '@/features/market/useMarketLinks';
+import { HiddenBanner } from '@/features/moderation/HiddenBanner';
 import { LikedList } from '@/features/profile/LikedList';
 import { MyPageActions } from '@/features/profile/MyPageActions';
 import { ProfileListings, ProfilePosts } from '@/features/profile/ProfileContent';
@@ -38,6 +39,7 @@ export function MyPageScreen(): ReactElement {
   );
   const header = (
     <ProfileHeader profile={profile ?? user} action={editButton}>
+      {profile?.isHidden && <HiddenBanner targetType="user" targetId={user.id} />}
       <WinBanner />
       <Tabs
         options={TAB_NAMES.map((value) => ({ value, label: t(`myTabs.${value}`) }))}

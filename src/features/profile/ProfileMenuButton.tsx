@@ -6,11 +6,17 @@ import { useTranslation } from 'react-i18next';
 import type { Profile } from '@/api/generated/types.gen';
 import { showActionMenu, type MenuAction } from '@/components/ui/ActionMenu';
 import { IconButton } from '@/components/ui/IconButton';
+import { useReportActions } from '@/features/moderation/useReportActions';
 import { useServices } from '@/services/ServicesContext';
 
 export function ProfileMenuButton({ profile }: { profile: Profile }): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
+  const reportActions = useReportActions({
+    targetType: 'user',
+    targetId: profile.id,
+    ownerId: profile.id,
+  });
   const actions: MenuAction[] = [
     {
       label: t('actions.share'),
@@ -18,6 +24,7 @@ export function ProfileMenuButton({ profile }: { profile: Profile }): ReactEleme
       disabled: profile.isHidden,
       onPress: () => services.shareLink({ title: profile.nickname, url: profile.shareUrl }),
     },
+    ...reportActions,
   ];
   return (
     <IconButton

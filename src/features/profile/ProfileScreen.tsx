@@ -9,6 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Tabs } from '@/components/ui/Tabs';
 import { useCurrentUser } from '@/features/auth/SessionProvider';
 import { FollowButton } from '@/features/follows/FollowButton';
+import { HiddenBanner } from '@/features/moderation/HiddenBanner';
 import { ProfileListings, ProfilePosts } from '@/features/profile/ProfileContent';
 import { ProfileHeader, ProfileSkeleton } from '@/features/profile/ProfileHeader';
 import { ProfileMenuButton } from '@/features/profile/ProfileMenuButton';
@@ -40,6 +41,7 @@ function ProfileView({ profile }: { profile: Profile }): ReactElement {
 
   const header = (
     <ProfileHeader profile={profile}>
+      {profile.isHidden && <HiddenBanner targetType="user" targetId={profile.id} />}
       {isCurrentUser ? (
         <Button
           label={t('edit.title')}
