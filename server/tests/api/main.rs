@@ -21,6 +21,7 @@ mod legal;
 mod likes;
 mod listings;
 mod media;
+mod moderation;
 mod notifications;
 mod posts;
 mod realtime;

@@ -6,7 +6,7 @@ use crate::accounts::roles::lock_roles;
 use crate::error::ApiResult;
 use crate::moderation::announcements::announce_action;
 use crate::moderation::audit_log::{self, ModerationAction, NewAuditEntry};
-use crate::moderation::cases::{TargetStatus, get_case_summary};
+use crate::moderation::cases::get_case_summary;
 use crate::moderation::errors::{ACTION_UNAVAILABLE, OWN_CASE};
 use crate::moderation::reports::{ReportState, close_reports};
 use crate::moderation::restrictions::{
@@ -34,7 +34,7 @@ pub async fn execute_action(
     if !case.list_available_actions().contains(&request.action) {
         return Err(ACTION_UNAVAILABLE);
     }
-    apply_action(connection, &target, case.status, request).await?;
+    apply_action(connection, &target, case.has_auto_hide(), request).await?;
     if let Some(state) = get_report_outcome(request.action) {
         close_reports(connection, target.id, state).await?;
     }
@@ -52,7 +52,7 @@ pub async fn execute_action(
 async fn apply_action(
     connection: &mut PgConnection,
     target: &Target,
-    status: TargetStatus,
+    has_auto_hide: bool,
     request: &NewModerationAction,
 ) -> ApiResult<()> {
     let reason = request.reason.as_str();
@@ -60,14 +60,13 @@ async fn apply_action(
         ModerationAction::Hide => hide_target(connection, target, Some(reason)).await?,
         ModerationAction::Restore => unhide_target(connection, target).await?,
         ModerationAction::Dismiss => {
-            // A deleted target can still have an auto-hide with a pending appeal.
-            if matches!(status, TargetStatus::AutoHidden | TargetStatus::Deleted) {
+            if has_auto_hide {
                 unhide_target(connection, target).await?;
             }
         }
         ModerationAction::Suspend => {
             suspend_user(connection, target.owner_id, reason).await?;
-            if status == TargetStatus::AutoHidden {
+            if has_auto_hide {
                 resolve_auto_hide(connection, target, reason).await?;
             }
         }

@@ -6,7 +6,6 @@ mod routes;
 
 use utoipa_actix_web::service_config::ServiceConfig;
 
-pub use models::TargetStatus;
 pub use queries::get_case_summary;
 
 pub fn configure_routes(config: &mut ServiceConfig) {

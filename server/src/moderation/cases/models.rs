@@ -104,6 +104,13 @@ pub struct CaseSummary {
 }
 
 impl CaseSummary {
+    /// Unlike `status`, it covers a target that was deleted while it was auto-hidden.
+    pub fn has_auto_hide(&self) -> bool {
+        self.restrictions
+            .iter()
+            .any(|restriction| restriction.reason.is_none())
+    }
+
     pub fn list_available_actions(&self) -> Vec<ModerationAction> {
         let is_trade = self.target_type == ReportTargetType::Trade;
         let is_visible = self.status == TargetStatus::Visible;

@@ -1,3 +1,5 @@
+mod access;
+mod access_lists;
 mod command_line;
 mod errors;
 mod fixture;

@@ -1,4 +1,5 @@
 use std::collections::HashSet;
+use std::sync::LazyLock;
 
 use regex::Regex;
 use twofold_server::configure_routes;
@@ -18,25 +19,35 @@ const PUBLIC_PATH_PREFIXES: [&str; 7] = [
     "/share/",
 ];
 
-struct Operation {
+static PATH_PARAMETER: LazyLock<Regex> = LazyLock::new(|| Regex::new(r"\{\w+\}").unwrap());
+
+pub struct Operation {
+    pub id: String,
     method: Method,
     path: String,
     definition: Value,
 }
 
 impl Operation {
-    fn is_public(&self) -> bool {
+    pub fn is_public(&self) -> bool {
         let requirements = self.definition["security"].as_array();
         requirements.is_some_and(|requirements| requirements.contains(&json!({})))
     }
+
+    /// Sends no body, and the nil UUID for every path parameter.
+    pub fn send_request(&self, client: &TestClient) -> TestRequest {
+        let path = PATH_PARAMETER.replace_all(&self.path, Uuid::nil().to_string());
+        client.request(self.method.clone(), path)
+    }
 }
 
-fn list_operations() -> Vec<Operation> {
+pub fn list_operations() -> Vec<Operation> {
     let document = build_document(configure_routes).unwrap();
     let mut operations = Vec::new();
     for (path, methods) in document["paths"].as_object().unwrap() {
         for (method, definition) in methods.as_object().unwrap() {
             operations.push(Operation {
+                id: definition.get_string("operationId"),
                 method: method.to_uppercase().parse().unwrap(),
                 path: path.clone(),
                 definition: definition.clone(),
@@ -66,8 +77,7 @@ fn the_committed_document_is_current() {
 #[test]
 fn operation_ids_are_unique() {
     let mut ids = HashSet::new();
-    for operation in list_operations() {
-        let id = operation.definition.get_string("operationId");
+    for Operation { id, .. } in list_operations() {
         assert!(ids.insert(id.clone()), "two handlers are named {id}");
     }
 }
@@ -85,14 +95,12 @@ fn only_listed_routes_are_public() {
 #[tokio::test]
 async fn every_other_route_refuses_a_missing_token() {
     let app = TestApp::spawn().await;
-    let path_parameter = Regex::new(r"\{\w+\}").unwrap();
 
     for operation in list_operations()
         .iter()
         .filter(|operation| !operation.is_public())
     {
-        let path = path_parameter.replace_all(&operation.path, Uuid::nil().to_string());
-        let response = app.anonymous.request(operation.method.clone(), path).await;
+        let response = operation.send_request(&app.anonymous).await;
         assert_eq!(
             response.status, 401,
             "{} {}",

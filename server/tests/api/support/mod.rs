@@ -11,6 +11,7 @@ mod listings;
 mod lists;
 mod mailbox;
 mod media;
+mod moderation;
 mod peer;
 mod posts;
 mod response;

@@ -1,0 +1,10 @@
+mod actions;
+mod appeals;
+mod auto_hide;
+mod copies;
+mod disputes;
+mod fixture;
+mod queue;
+mod reports;
+mod suspension;
+mod terms;
