@@ -2,6 +2,7 @@
 //! public to one of these lists.
 
 pub const MEMBER_OPERATIONS: &[&str] = &[
+    "block_user",
     "claim_prize",
     "complete_registration",
     "complete_trade",
@@ -16,6 +17,7 @@ pub const MEMBER_OPERATIONS: &[&str] = &[
     "create_review",
     "create_thread",
     "decline_prize",
+    "delete_account",
     "delete_collab_reminder",
     "delete_comment",
     "delete_device_reminder",
@@ -48,8 +50,10 @@ pub const MEMBER_OPERATIONS: &[&str] = &[
     "get_unread_notification_count",
     "like_target",
     "list_articles",
+    "list_blocks",
     "list_brands",
     "list_categories",
+    "list_chat_partners",
     "list_collabs",
     "list_comments",
     "list_events",
@@ -91,6 +95,7 @@ pub const MEMBER_OPERATIONS: &[&str] = &[
     "set_event_reminder",
     "set_listing_status",
     "set_notification_preference",
+    "unblock_user",
     "unfollow_target",
     "unlike_target",
     "unsave_listing",
