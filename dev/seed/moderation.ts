@@ -222,7 +222,19 @@ async function backdateCases({ stack }: SeedContext): Promise<void> {
          SELECT target_id, rank() OVER (ORDER BY min(created_at) DESC) * interval '3 hours' - interval '155 minutes' AS age
          FROM reports GROUP BY target_id
      ), backdated_reports AS (
-         UPDATE reports SET created_at = created_at - age FROM ages WHERE ages.target_id = reports.target_id
+         UPDATE reports
+         SET created_at = created_at - age,
+             content = content || jsonb_build_object('context', ARRAY(
+                 SELECT line || jsonb_build_object('createdAt', (line ->> 'createdAt')::timestamptz - age)
+                 FROM jsonb_array_elements(content -> 'context') AS line
+             ))
+         FROM ages WHERE ages.target_id = reports.target_id
+     ), backdated_posts AS (
+         UPDATE posts SET created_at = created_at - age FROM ages WHERE target_id = id
+     ), backdated_listings AS (
+         UPDATE listings SET created_at = created_at - age FROM ages WHERE target_id = id
+     ), backdated_owners AS (
+         UPDATE users SET created_at = created_at - interval '12 days' WHERE id IN (SELECT owner_id FROM moderation_cases)
      ), backdated_restrictions AS (
          UPDATE restrictions SET created_at = created_at - age, appealed_at = appealed_at - age / 3
          FROM ages WHERE ages.target_id = restrictions.target_id

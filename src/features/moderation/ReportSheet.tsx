@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import { limits } from '@/api/generated/limits.gen';
@@ -17,6 +17,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
 import { useReportMutation } from '@/features/moderation/queries';
+import { spacing } from '@/theme/tokens';
 
 export interface ReportTarget {
   targetType: Exclude<ReportTargetType, 'trade'>;
@@ -85,7 +86,7 @@ export function ReportSheetHost(): ReactElement {
         <SubmitButton form={form} label={t('report.submit')} disabled={reason.value === ''} />
       }
     >
-      <View>
+      <View style={styles.reasons}>
         <Text variant="label" tone="secondary">
           {t(target?.targetType === 'message' ? 'report.chatDisclosure' : 'report.anonymity')}
         </Text>
@@ -108,3 +109,7 @@ export function ReportSheetHost(): ReactElement {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  reasons: { gap: spacing.sm },
+});

@@ -26,6 +26,7 @@ pub const MEMBER_OPERATIONS: &[&str] = &[
     "delete_listing_alert",
     "delete_post",
     "delete_push_token",
+    "export_personal_data",
     "follow_target",
     "get_account",
     "get_article",
