@@ -1,11 +1,38 @@
-import type { Screen } from '../screen';
+import type { GetId, Screen } from '../screen';
+
+const getProfilePath = (getId: GetId): string => `/users/${getId('user', 'jun')}`;
 
 export const screens: Screen[] = [
   { name: 'my-page', path: '/me' },
+  ...(['listings', 'entries'] as const).map((tabName): Screen => ({
+    name: `my-page-${tabName}`,
+    path: '/me',
+    steps: ({ page, strings }) =>
+      page.getByRole('tab', { name: strings.profile.myTabs[tabName] }).click(),
+  })),
+  ...(['post', 'collab', 'article'] as const).map((type): Screen => ({
+    name: `my-page-liked-${type}s`,
+    path: '/me',
+    steps: async ({ page, strings: { profile } }): Promise<void> => {
+      await page.getByRole('tab', { name: profile.myTabs.liked }).click();
+      await page.getByRole('radio', { name: profile.liked[type].label }).click();
+    },
+  })),
   {
     name: 'my-page-offline',
     account: 'manager',
     path: '/me',
     steps: ({ page }) => page.context().setOffline(true),
   },
+  { name: 'edit', path: '/settings/profile' },
+  { name: 'member', path: getProfilePath },
+  { name: 'member-loading', path: getProfilePath, stalledRequests: /^\/users\// },
+  {
+    name: 'member-reviews',
+    path: getProfilePath,
+    steps: ({ page, strings }) => page.getByRole('tab', { name: strings.profile.reviews }).click(),
+  },
+  { name: 'followers', path: (getId) => `/users/${getId('user', 'member')}/follows` },
+  { name: 'suggestion-rail', path: '/discover' },
+  { name: 'suggestions', path: '/discover?filter=member' },
 ];

@@ -24,6 +24,8 @@ mod media;
 mod moderation;
 mod notifications;
 mod posts;
+mod profiles;
 mod realtime;
+mod search;
 mod share;
 mod trades;

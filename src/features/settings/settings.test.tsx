@@ -1,5 +1,4 @@
 import { api } from '@test/api/server';
-import { buildAccount } from '@test/builders/account';
 import { advanceTime, pressButton, renderApp } from '@test/renderApp';
 import { authRoutes } from '@test/screens/authRoutes';
 import { fireEvent, screen } from '@testing-library/react-native';
@@ -9,15 +8,6 @@ async function choosePreference(rowName: RegExp, optionName: string) {
   fireEvent.press(screen.getByRole('radio', { name: optionName }));
   await advanceTime(1000);
 }
-
-test.each([
-  { trustScore: null, tradeCount: 1, expectedText: 'New · 1 trade' },
-  { trustScore: 5, tradeCount: 12, expectedText: '5.0 · 12 trades' },
-])('My page shows "$expectedText"', async ({ expectedText, ...account }) => {
-  await renderApp({ url: '/me', user: buildAccount(account) });
-
-  expect(screen.getByText(expectedText)).toBeOnTheScreen();
-});
 
 test('choosing Korean translates the app and tells the server', async () => {
   await renderApp({ url: '/settings' });

@@ -1,0 +1,4 @@
+mod follow_lists;
+mod liked;
+mod profile;
+mod suggestions;
