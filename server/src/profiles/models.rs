@@ -73,7 +73,7 @@ pub struct SuggestedUser {
     /// The collabs that both have tagged.
     #[schema(value_type = Option<SharedInterest>)]
     pub shared_collabs: Option<Json<SharedInterest>>,
-    /// The covers of the member's three newest posts.
+    /// Up to three photos of the member's newest posts, covers first.
     #[schema(value_type = Vec<Image>)]
     pub recent_images: Json<Vec<Image>>,
 }

@@ -22,6 +22,7 @@ import type { CursorList } from '@/query/useCursorList';
 import { spacing } from '@/theme/tokens';
 
 interface ResultsProps {
+  /** Also the list's key, so that new results start at the top. */
   query: string;
   /** Defers "No results" while the next keystroke may still complete the query. */
   isTyping: boolean;
@@ -31,6 +32,7 @@ export function CollabResults(props: ResultsProps): ReactElement {
   const list = useCollabSearchList(props.query);
   return (
     <PaginatedList
+      key={props.query}
       list={list}
       layout="grid"
       header={<View style={styles.gridSpacer} />}
@@ -45,6 +47,7 @@ export function BrandResults(props: ResultsProps): ReactElement {
   const list = useBrandSearchList(props.query);
   return (
     <PaginatedList
+      key={props.query}
       list={list}
       renderItem={(brand) => <FollowableBrandRow brand={brand} />}
       empty={<NoResultsView type="brands" list={list} {...props} />}
@@ -56,6 +59,7 @@ export function PostResults(props: ResultsProps): ReactElement {
   const list = usePostSearchList(props.query);
   return (
     <PostGrid
+      key={props.query}
       list={list}
       header={<View style={styles.gridSpacer} />}
       empty={<NoResultsView type="posts" list={list} {...props} />}
@@ -67,6 +71,7 @@ export function ListingResults(props: ResultsProps): ReactElement {
   const list = useListingSearchList(props.query);
   return (
     <ListingGrid
+      key={props.query}
       list={list}
       header={<View style={styles.gridSpacer} />}
       empty={<NoResultsView type="listings" list={list} {...props} />}
@@ -78,6 +83,7 @@ export function UserResults(props: ResultsProps): ReactElement {
   const list = useUserSearchList(props.query);
   return (
     <PaginatedList
+      key={props.query}
       list={list}
       renderItem={(user) => <UserRow user={user} />}
       empty={<NoResultsView type="users" list={list} {...props} />}
