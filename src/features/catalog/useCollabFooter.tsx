@@ -13,6 +13,7 @@ import { playHaptic } from '@/components/ui/haptics';
 import { useReminderMutation } from '@/features/catalog/queries';
 import { useIsReleased } from '@/features/collabs/labels';
 import { useCollabEventLabel } from '@/features/collabs/useCollabEventLabel';
+import { buildReleaseReminder } from '@/features/push/reminderBuilders';
 import { useDeviceReminder } from '@/features/push/useDeviceReminder';
 import { useIsOnline } from '@/query/online';
 import { useServices } from '@/services/ServicesContext';
@@ -20,14 +21,7 @@ import { useServices } from '@/services/ServicesContext';
 /** The buttons of the bottom bar, or null when the collab has no action. */
 export function useCollabFooter(collab: Collab): ReactElement | null {
   const isReleased = useIsReleased(collab.releaseAt);
-  useDeviceReminder({
-    isEnabled: collab.hasReminder && !isReleased,
-    kind: 'release',
-    targetType: 'collab',
-    targetId: collab.id,
-    firesAt: collab.releaseAt,
-    title: collab.title,
-  });
+  useDeviceReminder(buildReleaseReminder(collab));
   const { currentEvent, shopUrl } = collab;
   const eventLabel = useCollabEventLabel(currentEvent);
   const mainButton =

@@ -14,6 +14,7 @@ import { PushPermissionSheet } from './PushPermissionSheet';
 import { refreshNotifications, useUnreadNotificationCount } from './queries';
 import { getTargetPath, useOpenNotification } from './useOpenNotification';
 import { usePushPermission } from './usePushPermission';
+import { useReminderSync } from './useReminderSync';
 
 /** Registers the device while alerts are permitted, and unregisters it at sign-out. */
 function useTokenRegistration(): void {
@@ -70,6 +71,7 @@ export function PushHost(): ReactElement {
 
   useTokenRegistration();
   useIncomingNotifications();
+  useReminderSync();
   useEffect(() => push.onOpen((reference) => handleOpen(reference)), [push]);
   useEffect(() => void push.setBadgeCount(unreadCount), [push, unreadCount]);
 

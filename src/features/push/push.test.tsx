@@ -1,5 +1,11 @@
+import { focusManager } from '@tanstack/react-query';
+import { catalogState } from '@test/api/handlers/catalog';
+import { eventState } from '@test/api/handlers/events';
 import { notificationState } from '@test/api/handlers/notifications';
 import { api } from '@test/api/server';
+import { buildCollab } from '@test/builders/catalog';
+import { buildEntry } from '@test/builders/entry';
+import { buildEvent } from '@test/builders/event';
 import { buildNotification } from '@test/builders/notification';
 import { createFakeServices } from '@test/fakeServices';
 import { advanceTime, pressButton, renderApp } from '@test/renderApp';
@@ -177,6 +183,71 @@ describe('a device reminder', () => {
     await pressButton(buttonName);
 
     expect(await app.push.listScheduledAlertIds()).toEqual([]);
+  });
+});
+
+describe('a scheduled reminder whose screen is closed', () => {
+  async function renderWithReminder(id: string) {
+    const app = await renderConnectedApp('granted');
+    await app.push.scheduleAlert(
+      buildNotification({ id }),
+      new Date(Date.now() + RELEASE_DELAY_MS),
+    );
+    return app;
+  }
+
+  function cancelEvent() {
+    const cancelledAt = new Date().toISOString();
+    eventState.events = [buildEvent({ id: 'raffle', entry: buildEntry(), cancelledAt })];
+  }
+
+  async function returnToForeground() {
+    await advanceTime(1000);
+    act(() => focusManager.setFocused(false));
+    act(() => focusManager.setFocused(true));
+    await advanceTime(1000);
+  }
+
+  test('is cancelled by the cancellation notification of its event', async () => {
+    const app = await renderWithReminder('reminder:event_result:raffle');
+    cancelEvent();
+
+    await emitNotification({ kind: 'event_result', targetType: 'event', targetId: 'raffle' });
+
+    await waitFor(() => expect(api.getRequests('deleteDeviceReminder')).toHaveLength(1));
+    expect(await app.push.listScheduledAlertIds()).toEqual([]);
+  });
+
+  test('is cancelled at start when its event was cancelled', async () => {
+    const app = await renderWithReminder('reminder:event_result:raffle');
+    cancelEvent();
+
+    await app.restart();
+
+    await waitFor(() => expect(api.getRequests('deleteDeviceReminder')).toHaveLength(1));
+    expect(await app.push.listScheduledAlertIds()).toEqual([]);
+  });
+
+  test('is cancelled on foreground when its collab was unpublished', async () => {
+    const app = await renderWithReminder('reminder:release:runner');
+
+    await returnToForeground();
+
+    await waitFor(() => expect(api.getRequests('deleteDeviceReminder')).toHaveLength(1));
+    expect(await app.push.listScheduledAlertIds()).toEqual([]);
+  });
+
+  test('moves to a postponed release time on foreground', async () => {
+    const app = await renderWithReminder('reminder:release:runner');
+    const releaseAt = new Date(Date.now() + 2 * RELEASE_DELAY_MS).toISOString();
+    catalogState.collabs = [buildCollab({ id: 'runner', hasReminder: true, releaseAt })];
+
+    await returnToForeground();
+
+    await advanceTime(RELEASE_DELAY_MS);
+    expect(app.listAlerts()).toEqual([]);
+    await advanceTime(RELEASE_DELAY_MS);
+    expect(app.listAlerts()).toEqual(['Patchwork Runner is out now']);
   });
 });
 

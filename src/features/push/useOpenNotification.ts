@@ -2,8 +2,8 @@ import { router, usePathname } from 'expo-router';
 
 import type { NotificationReference, TargetType } from '@/api/generated/types.gen';
 
+import { isReminderId } from './deviceReminders';
 import { useMarkReadMutation } from './queries';
-import { isReminderId } from './useDeviceReminder';
 
 const TARGET_ROUTES: Record<TargetType, string> = {
   user: '/users/[id]',
