@@ -27,7 +27,6 @@ export const chat = {
     reserve: 'Reserve for this buyer',
     cancelReservation: 'Cancel reservation',
     copy: 'Copy text',
-    copied: 'Copied',
   },
   composer: { placeholder: 'Message', send: 'Send', addPhotos: 'Send photos' },
   intro: {

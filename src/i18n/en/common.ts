@@ -35,6 +35,7 @@ export const common = {
     studio: 'Studio',
     me: 'My page',
   },
+  copied: 'Copied',
   loading: 'Loading',
   optional: 'Optional',
   clearField: 'Clear {{label}}',

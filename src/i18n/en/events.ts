@@ -163,7 +163,6 @@ export const events = {
     checkout: 'Go to checkout',
     trackingNumber: 'Tracking number',
     copyTrackingNumber: 'Copy tracking number',
-    copied: 'Copied',
     next: {
       claim: 'Claim by {{date}}',
       pickup: 'Pick up by {{date}}',

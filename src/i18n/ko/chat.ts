@@ -29,7 +29,6 @@ export const chat: Translation<'chat'> = {
     reserve: '이 구매자와 예약하기',
     cancelReservation: '예약 취소하기',
     copy: '복사하기',
-    copied: '복사했어요',
   },
   composer: { placeholder: '메시지 입력', send: '보내기', addPhotos: '사진 보내기' },
   intro: {

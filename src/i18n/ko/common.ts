@@ -37,6 +37,7 @@ export const common: Translation<'common'> = {
     studio: '스튜디오',
     me: '마이',
   },
+  copied: '복사했어요',
   loading: '불러오는 중',
   optional: '선택 사항',
   clearField: '{{label}} 지우기',

@@ -165,7 +165,6 @@ export const events: Translation<'events'> = {
     checkout: '결제하러 가기',
     trackingNumber: '운송장 번호',
     copyTrackingNumber: '운송장 번호 복사',
-    copied: '복사했어요',
     next: {
       claim: '{{date}}까지 수령 신청',
       pickup: '{{date}}까지 방문 수령',

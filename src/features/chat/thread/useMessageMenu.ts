@@ -1,10 +1,9 @@
-import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import { useTranslation } from 'react-i18next';
 
 import type { Message } from '@/api/generated/types.gen';
 import type { MenuAction } from '@/components/ui/ActionMenu';
-import { showToast } from '@/components/ui/Toast';
+import { copyText } from '@/components/ui/copyText';
 import { useReportActions } from '@/features/moderation/useReportActions';
 
 /** The actions of a long press on `message`. */
@@ -15,12 +14,6 @@ export function useMessageMenu({ id, senderId, text }: Message): MenuAction[] {
     targetId: id,
     ownerId: senderId,
   });
-
-  async function copyText(copiedText: string): Promise<void> {
-    await setStringAsync(copiedText);
-    showToast({ message: t('menu.copied') });
-  }
-
   if (!text) return reportActions;
   return [{ label: t('menu.copy'), icon: Copy, onPress: () => copyText(text) }, ...reportActions];
 }

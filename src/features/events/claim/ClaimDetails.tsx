@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
@@ -9,11 +8,11 @@ import { useTranslation } from 'react-i18next';
 import type { Claim } from '@/api/generated/types.gen';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { copyText } from '@/components/ui/copyText';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
-import { showToast } from '@/components/ui/Toast';
 import type { ClaimProps } from '@/features/events/claim/claimProps';
 import { ClaimSteps } from '@/features/events/claim/ClaimSteps';
 import { AddressRow, PickupLocationRow } from '@/features/events/claim/PrizeTerms';
@@ -63,11 +62,6 @@ function DeliveryCard({ claim }: { claim: Claim }): ReactElement | null {
   const { t } = useTranslation('events', { keyPrefix: 'claim' });
   const { delivery, trackingNumber } = claim;
   if (!delivery && !trackingNumber) return null;
-
-  async function copyText(text: string): Promise<void> {
-    await setStringAsync(text);
-    showToast({ message: t('copied'), tone: 'success' });
-  }
 
   return (
     <Card>
