@@ -1,7 +1,7 @@
 import { catalogState } from '@test/api/handlers/catalog';
 import { eventState } from '@test/api/handlers/events';
 import { api, HttpError } from '@test/api/server';
-import { buildCollab } from '@test/builders/catalog';
+import { buildBrand, buildCollab } from '@test/builders/catalog';
 import { buildEntry } from '@test/builders/entry';
 import { buildEvent, type TestEvent } from '@test/builders/event';
 import { advanceTime, pressButton, renderApp } from '@test/renderApp';
@@ -13,6 +13,10 @@ const SCHEDULE = {
   announceAt: '2027-03-03T02:00:00Z',
 };
 
+function setServerTime(serverTime: string) {
+  api.on('getConfig', () => ({ socketUrl: 'http://socket.test', serverTime, socialProviders: [] }));
+}
+
 /** Starts the app at `serverTime`, which differs from the device's clock. */
 async function openEvent(
   { serverTime = '2027-03-01T03:00:00Z', ...overrides }: Partial<TestEvent> = {},
@@ -20,7 +24,7 @@ async function openEvent(
 ) {
   const event = buildEvent({ id: 'raffle', ...SCHEDULE, serverTime, ...overrides });
   eventState.events = [event];
-  api.on('getConfig', () => ({ socketUrl: 'http://socket.test', serverTime, socialProviders: [] }));
+  setServerTime(serverTime);
   api.on('createEntry', ({ body }) => (event.entry = buildEntry({ size: body.size ?? null })));
   api.on('withdrawEntry', () => void (event.entry = null));
   const app = await renderApp({ url });
@@ -162,5 +166,28 @@ test('the bottom button of a collab opens its event', async () => {
 
   await pressButton('Raffle D-1');
 
+  expect(app.getPathname()).toBe('/events/raffle');
+});
+
+test.each([
+  ['2027-02-26T03:00:00Z', 'Raffle opens Feb 27'],
+  ['2027-03-01T03:00:00Z', 'Raffle D-1'],
+])('at %s a collab card has the badge "%s"', async (serverTime, expected) => {
+  catalogState.collabs = [buildCollab({ currentEvent: { id: 'raffle', ...SCHEDULE } })];
+  setServerTime(serverTime);
+
+  await renderApp();
+
+  expect(await screen.findByText(expected, { exact: false })).toBeOnTheScreen();
+});
+
+test('the Brand page links to the events of its brand', async () => {
+  catalogState.brands = [buildBrand({ id: 'hanul' })];
+  const app = await openEvent({}, '/brands/hanul');
+
+  fireEvent.press(screen.getByRole('link', { name: /Moon Runner raffle/ }));
+  await advanceTime(0);
+
+  expect(api.getRequests('listEvents')[0]).toMatchObject({ query: { brandId: 'hanul' } });
   expect(app.getPathname()).toBe('/events/raffle');
 });

@@ -8,8 +8,11 @@ import {
   drawVector,
 } from '@test/builders/entry';
 import { buildEvent, type TestEvent } from '@test/builders/event';
-import { pressButton, renderApp } from '@test/renderApp';
+import { advanceTime, pressButton, renderApp } from '@test/renderApp';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
 function openResult(overrides: Partial<TestEvent> = {}, pathSuffix = '') {
   eventState.events = [buildAnnouncedEvent({ entry: buildWinningEntry(), ...overrides })];
@@ -103,6 +106,17 @@ describe('a claim', () => {
     expect(await screen.findByText('6812-3456')).toBeOnTheScreen();
   });
 
+  test('copies its tracking number', async () => {
+    await openResult({
+      entry: buildWinningEntry({ status: 'fulfilled', trackingNumber: '6812-3456' }),
+    });
+
+    await pressButton('Copy tracking number');
+
+    expect(setStringAsync).toHaveBeenCalledWith('6812-3456');
+    expect(screen.getByText('Copied')).toBeOnTheScreen();
+  });
+
   test('is declined after a confirmation', async () => {
     await openResult();
     api.on('declinePrize', () => Object.assign(getServerClaim(), { status: 'declined' }));
@@ -168,5 +182,32 @@ describe('Check this draw', () => {
     await pressButton('Try again');
 
     expect(await screen.findByText('Draw checked on this phone')).toBeOnTheScreen();
+  });
+});
+
+describe('the win banner on My page', () => {
+  function openMyPage(claimBy: string) {
+    const entry = buildWinningEntry({ claimBy });
+    const event = buildAnnouncedEvent({ entry });
+    eventState.events = [event];
+    eventState.entries = [{ ...entry, event, needsAction: true }];
+    return renderApp({ url: '/me' });
+  }
+
+  test('opens the event', async () => {
+    const app = await openMyPage('2099-01-17T02:00:00Z');
+
+    await pressButton('You won! · Moon Runner raffle · Claim by Jan 17, 2099, 11:00 KST');
+
+    expect(app.getPathname()).toBe('/events/raffle');
+  });
+
+  test('disappears at the claim deadline', async () => {
+    await openMyPage(new Date(Date.now() + 10_000).toISOString());
+    await screen.findByText('You won!');
+
+    await advanceTime(11_000);
+
+    expect(screen.queryByText('You won!')).toBeNull();
   });
 });
