@@ -3,10 +3,11 @@ import { api, HttpError } from '@test/api/server';
 import { buildAccount } from '@test/builders/account';
 import { advanceTime, renderApp } from '@test/renderApp';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { ScrollView, Text } from 'react-native';
 
 import { listUsersInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { PaginatedList } from '@/components/PaginatedList';
+import { ScreenScroll } from '@/components/ui/ScreenScroll';
 import { StateView } from '@/components/ui/StateView';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { useCursorList } from '@/query/useCursorList';
@@ -184,5 +185,27 @@ describe('offline', () => {
     await advanceTime(0);
 
     expect(screen.queryByText('You’re offline')).toBeNull();
+  });
+});
+
+describe('keyboard focus', () => {
+  test('reaches a list that is loading', async () => {
+    api.on('listUsers', () => new Promise<never>(() => {}));
+
+    await renderList();
+
+    expect(screen.getByTestId('paginated-list')).toHaveProp('tabIndex', 0);
+  });
+
+  test('reaches a scrolling screen without controls', async () => {
+    const TextScreen = () => (
+      <ScreenScroll>
+        <Text>Terms</Text>
+      </ScreenScroll>
+    );
+
+    await renderApp({ routes: { '(app)/(tabs)/index': TextScreen } });
+
+    expect(screen.UNSAFE_getByType(ScrollView).props.tabIndex).toBe(0);
   });
 });

@@ -80,6 +80,8 @@ export function PaginatedList<Item>({
     <FlashList
       ref={listRef}
       testID="paginated-list"
+      // A keyboard can then scroll the skeleton, and rows that have no control.
+      tabIndex={0}
       data={failure ? [] : items}
       keyExtractor={getKey}
       getItemType={getItemType}

@@ -28,6 +28,8 @@ export function ScreenScroll({
   return (
     <ScrollView
       ref={ref}
+      // A keyboard can then scroll content that has no control.
+      tabIndex={0}
       refreshControl={refreshControl}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
