@@ -52,6 +52,10 @@ test.each([
   expect(countKoreaDays(start, '2027-03-02T09:00:00Z')).toBe(expected);
 });
 
+test('counts negative days to an earlier end', () => {
+  expect(countKoreaDays('2027-03-01T15:00:00Z', '2027-02-28T14:59:59Z')).toBe(-2);
+});
+
 test.each([
   ['2027-01-10T09:00:00Z', 'en', 'Jan 10'],
   ['2027-01-15T09:00:00Z', 'en', 'Jan 10 – 15'],

@@ -1,5 +1,5 @@
-import { tz } from '@date-fns/tz';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { tz, tzOffset } from '@date-fns/tz';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { isSameMonth } from 'date-fns/isSameMonth';
 import { isSameYear } from 'date-fns/isSameYear';
@@ -10,7 +10,10 @@ import type { Language } from '@/lib/language';
 export type Instant = string | number | Date;
 
 /** A fixed offset: Korea has no daylight saving, and Hermes may lack named time zones. */
-export const koreaTimeZone = tz('+09:00');
+const KOREA_TIME_ZONE = '+09:00';
+const KOREA_OFFSET_MS = tzOffset(KOREA_TIME_ZONE, new Date()) * millisecondsInMinute;
+
+export const koreaTimeZone = tz(KOREA_TIME_ZONE);
 
 const IN_KOREA = { in: koreaTimeZone };
 
@@ -21,9 +24,17 @@ const DATE_PATTERNS = {
 
 const TIME_SEPARATORS = { en: ', ', ko: ' ' };
 
+/**
+ * Days since the epoch, in Korea. Countdowns and chat timelines call this often, so it avoids
+ * `koreaTimeZone`, which calls `Intl.DateTimeFormat` on every operation.
+ */
+function getKoreaDayIndex(instant: Instant): number {
+  return Math.floor((new Date(instant).getTime() + KOREA_OFFSET_MS) / millisecondsInDay);
+}
+
 /** Calendar days in Korea from `start` to `end`; negative when `end` is on an earlier day. */
 export function countKoreaDays(start: Instant, end: Instant): number {
-  return differenceInCalendarDays(end, start, IN_KOREA);
+  return getKoreaDayIndex(end) - getKoreaDayIndex(start);
 }
 
 /** `D-3` or `D-Day`, by calendar days in Korea. Null from `deadline` on. */
