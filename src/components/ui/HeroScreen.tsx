@@ -57,9 +57,10 @@ export function HeroScreen({
   const styles = useStyles();
   const screenStyles = useScreenStyles();
   const { width, height } = useWindowDimensions();
-  const headerHeight = useSafeAreaInsets().top + sizes.header;
+  const topInset = useSafeAreaInsets().top;
+  const headerHeight = topInset + sizes.header;
   const bottomOffset = useBottomOffset();
-  const refreshControl = useRefreshControl(onRefresh);
+  const refreshControl = useRefreshControl(onRefresh, topInset);
   const [isHeaderSolid, setIsHeaderSolid] = useState(false);
   const heroHeight = Math.round(Math.min(width / heroAspectRatio, height * MAX_HERO_FRACTION));
   const paddingBottom = spacing.xl + (footer ? 0 : bottomOffset);
