@@ -11,8 +11,8 @@ import { fitContainer, Gallery, type VerticalPullOptions } from 'react-native-zo
 import { Badge } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/IconButton';
 import { createOverlayChannel } from '@/components/ui/overlayChannel';
+import { useOverlayDismissal } from '@/components/ui/overlayDismissal';
 import { getAspectRatio, Photo, type PhotoSource } from '@/components/ui/Photo';
-import { useAndroidBack } from '@/components/ui/useAndroidBack';
 import { fixedColors } from '@/theme/colors';
 import { sizes, spacing } from '@/theme/tokens';
 
@@ -51,7 +51,7 @@ function PhotoViewer({ photos, initialIndex = 0, headers }: PhotoViewerOptions):
   const [activeIndex, setActiveIndex] = useState(initialIndex);
   const dragDistance = useSharedValue(0);
   const backgroundStyle = useAnimatedStyle(() => ({ opacity: 1 - dragDistance.get() / height }));
-  useAndroidBack(true, closeViewer);
+  useOverlayDismissal(true, closeViewer);
 
   const handleVerticalPull = ({ translateY, released }: VerticalPullOptions): void => {
     'worklet';

@@ -8,9 +8,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BottomEdgeContext, useBottomOffset } from '@/components/ui/bottomClearance';
 import { IconButton } from '@/components/ui/IconButton';
+import { useOverlayDismissal } from '@/components/ui/overlayDismissal';
 import { SheetFooter, SheetFooterContext } from '@/components/ui/SheetFooter';
 import { Text } from '@/components/ui/Text';
-import { useAndroidBack } from '@/components/ui/useAndroidBack';
 import { useIsTopSheet } from '@/components/ui/useIsTopSheet';
 import { createStyles } from '@/theme/createStyles';
 import { durations, radii, spacing } from '@/theme/tokens';
@@ -23,7 +23,7 @@ const DRAG_THRESHOLDS: [number, number] = [-8, 8];
 
 export interface SheetProps {
   isOpen: boolean;
-  /** Called for the Close button, the backdrop, Android back and a downward swipe. */
+  /** Called for the Close button, the backdrop, a swipe, Android back and `dismissOverlays`. */
   onClose: () => void;
   /** Also the accessible name of the dialog. */
   title: string;
@@ -63,7 +63,7 @@ export function SheetPanel({
   const isFull = size === 'full';
   const header = !isHeaderHidden && <SheetHeader title={title} onClose={onClose} />;
 
-  useAndroidBack(isOpen, onClose);
+  useOverlayDismissal(isOpen, onClose);
   useEffect(() => {
     if (!isOpen) sheetRef.current?.forceClose();
   }, [isOpen]);

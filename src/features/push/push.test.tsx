@@ -118,6 +118,16 @@ describe('an incoming notification', () => {
 
     expect(app.getPathname()).toBe('/collabs/collab-1');
   });
+
+  test('closes an open sheet when its alert is tapped', async () => {
+    const app = await renderConnectedApp('undetermined');
+    await pressButton('Follow');
+    await screen.findByText('Be the first to know');
+
+    await act(async () => app.push.tapAlert(buildNotification()));
+
+    await waitFor(() => expect(screen.queryByText('Be the first to know')).toBeNull());
+  });
 });
 
 describe('the permission sheet', () => {

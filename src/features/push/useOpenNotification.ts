@@ -1,6 +1,7 @@
 import { router, usePathname } from 'expo-router';
 
 import type { NotificationReference, TargetType } from '@/api/generated/types.gen';
+import { dismissOverlays } from '@/components/ui/overlayDismissal';
 
 import { isReminderId } from './deviceReminders';
 import { useMarkReadMutation } from './queries';
@@ -32,7 +33,10 @@ export function useOpenNotification(): (reference: NotificationReference) => voi
   const { mutate: markRead } = useMarkReadMutation({ showsError: false });
   return (reference) => {
     const targetPath = getTargetPath(reference);
-    if (targetPath !== pathname) router.push(targetPath);
+    if (targetPath !== pathname) {
+      dismissOverlays();
+      router.push(targetPath);
+    }
     if (!isReminderId(reference.id)) markRead({ ids: [reference.id] });
   };
 }
