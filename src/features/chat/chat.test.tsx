@@ -79,7 +79,7 @@ test('a reserved listing has no Chat button for a new buyer', async () => {
 test('a reservation names the chosen buyer’s thread', async () => {
   const seller = buildAccount();
   const listing = buildListing({ sellerId: seller.id });
-  const thread = buildThread({ listing, partner: buildAccount({ nickname: 'yuna.k' }) });
+  const thread = buildThread({ listing, partner: { ...buildAccount(), nickname: 'yuna.k' } });
   chatState.threads.push(thread);
   await renderListing(listing, seller);
 

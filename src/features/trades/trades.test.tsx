@@ -21,7 +21,7 @@ describe('completion', () => {
     chatState.threads = [buildThread({ id: 'thread', listing, buyerId: 'buyer', partner })];
     tradeState.trades = [buildTrade({ id: 'trade', role: 'seller', partner })];
     handleChatEvents();
-    api.on('completeTrade', () => ({ ...listing, status: 'sold', tradeId: 'trade' }));
+    api.on('completeTrade', () => ({ ...listing, status: 'sold' as const, tradeId: 'trade' }));
   });
 
   test('the seller completes a trade at the agreed price', async () => {
