@@ -116,7 +116,7 @@ async function backdateTrade(
 }
 
 function listBackgroundSales(context: SeedContext): object[] {
-  const sales = priceHistories.flatMap(({ collabKey, sellerKeys, sizes, prices }) => {
+  return priceHistories.flatMap(({ collabKey, sellerKeys, sizes, prices }) => {
     const sellerIds = sellerKeys.map((key) => context.getId('user', key));
     const buyerIds = context.sampleBackgroundMembers(prices.length);
     return prices.map((price, index) => ({
@@ -129,10 +129,6 @@ function listBackgroundSales(context: SeedContext): object[] {
       elapsed_fraction: (index + 1) / (prices.length + 1),
     }));
   });
-  return sales.map((sale, index) => ({
-    ...sale,
-    ...backgroundReviews[index % backgroundReviews.length],
-  }));
 }
 
 /** Background members have no session, so their trades are inserted, each with a deleted listing. */
@@ -143,7 +139,7 @@ async function insertBackgroundTrades(context: SeedContext): Promise<void> {
              release_at + (now() - release_at) * elapsed_fraction AS completed_at
          FROM jsonb_to_recordset($1) AS sale (
              collab_id uuid, seller_id uuid, buyer_id uuid, size text, condition listing_condition,
-             price_krw integer, elapsed_fraction float, rating integer, comment text, reply text
+             price_krw integer, elapsed_fraction float
          )
          JOIN collabs ON collabs.id = collab_id
      ),
@@ -158,11 +154,18 @@ async function insertBackgroundTrades(context: SeedContext): Promise<void> {
          INSERT INTO trades (id, listing_id, seller_id, buyer_id, collab_id, title, size, condition, price_krw, completed_at)
          SELECT trade_id, listing_id, seller_id, buyer_id, collab_id, title, size, condition, price_krw, completed_at
          FROM sales
+     ),
+     -- Rotating by time keeps equal comments apart in a seller's list.
+     numbered_sales AS (
+         SELECT *, row_number() OVER (PARTITION BY seller_id ORDER BY completed_at)::integer - 1 AS sale_index
+         FROM sales
      )
      INSERT INTO reviews (trade_id, from_user_id, to_user_id, author_role, rating, comment, reply, created_at, replied_at)
      SELECT trade_id, buyer_id, seller_id, 'buyer', rating, comment, reply, completed_at,
          CASE WHEN reply IS NOT NULL THEN completed_at END
-     FROM sales WHERE rating IS NOT NULL`,
-    [JSON.stringify(listBackgroundSales(context))],
+     FROM numbered_sales, jsonb_to_record($2::jsonb -> (sale_index % jsonb_array_length($2)))
+         AS review (rating integer, comment text, reply text)
+     WHERE rating IS NOT NULL`,
+    [JSON.stringify(listBackgroundSales(context)), JSON.stringify(backgroundReviews)],
   );
 }

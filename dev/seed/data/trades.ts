@@ -132,8 +132,8 @@ export const priceHistories = [
   },
 ];
 
-/** Assigned to those sales in rotation. Null leaves a sale without a review. */
-export const backgroundReviews: (ReviewSeed | null)[] = [
+/** Assigned to each seller's sales in rotation. An empty entry leaves a sale without a review. */
+export const backgroundReviews: Partial<ReviewSeed>[] = [
   { rating: 5, comment: '사진보다 상태가 더 좋아요. 포장도 꼼꼼했습니다.' },
   {
     rating: 5,
@@ -150,7 +150,7 @@ export const backgroundReviews: (ReviewSeed | null)[] = [
   },
   { rating: 5, comment: '실측 사이즈까지 재서 보내 주셨어요. 믿고 거래하셔도 됩니다.' },
   { rating: 5, comment: 'Quick to reply. Right on time.' },
-  null,
+  {},
   { rating: 5, comment: '래플 떨어지고 포기했는데 좋은 가격에 구했네요. 감사합니다!' },
   { rating: 5, comment: 'Sent extra photos of the label without my asking.' },
   { rating: 5, comment: '친절하고 매너가 좋아요.' },
