@@ -4,6 +4,7 @@ use std::time::Duration;
 
 use anyhow::Context;
 use lettre::message::{Mailbox, MultiPart, SinglePart};
+use lettre::transport::smtp;
 use lettre::{AsyncSmtpTransport, AsyncTransport, Message, Tokio1Executor};
 use serde::{Deserialize, Serialize};
 use uuid::Uuid;
@@ -12,6 +13,9 @@ use crate::jobs::{Job, JobContext};
 
 /// Shorter than the app's request timeout, so that the app receives the failure.
 const SEND_TIMEOUT: Duration = Duration::from_secs(8);
+/// The SMTP replies for a mailbox that is unavailable, not local or misspelled. Other permanent
+/// replies, such as a refused login, end when the operator corrects `SMTP_URL`.
+const UNDELIVERABLE_REPLY_CODES: [u16; 3] = [550, 551, 553];
 
 /// One message. Pass it to [`Mailer::send`], or enqueue it as a job to have it retried.
 #[derive(Serialize, Deserialize)]
@@ -28,8 +32,20 @@ impl Job for Mail {
     const KIND: &'static str = "send_mail";
 
     async fn run(self, context: &JobContext) -> anyhow::Result<()> {
-        context.state.mailer.send(&self).await
+        match context.state.mailer.send(&self).await {
+            Err(error) if is_undeliverable(&error) => {
+                // The reply's text holds the address, so it is not logged.
+                tracing::warn!("discarding a mail whose address the SMTP server rejected");
+                Ok(())
+            }
+            result => result,
+        }
     }
+}
+
+fn is_undeliverable(error: &anyhow::Error) -> bool {
+    let reply_code = error.downcast_ref().and_then(smtp::Error::status);
+    reply_code.is_some_and(|code| UNDELIVERABLE_REPLY_CODES.contains(&code.into()))
 }
 
 #[derive(Clone)]

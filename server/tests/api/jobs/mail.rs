@@ -48,3 +48,17 @@ async fn queued_mail_arrives_once_after_an_smtp_outage() {
 
     assert_eq!(app.mailbox.count_mails(RECIPIENT), 1);
 }
+
+#[tokio::test]
+async fn mail_to_a_rejected_address_is_not_retried() {
+    let app = TestApp::spawn().await;
+    let mail = Mail {
+        to: "winner@example.invalid".to_owned(),
+        ..build_mail("You won")
+    };
+
+    enqueue_job(&app, &mail).await;
+    app.drain_jobs().await;
+
+    assert_eq!(app.count_rows("jobs").await, 0);
+}

@@ -1,4 +1,4 @@
-//! A loopback SMTP server that keeps the mail it receives.
+//! A loopback SMTP server that keeps the mail it receives. It rejects `.invalid` addresses.
 
 use std::sync::atomic::{AtomicBool, Ordering};
 use std::sync::{Arc, Mutex};
@@ -77,6 +77,7 @@ impl Mailbox {
         while let Some(line) = lines.next_line().await? {
             let reply = match &line[..4] {
                 "MAIL" if self.is_refusing.load(Ordering::SeqCst) => "451 Try again later\r\n",
+                "RCPT" if line.contains(".invalid>") => "550 No such mailbox\r\n",
                 "RCPT" => {
                     recipients.push(line.split(['<', '>']).nth(1).unwrap().to_owned());
                     "250 OK\r\n"
