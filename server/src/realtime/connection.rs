@@ -108,7 +108,6 @@ impl Dispatcher {
         let context = SocketContext {
             state: self.state.clone(),
             user_id: session.into_member()?.id,
-            language: identity.language,
         };
         self.state.write_limiter.check(&context.user_id)?;
         handler(context, payload).await

@@ -16,8 +16,6 @@ use crate::language::Language;
 
 const MAX_MESSAGE_BYTES: usize = 128 * 1024;
 const READ_BUFFER_BYTES: usize = 1024;
-/// `NOTIFY` refuses 8,000 bytes, and the adapter adds its envelope after comparing with this.
-const MAX_INLINE_PAYLOAD_BYTES: usize = 7_800;
 
 /// Reaches connected clients. Call it after the commit. Delivery is best effort: a failure is
 /// logged, and clients fetch what they missed over HTTP.
@@ -39,7 +37,7 @@ impl Realtime {
     pub fn new(pool: PgPool) -> Self {
         let adapter = PostgresAdapterCtr::new_with_driver(
             ReconnectingDriver::new(pool),
-            PostgresAdapterConfig::new().with_payload_threshold(MAX_INLINE_PAYLOAD_BYTES),
+            PostgresAdapterConfig::new(),
         );
         let (service, io) = SocketIo::builder()
             .transports([TransportType::Websocket])
@@ -49,15 +47,6 @@ impl Realtime {
             .with_adapter::<Adapter>(adapter)
             .build_svc();
         Self { io, service }
-    }
-
-    /// Emits to every socket of `user_ids`, on all processes.
-    pub async fn emit_to_users(&self, user_ids: &[Uuid], event: &str, payload: &impl Serialize) {
-        if let Some(sockets) = self.select_users(user_ids)
-            && let Err(error) = sockets.emit(event, payload).await
-        {
-            tracing::warn!(%error, event, "failed to emit a socket event");
-        }
     }
 
     /// Disconnects the sockets of `session_id`, on all processes.

@@ -10,7 +10,6 @@ use serde_json::Value;
 use uuid::Uuid;
 
 use crate::error::{ApiResult, ROUTE_NOT_FOUND};
-use crate::language::Language;
 use crate::state::AppState;
 use crate::validation::parse_value;
 
@@ -19,7 +18,6 @@ pub struct SocketContext {
     /// Handlers query through `state.background_pool`.
     pub state: Data<AppState>,
     pub user_id: Uuid,
-    pub language: Language,
 }
 
 type EventHandler =

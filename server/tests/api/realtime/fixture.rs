@@ -1,4 +1,4 @@
-//! Two servers on one database. The second has an `echo` event and a `greetings` listener.
+//! Two servers on one database. The second has an `echo` event and two listeners.
 
 use std::net::TcpListener;
 
@@ -25,6 +25,7 @@ impl Cluster {
         let mut handlers = SocketHandlers::default();
         handlers.add_event("echo", echo_text);
         handlers.add_listener("greetings", greet_users);
+        handlers.add_listener("news", deliver_news);
         Self {
             peer_socket_url: format!("http://{}", listener.local_addr().unwrap()),
             _peer: app
@@ -44,13 +45,10 @@ impl Cluster {
             .unwrap()
     }
 
-    /// Emits the event `news` from the first server.
+    /// Makes the second server emit the event `news`.
     pub async fn emit_news(&self, user_ids: &[Uuid], text: &str) {
-        self.app
-            .state
-            .realtime
-            .emit_to_users(user_ids, "news", &text)
-            .await;
+        let sql = format!("NOTIFY news, '{}'", json!([user_ids, text]));
+        self.app.execute_sql(sql).await;
     }
 }
 
@@ -66,6 +64,16 @@ async fn echo_text(context: SocketContext, request: EchoRequest) -> ApiResult<Va
 async fn greet_users(state: Data<AppState>, user_ids: Vec<Uuid>) -> anyhow::Result<()> {
     for socket in state.realtime.find_local_sockets(&user_ids) {
         socket.emit("greeting", &socket.language.select("Hello", "안녕하세요"));
+    }
+    Ok(())
+}
+
+async fn deliver_news(
+    state: Data<AppState>,
+    (user_ids, text): (Vec<Uuid>, String),
+) -> anyhow::Result<()> {
+    for socket in state.realtime.find_local_sockets(&user_ids) {
+        socket.emit("news", &text);
     }
     Ok(())
 }

@@ -111,8 +111,8 @@ async fn the_periodic_check_disconnects_only_revoked_sessions() {
     let cluster = Cluster::spawn().await;
     let Cluster { app, member, .. } = &cluster;
     let suspended_member = app.create_member().await;
-    let mut active_socket = app.connect_socket(member).await;
-    let mut revoked_socket = app.connect_socket(&suspended_member).await;
+    let mut active_socket = cluster.connect_to_peer(member, None).await;
+    let mut revoked_socket = cluster.connect_to_peer(&suspended_member, None).await;
 
     app.suspend_user(&suspended_member).await;
     revoked_socket.wait_for_disconnect().await;
