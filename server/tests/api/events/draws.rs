@@ -144,6 +144,23 @@ async fn only_a_win_is_emailed_in_the_winners_language() {
 }
 
 #[tokio::test]
+async fn a_winner_without_an_email_address_is_notified_and_delays_no_other_mail() {
+    let app = TestApp::spawn().await;
+    let event = app.create_event(json!({ "winnerCount": 2 })).await;
+    let email_member = app.create_entrant(&event).await;
+    let social_member = app.create_member().await;
+    app.update_user(&social_member, "email = NULL").await;
+    event.enter(&social_member).await.expect_status(201);
+
+    app.draw_event(&event).await;
+    app.drain_jobs().await;
+
+    let notifications = social_member.list_all_items("/notifications").await;
+    assert_eq!(collect_strings(&notifications, "kind"), ["event_result"]);
+    assert_eq!(app.mailbox.count_mails(&email_member.email), 1);
+}
+
+#[tokio::test]
 async fn a_draw_that_cannot_enqueue_its_notifications_stores_nothing() {
     let app = TestApp::spawn().await;
     let event = app.create_event(json!({})).await;

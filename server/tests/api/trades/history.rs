@@ -115,3 +115,36 @@ async fn deleting_the_listing_keeps_the_cover_photo_of_the_trade() {
         listing["photos"][0]["url"]
     );
 }
+
+#[tokio::test]
+async fn deleting_the_listing_keeps_its_thread_trade_and_review() {
+    let parties = Parties::spawn().await;
+    let listing = parties.complete_trade().await;
+    let review = parties.buyer.create_review(&listing, 5).await;
+
+    parties.seller.delete_listing(&listing).await;
+
+    let trade = parties.buyer.get_trade(&listing).await;
+    let threads = parties.buyer.list_all_items("/threads").await;
+    let review_page = parties.outsider.get_review_page(&parties.seller).await;
+    assert_eq!(trade["isListingAvailable"], false);
+    assert_eq!(
+        collect_strings(&threads, "id"),
+        [trade.get_string("threadId")]
+    );
+    assert_eq!(review_page["items"], json!([review]));
+}
+
+#[tokio::test]
+async fn a_buyer_can_review_after_the_listing_is_deleted() {
+    let parties = Parties::spawn().await;
+    let listing = parties.complete_trade().await;
+
+    parties.seller.delete_listing(&listing).await;
+
+    parties
+        .buyer
+        .post_review(&listing, 1)
+        .await
+        .expect_status(201);
+}
