@@ -54,12 +54,6 @@ impl SortKey for i64 {
     }
 }
 
-impl SortKey for String {
-    fn get_bounds() -> (Self, Self) {
-        (Self::new(), char::MAX.into())
-    }
-}
-
 impl<First: SortKey, Second: SortKey> SortKey for (First, Second) {
     fn get_bounds() -> (Self, Self) {
         let (first, second) = (First::get_bounds(), Second::get_bounds());

@@ -9,7 +9,7 @@ mod routes;
 
 use utoipa_actix_web::service_config::ServiceConfig;
 
-pub use models::{BrandCard, BrandKind, BrandPreview, BrandSummary};
+pub use models::{BrandCard, BrandPreview, BrandSummary};
 pub use queries::list_brands;
 
 pub fn configure_routes(config: &mut ServiceConfig) {

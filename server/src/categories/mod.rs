@@ -7,6 +7,7 @@ mod routes;
 
 use utoipa_actix_web::service_config::ServiceConfig;
 
+pub use errors::DUPLICATE_SIZE;
 pub use models::Category;
 
 pub fn configure_routes(config: &mut ServiceConfig) {

@@ -1,5 +1,3 @@
-use std::collections::HashSet;
-
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
@@ -47,7 +45,7 @@ pub struct CategoryOrder {
 }
 
 pub fn parse_sizes(sizes: &Sizes) -> ApiResult<Vec<String>> {
-    if sizes.iter().collect::<HashSet<_>>().len() < sizes.len() {
+    if sizes.has_duplicates() {
         return Err(DUPLICATE_SIZE.with_field("sizes"));
     }
     Ok(sizes.to_strings())

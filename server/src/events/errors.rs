@@ -95,8 +95,3 @@ pub const GIFT_HAS_PAYMENT: ApiError = define_field_error(
     "A gift can't have a price or a checkout link.",
     "증정 경품에는 가격이나 결제 링크를 넣을 수 없어요.",
 );
-
-pub const DUPLICATE_SIZE: ApiError = define_field_error(
-    "List each size once.",
-    "같은 사이즈는 한 번만 추가해 주세요.",
-);

@@ -1,5 +1,4 @@
 use sqlx::PgConnection;
-use sqlx::postgres::PgQueryResult;
 use uuid::Uuid;
 
 use super::announcements::announce_listing;
@@ -13,12 +12,20 @@ use super::prizes::require_matching_prize;
 use super::queries::{LockedListing, lock_own_listing};
 use crate::chat::{SystemEvent, add_system_message};
 use crate::collabs::UNKNOWN_CATEGORY;
-use crate::error::{ApiResult, MapConstraint};
+use crate::error::{ApiError, ApiResult, MapConstraint};
 use crate::media::{ImageField, replace_images};
 
 pub const PHOTOS: ImageField = ImageField::public("listing", "photoUrls");
 /// The size that every category accepts.
 const OTHER_SIZE: &str = "Other";
+
+/// Each constraint of `listings` that a request can violate, with its field and error.
+const FIELD_ERRORS: [(&str, &str, ApiError); 4] = [
+    ("listings_category_exists", "categoryId", UNKNOWN_CATEGORY),
+    ("listings_collab_exists", "collabId", UNKNOWN_COLLAB),
+    ("listings_claim_exists", "claimId", PRIZE_NOT_RECEIVED),
+    ("listings_claim_unique", "claimId", PRIZE_ALREADY_LISTED),
+];
 
 pub async fn insert_listing(
     connection: &mut PgConnection,
@@ -44,7 +51,10 @@ pub async fn insert_listing(
         listing.area.as_deref(),
         listing.claim_id,
     );
-    map_field_errors(insertion.execute(&mut *connection).await)?;
+    insertion
+        .execute(&mut *connection)
+        .await
+        .map_field_constraints(&FIELD_ERRORS)?;
     let inserted = lock_own_listing(connection, seller_id, id).await?;
     validate_references(connection, &inserted, None).await?;
     Ok(announce_listing(connection, &inserted, None).await?)
@@ -114,27 +124,10 @@ async fn apply_changes(
         changes.claim_id.is_present(),
         changes.claim_id.as_option(),
     );
-    map_field_errors(update.execute(connection).await)
-}
-
-fn map_field_errors(result: sqlx::Result<PgQueryResult>) -> ApiResult<()> {
-    result
-        .map_constraint(
-            "listings_category_exists",
-            UNKNOWN_CATEGORY.with_field("categoryId"),
-        )
-        .map_constraint(
-            "listings_collab_exists",
-            UNKNOWN_COLLAB.with_field("collabId"),
-        )
-        .map_constraint(
-            "listings_claim_exists",
-            PRIZE_NOT_RECEIVED.with_field("claimId"),
-        )
-        .map_constraint(
-            "listings_claim_unique",
-            PRIZE_ALREADY_LISTED.with_field("claimId"),
-        )?;
+    update
+        .execute(connection)
+        .await
+        .map_field_constraints(&FIELD_ERRORS)?;
     Ok(())
 }
 

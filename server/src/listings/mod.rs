@@ -25,7 +25,7 @@ pub use errors::LISTING_SOLD;
 pub use filter::{ListingFilter, ListingSort};
 pub use models::{Listing, ListingCard, ListingCondition, ListingStatus, ListingSummary};
 pub use price::ListingPrice;
-pub use queries::{LockedListing, get_listing, load_listing_cards, lock_own_listing};
+pub use queries::{LockedListing, get_listing, lock_own_listing};
 pub use status::delete_listing;
 
 pub fn configure_routes(config: &mut ServiceConfig) {

@@ -1,4 +1,6 @@
 use std::borrow::Cow;
+use std::collections::HashSet;
+use std::hash::Hash;
 use std::ops::Deref;
 
 use serde::{Deserialize, Serialize};
@@ -17,6 +19,12 @@ pub struct List<T, const MIN: usize, const MAX: usize>(Vec<T>);
 impl<T, const MIN: usize, const MAX: usize> List<T, MIN, MAX> {
     pub fn as_slice(&self) -> &[T] {
         &self.0
+    }
+}
+
+impl<T: Eq + Hash, const MIN: usize, const MAX: usize> List<T, MIN, MAX> {
+    pub fn has_duplicates(&self) -> bool {
+        self.iter().collect::<HashSet<_>>().len() < self.len()
     }
 }
 

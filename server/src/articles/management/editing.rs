@@ -1,5 +1,3 @@
-use std::collections::HashSet;
-
 use sqlx::PgConnection;
 use uuid::Uuid;
 
@@ -42,7 +40,10 @@ pub async fn update_article(
 ) -> ApiResult<()> {
     lock_article(connection, id, changes.version).await?;
     if let Some(collab_ids) = &changes.linked_collab_ids {
-        validate_linked_collabs(connection, collab_ids).await?;
+        if collab_ids.has_duplicates() {
+            return Err(DUPLICATE_COLLAB.with_field("linkedCollabIds"));
+        }
+        require_known_collabs(connection, collab_ids, "linkedCollabIds").await?;
     }
     let cover_id = match &changes.cover_url {
         Patch::Absent => None,
@@ -78,16 +79,6 @@ pub async fn update_article(
     .await
     .map_field_constraints(&PUBLICATION_CONSTRAINTS)?;
     Ok(())
-}
-
-async fn validate_linked_collabs(
-    connection: &mut PgConnection,
-    collab_ids: &[Uuid],
-) -> ApiResult<()> {
-    if collab_ids.iter().collect::<HashSet<_>>().len() < collab_ids.len() {
-        return Err(DUPLICATE_COLLAB.with_field("linkedCollabIds"));
-    }
-    require_known_collabs(connection, collab_ids, "linkedCollabIds").await
 }
 
 pub async fn delete_draft(connection: &mut PgConnection, id: Uuid) -> ApiResult<()> {

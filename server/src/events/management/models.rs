@@ -1,13 +1,11 @@
-use std::collections::HashSet;
-
 use chrono::{DateTime, Utc};
 use serde::{Deserialize, Serialize};
 use sqlx::types::Json;
 use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
+use crate::categories::DUPLICATE_SIZE;
 use crate::claims::ClaimCounts;
-use crate::events::errors::DUPLICATE_SIZE;
 use crate::events::models::{EventState, EventSummary, FulfillmentMethod, PrizeKind};
 use crate::validation::{HttpsUrl, Integer, InvalidValue, List, Patch, Text, Timestamp};
 
@@ -31,7 +29,7 @@ impl TryFrom<SizeList> for EventSizes {
     type Error = InvalidValue;
 
     fn try_from(sizes: SizeList) -> Result<Self, InvalidValue> {
-        if sizes.iter().collect::<HashSet<_>>().len() < sizes.len() {
+        if sizes.has_duplicates() {
             return Err(DUPLICATE_SIZE.into());
         }
         Ok(Self(sizes))
