@@ -121,7 +121,7 @@ END $$;
 CREATE FUNCTION describe_winner(viewer_id uuid, claim claims) RETURNS jsonb
 LANGUAGE plpgsql STABLE AS $$
 DECLARE
-    winner jsonb := CASE WHEN can_view_user(viewer_id, claim.user_id) THEN describe_user(claim.user_id) END;
+    winner jsonb := describe_visible_user(viewer_id, claim.user_id);
 BEGIN
     RETURN jsonb_build_object(
         'userId', winner -> 'id',

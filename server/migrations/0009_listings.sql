@@ -240,6 +240,7 @@ CREATE INDEX listing_alerts_user_index ON listing_alerts (user_id, created_at, i
 
 -- Descriptions
 
+-- The ListingSummary of a listing, also of a deleted one, which has no photos.
 CREATE FUNCTION describe_listing_row(listing listings) RETURNS jsonb
 LANGUAGE sql STABLE
 RETURN jsonb_build_object(
@@ -253,14 +254,6 @@ RETURN jsonb_build_object(
     'priceKrw', (listing).price_krw,
     'status', (listing).status
 );
-
--- The ListingSummary of a listing, also of a deleted one, which has no photos. The caller checks
--- can_view_listing.
-CREATE FUNCTION describe_listing(listing_id uuid) RETURNS jsonb
-LANGUAGE plpgsql STABLE STRICT AS $$
-BEGIN
-    RETURN (SELECT describe_listing_row(listings) FROM listings WHERE id = listing_id);
-END $$;
 
 -- The ListingCard of a listing.
 CREATE FUNCTION describe_listing_card(viewer_id uuid, listing listings) RETURNS jsonb

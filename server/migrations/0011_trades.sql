@@ -117,10 +117,6 @@ RETURN (viewer_id = (review).from_user_id) IS TRUE
 
 -- Descriptions
 
-CREATE FUNCTION describe_visible_user(viewer_id uuid, user_id uuid) RETURNS jsonb
-LANGUAGE sql STABLE
-RETURN CASE WHEN can_view_user(viewer_id, user_id) THEN describe_user(user_id) END;
-
 -- The TrustProfile of a user. The caller checks can_view_user.
 CREATE FUNCTION describe_trust_profile(user_id uuid) RETURNS jsonb
 LANGUAGE plpgsql STABLE STRICT AS $$

@@ -109,7 +109,8 @@ CREATE TABLE comments (
     body text NOT NULL
 );
 
-CREATE INDEX comments_post_index ON comments (post_id, created_at, id);
+-- The included columns let count_post_comments read the index alone.
+CREATE INDEX comments_post_index ON comments (post_id, created_at, id) INCLUDE (author_id, hidden_at);
 CREATE INDEX comments_author_index ON comments (author_id);
 
 CREATE FUNCTION update_comment_counts() RETURNS trigger
@@ -139,16 +140,20 @@ BEGIN
     );
 END $$;
 
--- Above 50 comments the stored total is returned, which bounds the cost of a card.
+-- The length of the comment list that viewer_id sees.
 CREATE FUNCTION count_post_comments(viewer_id uuid, post posts) RETURNS integer
 LANGUAGE plpgsql STABLE AS $$
 BEGIN
-    IF post.comment_count NOT BETWEEN 1 AND 50 THEN
-        RETURN post.comment_count;
+    IF post.comment_count = 0 THEN
+        RETURN 0;
     END IF;
-    RETURN (
-        SELECT count(*) FROM comments WHERE post_id = post.id AND can_view_content(viewer_id, author_id, hidden_at)
-    );
+    RETURN post.comment_count - cardinality(ARRAY(
+        SELECT comments.id FROM comments JOIN invisible_users ON invisible_users.id = author_id
+        WHERE post_id = post.id AND author_id <> viewer_id
+        UNION SELECT id FROM comments
+        WHERE post_id = post.id AND author_id <> viewer_id
+          AND (hidden_at IS NOT NULL OR author_id IN (SELECT unnest(list_blocked_ids(viewer_id))))
+    ));
 END $$;
 
 -- Descriptions

@@ -16,7 +16,9 @@ pub async fn get_account(executor: impl PgExecutor<'_>, user_id: Uuid) -> sqlx::
                   brand_id, describe_brand(brand_id) AS "brand: _",
                   registered_at IS NOT NULL AS "is_registered!",
                   status AS "status: _", suspension_reason,
-                  trust_score, trade_count, follower_count, following_count, created_at
+                  trust_score, trade_count, created_at,
+                  count_followers(id, users) AS "follower_count!",
+                  count_following(id, users) AS "following_count!"
            FROM users WHERE id = $1"#,
         user_id,
     )

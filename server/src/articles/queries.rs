@@ -16,7 +16,7 @@ pub async fn get_article(
         Article,
         r#"SELECT id, editor_id, title, subtitle, reading_minutes, linked_collab_ids, published_at,
                like_count, version,
-               CASE WHEN can_view_user($1, editor_id) THEN describe_user(editor_id) END AS "editor: _",
+               describe_visible_user($1, editor_id) AS "editor: _",
                describe_image(cover_id) AS "cover: _",
                describe_article_blocks(blocks) AS "blocks!: _",
                to_jsonb(array_remove(ARRAY(SELECT describe_collab(unnest(linked_collab_ids))), NULL))

@@ -17,7 +17,9 @@ pub async fn get_profile(pool: &PgPool, viewer_id: Uuid, id: Uuid) -> ApiResult<
     sqlx::query_as!(
         Profile,
         r#"SELECT describe_trust_profile(id) AS "trust!: _", bio,
-               count_user_posts($1, id) AS "post_count!", follower_count, following_count,
+               count_user_posts($1, id) AS "post_count!",
+               count_followers($1, users) AS "follower_count!",
+               count_following($1, users) AS "following_count!",
                is_following($1, id) AS "is_following!", is_following(id, $1) AS "follows_viewer!",
                hidden_at IS NOT NULL AS "is_hidden!", build_share_url('user', id) AS "share_url!"
            FROM users WHERE id = $2 AND can_view_user($1, id)"#,

@@ -70,7 +70,7 @@ pub async fn get_managed_claim(
     sqlx::query_as!(
         ManagedClaim,
         r#"SELECT describe_claim(claims) AS "summary!: _", title AS event_title,
-               CASE WHEN can_view_user($1, user_id) THEN describe_user(user_id) END AS "winner: _"
+               describe_visible_user($1, user_id) AS "winner: _"
            FROM claims JOIN events ON events.id = event_id
            WHERE claims.id = $2"#,
         manager.id,
@@ -98,7 +98,7 @@ pub async fn select_claims(
     let claims = sqlx::query_as!(
         ManagedClaim,
         r#"SELECT describe_claim(claims) AS "summary!: _", title AS event_title,
-               CASE WHEN can_view_user($1, user_id) THEN describe_user(user_id) END AS "winner: _"
+               describe_visible_user($1, user_id) AS "winner: _"
            FROM claims JOIN events ON events.id = event_id
            WHERE event_id = $2 AND rank > $3
                AND ($4::claim_status IS NULL OR get_claim_status(claims) = $4)

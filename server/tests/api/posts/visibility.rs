@@ -91,3 +91,30 @@ async fn only_its_author_sees_a_hidden_comment() {
     assert!(author.list_all_items(&path).await.is_empty());
     assert!(author.list_notification_bodies().await.is_empty());
 }
+
+#[tokio::test]
+async fn the_count_of_a_long_comment_list_equals_its_length_for_each_viewer() {
+    let (app, author, member, post) = spawn_app_with_post().await;
+    let suspended_member = app.create_member().await;
+    let blocked_member = app.create_member().await;
+    app.execute_sql(
+        "INSERT INTO comments (post_id, author_id, body)
+         SELECT posts.id, users.id, 'Great fit' FROM posts, users, generate_series(1, 20)",
+    )
+    .await;
+
+    app.suspend_user(&suspended_member).await;
+    app.insert_block(&author, &suspended_member).await;
+    app.insert_block(&blocked_member, &author).await;
+    app.execute_sql(format!(
+        "UPDATE comments SET hidden_at = now() WHERE author_id = '{}'",
+        member.id
+    ))
+    .await;
+
+    for (viewer, expected_count) in [(author, 20), (member, 60)] {
+        let comments = viewer.list_all_items(&format_comments_path(&post)).await;
+        assert_eq!(comments.len(), expected_count);
+        assert_eq!(viewer.get_post(&post).await["commentCount"], expected_count);
+    }
+}
