@@ -13,7 +13,7 @@ export const brands: Translation<'brands'> = {
     collabs: '콜라보',
     empty: {
       title: '아직 콜라보가 없어요',
-      message: '새 콜라보가 공개되면 팔로워에게 가장 먼저 알려드려요.',
+      message: '새 콜라보가 공개되면 팔로워에게 가장 먼저 알려 드려요.',
     },
   },
 };

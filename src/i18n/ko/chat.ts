@@ -20,7 +20,7 @@ export const chat: Translation<'chat'> = {
   reservation: {
     title: '누구와 예약했나요?',
     someoneElse: '목록에 없는 사람',
-    forYou: '나에게 예약됐어요',
+    forYou: '내가 예약한 상품이에요',
     forBuyer: '이 구매자와 예약했어요',
   },
   menu: {
@@ -57,7 +57,7 @@ export const chat: Translation<'chat'> = {
     back_on_sale: '다시 판매 중이에요',
     sold: '상품이 판매됐어요',
     trade_completed: '거래가 완료됐어요',
-    listing_deleted: '판매 글이 삭제됐어요',
+    listing_deleted: '판매글이 삭제됐어요',
   },
   safety: {
     link: {

@@ -20,7 +20,7 @@ export const common: Translation<'common'> = {
     openSettings: '설정 열기',
     remove: '삭제',
     reset: '초기화',
-    retry: '재시도',
+    retry: '다시 시도',
     save: '저장',
     search: '검색',
     seeAll: '전체 보기',

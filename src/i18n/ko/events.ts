@@ -181,7 +181,7 @@ export const events: Translation<'events'> = {
     emptyTitle: '아직 응모한 이벤트가 없어요',
     emptyMessage: '응모는 무료예요. 응모권과 결과를 여기에 모아 드려요.',
     emptyAction: '이벤트 보러 가기',
-    bannerWon: '당첨되었어요!',
+    bannerWon: '당첨됐어요!',
     bannerClaimed: '경품이 기다리고 있어요',
   },
   check: {

@@ -6,7 +6,7 @@ export const market: Translation<'market'> = {
   menu: '내 마켓',
   intermediary: 'Twofold는 중개자이며 거래 당사자가 아니에요.',
   status: { active: '판매 중', reserved: '예약 중', sold: '판매 완료' },
-  hidden: '숨겨짐',
+  hidden: '숨김',
   won: '당첨',
   wonOnTwofold: 'Twofold 당첨 상품',
   condition: { new: '새 상품', like_new: '거의 새것', good: '상태 좋음', worn: '사용감 있음' },

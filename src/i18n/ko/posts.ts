@@ -12,7 +12,7 @@ export const posts: Translation<'posts'> = {
     title: '아직 올라온 스타일이 없어요',
     message: '나만의 코디를 가장 먼저 보여 주세요.',
   },
-  wornByMembers: '멤버들의 스타일',
+  wornByMembers: '회원들의 스타일',
   menu: { open: '게시물 메뉴', edit: '게시물 수정', delete: '게시물 삭제' },
   deletion: {
     title: '게시물을 삭제할까요?',

@@ -16,7 +16,7 @@ export const privacy: Translation<'privacy'> = {
       title: '삭제되는 정보',
       profile: '이메일 주소, 닉네임, 프로필',
       content: '게시물, 댓글, 판매글, 사진',
-      entries: '응모 내역과 배송 정보. 아직 받지 않은 경품은 다음 순위에게 넘어가요.',
+      entries: '응모 내역과 배송 정보. 아직 받지 않은 경품은 다음 순번에게 넘어가요.',
       activity: '좋아요, 팔로우, 저장한 상품, 알림',
     },
     retained: {

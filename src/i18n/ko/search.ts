@@ -15,7 +15,7 @@ export const search: Translation<'search'> = {
   noResults: {
     collabs: {
       title: '‘{{query}}’ 콜라보가 없어요',
-      message: '제품, 브랜드, 카테고리 이름으로 검색하거나 다른 탭을 확인해 보세요.',
+      message: '상품, 브랜드, 카테고리 이름으로 검색하거나 다른 탭을 확인해 보세요.',
     },
     brands: {
       title: '‘{{query}}’ 브랜드가 없어요',

@@ -55,7 +55,7 @@ export const claims: Translation<'studio'>['claims'] = {
   expire: {
     label: '만료 처리',
     title: '만료 처리할까요?',
-    message: '{{name}}님의 당첨이 취소되고 사유가 전달돼요. 경품은 다음 순위에게 넘어가요.',
+    message: '{{name}}님의 당첨이 취소되고 사유가 전달돼요. 경품은 다음 순번에게 넘어가요.',
     reason: '만료 사유',
     submit: '만료 처리하기',
     success: '만료 처리했어요',

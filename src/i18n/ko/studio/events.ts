@@ -119,7 +119,7 @@ export const events: Translation<'studio'>['events'] = {
     pickupHours: '운영 시간',
     pickupHoursPlaceholder: '매일 11:00–20:00',
     claimPeriod: '수령 신청 기한',
-    claimPeriodHint: '기한 안에 신청하지 않으면 다음 순위에게 넘어가요.',
+    claimPeriodHint: '기한 안에 신청하지 않으면 다음 순번에게 넘어가요.',
     fulfillmentPeriod: { delivery: '결제 기한', pickup: '방문 기한' },
     fulfillmentPeriodHint: '신청한 때부터 계산해요. 기한이 지나면 만료 처리할 수 있어요.',
     entry: '응모 자격',
