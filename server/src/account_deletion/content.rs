@@ -67,6 +67,9 @@ pub async fn erase_market_history(
         "WITH replies AS (
              UPDATE reviews SET reply = NULL, replied_at = NULL
              WHERE to_user_id = $1 AND reply IS NOT NULL
+         ), fan_outs AS (
+             DELETE FROM notification_fan_outs
+             WHERE target_id IN (SELECT id FROM listings WHERE seller_id = $1)
          )
          DELETE FROM threads USING users AS partner
          WHERE $1 IN (buyer_id, seller_id) AND partner.id = get_partner_id($1, threads)

@@ -8,6 +8,12 @@ async fn each_document_exists_in_both_languages() {
         ("terms", "ko", "이용약관", 10),
         ("privacy", "en", "Privacy Policy", 9),
         ("privacy", "ko", "개인정보 처리방침", 9),
+        ("community", "en", "Community Rules", 7),
+        ("community", "ko", "커뮤니티 운영정책", 7),
+        ("reviews", "en", "Review Rules", 7),
+        ("reviews", "ko", "후기 운영정책", 7),
+        ("contact", "en", "Contact us", 4),
+        ("contact", "ko", "고객센터", 4),
     ];
 
     for (name, language, expected_title, expected_section_count) in cases {

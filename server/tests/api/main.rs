@@ -24,6 +24,7 @@ mod media;
 mod moderation;
 mod notifications;
 mod posts;
+mod privacy;
 mod profiles;
 mod realtime;
 mod search;

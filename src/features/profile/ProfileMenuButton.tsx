@@ -5,7 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { Profile } from '@/api/generated/types.gen';
 import { showActionMenu, type MenuAction } from '@/components/ui/ActionMenu';
+import { goBack } from '@/components/ui/goBack';
 import { IconButton } from '@/components/ui/IconButton';
+import { useBlockActions } from '@/features/blocks/useBlockActions';
 import { useReportActions } from '@/features/moderation/useReportActions';
 import { useServices } from '@/services/ServicesContext';
 
@@ -17,6 +19,7 @@ export function ProfileMenuButton({ profile }: { profile: Profile }): ReactEleme
     targetId: profile.id,
     ownerId: profile.id,
   });
+  const blockActions = useBlockActions(profile, goBack);
   const actions: MenuAction[] = [
     {
       label: t('actions.share'),
@@ -25,6 +28,7 @@ export function ProfileMenuButton({ profile }: { profile: Profile }): ReactEleme
       onPress: () => services.shareLink({ title: profile.nickname, url: profile.shareUrl }),
     },
     ...reportActions,
+    ...blockActions,
   ];
   return (
     <IconButton

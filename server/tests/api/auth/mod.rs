@@ -1,6 +1,6 @@
 mod code_requests;
 mod code_verification;
-mod fixture;
+pub mod fixture;
 mod id_tokens;
 mod provider;
 mod sessions;

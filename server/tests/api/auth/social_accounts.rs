@@ -143,3 +143,18 @@ async fn a_social_user_can_also_sign_in_by_code() {
         social_session["user"].get_id()
     );
 }
+
+#[tokio::test]
+async fn an_identity_without_an_email_is_barred_after_its_suspended_account_is_deleted() {
+    let fixture = SocialFixture::start("kakao").await;
+    let session = fixture.sign_in(json!({})).await.expect_status(200);
+    let user = fixture.app.create_session(session["user"].get_id()).await;
+    fixture.app.suspend_user(&user).await;
+
+    fixture.app.delete_account(&user).await;
+
+    fixture
+        .sign_in(json!({}))
+        .await
+        .expect_error(403, "account_barred");
+}

@@ -14,6 +14,7 @@ mod media;
 mod moderation;
 mod peer;
 mod posts;
+mod privacy;
 mod response;
 mod socket;
 mod trades;

@@ -1,0 +1,83 @@
+//! What `DELETE /me` does at once.
+
+use super::fixture::spawn_app_with_members;
+use crate::auth::fixture::sign_in;
+use crate::support::*;
+
+#[tokio::test]
+async fn every_session_and_socket_ends() {
+    let (app, member, _) = spawn_app_with_members().await;
+    let other_device = sign_in(&app, &member.email).await;
+    let mut socket = app.connect_socket(&member).await;
+
+    member.delete("/me").await.expect_status(204);
+
+    member.get("/me").await.expect_status(401);
+    let refresh = json!({ "refreshToken": other_device["refreshToken"] });
+    app.anonymous
+        .post("/auth/refresh", refresh)
+        .await
+        .expect_status(401);
+    socket.wait_for_disconnect().await;
+}
+
+#[tokio::test]
+async fn the_email_and_the_nickname_are_free_again() {
+    let (app, member, other_member) = spawn_app_with_members().await;
+
+    member.delete("/me").await.expect_status(204);
+
+    assert_eq!(
+        sign_in(&app, &member.email).await["user"]["isRegistered"],
+        false
+    );
+    other_member
+        .patch("/me", json!({ "nickname": member.nickname }))
+        .await
+        .expect_status(200);
+}
+
+#[tokio::test]
+async fn a_social_account_without_an_email_loses_its_identity() {
+    let (app, member, _) = spawn_app_with_members().await;
+    app.update_user(&member, "email = NULL, auth_subject = 'issuer#1'")
+        .await;
+    app.execute_sql(format!(
+        "INSERT INTO social_identities VALUES ('issuer', '1', '{}')",
+        member.id
+    ))
+    .await;
+
+    app.delete_account(&member).await;
+
+    assert_eq!(app.count_rows("social_identities").await, 0);
+    assert_eq!(
+        app.count_rows("users WHERE auth_subject = 'issuer#1'")
+            .await,
+        0
+    );
+}
+
+#[tokio::test]
+async fn queued_mail_to_the_account_is_deleted() {
+    let app = TestApp::spawn().await;
+    app.mailbox.set_refusing(true);
+    let [winner] = app.draw_entrants(&app.create_event(json!({})).await).await;
+    app.wait_for_job_failure().await;
+
+    winner.delete("/me").await.expect_status(204);
+
+    assert_eq!(app.count_rows("jobs WHERE kind = 'send_mail'").await, 0);
+}
+
+#[tokio::test]
+async fn of_two_admins_who_leave_at_once_one_is_refused() {
+    let app = TestApp::spawn().await;
+    let admins = [app.create_admin().await, app.create_admin().await];
+
+    let mut responses = send_concurrently(admins.map(|admin| admin.delete("/me"))).await;
+
+    responses.sort_by_key(|response| response.status);
+    responses[0].expect_status(204);
+    responses[1].expect_error(409, "last_admin");
+}

@@ -1,0 +1,10 @@
+mod barring;
+mod blocks;
+mod deletion;
+mod deletion_page;
+mod erasure;
+mod export;
+mod fixture;
+mod route_scan;
+mod sockets;
+mod visibility;
