@@ -72,6 +72,7 @@ export function createFakeServices() {
     push: new FakePushGateway(),
     shareLink: jest.fn().mockResolvedValue(undefined),
     shareFile: jest.fn().mockResolvedValue(undefined),
+    deleteSharedFiles: jest.fn().mockResolvedValue(undefined),
     openSettings: jest.fn().mockResolvedValue(undefined),
     openWebPage: jest.fn().mockResolvedValue(undefined),
     DateTimePicker: FakeDateTimePicker,

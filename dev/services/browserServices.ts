@@ -48,6 +48,8 @@ export function createBrowserServices(apiUrl: string): Omit<Services, 'push'> {
     network,
     shareLink: ({ url }) => navigator.clipboard.writeText(url),
     shareFile: downloadFile,
+    // A download leaves no copy in the app.
+    deleteSharedFiles: async () => undefined,
     openSettings: async () =>
       window.alert("Change this permission in the browser's site settings."),
     async openWebPage(url) {

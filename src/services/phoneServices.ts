@@ -8,7 +8,7 @@ import { location } from './location';
 import { network } from './network';
 import { photoFiles } from './photoFiles';
 import { photos } from './photos';
-import { shareFile } from './shareFile';
+import { deleteSharedFiles, shareFile } from './shareFile';
 import type { Services } from './types';
 
 export function createPhoneServices(apiUrl: string): Omit<Services, 'push'> {
@@ -27,6 +27,7 @@ export function createPhoneServices(apiUrl: string): Omit<Services, 'push'> {
       );
     },
     shareFile,
+    deleteSharedFiles,
     openSettings: () => Linking.openSettings(),
     async openWebPage(url) {
       await openBrowserAsync(url);

@@ -90,6 +90,8 @@ export interface Services {
   shareLink(link: { title: string; url: string }): Promise<void>;
   /** Writes `file` in UTF-8 and opens the share sheet for it. */
   shareFile(file: TextFile): Promise<void>;
+  /** Deletes the copies that `shareFile` wrote. */
+  deleteSharedFiles(): Promise<void>;
   /** Opens the app's page in the system settings. */
   openSettings(): Promise<void>;
   /** Opens `url` in the in-app browser. */

@@ -140,6 +140,7 @@ export class SessionStore {
       removeStoredSession(keychain),
       eraseUserStorage(),
       photoFiles.deleteAllFiles(),
+      this.services.deleteSharedFiles(),
     ]);
   }
 }

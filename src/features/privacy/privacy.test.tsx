@@ -77,6 +77,14 @@ describe('account deletion', () => {
     expect(app.getPathname()).toBe('/delete-account');
   });
 
+  test('removes an exported file from the device', async () => {
+    const app = await renderApp({ url: '/delete-account' });
+
+    await submitDeletion();
+
+    expect(app.services.deleteSharedFiles).toHaveBeenCalledTimes(1);
+  });
+
   test('a suspended member is warned, and can delete the account', async () => {
     const app = await renderApp({ user: buildAccount({ status: 'suspended' }) });
 
