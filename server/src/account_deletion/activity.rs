@@ -60,6 +60,7 @@ pub async fn delete_saves(connection: &mut PgConnection, user_id: Uuid) -> sqlx:
 }
 
 /// Erases the records that no counter depends on, and unlinks a staff member from their work.
+/// Other members' blocks of the account stay, so that its threads stay hidden from them.
 pub async fn delete_private_records(
     connection: &mut PgConnection,
     user_id: Uuid,
@@ -71,7 +72,7 @@ pub async fn delete_private_records(
              alerts AS (DELETE FROM listing_alerts WHERE user_id = $1),
              preferences AS (DELETE FROM disabled_notification_kinds WHERE user_id = $1),
              request_keys AS (DELETE FROM idempotency_keys WHERE user_id = $1),
-             user_blocks AS (DELETE FROM blocks WHERE $1 IN (blocker_id, blocked_id)),
+             user_blocks AS (DELETE FROM blocks WHERE blocker_id = $1),
              created_collabs AS (UPDATE collabs SET created_by = NULL WHERE created_by = $1),
              edited_articles AS (UPDATE articles SET editor_id = NULL WHERE editor_id = $1)
          DELETE FROM notifications WHERE user_id = $1",

@@ -3,7 +3,7 @@ import type { Translation } from '@/i18n/types';
 export const privacy: Translation<'privacy'> = {
   export: {
     label: '내 데이터 다운로드',
-    description: '프로필과 활동 내역을 JSON 파일로 받아요',
+    description: '프로필과 활동 내역 (JSON 파일)',
     progress: '파일을 준비하고 있어요…',
   },
   deletion: {

@@ -167,3 +167,14 @@ async fn a_partner_of_several_threads_is_listed_once_for_30_days() {
         );
     }
 }
+
+#[tokio::test]
+async fn a_thread_stays_hidden_after_the_blocked_member_deletes_their_account() {
+    let (app, seller, buyer) = spawn_app_with_members().await;
+    buyer.contact_seller(&seller.create_listing().await).await;
+    seller.block_user(&buyer).await;
+
+    app.delete_account(&buyer).await;
+
+    assert_eq!(seller.list_all_items("/threads").await.len(), 0);
+}
