@@ -174,7 +174,7 @@ BEGIN
             'likeCount', post.like_count,
             'isLiked', is_liked(viewer_id, post.id),
             'commentCount', count_post_comments(viewer_id, post),
-            'isHidden', post.hidden_at IS NOT NULL,
+            'hidden', post.hidden_at IS NOT NULL,
             'shareUrl', build_share_url('post', post.id),
             'createdAt', post.created_at,
             'editedAt', post.edited_at

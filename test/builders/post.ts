@@ -23,7 +23,7 @@ export function buildPost(overrides: Partial<Post> = {}): Post {
     likeCount: 0,
     isLiked: false,
     commentCount: 0,
-    isHidden: false,
+    hidden: false,
     shareUrl: `https://api.example.com/share/post/${id}`,
     createdAt: '2027-01-08T03:00:00Z',
     editedAt: null,

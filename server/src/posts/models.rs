@@ -38,7 +38,7 @@ pub struct PostCard {
     pub is_liked: bool,
     pub comment_count: i32,
     /// Hidden by moderation. Only the author sees such a post.
-    pub is_hidden: bool,
+    pub hidden: bool,
     pub share_url: String,
     pub created_at: DateTime<Utc>,
     pub edited_at: Option<DateTime<Utc>>,

@@ -68,7 +68,7 @@ describe('reporting', () => {
 });
 
 test('the owner of a hidden post sees the reason and appeals once', async () => {
-  await openPost({ authorId: user.id, isHidden: true });
+  await openPost({ authorId: user.id, hidden: true });
 
   await pressButton('Appeal');
   await typeText(/^Why is this a mistake/, 'It is no ad.');

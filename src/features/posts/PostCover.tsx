@@ -36,7 +36,7 @@ export function PostCover({ post, aspectRatio, radius }: PostCoverProps): ReactE
             <Icon icon={Copy} size={13} tone="onPhoto" strokeWidth={2.5} />
           </View>
         )}
-        {post.isHidden && (
+        {post.hidden && (
           <Badge label={t('hidden')} icon={EyeOff} tone="photoDark" style={styles.hiddenBadge} />
         )}
       </Photo>

@@ -70,7 +70,7 @@ export function PostMenuButton({ post, onRemoved }: PostMenuProps): ReactElement
   const shareAction: MenuAction = {
     label: t('common:actions.share'),
     icon: Share,
-    disabled: post.isHidden,
+    disabled: post.hidden,
     onPress: () => services.shareLink({ title, url: post.shareUrl }),
   };
   const actions = [shareAction, ...(isAuthor ? authorActions : reportActions), ...blockActions];

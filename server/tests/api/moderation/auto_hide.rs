@@ -18,10 +18,7 @@ async fn three_reports_hide_a_post_from_everyone_but_its_owner() {
 
     assert!(!fixture.is_post_visible().await);
     assert_eq!(fixture.member.list_all_items("/posts").await.len(), 0);
-    assert_eq!(
-        fixture.owner.get_post(&fixture.post).await["isHidden"],
-        true
-    );
+    assert_eq!(fixture.owner.get_post(&fixture.post).await["hidden"], true);
 }
 
 #[tokio::test]

@@ -36,7 +36,7 @@ async fn an_edit_leaves_a_hidden_post_hidden() {
         .update_post(&post, json!({ "caption": "Edited" }))
         .await;
 
-    assert_eq!(edited["isHidden"], true);
+    assert_eq!(edited["hidden"], true);
 }
 
 #[tokio::test]

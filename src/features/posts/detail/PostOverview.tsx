@@ -30,7 +30,7 @@ export function PostOverview({ post, onCommentsPress }: PostOverviewProps): Reac
   return (
     <>
       <View>
-        {post.isHidden && <HiddenBanner targetType="post" targetId={post.id} />}
+        {post.hidden && <HiddenBanner targetType="post" targetId={post.id} />}
         <PostAuthorRow
           post={post}
           action={!isAuthor && <FollowButton type="user" target={author} name={author.nickname} />}
