@@ -65,11 +65,18 @@ export async function runMaintenanceQuery<Row extends object>(
   }
 }
 
-async function createDatabase(databaseUrl: string, templateUrl?: string): Promise<void> {
+/** `FILE_COPY` forces two checkpoints, but does not write a large template to the WAL. */
+type CopyStrategy = 'WAL_LOG' | 'FILE_COPY';
+
+async function createDatabase(
+  databaseUrl: string,
+  templateUrl?: string,
+  strategy: CopyStrategy = 'WAL_LOG',
+): Promise<void> {
   const template = templateUrl ? quoteDatabaseName(templateUrl) : 'template0';
   await runMaintenanceQuery(
     databaseUrl,
-    `CREATE DATABASE ${quoteDatabaseName(databaseUrl)} TEMPLATE ${template} ENCODING 'UTF8'`,
+    `CREATE DATABASE ${quoteDatabaseName(databaseUrl)} TEMPLATE ${template} ENCODING 'UTF8' STRATEGY ${strategy}`,
   );
 }
 
@@ -89,9 +96,10 @@ export async function recreateDatabase(databaseUrl: string): Promise<void> {
 export async function createTemporaryDatabase(
   cleanup: CleanupStack,
   templateUrl?: string,
+  strategy?: CopyStrategy,
 ): Promise<string> {
   const databaseUrl = getDatabaseUrl(`temporary_${randomBytes(4).toString('hex')}`);
-  await createDatabase(databaseUrl, templateUrl);
+  await createDatabase(databaseUrl, templateUrl, strategy);
   cleanup.defer(() => dropDatabase(databaseUrl));
   return databaseUrl;
 }
