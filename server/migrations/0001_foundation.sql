@@ -40,6 +40,16 @@ RETURN ARRAY(
     WHERE strpos(gram, ' ') = 0
 );
 
+-- The fewest n-grams that cover each word of query: 'tiger' gives 'ti', 'ge' and 'er'. A GIN scan
+-- reads the whole posting list of each n-gram, so overlapping ones cost more than they exclude.
+CREATE FUNCTION build_query_grams(query text) RETURNS text[]
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN ARRAY(
+    SELECT DISTINCT right(left(word, end_index), 2)
+    FROM regexp_split_to_table(normalize_search_text(query), '\s+') AS word,
+        generate_series(2, length(word) + 1, 2) AS end_index
+);
+
 -- The low COST makes the planner apply this filter before the visibility functions.
 CREATE FUNCTION contains_all_words(search_text text, words text[]) RETURNS boolean
 LANGUAGE plpgsql IMMUTABLE STRICT PARALLEL SAFE COST 5 AS $$
@@ -59,7 +69,7 @@ END $$;
 CREATE FUNCTION matches_search(search_text text, search_grams text[], query text) RETURNS boolean
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN query IS NULL OR (
-    search_grams @> build_search_grams(regexp_replace(normalize_search_text(query), '\s', ' ', 'g'))
+    search_grams @> build_query_grams(query)
     AND contains_all_words(search_text, regexp_split_to_array(normalize_search_text(query), '\s+'))
 );
 

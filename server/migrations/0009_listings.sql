@@ -170,15 +170,7 @@ BEGIN
     END CASE;
 END $$;
 
--- The longest n-grams of query. Single characters are frequent, and add little to its pairs.
-CREATE FUNCTION build_query_grams(query text) RETURNS text[]
-LANGUAGE sql IMMUTABLE
-RETURN ARRAY(
-    SELECT gram FROM unnest(build_search_grams(regexp_replace(normalize_search_text(query), '\s', ' ', 'g'))) AS gram
-    ORDER BY length(gram) DESC FETCH FIRST ROW WITH TIES
-);
-
--- The listings of a bucket that have every n-gram of query. OFFSET 0 keeps the caller's conditions
+-- The listings of a bucket that have the n-grams of query. OFFSET 0 keeps the caller's conditions
 -- and order out of this scan, so that it always uses the GIN index.
 CREATE FUNCTION search_listing_bucket(query text, sort text, bucket integer) RETURNS SETOF listings
 LANGUAGE sql STABLE AS $$

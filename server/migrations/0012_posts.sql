@@ -19,8 +19,8 @@ CREATE TABLE posts (
 );
 
 CREATE INDEX posts_newest_index ON posts (created_at, id);
--- hidden_at lets the Following feed read the index alone.
-CREATE INDEX posts_author_index ON posts (author_id, created_at, id) INCLUDE (hidden_at);
+-- The included columns let the Following feed and member suggestions read the index alone.
+CREATE INDEX posts_author_index ON posts (author_id, created_at, id) INCLUDE (hidden_at, collab_ids);
 -- Bucketed by week, as listings_search_newest_index is.
 CREATE INDEX posts_search_index ON posts
     USING gin (build_bucket_grams(build_search_grams(search_text), get_week_bucket(created_at)))

@@ -131,7 +131,7 @@ macro_rules! fetch_positions {
     }};
 }
 
-/// Reads listings in sort order. With a keyword it stops after 500 rows, enough for a common one.
+/// Reads listings in sort order. With a keyword it reads only enough rows for a common one.
 /// The subquery's `LIMIT`, even a null one, keeps the visibility check above any sort.
 /// The index scan starts at the cursor, so its price is clamped to the price range.
 async fn scan_sort_index(
@@ -153,7 +153,7 @@ async fn scan_sort_index(
                    CASE $9 WHEN 'price_desc' THEN price_krw END DESC,
                    CASE $9 WHEN 'price_asc' THEN price_krw END, CASE $9 WHEN 'price_asc' THEN id END,
                    id DESC
-               LIMIT CASE WHEN $2::text IS NOT NULL THEN 500 END
+               LIMIT CASE WHEN $2::text IS NOT NULL THEN greatest(500, 10 * $13::bigint) END
            ) AS sorted
            WHERE contains_query(search_text, $2) AND can_view_content($1, seller_id, hidden_at)
            LIMIT $13"#

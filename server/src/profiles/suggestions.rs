@@ -39,37 +39,40 @@ pub async fn list_suggested_users(
                SELECT follower_id FROM viewer_brands, LATERAL (
                    SELECT follower_id FROM follows WHERE target_id = viewer_brands.id ORDER BY follower_id LIMIT 10
                ) AS followers
-           ), ranked AS (
-               SELECT user_id, follower_count, brand_names, collab_titles, recent_image_ids,
-                   CASE WHEN recent_image_ids = '{}' THEN 0 ELSE 1000 END
+           ), scored AS MATERIALIZED (
+               SELECT user_id, follower_count, brand_names, collab_titles,
+                   1000 * (EXISTS (SELECT FROM posts WHERE author_id = user_id AND hidden_at IS NULL))::integer
                        + 2 * coalesce(cardinality(collab_titles), 0) + coalesce(cardinality(brand_names), 0) AS score
                FROM candidates JOIN users ON users.id = user_id, LATERAL (
-                   SELECT array_agg(name ORDER BY name) AS brand_names
-                   FROM follows JOIN viewer_brands ON viewer_brands.id = target_id
-                   WHERE follower_id = user_id AND target_type = 'brand'
+                   SELECT array_agg(name ORDER BY name) AS brand_names FROM viewer_brands
+                   WHERE id = ANY (ARRAY(
+                       SELECT target_id FROM follows WHERE follower_id = user_id AND target_type = 'brand'
+                   ))
                ) AS shared_brands, LATERAL (
                    SELECT array_agg(title ORDER BY title) AS collab_titles FROM viewer_collabs
-                   WHERE id IN (
+                   WHERE id = ANY (ARRAY(
                        SELECT unnest(collab_ids) FROM posts WHERE author_id = user_id AND hidden_at IS NULL
                        ORDER BY created_at DESC LIMIT 20
-                   )
-               ) AS shared_collabs, LATERAL (
-                   SELECT ARRAY(
-                       SELECT image_id FROM (
-                           SELECT image_ids, created_at FROM posts WHERE author_id = user_id AND hidden_at IS NULL
-                           ORDER BY created_at DESC LIMIT 3
-                       ) AS newest, unnest(image_ids) WITH ORDINALITY AS photo (image_id, position)
-                       ORDER BY position, newest.created_at DESC LIMIT 3
-                   ) AS recent_image_ids
-               ) AS recent_images
-               WHERE user_id <> $1 AND NOT is_following($1, user_id) AND can_view_user($1, user_id)
+                   ))
+               ) AS shared_collabs
+               WHERE user_id <> $1
            )
            SELECT score AS "score!", describe_user_card($1, user_id) AS "card!: Json<UserCard>",
                describe_shared_interest(brand_names) AS "shared_brands: Json<SharedInterest>",
                describe_shared_interest(collab_titles) AS "shared_collabs: Json<SharedInterest>",
-               describe_images(recent_image_ids) AS "recent_images!: Json<Vec<Image>>"
-           FROM ranked
-           WHERE (score, follower_count, user_id) < ($2, $3, $4)
+               describe_images(ARRAY(
+                   SELECT image_id FROM (
+                       SELECT image_ids, created_at FROM posts WHERE author_id = user_id AND hidden_at IS NULL
+                       ORDER BY created_at DESC LIMIT 3
+                   ) AS newest, unnest(image_ids) WITH ORDINALITY AS photo (image_id, position)
+                   ORDER BY position, newest.created_at DESC LIMIT 3
+               )) AS "recent_images!: Json<Vec<Image>>"
+           FROM (
+               SELECT * FROM scored WHERE (score, follower_count, user_id) < ($2, $3, $4)
+               -- OFFSET keeps the outer conditions above the sort, where they run until 21 rows pass.
+               ORDER BY score DESC, follower_count DESC, user_id DESC OFFSET 0
+           ) AS ranked
+           WHERE NOT is_following($1, user_id) AND can_view_user($1, user_id)
            ORDER BY score DESC, follower_count DESC, user_id DESC LIMIT 21"#,
         viewer_id,
         cursor.key.0,
