@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 /** Prefixes of the packages that ship untranspiled source or ES modules only. */
 const TRANSPILED_PACKAGES = [
   '@expo',
@@ -44,4 +46,7 @@ module.exports = {
   projects: ['ios', 'android'].map(createProject),
   // The first test of a run also compiles the modules that React Native loads lazily.
   testTimeout: 240_000,
+  // The default leaves one core idle, which halves the speed on two cores.
+  maxWorkers: Math.min(availableParallelism(), 4),
+  workerIdleMemoryLimit: '2GB',
 };

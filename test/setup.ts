@@ -22,6 +22,9 @@ const defaultHandlers: Handlers = Object.assign(
 axios.defaults.adapter = api.handleRequest;
 Object.assign(globalThis, { WebSocket: FakeWebSocket });
 
+// React captures a stack trace for each element, which is slow at jest's limit of 100 frames.
+Error.stackTraceLimit = 10;
+
 // Screen tests run under fake timers, so this timeout does not depend on the machine's speed.
 configure({ asyncUtilTimeout: 10_000 });
 
