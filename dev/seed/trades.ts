@@ -159,13 +159,20 @@ async function insertBackgroundTrades(context: SeedContext): Promise<void> {
      numbered_sales AS (
          SELECT *, row_number() OVER (PARTITION BY seller_id ORDER BY completed_at)::integer - 1 AS sale_index
          FROM sales
+     ),
+     reviewed_sales AS (
+         SELECT *, gen_random_uuid() AS review_id
+         FROM numbered_sales, jsonb_to_record($2::jsonb -> (sale_index % jsonb_array_length($2)))
+             AS review (rating integer, comment text, reply text)
+         WHERE rating IS NOT NULL
+     ),
+     inserted_reviews AS (
+         INSERT INTO reviews (id, trade_id, from_user_id, to_user_id, author_role, rating, comment, created_at)
+         SELECT review_id, trade_id, buyer_id, seller_id, 'buyer', rating, comment, completed_at
+         FROM reviewed_sales
      )
-     INSERT INTO reviews (trade_id, from_user_id, to_user_id, author_role, rating, comment, reply, created_at, replied_at)
-     SELECT trade_id, buyer_id, seller_id, 'buyer', rating, comment, reply, completed_at,
-         CASE WHEN reply IS NOT NULL THEN completed_at END
-     FROM numbered_sales, jsonb_to_record($2::jsonb -> (sale_index % jsonb_array_length($2)))
-         AS review (rating integer, comment text, reply text)
-     WHERE rating IS NOT NULL`,
+     INSERT INTO review_replies (review_id, body, created_at)
+     SELECT review_id, reply, completed_at FROM reviewed_sales WHERE reply IS NOT NULL`,
     [JSON.stringify(listBackgroundSales(context)), JSON.stringify(backgroundReviews)],
   );
 }

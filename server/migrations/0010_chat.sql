@@ -117,6 +117,18 @@ CREATE TRIGGER messages_advance_threads
     AFTER INSERT ON messages REFERENCING NEW TABLE AS added_messages
     FOR EACH STATEMENT EXECUTE FUNCTION advance_threads();
 
+CREATE FUNCTION publish_message_update() RETURNS trigger
+LANGUAGE plpgsql AS $$
+BEGIN
+    PERFORM pg_notify('message_updated', to_json(NEW.id)::text);
+    RETURN NULL;
+END $$;
+
+CREATE TRIGGER messages_publish_update
+    AFTER UPDATE OF hidden_at ON messages
+    FOR EACH ROW WHEN (OLD.hidden_at IS DISTINCT FROM NEW.hidden_at)
+    EXECUTE FUNCTION publish_message_update();
+
 -- True once a participant has sent a message. Until then, the seller's lists omit the thread.
 CREATE FUNCTION has_member_message(checked_thread_id uuid) RETURNS boolean
 LANGUAGE plpgsql STABLE AS $$

@@ -59,19 +59,25 @@ CREATE TABLE reviews (
     from_user_id uuid NOT NULL REFERENCES users,
     to_user_id uuid NOT NULL REFERENCES users,
     created_at timestamptz NOT NULL DEFAULT now(),
-    replied_at timestamptz,
     hidden_at timestamptz,
     author_role trade_role NOT NULL,
     rating integer NOT NULL CONSTRAINT reviews_rating_valid CHECK (rating BETWEEN 1 AND 5),
     comment text,
-    reply text,
     CONSTRAINT reviews_author_unique UNIQUE (trade_id, from_user_id),
-    CONSTRAINT reviews_parties_differ CHECK (from_user_id <> to_user_id),
-    CONSTRAINT reviews_reply_complete CHECK ((reply IS NULL) = (replied_at IS NULL))
+    CONSTRAINT reviews_parties_differ CHECK (from_user_id <> to_user_id)
 );
 
 CREATE INDEX reviews_recipient_index ON reviews (to_user_id, created_at, id) INCLUDE (rating);
 CREATE INDEX reviews_author_index ON reviews (from_user_id);
+
+-- A reply's author is the recipient of its review.
+CREATE TABLE review_replies (
+    id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+    review_id uuid NOT NULL CONSTRAINT review_replies_review_unique UNIQUE REFERENCES reviews ON DELETE CASCADE,
+    created_at timestamptz NOT NULL DEFAULT now(),
+    hidden_at timestamptz,
+    body text NOT NULL
+);
 
 CREATE FUNCTION update_ratings() RETURNS trigger
 LANGUAGE plpgsql AS $$
@@ -159,8 +165,11 @@ BEGIN
         'authorRole', review.author_role,
         'rating', review.rating,
         'comment', review.comment,
-        'reply', CASE WHEN review.reply IS NOT NULL AND can_view_user(viewer_id, review.to_user_id)
-            THEN jsonb_build_object('body', review.reply, 'createdAt', review.replied_at) END,
+        'reply', (
+            SELECT jsonb_build_object('id', id, 'body', body, 'isHidden', hidden_at IS NOT NULL, 'createdAt', created_at)
+            FROM review_replies
+            WHERE review_id = review.id AND can_view_content(viewer_id, review.to_user_id, hidden_at)
+        ),
         'isHidden', review.hidden_at IS NOT NULL,
         'createdAt', review.created_at
     );

@@ -1,10 +1,13 @@
 -- Targets
 
--- Each value, with an "s" appended, is the name of the target's table.
-CREATE TYPE report_target_type AS ENUM ('post', 'comment', 'listing', 'user', 'message', 'review', 'trade');
+CREATE TYPE report_target_type AS ENUM ('post', 'comment', 'listing', 'user', 'message', 'review', 'reply', 'trade');
 
--- Every reportable record. counterpart_id is the other party of a message, review or trade.
--- parent_id is the post of a comment, the thread of a message or trade, or the trade of a review.
+CREATE FUNCTION get_target_table_name(target_type report_target_type) RETURNS text
+LANGUAGE sql STABLE
+RETURN CASE target_type WHEN 'reply' THEN 'review_replies' ELSE target_type::text || 's' END;
+
+-- Every reportable record. counterpart_id is the other party of a message, review, reply or trade.
+-- parent_id is the post of a comment, the thread of a message or trade, or the trade of a review or reply.
 CREATE VIEW report_targets (
     target_type, id, owner_id, counterpart_id, parent_id, hidden_at, title, text, price_krw, rating, image_ids
 ) AS
@@ -28,6 +31,10 @@ UNION ALL
 SELECT 'review', id, from_user_id, to_user_id, trade_id, hidden_at, NULL, comment, NULL, rating, '{}'
 FROM reviews
 UNION ALL
+SELECT 'reply', review_replies.id, to_user_id, from_user_id, trade_id, review_replies.hidden_at,
+    NULL, body, NULL, NULL, '{}'
+FROM review_replies JOIN reviews ON reviews.id = review_id
+UNION ALL
 SELECT 'trade', trades.id, trades.seller_id, buyer_id, threads.id, NULL,
     title, NULL, price_krw, NULL, array_remove(ARRAY[image_id], NULL)
 FROM trades LEFT JOIN threads USING (listing_id, buyer_id);
@@ -43,14 +50,16 @@ END $$;
 CREATE FUNCTION lock_report_target(target_type report_target_type, target_id uuid) RETURNS void
 LANGUAGE plpgsql AS $$
 BEGIN
-    EXECUTE format('SELECT FROM %I WHERE id = $1 FOR NO KEY UPDATE', target_type || 's') USING target_id;
+    EXECUTE format('SELECT FROM %I WHERE id = $1 FOR NO KEY UPDATE', get_target_table_name(target_type))
+    USING target_id;
 END $$;
 
 CREATE FUNCTION set_target_hidden(target_type report_target_type, target_id uuid, is_hidden boolean) RETURNS void
 LANGUAGE plpgsql AS $$
 BEGIN
     EXECUTE format(
-        'UPDATE %I SET hidden_at = CASE WHEN $2 THEN coalesce(hidden_at, now()) END WHERE id = $1', target_type || 's'
+        'UPDATE %I SET hidden_at = CASE WHEN $2 THEN coalesce(hidden_at, now()) END WHERE id = $1',
+        get_target_table_name(target_type)
     ) USING target_id, is_hidden;
 END $$;
 
@@ -63,6 +72,7 @@ BEGIN
         WHEN 'message' THEN target.counterpart_id = reporter_id AND target.hidden_at IS NULL
         WHEN 'review' THEN target.hidden_at IS NULL
             AND (target.counterpart_id = reporter_id OR can_view_user(NULL, target.counterpart_id))
+        WHEN 'reply' THEN can_view_content(NULL, target.owner_id, target.hidden_at)
         WHEN 'user' THEN can_view_user(NULL, target.id) OR EXISTS (
             SELECT FROM threads WHERE (buyer_id, seller_id) IN ((reporter_id, target.id), (target.id, reporter_id))
         )
@@ -185,8 +195,8 @@ RETURN jsonb_build_object(
     'imageIds', (target).image_ids
 );
 
--- An array of ContextLine: a comment's post, a review's reply, or the 10 messages before a message
--- or a dispute.
+-- An array of ContextLine: a comment's post, a review's reply, a reply's review, or the 10 messages
+-- before a message or a dispute.
 CREATE FUNCTION copy_report_context(target report_targets) RETURNS jsonb
 LANGUAGE sql STABLE
 RETURN (
@@ -200,7 +210,12 @@ RETURN (
     FROM (
         SELECT author_id, caption, created_at FROM posts WHERE id = (target).parent_id AND caption <> ''
         UNION ALL
-        SELECT to_user_id, reply, replied_at FROM reviews WHERE id = (target).id AND reply IS NOT NULL
+        SELECT to_user_id, body, review_replies.created_at
+        FROM review_replies JOIN reviews ON reviews.id = review_id WHERE review_id = (target).id
+        UNION ALL
+        SELECT from_user_id, comment, reviews.created_at
+        FROM review_replies JOIN reviews ON reviews.id = review_id
+        WHERE review_replies.id = (target).id AND comment IS NOT NULL
         UNION ALL (
             SELECT sender_id, text, created_at FROM messages
             WHERE thread_id = (target).parent_id AND text IS NOT NULL
@@ -323,6 +338,11 @@ CREATE TRIGGER reviews_report_terms
     AFTER INSERT ON reviews
     FOR EACH ROW WHEN (find_matching_terms(NEW.comment) <> '{}')
     EXECUTE FUNCTION report_matching_terms('review');
+
+CREATE TRIGGER review_replies_report_terms
+    AFTER INSERT ON review_replies
+    FOR EACH ROW WHEN (find_matching_terms(NEW.body) <> '{}')
+    EXECUTE FUNCTION report_matching_terms('reply');
 
 -- Descriptions
 

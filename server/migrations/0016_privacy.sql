@@ -99,7 +99,8 @@ BEGIN
         ),
         'receivedReviews', ARRAY(
             SELECT json_build_object(
-                'tradeId', trade_id, 'rating', rating, 'comment', comment, 'reply', reply, 'createdAt', created_at
+                'tradeId', trade_id, 'rating', rating, 'comment', comment, 'createdAt', created_at,
+                'reply', (SELECT body FROM review_replies WHERE review_id = reviews.id)
             )
             FROM reviews WHERE to_user_id = owner AND can_view_review_row(owner, reviews) ORDER BY created_at
         ),

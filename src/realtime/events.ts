@@ -3,6 +3,7 @@ import type { Message, NewMessage, Notification, Thread } from '@/api/generated/
 /** The payload of each event that the server emits. */
 export interface ServerEvents {
   'message:new': Message;
+  'message:update': Message;
   'thread:update': Thread;
   'notification:new': Notification;
   'notification:update': Record<string, never>;

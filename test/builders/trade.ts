@@ -1,6 +1,12 @@
 import { addHours } from 'date-fns/addHours';
 
-import type { PriceHistory, Review, Trade, TrustProfile } from '@/api/generated/types.gen';
+import type {
+  PriceHistory,
+  Review,
+  ReviewReply,
+  Trade,
+  TrustProfile,
+} from '@/api/generated/types.gen';
 
 import { buildId } from './id';
 import { buildImage } from './image';
@@ -59,6 +65,16 @@ export function buildReview(overrides: Partial<Review> = {}): Review {
     reply: null,
     isHidden: false,
     createdAt: '2026-01-01T00:00:00Z',
+    ...overrides,
+  };
+}
+
+export function buildReviewReply(overrides: Partial<ReviewReply> = {}): ReviewReply {
+  return {
+    id: buildId(),
+    body: 'Thanks!',
+    isHidden: false,
+    createdAt: '2026-01-02T00:00:00Z',
     ...overrides,
   };
 }

@@ -65,8 +65,7 @@ pub async fn erase_market_history(
 ) -> sqlx::Result<()> {
     sqlx::query!(
         "WITH replies AS (
-             UPDATE reviews SET reply = NULL, replied_at = NULL
-             WHERE to_user_id = $1 AND reply IS NOT NULL
+             DELETE FROM review_replies USING reviews WHERE reviews.id = review_id AND to_user_id = $1
          ), fan_outs AS (
              DELETE FROM notification_fan_outs
              WHERE target_id IN (SELECT id FROM listings WHERE seller_id = $1)

@@ -17,6 +17,8 @@ use crate::state::AppState;
 
 /// Its payload is an array of [`ThreadChange`]. The SQL function `advance_threads` also names it.
 pub const CHANGES_CHANNEL: &str = "threads_changed";
+/// Its payload is a message ID. The SQL function `publish_message_update` also names it.
+const MESSAGE_UPDATES_CHANNEL: &str = "message_updated";
 /// The pause after a round of `thread:update` events, as a multiple of the round's duration.
 const UPDATE_PAUSE_FACTOR: u32 = 9;
 const MAX_UPDATE_PAUSE: Duration = Duration::from_secs(1);
@@ -44,6 +46,10 @@ pub fn start_delivery(handlers: &mut SocketHandlers, state: &Data<AppState>) {
     state
         .tasks
         .spawn(state.shutdown.clone().run_until_cancelled_owned(updates));
+    handlers.add_listener(MESSAGE_UPDATES_CHANNEL, {
+        let update_queue = update_queue.clone();
+        move |state, message_id| deliver_message_update(state, update_queue.clone(), message_id)
+    });
     handlers.add_listener(CHANGES_CHANNEL, move |state, changes| {
         deliver_changes(state, update_queue.clone(), changes)
     });
@@ -77,6 +83,34 @@ async fn deliver_changes(
     for (thread_id, sockets) in sockets_by_thread {
         for user_id in sockets.into_iter().map(|socket| socket.user_id) {
             update_queue.send(PendingUpdate { thread_id, user_id })?;
+        }
+    }
+    Ok(())
+}
+
+/// Emits `message:update` as each participant sees the message, and queues `thread:update`.
+async fn deliver_message_update(
+    state: Data<AppState>,
+    update_queue: UnboundedSender<PendingUpdate>,
+    message_id: Uuid,
+) -> anyhow::Result<()> {
+    let rows = sqlx::query!(
+        r#"SELECT thread_id, user_id AS "user_id!",
+               describe_message(user_id, messages) AS "message!: Json<Message>"
+           FROM messages JOIN threads ON threads.id = thread_id,
+               unnest(ARRAY[buyer_id, seller_id]) AS user_id
+           WHERE messages.id = $1 AND can_view_thread(user_id, thread_id)"#,
+        message_id,
+    )
+    .fetch_all(&state.background_pool)
+    .await?;
+    for row in rows {
+        for socket in state.realtime.find_local_sockets(&[row.user_id]) {
+            socket.emit("message:update", &row.message);
+            update_queue.send(PendingUpdate {
+                thread_id: row.thread_id,
+                user_id: row.user_id,
+            })?;
         }
     }
     Ok(())

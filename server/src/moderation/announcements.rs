@@ -122,7 +122,9 @@ fn select_link(target: &Target, action: ModerationAction) -> Option<(TargetType,
         (ReportTargetType::Trade, _) => Some((TargetType::Trade, target.id)),
         (ReportTargetType::Comment, _) => Some((TargetType::Post, target.parent_id?)),
         (ReportTargetType::Message, _) => Some((TargetType::Thread, target.parent_id?)),
-        (ReportTargetType::Review, _) => Some((TargetType::Trade, target.parent_id?)),
+        (ReportTargetType::Review | ReportTargetType::Reply, _) => {
+            Some((TargetType::Trade, target.parent_id?))
+        }
     }
 }
 
@@ -135,6 +137,7 @@ fn get_nouns(target_type: ReportTargetType) -> (&'static str, &'static str) {
         ReportTargetType::User => ("profile", "프로필"),
         ReportTargetType::Message => ("message", "메시지"),
         ReportTargetType::Review => ("review", "후기"),
+        ReportTargetType::Reply => ("reply", "답글"),
         ReportTargetType::Trade => ("trade", "거래"),
     }
 }

@@ -7,7 +7,7 @@ use uuid::Uuid;
 
 use crate::error::{ApiResult, NOT_FOUND};
 
-/// A report on a `trade` is its buyer's dispute.
+/// A `reply` is the reply to a review. A report on a `trade` is its buyer's dispute.
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]
 #[sqlx(type_name = "report_target_type", rename_all = "snake_case")]
@@ -18,6 +18,7 @@ pub enum ReportTargetType {
     User,
     Message,
     Review,
+    Reply,
     Trade,
 }
 
@@ -26,9 +27,9 @@ pub struct Target {
     pub target_type: ReportTargetType,
     pub id: Uuid,
     pub owner_id: Uuid,
-    /// The other party of a message, review or trade.
+    /// The other party of a message, review, reply or trade.
     pub counterpart_id: Option<Uuid>,
-    /// The post of a comment, the thread of a message or trade, or the trade of a review.
+    /// The post of a comment, the thread of a message or trade, or the trade of a review or reply.
     pub parent_id: Option<Uuid>,
 }
 

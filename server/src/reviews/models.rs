@@ -66,7 +66,10 @@ pub struct Review {
 #[derive(Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct ReviewReply {
+    pub id: Uuid,
     pub body: String,
+    /// Hidden by moderation. Only the reviewed member sees such a reply.
+    pub is_hidden: bool,
     pub created_at: DateTime<Utc>,
 }
 

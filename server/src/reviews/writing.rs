@@ -104,7 +104,7 @@ pub async fn insert_reply(
     body: &str,
 ) -> ApiResult<()> {
     let review = sqlx::query!(
-        "SELECT trade_id, from_user_id, to_user_id, reply FROM reviews
+        "SELECT trade_id, from_user_id, to_user_id FROM reviews
          WHERE id = $2 AND can_view_review_row($1, reviews)
          FOR NO KEY UPDATE",
         user_id,
@@ -116,11 +116,18 @@ pub async fn insert_reply(
     if review.to_user_id != user_id {
         return Err(NOT_REVIEW_RECIPIENT);
     }
-    if let Some(stored_body) = review.reply {
+    // A separate statement sees a reply whose transaction the lock waited for.
+    let stored_body = sqlx::query_scalar!(
+        "SELECT body FROM review_replies WHERE review_id = $1",
+        review_id
+    )
+    .fetch_optional(&mut *connection)
+    .await?;
+    if let Some(stored_body) = stored_body {
         return (stored_body == body).then_some(()).ok_or(ALREADY_REPLIED);
     }
     sqlx::query!(
-        "UPDATE reviews SET reply = $2, replied_at = now() WHERE id = $1",
+        "INSERT INTO review_replies (review_id, body) VALUES ($1, $2)",
         review_id,
         body,
     )

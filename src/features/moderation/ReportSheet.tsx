@@ -32,6 +32,7 @@ const REASONS: Record<ReportTarget['targetType'], ReportReason[]> = {
   user: ['scam', 'abuse', 'spam', 'counterfeit', 'other'],
   message: ['scam', 'abuse', 'spam', 'counterfeit', 'other'],
   review: ['abuse', 'spam', 'other'],
+  reply: ['abuse', 'spam', 'other'],
 };
 
 const schema = z.object({

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Review } from '@/api/generated/types.gen';
-import { showActionMenu } from '@/components/ui/ActionMenu';
+import type { Review, ReviewReply } from '@/api/generated/types.gen';
+import { showActionMenu, type MenuAction } from '@/components/ui/ActionMenu';
 import { Avatar } from '@/components/ui/Avatar';
 import { IconButton } from '@/components/ui/IconButton';
 import { Pressable } from '@/components/ui/Pressable';
@@ -46,16 +46,7 @@ export function ReviewItem({
     <View style={styles.review}>
       <View style={styles.headerRow}>
         <ReviewHeader review={review} />
-        {actions.length > 0 && (
-          <IconButton
-            icon={Ellipsis}
-            label={t('options')}
-            size="small"
-            tone="secondary"
-            onPress={() => showActionMenu({ actions })}
-            style={styles.menuButton}
-          />
-        )}
+        <MenuButton label={t('options')} actions={actions} />
       </View>
       {comment !== null && <Text selectable>{comment}</Text>}
       {showsListingTitle && listingTitle !== null && (
@@ -64,16 +55,7 @@ export function ReviewItem({
         </Text>
       )}
       {review.isHidden && <HiddenBanner targetType="review" targetId={review.id} />}
-      {reply && (
-        <View style={styles.reply}>
-          <Text variant="captionStrong" tone="secondary">
-            {t(`reply.toAuthorRole.${review.authorRole}`)}
-          </Text>
-          <Text variant="label" selectable>
-            {reply.body}
-          </Text>
-        </View>
-      )}
+      {reply && <ReplyCard review={review} reply={reply} />}
       {canReply && (
         <TextLink
           label={t('reply.action')}
@@ -83,6 +65,54 @@ export function ReviewItem({
         />
       )}
     </View>
+  );
+}
+
+function ReplyCard({ review, reply }: { review: Review; reply: ReviewReply }): ReactElement {
+  const { t } = useTranslation('reviews');
+  const styles = useStyles();
+  const actions = useReportActions({
+    targetType: 'reply',
+    targetId: reply.id,
+    ownerId: review.toUserId,
+  });
+  return (
+    <>
+      <View style={styles.reply}>
+        <View style={styles.replyText}>
+          <Text variant="captionStrong" tone="secondary">
+            {t(`reply.toAuthorRole.${review.authorRole}`)}
+          </Text>
+          <Text variant="label" selectable>
+            {reply.body}
+          </Text>
+        </View>
+        <View style={styles.replyMenu}>
+          <MenuButton label={t('reply.options')} actions={actions} />
+        </View>
+      </View>
+      {reply.isHidden && <HiddenBanner targetType="reply" targetId={reply.id} />}
+    </>
+  );
+}
+
+interface MenuButtonProps {
+  label: string;
+  actions: MenuAction[];
+}
+
+function MenuButton({ label, actions }: MenuButtonProps): ReactElement | null {
+  const styles = useStyles();
+  if (actions.length === 0) return null;
+  return (
+    <IconButton
+      icon={Ellipsis}
+      label={label}
+      size="small"
+      tone="secondary"
+      onPress={() => showActionMenu({ actions })}
+      style={styles.menuButton}
+    />
   );
 }
 
@@ -130,10 +160,12 @@ const useStyles = createStyles(({ colors }) => ({
   labels: { flex: 1 },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   reply: {
-    gap: spacing.xxs,
+    flexDirection: 'row',
     padding: spacing.md,
     borderRadius: radii.input,
     backgroundColor: colors.surfaceMuted,
   },
+  replyText: { flex: 1, gap: spacing.xxs },
+  replyMenu: { marginTop: -spacing.md },
   replyLink: { alignSelf: 'flex-start', alignItems: 'flex-start', marginVertical: -10 },
 }));

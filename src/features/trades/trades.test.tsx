@@ -6,7 +6,7 @@ import { buildAccount } from '@test/builders/account';
 import { buildThread } from '@test/builders/chat';
 import { buildListing } from '@test/builders/listing';
 import { buildNotification } from '@test/builders/notification';
-import { buildReview, buildTrade } from '@test/builders/trade';
+import { buildReview, buildReviewReply, buildTrade } from '@test/builders/trade';
 import { handleChatEvents } from '@test/chatServer';
 import { advanceTime, pressButton, renderApp } from '@test/renderApp';
 import { fireEvent, screen } from '@testing-library/react-native';
@@ -190,7 +190,7 @@ describe('the reviews screen', () => {
         toUserId: 'jun',
         rating: 5,
         comment: 'Perfect.',
-        reply: { body: 'Thanks!', createdAt: '2026-01-02T00:00:00Z' },
+        reply: buildReviewReply({ body: 'Thanks!' }),
       }),
       buildReview({ toUserId: 'jun', rating: 2, comment: 'Arrived late.', author: null }),
     ];

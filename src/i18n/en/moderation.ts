@@ -15,6 +15,7 @@ export const moderation = {
       user: 'Report member',
       message: 'Report message',
       review: 'Report review',
+      reply: 'Report reply',
     },
     anonymity: 'We never say who sent a report.',
     chatDisclosure:
@@ -34,6 +35,7 @@ export const moderation = {
       user: 'Your profile is hidden, with your posts, comments and listings.',
       message: 'This message is hidden. Only you can see it.',
       review: 'This review is hidden. Its rating still counts.',
+      reply: 'This reply is hidden. Only you can see it.',
     },
     unknownReason: 'It may break the community rules.',
     automaticReason: 'Several members reported it ({{reason}}). A moderator will review it.',

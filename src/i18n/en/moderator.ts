@@ -9,6 +9,7 @@ export const moderator = {
     user: 'Profile',
     message: 'Message',
     review: 'Review',
+    reply: 'Review reply',
     trade: 'Trade',
   },
   statuses: { auto_hidden: 'Auto-hidden', hidden: 'Hidden', voided: 'Voided', deleted: 'Deleted' },
@@ -37,6 +38,7 @@ export const moderator = {
       user: 'Reported member',
       message: 'Reported message',
       review: 'Reported review',
+      reply: 'Reported reply',
       trade: 'Disputed trade',
     },
     allActions: 'All actions',
@@ -47,6 +49,7 @@ export const moderator = {
     context: {
       post: { title: 'On this post', author: 'Post’s author' },
       reply: { title: 'Reply', author: 'Reviewed member' },
+      review: { title: 'In reply to this review', author: 'Review’s author' },
       chat: { title: 'Earlier in the chat', author: 'Other member' },
     },
     restriction: {

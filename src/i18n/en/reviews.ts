@@ -66,6 +66,7 @@ export const reviews = {
     label: 'Your reply',
     submit: 'Send reply',
     sent: 'Reply sent',
+    options: 'Reply options',
     toAuthorRole: { buyer: 'Seller’s reply', seller: 'Buyer’s reply' },
   },
 } as const;

@@ -17,6 +17,7 @@ export const moderation: Translation<'moderation'> = {
       user: '회원 신고',
       message: '메시지 신고',
       review: '후기 신고',
+      reply: '답글 신고',
     },
     anonymity: '누가 신고했는지는 알리지 않아요.',
     chatDisclosure:
@@ -36,6 +37,7 @@ export const moderation: Translation<'moderation'> = {
       user: '프로필과 게시물, 댓글, 판매글이 숨김 처리됐어요',
       message: '숨김 처리되어 나에게만 보이는 메시지예요',
       review: '숨김 처리된 후기예요. 별점은 그대로 반영돼요',
+      reply: '숨김 처리되어 나에게만 보이는 답글이에요',
     },
     unknownReason: '운영 정책에 어긋날 수 있어요.',
     automaticReason: '신고가 여러 건 접수됐어요({{reason}}). 운영자가 곧 검토할게요.',

@@ -11,6 +11,7 @@ export const moderator: Translation<'moderator'> = {
     user: '프로필',
     message: '메시지',
     review: '후기',
+    reply: '후기 답글',
     trade: '거래',
   },
   statuses: { auto_hidden: '자동 숨김', hidden: '숨김', voided: '무효', deleted: '삭제됨' },
@@ -39,6 +40,7 @@ export const moderator: Translation<'moderator'> = {
       user: '신고된 회원',
       message: '신고된 메시지',
       review: '신고된 후기',
+      reply: '신고된 답글',
       trade: '분쟁 거래',
     },
     allActions: '모든 조치',
@@ -49,6 +51,7 @@ export const moderator: Translation<'moderator'> = {
     context: {
       post: { title: '댓글이 달린 게시물', author: '게시물 작성자' },
       reply: { title: '답글', author: '후기를 받은 회원' },
+      review: { title: '답글이 달린 후기', author: '후기 작성자' },
       chat: { title: '이전 대화', author: '상대 회원' },
     },
     restriction: {

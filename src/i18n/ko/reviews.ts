@@ -68,6 +68,7 @@ export const reviews: Translation<'reviews'> = {
     label: '답글',
     submit: '답글 보내기',
     sent: '답글을 보냈어요',
+    options: '답글 메뉴',
     toAuthorRole: { buyer: '판매자 답글', seller: '구매자 답글' },
   },
 };

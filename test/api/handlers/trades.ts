@@ -1,6 +1,11 @@
 import type { Review, Trade } from '@/api/generated/types.gen';
 
-import { buildPriceHistory, buildReview, buildTrustProfile } from '../../builders/trade';
+import {
+  buildPriceHistory,
+  buildReview,
+  buildReviewReply,
+  buildTrustProfile,
+} from '../../builders/trade';
 import { paginate } from '../paginate';
 import type { Handlers } from '../server';
 import { defineState } from '../state';
@@ -22,9 +27,7 @@ export const handlers: Handlers = {
   getPriceHistory: () => tradeState.priceHistory,
   createReview: ({ body }) => buildReview(body),
   replyToReview: ({ path, body }) =>
-    Object.assign(findById(tradeState.reviews, path.id), {
-      reply: { ...body, createdAt: new Date().toISOString() },
-    }),
+    Object.assign(findById(tradeState.reviews, path.id), { reply: buildReviewReply(body) }),
   listUserReviews: ({ path, query }) => {
     const { reviews } = tradeState;
     return {

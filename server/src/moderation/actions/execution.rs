@@ -35,7 +35,7 @@ pub async fn execute_action(
         return Err(ACTION_UNAVAILABLE);
     }
     apply_action(connection, &target, case.has_auto_hide(), request).await?;
-    if let Some(state) = get_report_outcome(request.action) {
+    if let Some(state) = get_report_outcome(request.action, target.target_type) {
         close_reports(connection, target.id, state).await?;
     }
     let entry = NewAuditEntry {
@@ -93,8 +93,13 @@ async fn resolve_auto_hide(
 }
 
 /// Returns the state that `action` gives the target's open reports, or `None` if they stay open.
-fn get_report_outcome(action: ModerationAction) -> Option<ReportState> {
+fn get_report_outcome(
+    action: ModerationAction,
+    target_type: ReportTargetType,
+) -> Option<ReportState> {
     match action {
+        // A suspension does not decide whether the trade stands.
+        ModerationAction::Suspend if target_type == ReportTargetType::Trade => None,
         ModerationAction::Hide | ModerationAction::Suspend | ModerationAction::Void => {
             Some(ReportState::Actioned)
         }

@@ -54,7 +54,8 @@ pub struct ReportedContent {
     pub price_krw: Option<i32>,
     pub rating: Option<i32>,
     pub images: Vec<Image>,
-    /// A comment's post, a review's reply, or the messages before a message or a dispute.
+    /// A comment's post, a review's reply, a reply's review, or the messages before a message or
+    /// a dispute.
     pub context: Vec<ContextLine>,
 }
 
@@ -120,7 +121,7 @@ impl CaseSummary {
             .restrictions
             .iter()
             .any(Restriction::has_rejectable_appeal);
-        let is_owner_active = self.owner.is_some() && !self.is_owner_suspended;
+        let has_owner = self.owner.is_some();
         [
             (
                 ModerationAction::Hide,
@@ -130,8 +131,14 @@ impl CaseSummary {
             (ModerationAction::RejectAppeal, has_appeal),
             (ModerationAction::Dismiss, has_reports),
             (ModerationAction::Restore, is_hidden),
-            (ModerationAction::Suspend, is_owner_active),
-            (ModerationAction::Reinstate, self.is_owner_suspended),
+            (
+                ModerationAction::Suspend,
+                has_owner && !self.is_owner_suspended,
+            ),
+            (
+                ModerationAction::Reinstate,
+                has_owner && self.is_owner_suspended,
+            ),
         ]
         .into_iter()
         .filter_map(|(action, applies)| (applies && !self.is_own_case).then_some(action))

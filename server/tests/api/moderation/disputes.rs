@@ -114,3 +114,47 @@ async fn the_buyer_learns_of_a_dismissal() {
         "A moderator reviewed the dispute, and your trade stands: See the rules"
     );
 }
+
+#[tokio::test]
+async fn suspending_the_seller_leaves_the_dispute_in_the_queue() {
+    let fixture = Fixture::spawn().await;
+    let (_, trade_id) = create_trade(&fixture).await;
+    fixture.member.create_report("trade", trade_id).await;
+
+    fixture
+        .moderator
+        .take_action("trade", trade_id, "suspend")
+        .await;
+
+    assert_eq!(
+        collect_strings(&fixture.moderator.list_queue().await, "targetType"),
+        ["trade"]
+    );
+    assert_eq!(
+        fixture.moderator.get_case(trade_id).await["availableActions"],
+        json!(["void", "dismiss", "reinstate"])
+    );
+}
+
+#[tokio::test]
+async fn voiding_the_trade_of_a_suspended_seller_notifies_the_buyer() {
+    let fixture = Fixture::spawn().await;
+    let (_, trade_id) = create_trade(&fixture).await;
+    fixture.member.create_report("trade", trade_id).await;
+    fixture
+        .moderator
+        .take_action("trade", trade_id, "suspend")
+        .await;
+
+    fixture
+        .moderator
+        .take_action("trade", trade_id, "void")
+        .await;
+
+    let bodies = fixture.member.list_notification_bodies().await;
+    let expected_body = "A moderator upheld the dispute of your trade: See the rules";
+    assert!(
+        bodies.iter().any(|body| body == expected_body),
+        "{bodies:?}"
+    );
+}

@@ -103,3 +103,16 @@ async fn concurrent_suspensions_keep_the_last_admin() {
     responses[0].expect_status(201);
     responses[1].expect_error(409, "last_admin");
 }
+
+#[tokio::test]
+async fn a_deleted_account_cannot_be_reinstated() {
+    let fixture = Fixture::spawn().await;
+    fixture.moderate_owner("suspend").await;
+    fixture.owner.delete("/me").await.expect_status(204);
+
+    fixture
+        .moderator
+        .post_action("user", fixture.owner.id, "reinstate")
+        .await
+        .expect_error(409, "action_unavailable");
+}

@@ -283,3 +283,18 @@ async fn the_job_resumes_after_a_restart() {
     .await;
     assert_eq!(app.count_rows("listing_alerts").await, 1);
 }
+
+#[tokio::test]
+async fn only_the_replies_that_the_account_wrote_are_erased() {
+    let (app, seller, buyer) = spawn_app_with_members().await;
+    let listing = seller.sell_to(&buyer).await;
+    for (author, recipient, body) in [(&buyer, &seller, "Enjoy it"), (&seller, &buyer, "Love it")] {
+        let review = author.create_review(&listing, 5).await;
+        recipient.post_reply(&review, body).await.expect_status(200);
+    }
+
+    app.delete_account(&buyer).await;
+
+    assert_eq!(find_tables(&app, "Love it").await, NO_TABLES);
+    assert_eq!(find_tables(&app, "Enjoy it").await, ["review_replies"]);
+}

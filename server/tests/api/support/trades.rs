@@ -44,6 +44,11 @@ impl TestUser {
         self.post_review(listing, rating).await.expect_status(201)
     }
 
+    pub fn post_reply(&self, review: &Value, body: &str) -> TestRequest {
+        let path = format!("/reviews/{}/reply", review.get_id());
+        self.post(path, json!({ "body": body }))
+    }
+
     pub async fn get_review_page(&self, user: &TestUser) -> Value {
         self.get(format_reviews_path(user)).await.expect_status(200)
     }

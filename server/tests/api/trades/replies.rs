@@ -1,19 +1,14 @@
 use super::{Parties, list_trade_notifications, sort_statuses};
 use crate::support::*;
 
-fn post_reply(user: &TestUser, review: &Value, body: &str) -> TestRequest {
-    user.post(
-        format!("/reviews/{}/reply", review.get_id()),
-        json!({ "body": body }),
-    )
-}
-
 #[tokio::test]
 async fn a_reply_is_public() {
     let parties = Parties::spawn().await;
     let review = parties.rate_seller(3).await;
 
-    post_reply(&parties.seller, &review, "Sorry I was late.")
+    parties
+        .seller
+        .post_reply(&review, "Sorry I was late.")
         .await
         .expect_status(200);
 
@@ -26,7 +21,7 @@ async fn accepts_one_of_two_different_replies() {
     let parties = Parties::spawn().await;
     let review = parties.rate_seller(3).await;
 
-    let requests = ["Sorry.", "Thanks."].map(|body| post_reply(&parties.seller, &review, body));
+    let requests = ["Sorry.", "Thanks."].map(|body| parties.seller.post_reply(&review, body));
 
     assert_eq!(
         sort_statuses(&send_concurrently(requests).await),
@@ -39,7 +34,7 @@ async fn repeating_a_reply_succeeds() {
     let parties = Parties::spawn().await;
     let review = parties.rate_seller(3).await;
 
-    let requests = ["Sorry.", "Sorry."].map(|body| post_reply(&parties.seller, &review, body));
+    let requests = ["Sorry.", "Sorry."].map(|body| parties.seller.post_reply(&review, body));
 
     assert_eq!(
         sort_statuses(&send_concurrently(requests).await),
@@ -53,7 +48,7 @@ async fn only_the_reviewed_member_can_reply() {
     let review = parties.rate_seller(3).await;
 
     for user in [&parties.buyer, &parties.outsider] {
-        post_reply(user, &review, "Agreed.")
+        user.post_reply(&review, "Agreed.")
             .await
             .expect_error(403, "not_review_recipient");
     }
@@ -64,7 +59,7 @@ async fn refuses_a_blank_reply() {
     let parties = Parties::spawn().await;
     let review = parties.rate_seller(3).await;
 
-    let response = post_reply(&parties.seller, &review, " ").await;
+    let response = parties.seller.post_reply(&review, " ").await;
 
     assert_eq!(
         response.expect_field_error("body"),
@@ -77,7 +72,9 @@ async fn notifies_the_author_of_the_review() {
     let parties = Parties::spawn().await;
     let review = parties.rate_seller(3).await;
 
-    post_reply(&parties.seller, &review, "Sorry.")
+    parties
+        .seller
+        .post_reply(&review, "Sorry.")
         .await
         .expect_status(200);
 

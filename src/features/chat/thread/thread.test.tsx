@@ -69,6 +69,20 @@ describe('receiving', () => {
     expect(listShownTexts()).toEqual(['#1', '#2', '#3']);
   });
 
+  test('hiding removes the text of a loaded message and of a live message', async () => {
+    const loadedMessage = storeText('#1');
+    await renderThread();
+    const liveMessage = storeText('#2');
+    await replayEvents([liveMessage, storeText('#3')]);
+
+    for (const message of [loadedMessage, liveMessage]) {
+      socketServer.emit('message:update', { ...message, text: null, isHidden: true });
+    }
+    await advanceTime(0);
+
+    expect(listShownTexts()).toEqual(['#3']);
+  });
+
   test('a gap fetches the messages after the last contiguous sequence', async () => {
     await renderThread();
     await replayEvents([storeText('#1')]);

@@ -33,8 +33,6 @@ export function selectMainActions(moderationCase: ModerationCase): ModerationAct
 
 function listDecisions(moderationCase: ModerationCase): ModerationAction[] {
   if (moderationCase.openReportCount > 0) return ['dismiss', 'hide', 'void'];
-  // Suspending the seller closes a dispute before its trade is voided.
-  if (moderationCase.targetType === 'trade' && moderationCase.isOwnerSuspended) return ['void'];
   const restriction = findAppealedRestriction(moderationCase);
   if (!restriction) return [];
   return ['reject_appeal', restriction.kind === 'suspended' ? 'reinstate' : 'restore'];

@@ -9,9 +9,10 @@ import { createStyles } from '@/theme/createStyles';
 import { radii, spacing } from '@/theme/tokens';
 
 /** Each value is a key of the `case.context` strings. */
-const CONTEXT_NAMES: Partial<Record<ReportTargetType, 'post' | 'reply' | 'chat'>> = {
+const CONTEXT_NAMES: Partial<Record<ReportTargetType, 'post' | 'reply' | 'review' | 'chat'>> = {
   comment: 'post',
   review: 'reply',
+  reply: 'review',
   message: 'chat',
   trade: 'chat',
 };

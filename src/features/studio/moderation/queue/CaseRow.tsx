@@ -1,6 +1,7 @@
 import Handshake from 'lucide-react-native/icons/handshake';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Reply from 'lucide-react-native/icons/reply';
 import Shirt from 'lucide-react-native/icons/shirt';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Star from 'lucide-react-native/icons/star';
@@ -30,6 +31,7 @@ const TARGET_ICONS: Record<ReportTargetType, IconComponent> = {
   user: UserRound,
   message: MessageCircle,
   review: Star,
+  reply: Reply,
   trade: Handshake,
 };
 
