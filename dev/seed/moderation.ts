@@ -83,6 +83,11 @@ async function seedDisputedTrade(context: SeedContext): Promise<void> {
     title: 'Ink High, worn twice',
     priceKrw: 185_000,
   });
+  // An older `created_at` keeps this sold listing out of the Market's first rows.
+  await context.stack.database.query(
+    "UPDATE listings SET created_at = created_at - interval '4 days' WHERE id = $1",
+    [listingId],
+  );
   const { data: thread } = await createThread({ client: buyer.client, body: { listingId } });
   await sendText(buyer, thread.id, 'Would you take 160,000?');
   await sendText(seller, thread.id, 'No. Full price, today only.');

@@ -69,6 +69,15 @@ test.each([
 );
 
 test.each([
+  ['en', 'Dec 19 – 23, 2026'],
+  ['ko', '2026년 12월 19일 – 23일'],
+] as const)('states the year of a date range in another year once in %s', (language, expected) => {
+  const [start, end] = ['2026-12-19T03:00:00Z', '2026-12-23T03:00:00Z'];
+
+  expect(formatDateRange(start, end, language, NOW)).toBe(expected);
+});
+
+test.each([
   ['2027-01-10T09:00:00Z', 'Jan 10, 12:00 – 18:00 KST'],
   ['2027-01-13T14:59:00Z', 'Jan 10 – Jan 13, 23:59 KST'],
 ])('shows the end time of a period ending %s', (end, expected) => {

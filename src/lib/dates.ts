@@ -18,9 +18,14 @@ export const koreaTimeZone = tz(KOREA_TIME_ZONE);
 const IN_KOREA = { in: koreaTimeZone };
 
 const DATE_PATTERNS = {
-  en: { day: 'd', monthDay: 'MMM d', full: 'MMM d, yyyy' },
-  ko: { day: 'd일', monthDay: 'M월 d일', full: 'yyyy년 M월 d일' },
+  en: { monthDay: 'MMM d', full: 'MMM d, yyyy' },
+  ko: { monthDay: 'M월 d일', full: 'yyyy년 M월 d일' },
 };
+
+const SAME_MONTH_RANGE_PATTERNS = {
+  en: { currentYear: ['MMM d', 'd'], otherYear: ['MMM d', 'd, yyyy'] },
+  ko: { currentYear: ['M월 d일', 'd일'], otherYear: ['yyyy년 M월 d일', 'd일'] },
+} as const;
 
 const TIME_SEPARATORS = { en: ', ', ko: ' ' };
 
@@ -73,11 +78,10 @@ export function formatDateRange(
 ): string {
   const startText = formatDate(start, language, now);
   if (countKoreaDays(start, end) === 0) return startText;
-  const canOmitMonth = isSameMonth(start, end, IN_KOREA) && isSameYear(start, now, IN_KOREA);
-  const endText = canOmitMonth
-    ? format(end, DATE_PATTERNS[language].day, IN_KOREA)
-    : formatDate(end, language, now);
-  return `${startText} – ${endText}`;
+  if (!isSameMonth(start, end, IN_KOREA)) return `${startText} – ${formatDate(end, language, now)}`;
+  const { currentYear, otherYear } = SAME_MONTH_RANGE_PATTERNS[language];
+  const [startPattern, endPattern] = isSameYear(start, now, IN_KOREA) ? currentYear : otherYear;
+  return `${format(start, startPattern, IN_KOREA)} – ${format(end, endPattern, IN_KOREA)}`;
 }
 
 /** `Jan 8 – Jan 13, 23:59 KST`, or `Jan 8, 10:00 – 18:00 KST` within one day. */

@@ -12,12 +12,18 @@ import { maxFontScales } from '@/theme/typography';
 /** The distance kept between the left edge and the selected tab when the tabs scroll. */
 const SCROLL_MARGIN = 96;
 
+interface TabsProps<Value> extends SelectionProps<Value> {
+  /** Adds the side gutters, for tabs placed directly under a screen's header. */
+  hasGutters?: boolean;
+}
+
 /** Underline tabs. They share the parent's width, and scroll when their labels do not fit. */
 export function Tabs<Value extends string>({
   options,
   value,
   onChange,
-}: SelectionProps<Value>): ReactElement {
+  hasGutters = false,
+}: TabsProps<Value>): ReactElement {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
@@ -36,7 +42,7 @@ export function Tabs<Value extends string>({
       alwaysBounceHorizontal={false}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.scrollView}
+      style={[styles.scrollView, hasGutters && styles.gutters]}
       contentContainerStyle={styles.content}
     >
       <View style={styles.underline} />
@@ -71,6 +77,7 @@ export function Tabs<Value extends string>({
 
 const useStyles = createStyles(({ colors }) => ({
   scrollView: { flexGrow: 0, flexShrink: 0 },
+  gutters: { marginHorizontal: spacing.gutter },
   content: { flexGrow: 1 },
   tab: {
     flexGrow: 1,

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Collab } from '@/api/generated/types.gen';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';
 import { ArticleRow } from '@/features/articles/ArticleRow';
 import { useArticleList } from '@/features/articles/queries';
+import { spacing } from '@/theme/tokens';
 
 /** The articles that link or embed a collab. */
 export function CollabArticlesSection({ collab }: { collab: Collab }): ReactElement | null {
@@ -15,7 +16,7 @@ export function CollabArticlesSection({ collab }: { collab: Collab }): ReactElem
   if (items.length === 0) return null;
   return (
     <Section title={t('featuredIn')}>
-      <View>
+      <View style={styles.rows}>
         {items.map((article) => (
           <ArticleRow key={article.id} article={article} />
         ))}
@@ -26,3 +27,7 @@ export function CollabArticlesSection({ collab }: { collab: Collab }): ReactElem
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  rows: { marginVertical: -spacing.sm },
+});

@@ -22,7 +22,7 @@ export function BlocksScreen(): ReactElement {
   const options = TAB_NAMES.map((value) => ({ value, label: t(`${value}.tab`) }));
   return (
     <Screen title={t('title')}>
-      <Tabs options={options} value={tabName} onChange={setTabName} />
+      <Tabs options={options} value={tabName} onChange={setTabName} hasGutters />
       {tabName === 'blocked' ? <BlockList /> : <ChatPartnerList />}
     </Screen>
   );

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Bell from 'lucide-react-native/icons/bell';
 import BellRing from 'lucide-react-native/icons/bell-ring';
-import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -26,11 +25,7 @@ export function useCollabFooter(collab: Collab): ReactElement | null {
   const eventLabel = useCollabEventLabel(currentEvent);
   const mainButton =
     currentEvent && eventLabel ? (
-      <Button
-        label={eventLabel}
-        icon={Ticket}
-        onPress={() => router.push(`/events/${currentEvent.id}`)}
-      />
+      <Button label={eventLabel} onPress={() => router.push(`/events/${currentEvent.id}`)} />
     ) : (
       shopUrl !== null && <ShopButton url={shopUrl} />
     );

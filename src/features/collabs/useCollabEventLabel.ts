@@ -5,7 +5,7 @@ import { useServerTimeSelector } from '@/api/serverClock';
 import { useFormat } from '@/i18n/useFormat';
 import { formatDday } from '@/lib/dates';
 
-/** `Raffle opens Jan 14`, then `Raffle D-3`. Null without an event and once it has ended. */
+/** `Raffle Jan 14` until it opens, then `Raffle D-3`. Null without an event and once it has ended. */
 export function useCollabEventLabel(event: CollabEvent | null): string | null {
   const { t } = useTranslation('events');
   const { formatDate } = useFormat();

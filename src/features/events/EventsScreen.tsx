@@ -50,13 +50,12 @@ export function EventsScreen(): ReactElement {
         />
       }
     >
-      <View style={styles.tabs}>
-        <Tabs
-          options={LIST_STATES.map((value) => ({ value, label: formatTabLabel(value) }))}
-          value={state}
-          onChange={setState}
-        />
-      </View>
+      <Tabs
+        options={LIST_STATES.map((value) => ({ value, label: formatTabLabel(value) }))}
+        value={state}
+        onChange={setState}
+        hasGutters
+      />
       <PaginatedList
         key={state}
         list={list}
@@ -87,7 +86,6 @@ export function EventsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tabs: { paddingHorizontal: spacing.gutter },
   listTop: { height: spacing.sm },
   featured: { paddingVertical: spacing.sm },
 });

@@ -170,7 +170,7 @@ test('the bottom button of a collab opens its event', async () => {
 });
 
 test.each([
-  ['2027-02-26T03:00:00Z', 'Raffle opens Feb 27'],
+  ['2027-02-26T03:00:00Z', 'Raffle Feb 27'],
   ['2027-03-01T03:00:00Z', 'Raffle D-1'],
 ])('at %s a collab card has the badge "%s"', async (serverTime, expected) => {
   catalogState.collabs = [buildCollab({ currentEvent: { id: 'raffle', ...SCHEDULE } })];

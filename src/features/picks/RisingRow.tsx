@@ -42,7 +42,7 @@ export function RisingRow({ item: { collab, score }, rank }: RisingRowProps): Re
         <Text variant="bodyStrong" numberOfLines={2}>
           {collab.title}
         </Text>
-        <Text variant="label" tone="secondary">
+        <Text variant="label" tone="secondary" numberOfLines={1}>
           {formatPartnerNames(collab)}
         </Text>
         <View style={styles.figures}>
@@ -59,7 +59,7 @@ export function RisingRow({ item: { collab, score }, rank }: RisingRowProps): Re
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
   rank: { minWidth: 28 },
-  labels: { flex: 1 },
+  labels: { flex: 1, gap: spacing.xxs },
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',

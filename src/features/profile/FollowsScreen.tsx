@@ -2,7 +2,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { PaginatedList } from '@/components/PaginatedList';
 import { Screen } from '@/components/ui/Screen';
@@ -13,7 +12,6 @@ import { FollowableBrandRow } from '@/features/brands/BrandRow';
 import { useFollowedBrandList } from '@/features/brands/queries';
 import { UserRow } from '@/features/follows/UserRow';
 import { useFollowedUserList, useFollowerList, useProfileQuery } from '@/features/profile/queries';
-import { spacing } from '@/theme/tokens';
 
 const TABS = [
   { name: 'followers', List: FollowerList, emptyActionPath: '/posts/new' },
@@ -40,13 +38,12 @@ export function FollowsScreen(): ReactElement {
 
   return (
     <Screen title={profile?.nickname}>
-      <View style={styles.tabs}>
-        <Tabs
-          options={TABS.map((item) => ({ value: item.name, label: t(`follows.${item.name}`) }))}
-          value={name}
-          onChange={(value) => router.setParams({ tab: value })}
-        />
-      </View>
+      <Tabs
+        options={TABS.map((item) => ({ value: item.name, label: t(`follows.${item.name}`) }))}
+        value={name}
+        onChange={(value) => router.setParams({ tab: value })}
+        hasGutters
+      />
       <List
         userId={id}
         empty={
@@ -77,7 +74,3 @@ function FollowedBrandList({ userId, empty }: FollowListProps): ReactElement {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  tabs: { paddingHorizontal: spacing.gutter },
-});

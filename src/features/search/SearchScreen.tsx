@@ -1,7 +1,7 @@
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
@@ -17,7 +17,6 @@ import { SearchSuggestions } from '@/features/search/SearchSuggestions';
 import { useIsTyping } from '@/features/search/useIsTyping';
 import { useRecentSearches } from '@/features/search/useRecentSearches';
 import { useSearchText } from '@/lib/useSearchText';
-import { spacing } from '@/theme/tokens';
 
 const TABS = [
   { name: 'collabs', Results: CollabResults },
@@ -64,20 +63,15 @@ export function SearchScreen(): ReactElement {
         <SearchSuggestions onSelect={selectSuggestion} />
       ) : (
         <>
-          <View style={styles.tabs}>
-            <Tabs
-              options={TABS.map((item) => ({ value: item.name, label: t(`tabs.${item.name}`) }))}
-              value={name}
-              onChange={(value) => router.setParams({ tab: value })}
-            />
-          </View>
+          <Tabs
+            options={TABS.map((item) => ({ value: item.name, label: t(`tabs.${item.name}`) }))}
+            value={name}
+            onChange={(value) => router.setParams({ tab: value })}
+            hasGutters
+          />
           <Results query={searchQuery} isTyping={isTyping} />
         </>
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  tabs: { paddingHorizontal: spacing.gutter },
-});

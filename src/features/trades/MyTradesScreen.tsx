@@ -40,6 +40,7 @@ export function MyTradesScreen(): ReactElement {
         options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
         value={tab}
         onChange={setTab}
+        hasGutters
       />
       <PaginatedList
         key={tab}

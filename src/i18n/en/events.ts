@@ -37,7 +37,7 @@ export const events = {
   },
   collab: {
     open: 'Raffle {{dday}}',
-    upcoming: 'Raffle opens {{date}}',
+    upcoming: 'Raffle {{date}}',
     showMore: 'Show more events',
   },
   countdown: {

@@ -9,10 +9,13 @@ export const discover: Translation<'discover'> = {
   suggestions: '추천 회원',
   brands: '브랜드와 크리에이터',
   reasons: {
-    collab: { single: '나처럼 {{name}} 착용', several: '나처럼 {{name}} 외 {{otherCount}}개 착용' },
+    collab: {
+      single: '같은 아이템: {{name}}',
+      several: '같은 아이템: {{name}} 외 {{otherCount}}개',
+    },
     brand: {
-      single: '나처럼 {{name}} 팔로우',
-      several: '나처럼 {{name}} 외 {{otherCount}}곳 팔로우',
+      single: '{{name}} 함께 팔로우',
+      several: '{{name}} 외 {{otherCount}}곳 함께 팔로우',
     },
     recentPost: '최근 스타일을 올렸어요',
   },

@@ -39,7 +39,7 @@ export const events: Translation<'events'> = {
   },
   collab: {
     open: '래플 {{dday}}',
-    upcoming: '{{date}} 래플 오픈',
+    upcoming: '{{date}} 래플',
     showMore: '이벤트 더 보기',
   },
   countdown: {
@@ -104,7 +104,7 @@ export const events: Translation<'events'> = {
     withdrawn: '응모를 취소했어요',
   },
   result: {
-    headlines: { won: '당첨됐어요!', lost: '아쉽게도 미당첨' },
+    headlines: { won: '당첨됐어요!', lost: '당첨되지 않았어요' },
     promoted: '내 차례가 되어 추가 당첨됐어요',
     excluded: '당첨자를 정할 때 계정이 이용 제한 상태여서 제외됐어요.',
     rankTitle: '{{total, number}}명 중 {{rank, number}}번째예요',
@@ -166,8 +166,8 @@ export const events: Translation<'events'> = {
     trackingNumber: '운송장 번호',
     copyTrackingNumber: '운송장 번호 복사',
     next: {
-      claim: '{{date}}까지 수령 신청',
-      pickup: '{{date}}까지 방문 수령',
+      claim: '{{date}}까지 신청',
+      pickup: '{{date}}까지 방문',
       delivery: '{{date}}까지 결제',
       preparing: '발송 준비 중이에요',
     },

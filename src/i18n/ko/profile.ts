@@ -13,7 +13,7 @@ export const profile: Translation<'profile'> = {
   myTabs: { posts: '내 게시물', liked: '좋아요', listings: '판매', entries: '응모' },
   follows: { followers: '팔로워', following: '팔로잉', brands: '브랜드' },
   edit: {
-    title: '프로필 편집',
+    title: '프로필 수정',
     bio: '소개',
     bioPlaceholder: '즐겨 입는 옷이나 모으는 아이템을 알려 주세요',
     saved: '프로필을 저장했어요',

@@ -39,7 +39,7 @@ export function MyListingsScreen(): ReactElement {
       title={t('selling.title')}
       actions={<Button label={t('sell')} icon={Plus} size="small" onPress={openNewListing} />}
     >
-      <Tabs options={tabs} value={status} onChange={setStatus} />
+      <Tabs options={tabs} value={status} onChange={setStatus} hasGutters />
       {list.query.isPlaceholderData ? (
         <ScreenScroll>
           <SkeletonRows rowCount={6} />

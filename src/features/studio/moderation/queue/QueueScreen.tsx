@@ -1,7 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { PaginatedList } from '@/components/PaginatedList';
 import { Screen } from '@/components/ui/Screen';
@@ -15,7 +14,6 @@ import {
 import { CASE_IMAGE_SIZE, CaseRow } from '@/features/studio/moderation/queue/CaseRow';
 import { EmptyQueueView } from '@/features/studio/moderation/queue/EmptyQueueView';
 import { formatNumber } from '@/lib/numbers';
-import { spacing } from '@/theme/tokens';
 
 export function QueueScreen(): ReactElement {
   const { t } = useTranslation('moderator', { keyPrefix: 'queue' });
@@ -35,9 +33,12 @@ export function QueueScreen(): ReactElement {
 
   return (
     <Screen title={t('title')}>
-      <View style={styles.tabs}>
-        <Tabs options={tabs} value={kind} onChange={(value) => router.setParams({ kind: value })} />
-      </View>
+      <Tabs
+        options={tabs}
+        value={kind}
+        onChange={(value) => router.setParams({ kind: value })}
+        hasGutters
+      />
       <PaginatedList
         key={kind}
         list={{ ...cases, refresh: refreshQueue }}
@@ -49,7 +50,3 @@ export function QueueScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  tabs: { paddingHorizontal: spacing.gutter },
-});
