@@ -105,8 +105,3 @@ export function createPhotosSchema({
 }
 
 export const optionalPhotoSchema = z.custom<FormPhoto | null>();
-
-export const requiredPhotoSchema: z.ZodType<FormPhoto, FormPhoto | null> = z.custom<FormPhoto>(
-  (photo) => photo !== null,
-  describeError('photoRequired'),
-);
