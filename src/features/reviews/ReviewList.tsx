@@ -18,14 +18,14 @@ import { ReviewItem } from '@/features/reviews/ReviewItem';
 import { createStyles } from '@/theme/createStyles';
 import { spacing } from '@/theme/tokens';
 
-const FILTERS = [
-  { name: 'all', query: {} },
-  { name: 'buyers', query: { authorRole: 'buyer' } },
-  { name: 'sellers', query: { authorRole: 'seller' } },
-  { name: 'critical', query: { maxRating: MAX_CRITICAL_RATING } },
-] as const;
+const FILTERS = ['all', 'buyers', 'sellers', 'critical'] as const;
 
-const [DEFAULT_FILTER] = FILTERS;
+const FILTER_QUERIES = {
+  all: {},
+  buyers: { authorRole: 'buyer' },
+  sellers: { authorRole: 'seller' },
+  critical: { maxRating: MAX_CRITICAL_RATING },
+} as const;
 
 interface ReviewListProps {
   userId: string;
@@ -37,9 +37,9 @@ interface ReviewListProps {
 export function ReviewList({ userId, header }: ReviewListProps): ReactElement {
   const { t } = useTranslation('reviews');
   const styles = useStyles();
-  const [filter, setFilter] = useState<(typeof FILTERS)[number]>(DEFAULT_FILTER);
+  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
   const [repliedReview, setRepliedReview] = useState<Review | null>(null);
-  const list = useUserReviewList(userId, filter.query);
+  const list = useUserReviewList(userId, FILTER_QUERIES[filter]);
   const firstPage = list.query.data?.pages[0];
 
   return (
@@ -54,7 +54,7 @@ export function ReviewList({ userId, header }: ReviewListProps): ReactElement {
                 <RatingSummary page={firstPage} />
                 <ChoiceChips
                   label={t('filters.label')}
-                  options={FILTERS.map((value) => ({ value, label: t(`filters.${value.name}`) }))}
+                  options={FILTERS.map((value) => ({ value, label: t(`filters.${value}`) }))}
                   value={filter}
                   onChange={setFilter}
                   isScrollable
@@ -69,7 +69,7 @@ export function ReviewList({ userId, header }: ReviewListProps): ReactElement {
           </View>
         )}
         empty={
-          filter === DEFAULT_FILTER ? (
+          filter === 'all' ? (
             <StateView
               kind="empty"
               icon={Star}
@@ -81,7 +81,7 @@ export function ReviewList({ userId, header }: ReviewListProps): ReactElement {
               kind="empty"
               icon={Star}
               title={t('noMatches.title')}
-              action={{ label: t('noMatches.action'), onPress: () => setFilter(DEFAULT_FILTER) }}
+              action={{ label: t('noMatches.action'), onPress: () => setFilter('all') }}
               isCompact
             />
           )
