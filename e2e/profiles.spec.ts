@@ -18,7 +18,7 @@ test('a member follows a suggested member from their profile and finds them on M
   await expect(page.getByRole('link', { name: 'Trench season' })).toBeVisible();
   const followResponse = page.waitForResponse(`**/follows/user/${mina.id}`);
   await page.getByRole('button', { name: 'Follow mina' }).click();
-  await expect(page.getByRole('button', { name: '1 Followers' })).toBeVisible();
+  await expect(page.getByRole('button', { name: '1 Follower' })).toBeVisible();
   await followResponse;
 
   await page.goto('/me');

@@ -27,10 +27,14 @@ interface ProfileHeaderProps {
 export function ProfileHeader({ profile, action, children }: ProfileHeaderProps): ReactElement {
   const { t } = useTranslation('profile');
   const { id, nickname, avatar, bio } = profile;
+  const postCount = 'postCount' in profile ? profile.postCount : null;
   const stats = [
-    { label: t('posts'), value: 'postCount' in profile ? formatNumber(profile.postCount) : '–' },
     {
-      label: t('follows.followers'),
+      label: t('stats.posts', { count: postCount ?? 0 }),
+      value: postCount === null ? '–' : formatNumber(postCount),
+    },
+    {
+      label: t('stats.followers', { count: profile.followerCount }),
       value: formatNumber(profile.followerCount),
       onPress: (): void => router.push(`/users/${id}/follows?tab=followers`),
     },

@@ -9,6 +9,12 @@ export const profile = {
   discover: 'Discover brands and members',
   settings: 'Settings',
   myTabs: { posts: 'My posts', liked: 'Liked', listings: 'Listings', entries: 'Entries' },
+  stats: {
+    posts_one: 'Post',
+    posts_other: 'Posts',
+    followers_one: 'Follower',
+    followers_other: 'Followers',
+  },
   follows: { followers: 'Followers', following: 'Following', brands: 'Brands' },
   edit: {
     title: 'Edit profile',

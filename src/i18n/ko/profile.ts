@@ -11,6 +11,12 @@ export const profile: Translation<'profile'> = {
   discover: '브랜드와 회원 둘러보기',
   settings: '설정',
   myTabs: { posts: '내 게시물', liked: '좋아요', listings: '판매', entries: '응모' },
+  stats: {
+    posts_one: '게시물',
+    posts_other: '게시물',
+    followers_one: '팔로워',
+    followers_other: '팔로워',
+  },
   follows: { followers: '팔로워', following: '팔로잉', brands: '브랜드' },
   edit: {
     title: '프로필 수정',
