@@ -18,6 +18,7 @@ pub struct LockedListing {
     pub size: String,
     pub collab_id: Option<Uuid>,
     pub claim_id: Option<Uuid>,
+    pub reserved_thread_id: Option<Uuid>,
     pub buyer_id: Option<Uuid>,
     pub cover_id: Uuid,
 }
@@ -92,7 +93,7 @@ pub async fn lock_own_listing(
     let listing = sqlx::query_as!(
         LockedListing,
         r#"SELECT id, seller_id, status AS "status: _", title, price_krw, category_id, size,
-               collab_id, claim_id, buyer_id, image_ids[1] AS "cover_id!"
+               collab_id, claim_id, reserved_thread_id, buyer_id, image_ids[1] AS "cover_id!"
            FROM listings
            WHERE id = $2 AND deleted_at IS NULL AND can_view_content($1, seller_id, hidden_at)
            FOR NO KEY UPDATE"#,

@@ -20,15 +20,16 @@ pub async fn set_status(
     change: &ListingStatusChange,
 ) -> ApiResult<()> {
     let listing = lock_own_listing(connection, seller_id, id).await?;
-    if listing.status == change.status {
+    let thread_id = change
+        .thread_id
+        .filter(|_| change.status == ListingStatus::Reserved);
+    let names_other_thread = thread_id.is_some() && thread_id != listing.reserved_thread_id;
+    if listing.status == change.status && !names_other_thread {
         return Ok(());
     }
     if listing.status == ListingStatus::Sold {
         return Err(LISTING_SOLD);
     }
-    let thread_id = change
-        .thread_id
-        .filter(|_| change.status == ListingStatus::Reserved);
     match change.status {
         ListingStatus::Active => {
             add_system_message(connection, id, SystemEvent::BackOnSale).await?

@@ -88,6 +88,22 @@ async fn only_the_named_buyer_learns_whom_a_reservation_is_for() {
 }
 
 #[tokio::test]
+async fn naming_another_thread_moves_the_reservation() {
+    let chat = TestChat::spawn().await;
+    let other_buyer = chat.app.create_member().await;
+    let other_thread = other_buyer.open_thread(&chat.listing).await;
+
+    for thread in [&chat.thread, &other_thread] {
+        reserve_for_thread(&chat, thread).await.expect_status(200);
+    }
+
+    assert_eq!(
+        other_buyer.get_thread(&other_thread).await["isReservedForBuyer"],
+        true
+    );
+}
+
+#[tokio::test]
 async fn a_reservation_cannot_name_the_thread_of_another_listing() {
     let chat = TestChat::spawn().await;
     let other_thread = chat
