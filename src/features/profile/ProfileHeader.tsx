@@ -104,7 +104,7 @@ const styles = StyleSheet.create({
   summary: { flexDirection: 'row', gap: spacing.lg, marginBottom: spacing.xs },
   details: { flex: 1, justifyContent: 'center', gap: spacing.xs },
   nameRow: { flexDirection: 'row', alignItems: 'flex-start' },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
   // The touch target overflows the row, so that it adds no height.
   action: { marginVertical: -spacing.sm, marginRight: -6 },
