@@ -12,7 +12,7 @@ test('acceptance check 12: cleared recent searches stay empty after a restart', 
   await page.getByRole('button', { name: 'Search', exact: true }).click();
   await page.getByRole('searchbox').fill('sneaker');
   await page.getByRole('searchbox').press('Enter');
-  await expect(page.getByRole('tab', { name: 'Users' })).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Members' })).toBeVisible();
   await expect(page.getByRole('link', { name: 'Moon Sneaker' })).toBeVisible();
   await page.reload();
   await expect(recentSearch).toBeVisible();

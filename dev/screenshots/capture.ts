@@ -1,3 +1,4 @@
+import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { AxeBuilder } from '@axe-core/playwright';
@@ -25,41 +26,57 @@ export interface CaptureSettings {
   webUrl: string;
   getId: GetId;
   language: Language;
-  viewport: ViewportSize;
+  viewports: ViewportSize[];
   themes: Theme[];
+  /** The system text size, where 1 is the default. */
+  textScale: number;
   checksAccessibility: boolean;
 }
 
-/** Loads `screen` once and saves it in each theme. Returns the problems that it found. */
+/** Loads `screen` once and saves it at each width in each theme. Returns the problems that it found. */
 export async function captureScreen(
   settings: CaptureSettings,
   feature: string,
   screen: Screen,
 ): Promise<Set<string>> {
-  const { stack, getId, language, viewport } = settings;
+  const { stack, getId, language } = settings;
   const page = await createScreenPage(settings, screen);
-  const problems = collectPageErrors(page);
+  const problems = screen.allowsPageErrors ? new Set<string>() : collectPageErrors(page);
   const waitForIdle = await controlRequests(page, stack.apiUrl, screen);
+  const context = { page, strings: { en, ko }[language], getId, stack };
   try {
     await page.goto(typeof screen.path === 'string' ? screen.path : screen.path(getId));
+    await applyTextScale(page, settings.textScale);
     await page.locator('#root [role]').first().waitFor({ state: 'attached' });
     await waitForIdle();
     if (screen.steps) {
-      await screen.steps({ page, strings: { en, ko }[language], getId, stack });
+      await screen.steps(context);
       await waitForIdle();
     }
   } catch (error) {
     problems.add(String(error));
   }
-  for (const theme of settings.themes) {
-    await applyTheme(page, theme);
-    const fileName = `${screen.name}.${theme}.${language}.${viewport.width}.png`;
-    await page.screenshot({
-      path: path.join(outputDirectory, feature, fileName),
-      animations: 'disabled',
-    });
-    if (settings.checksAccessibility) {
-      for (const violation of await findSeriousViolations(page)) problems.add(violation);
+  for (const [index, viewport] of settings.viewports.entries()) {
+    try {
+      await page.setViewportSize(viewport);
+      await waitForRender(page);
+      await screen
+        .getScrollTarget?.(context)
+        .evaluate((element) => element.scrollIntoView({ block: 'center' }));
+      if (index > 0 || screen.getScrollTarget) await waitForIdle();
+    } catch (error) {
+      problems.add(String(error));
+    }
+    // Alternating the order saves one theme change for each width.
+    const themes = index % 2 === 0 ? settings.themes : settings.themes.toReversed();
+    for (const theme of themes) {
+      await page.emulateMedia({ colorScheme: theme });
+      await waitForRender(page);
+      const fileName = `${screen.name}.${theme}.${language}.${viewport.width}.png`;
+      await saveScreenshot(page, path.join(outputDirectory, feature, fileName));
+      if (settings.checksAccessibility && index === 0) {
+        for (const violation of await findSeriousViolations(page)) problems.add(violation);
+      }
     }
   }
   await page.context().close();
@@ -70,14 +87,14 @@ async function createScreenPage(
   settings: CaptureSettings,
   { account = 'member' }: Screen,
 ): Promise<Page> {
-  const { browser, stack, webUrl, language, viewport, themes } = settings;
+  const { browser, stack, webUrl, language, viewports, themes } = settings;
   const page = await createPhonePage(browser, {
     baseURL: webUrl,
     devSettings: { apiUrl: stack.apiUrl },
     session: account === null ? undefined : (await signIn(stack, getAccountEmail(account))).session,
     locale: language,
     colorScheme: themes[0],
-    viewport,
+    viewport: viewports[0],
     deviceScaleFactor: 2,
   });
   page.setDefaultTimeout(20_000);
@@ -96,14 +113,30 @@ function collectPageErrors(page: Page): Set<string> {
   return errors;
 }
 
-async function applyTheme(page: Page, colorScheme: Theme): Promise<void> {
-  await page.emulateMedia({ colorScheme });
+async function applyTextScale(page: Page, textScale: number): Promise<void> {
+  if (textScale === 1) return;
+  await page.addStyleTag({ content: `html { text-size-adjust: ${textScale * 100}% !important; }` });
+}
+
+async function waitForRender(page: Page): Promise<void> {
   await page.evaluate('new Promise((resolve) => requestAnimationFrame(resolve))');
   await waitForMainThread(page);
 }
 
+/** `page.screenshot` has no option for the fast PNG encoder. */
+async function saveScreenshot(page: Page, filePath: string): Promise<void> {
+  const devTools = await page.context().newCDPSession(page);
+  const { data } = await devTools.send('Page.captureScreenshot', { optimizeForSpeed: true });
+  await mkdir(path.dirname(filePath), { recursive: true });
+  await writeFile(filePath, data, 'base64');
+}
+
 async function findSeriousViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  // The app has no frames, and legacy mode does not open a second page for each scan.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, help, nodes }) => {

@@ -32,14 +32,12 @@ function loadCatalog(features: string[], screenNames?: string[]): CatalogEntry[]
   return entries.filter(({ screen }) => selectedNames.includes(screen.name));
 }
 
-/** Captures every entry in one language and width, and returns the number of problems. */
+/** Captures every entry in one language, and returns the number of problems. */
 async function captureCatalog(settings: CaptureSettings, catalog: CatalogEntry[]): Promise<number> {
   let problemCount = 0;
   for (const { feature, screen } of catalog) {
     const problems = await captureScreen(settings, feature, screen);
-    console.log(
-      `${feature}/${screen.name}.{${settings.themes}}.${settings.language}.${settings.viewport.width}.png`,
-    );
+    console.log(`${feature}/${screen.name} (${settings.language})`);
     for (const problem of problems) console.log(`  ${problem}`);
     problemCount += problems.size;
   }
@@ -55,6 +53,7 @@ runCommand(async (cleanup) => {
       language: { type: 'string', multiple: true },
       width: { type: 'string', multiple: true, default: ['390', '320'] },
       height: { type: 'string' },
+      'text-scale': { type: 'string', default: '1' },
       axe: { type: 'boolean', default: false },
     },
   });
@@ -65,9 +64,6 @@ runCommand(async (cleanup) => {
     width,
     height: options.height ? parsePositiveNumber(options.height) : Math.round((width * 844) / 390),
   }));
-  const variants = languages.flatMap((language) =>
-    viewports.map((viewport) => ({ language, viewport })),
-  );
 
   await buildServer();
   await exportWebApp(cleanup);
@@ -80,14 +76,16 @@ runCommand(async (cleanup) => {
     browser,
     webUrl: webPreview.url,
     getId: (type: string, key: string) => getSeedId(template.ids, type, key),
+    viewports,
     themes,
+    textScale: parsePositiveNumber(options['text-scale']),
     checksAccessibility: options.axe,
   };
   let problemCount = 0;
-  for (const variant of variants) {
-    problemCount += await withCleanup(async (variantCleanup) => {
-      const stack = await startSeededStack(variantCleanup, template, webPreview.serverEnvironment);
-      return captureCatalog({ ...settings, ...variant, stack }, catalog);
+  for (const language of languages) {
+    problemCount += await withCleanup(async (stackCleanup) => {
+      const stack = await startSeededStack(stackCleanup, template, webPreview.serverEnvironment);
+      return captureCatalog({ ...settings, language, stack }, catalog);
     });
   }
   console.log(`The screenshots are in ${outputDirectory}.`);

@@ -11,7 +11,7 @@ const retryIdleDurationMs = 2500;
 export async function controlRequests(
   page: Page,
   apiUrl: string,
-  { stalledRequests, failedRequests }: Screen,
+  { stalledRequests, failedRequests, emptyRequests }: Screen,
 ): Promise<() => Promise<void>> {
   const matches = (url: URL, pattern?: RegExp): boolean =>
     url.origin === apiUrl && pattern?.test(url.pathname) === true;
@@ -26,6 +26,15 @@ export async function controlRequests(
     await page.route(
       (url) => matches(url, failedRequests),
       (route) => route.fulfill({ status: 500 }),
+    );
+  }
+  if (emptyRequests) {
+    await page.route(
+      (url) => matches(url, emptyRequests),
+      async (route) => {
+        const response = await route.fetch();
+        await route.fulfill({ response, json: removeItems(await response.json()) });
+      },
     );
   }
 
@@ -52,6 +61,15 @@ export async function controlRequests(
       30_000,
     );
   };
+}
+
+/** Returns `body` with its arrays emptied and without a next page. */
+function removeItems(body: object): object {
+  const entries = Object.entries(body).map(([key, value]) => [
+    key,
+    Array.isArray(value) ? [] : value,
+  ]);
+  return { ...Object.fromEntries(entries), nextCursor: null };
 }
 
 /** Resolves when the page has no rendering work left. */

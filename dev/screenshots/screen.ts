@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import type { Translations } from '@/i18n/types';
 
@@ -15,6 +15,8 @@ export interface StepContext {
   stack: Stack;
 }
 
+export type Steps = (context: StepContext) => Promise<unknown>;
+
 /** One screen in one state. Each file of the catalog exports `screens: Screen[]`. */
 export interface Screen {
   /** Unique within the file, in kebab case. */
@@ -26,6 +28,12 @@ export interface Screen {
   stalledRequests?: RegExp;
   /** API requests whose path matches get a 500, which shows the error state. */
   failedRequests?: RegExp;
+  /** API requests whose path matches get a page without items, which shows the empty state. */
+  emptyRequests?: RegExp;
+  /** The page may throw and log errors, as it does before the recovery screen. */
+  allowsPageErrors?: boolean;
   /** Runs after the page has loaded. Later screens of the same run see what it writes. */
-  steps?: (context: StepContext) => Promise<unknown>;
+  steps?: Steps;
+  /** Returns the element that is scrolled to the middle of the screen at every width. */
+  getScrollTarget?: (context: StepContext) => Locator;
 }

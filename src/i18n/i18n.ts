@@ -37,7 +37,7 @@ void i18n.use(initReactI18next).init({
 
 // Formats for use inside a string: `{{count, compact}} followers`.
 i18n.services.formatter?.add('number', formatNumber);
-i18n.services.formatter?.add('won', formatWon);
+i18n.services.formatter?.add('won', (priceKrw: number) => formatWon(priceKrw, getLanguage()));
 i18n.services.formatter?.add('compact', (count: number) =>
   formatCompactCount(count, getLanguage()),
 );

@@ -13,11 +13,13 @@ import {
   type Instant,
 } from '@/lib/dates';
 import type { Language } from '@/lib/language';
-import { formatCompactCount } from '@/lib/numbers';
+import { formatCompactCount, formatWon } from '@/lib/numbers';
 
 interface Formatters {
   /** `48.2K` */
   formatCompactCount: (count: number) => string;
+  /** `₩219,000` */
+  formatWon: (priceKrw: number) => string;
   /** `Jan 15` */
   formatDate: (instant: Instant) => string;
   /** `Jan 15, 11:00 KST` */
@@ -57,6 +59,7 @@ export function useFormat(): Formatters {
   const { t } = useTranslation();
   return {
     formatCompactCount: (count) => formatCompactCount(count, language),
+    formatWon: (priceKrw) => formatWon(priceKrw, language),
     formatDate: (instant) => formatDate(instant, language, Date.now()),
     formatDateTime: (instant) => formatDateTime(instant, language, Date.now()),
     formatDateRange: (start, end) => formatDateRange(start, end, language, Date.now()),

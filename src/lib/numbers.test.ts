@@ -1,11 +1,12 @@
 import { formatCompactCount, formatWon, parsePrice } from '@/lib/numbers';
 
 test.each([
-  [0, '₩0'],
-  [1000, '₩1,000'],
-  [100_000_000, '₩100,000,000'],
-])('formats %d won as %s', (priceKrw, expected) => {
-  expect(formatWon(priceKrw)).toBe(expected);
+  [0, 'en', '₩0'],
+  [1000, 'en', '₩1,000'],
+  [100_000_000, 'en', '₩100,000,000'],
+  [219_000, 'ko', '219,000원'],
+] as const)('formats %d won in %s as %s', (priceKrw, language, expected) => {
+  expect(formatWon(priceKrw, language)).toBe(expected);
 });
 
 test.each([

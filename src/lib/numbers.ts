@@ -20,9 +20,10 @@ export function formatNumber(value: number): string {
   return String(Math.round(value)).replace(/\B(?=(\d{3})+$)/g, ',');
 }
 
-/** `₩219,000` */
-export function formatWon(priceKrw: number): string {
-  return `₩${formatNumber(priceKrw)}`;
+/** `₩219,000` or `219,000원` */
+export function formatWon(priceKrw: number, language: Language = 'en'): string {
+  const digits = formatNumber(priceKrw);
+  return language === 'ko' ? `${digits}원` : `₩${digits}`;
 }
 
 /** `48.2K` or `4.8만`. Rounds down, so that a count is never overstated. */

@@ -1,4 +1,5 @@
 import type { Screen, StepContext } from '../screen';
+import { pressButtons } from '../steps';
 
 async function submitEmail({ page, strings }: StepContext, email: string): Promise<void> {
   await page.getByLabel(strings.auth.signIn.email).fill(email);
@@ -45,5 +46,10 @@ export const screens: Screen[] = [
       await page.getByText(auth.nickname.reserved).waitFor();
       await page.getByRole('button', { name: auth.registration.submit }).click();
     },
+  },
+  {
+    name: 'registration-leave',
+    ...unregistered,
+    steps: pressButtons(({ common }) => [common.actions.back]),
   },
 ];

@@ -1,11 +1,13 @@
 import type { Screen } from '../screen';
+import { buildPath, goOffline, locateText, runInOrder, selectTab } from '../steps';
 
-const selectFollowing: Screen['steps'] = ({ page, strings }) =>
-  page.getByRole('tab', { name: strings.feed.following }).click();
+const selectFollowing = selectTab(({ feed }) => feed.following);
 
 export const screens: Screen[] = [
   { name: 'home', path: '/' },
   { name: 'home-loading', path: '/', stalledRequests: /^\/collabs/ },
+  { name: 'home-empty', path: '/', emptyRequests: /^\/collabs$/ },
+  { name: 'home-error', path: '/', failedRequests: /^\/collabs/ },
   {
     name: 'home-offline',
     path: '/',
@@ -18,7 +20,9 @@ export const screens: Screen[] = [
   },
   { name: 'following', path: '/', steps: selectFollowing },
   { name: 'following-empty', account: 'newcomer', path: '/', steps: selectFollowing },
+  { name: 'following-offline', path: '/', steps: runInOrder(goOffline, selectFollowing) },
   { name: 'discover', path: '/discover' },
+  { name: 'discover-loading', path: '/discover', stalledRequests: /^\/(brands|me\/suggested)/ },
   {
     name: 'discover-no-results',
     path: '/discover',
@@ -28,6 +32,11 @@ export const screens: Screen[] = [
     },
   },
   { name: 'collab', path: (getId) => `/collabs/${getId('collab', 'dancheong-varsity')}` },
+  {
+    name: 'collab-about',
+    path: buildPath('/collabs', 'collab', 'dancheong-varsity'),
+    getScrollTarget: locateText(({ collabs }) => collabs.detail.about),
+  },
   { name: 'collab-shop', path: (getId) => `/collabs/${getId('collab', 'patchwork-tote')}` },
   {
     name: 'collab-preview',
@@ -42,4 +51,14 @@ export const screens: Screen[] = [
   { name: 'collab-unavailable', path: (getId) => `/collabs/${getId('collab', 'draft')}` },
   { name: 'brand', path: (getId) => `/brands/${getId('brand', 'hanul')}` },
   { name: 'creator', path: (getId) => `/brands/${getId('brand', 'dancheong')}` },
+  {
+    name: 'brand-loading',
+    path: buildPath('/brands', 'brand', 'hanul'),
+    stalledRequests: /^\/brands\//,
+  },
+  {
+    name: 'brand-empty',
+    path: buildPath('/brands', 'brand', 'hanul'),
+    emptyRequests: /^\/(collabs|events)$/,
+  },
 ];

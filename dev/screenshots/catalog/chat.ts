@@ -1,5 +1,13 @@
-import { getArtworkPath } from '../../stack/users';
 import type { Screen } from '../screen';
+import {
+  chooseFromLibrary,
+  fillField,
+  goOffline,
+  openMoreMenu,
+  pressButtons,
+  runInOrder,
+  unknownId,
+} from '../steps';
 
 function getThreadPath(key: string): Screen['path'] {
   return (getId) => `/threads/${getId('thread', key)}`;
@@ -11,11 +19,12 @@ const ownListingPath: Screen['path'] = (getId) =>
 // The lists come first, because opening a thread marks it read.
 export const screens: Screen[] = [
   { name: 'threads', path: '/threads' },
+  { name: 'threads-loading', path: '/threads', stalledRequests: /^\/threads$/ },
   { name: 'threads-empty', account: 'newcomer', path: '/threads' },
   {
     name: 'listing-chats',
     path: ownListingPath,
-    steps: ({ page }) => page.getByRole('button', { name: /^remy/ }).scrollIntoViewIfNeeded(),
+    getScrollTarget: ({ page }) => page.getByRole('button', { name: /^remy/ }),
   },
   {
     name: 'reservation',
@@ -31,21 +40,21 @@ export const screens: Screen[] = [
   {
     name: 'thread-menu',
     path: getThreadPath('moon-runner-yuna'),
-    steps: ({ page, strings }) =>
-      page.getByRole('button', { name: strings.common.actions.more, exact: true }).click(),
+    steps: openMoreMenu,
   },
   {
     name: 'thread-failed-photo',
     path: getThreadPath('ink-tee'),
     failedRequests: /^\/media$/,
-    steps: async ({ page, strings: { chat, photos } }) => {
-      await page.getByRole('textbox').fill(chat.intro.message);
-      await page.getByRole('button', { name: chat.composer.addPhotos }).click();
-      const fileChooser = page.waitForEvent('filechooser');
-      await page.getByRole('button', { name: photos.chooseFromLibrary }).click();
-      await (await fileChooser).setFiles(getArtworkPath('listings/ink-tee.webp'));
-      await page.getByText(chat.message.failed).waitFor();
-    },
+    steps: runInOrder(
+      fillField(
+        ({ chat }) => chat.composer.placeholder,
+        'Here is the label. The tag is still on, and I can bring the receipt.',
+      ),
+      pressButtons(({ chat }) => [chat.composer.addPhotos]),
+      chooseFromLibrary('listings/ink-tee.webp'),
+      ({ page, strings }) => page.getByText(strings.chat.message.failed).waitFor(),
+    ),
   },
   {
     name: 'thread-new',
@@ -53,4 +62,6 @@ export const screens: Screen[] = [
     steps: ({ page, strings }) =>
       page.getByRole('button', { name: strings.chat.startChat, exact: true }).click(),
   },
+  { name: 'thread-offline', path: getThreadPath('tiger-high'), steps: goOffline },
+  { name: 'thread-unavailable', path: `/threads/${unknownId}` },
 ];

@@ -1,34 +1,39 @@
-import type { Translations } from '@/i18n/types';
-
 import type { Screen } from '../screen';
-
-/** Steps that scroll the text that `getText` returns to the middle of the screen. */
-function scrollToText(getText: (strings: Translations) => string): Screen['steps'] {
-  return ({ page, strings }) =>
-    page
-      .getByText(getText(strings))
-      .last()
-      .evaluate((element) => element.scrollIntoView({ block: 'center' }));
-}
-
-function buildPath(prefix: string, type: string, key: string, suffix = ''): Screen['path'] {
-  return (getId) => `${prefix}/${getId(type, key)}${suffix}`;
-}
+import { buildPath, locateText, matchPrefix, pressButtons } from '../steps';
 
 const articlePath = buildPath('/articles', 'article', 'patchwork');
 const draftEditorPath = buildPath('/studio/articles', 'article', 'draft', '/edit');
 
 const memberScreens: Screen[] = [
   { name: 'picks', path: '/picks' },
-  { name: 'picks-rising', path: '/picks', steps: scrollToText(({ picks }) => picks.risingPeriod) },
-  { name: 'picks-articles', path: '/picks', steps: scrollToText(() => 'Nothing goes to waste') },
+  {
+    name: 'picks-rising',
+    path: '/picks',
+    getScrollTarget: locateText(({ picks }) => picks.risingPeriod),
+  },
+  {
+    name: 'picks-articles',
+    path: '/picks',
+    getScrollTarget: locateText(() => 'Nothing goes to waste'),
+  },
   { name: 'picks-loading', path: '/picks', stalledRequests: /^\/picks/ },
+  { name: 'picks-empty', path: '/picks', emptyRequests: /^\/(picks|articles)$/ },
   { name: 'discounts', path: buildPath('/picks', 'section', 'Discount deals') },
   { name: 'rising', path: buildPath('/picks', 'section', 'Rising') },
   { name: 'articles', path: '/articles' },
+  { name: 'articles-empty', path: '/articles', emptyRequests: /^\/articles$/ },
+  { name: 'article-loading', path: articlePath, stalledRequests: /^\/articles\// },
   { name: 'article', path: articlePath },
-  { name: 'article-quote', path: articlePath, steps: scrollToText(() => 'We never choose') },
-  { name: 'article-end', path: articlePath, steps: scrollToText(() => 'Find the smallest patch') },
+  {
+    name: 'article-quote',
+    path: articlePath,
+    getScrollTarget: locateText(() => 'We never choose'),
+  },
+  {
+    name: 'article-end',
+    path: articlePath,
+    getScrollTarget: locateText(() => 'Find the smallest patch'),
+  },
   { name: 'article-korean', path: buildPath('/articles', 'article', 'moon') },
 ];
 
@@ -40,10 +45,38 @@ const editorScreens: Screen[] = [
   {
     name: 'studio-article-blocks',
     path: draftEditorPath,
-    steps: scrollToText(({ studio }) => studio.articles.blocks.add),
+    getScrollTarget: locateText(({ studio }) => studio.articles.blocks.add),
   },
   { name: 'studio-article-preview', path: buildPath('/studio/articles', 'article', 'draft') },
+  {
+    name: 'studio-article-publish',
+    path: buildPath('/studio/articles', 'article', 'draft'),
+    steps: pressButtons(({ studio }) => [studio.articles.actions.publish.label]),
+  },
+  {
+    name: 'studio-block-menu',
+    path: draftEditorPath,
+    steps: pressButtons(
+      ({
+        studio: {
+          articles: { blocks },
+        },
+      }) => [matchPrefix(blocks.options.replace('{{name}}', blocks.name))],
+    ),
+  },
   { name: 'studio-picks', path: '/studio/picks' },
+  { name: 'studio-picks-preview', path: '/studio/picks/preview' },
+  {
+    name: 'studio-section-kinds',
+    path: '/studio/picks',
+    steps: pressButtons(({ studio }) => [studio.picks.new]),
+  },
+  { name: 'studio-section-new', path: '/studio/picks/new?kind=category' },
+  {
+    name: 'studio-banner-target',
+    path: buildPath('/studio/picks', 'section', 'Banners'),
+    steps: pressButtons(({ studio: { picks } }) => [picks.items.addBanner, picks.targets.event]),
+  },
   { name: 'studio-discounts', path: buildPath('/studio/picks', 'section', 'Discount deals') },
   {
     name: 'studio-banner',

@@ -1,16 +1,9 @@
-import type { Screen } from '../screen';
-
-type Steps = NonNullable<Screen['steps']>;
+import type { Screen, Steps } from '../screen';
+import { goOffline, locateText, pressButtons, selectTab } from '../steps';
 
 function getEventPath(key: string, suffix = ''): Screen['path'] {
   return (getId) => `/events/${getId('event', key)}${suffix}`;
 }
-
-function selectTab(tab: 'upcoming' | 'closed'): Steps {
-  return ({ page, strings }) => page.getByRole('tab', { name: strings.events.tabs[tab] }).click();
-}
-
-const scrollToRules: Steps = ({ page }) => page.getByText(/Apple/).scrollIntoViewIfNeeded();
 
 const truncateTicketList: Steps = async ({ page, strings }) => {
   await page.route(/\/tickets$/, async (route) => {
@@ -23,12 +16,19 @@ const truncateTicketList: Steps = async ({ page, strings }) => {
 
 export const screens: Screen[] = [
   { name: 'open', path: '/events' },
-  { name: 'upcoming', path: '/events', steps: selectTab('upcoming') },
-  { name: 'closed', path: '/events', steps: selectTab('closed') },
+  { name: 'upcoming', path: '/events', steps: selectTab(({ events }) => events.tabs.upcoming) },
+  { name: 'closed', path: '/events', steps: selectTab(({ events }) => events.tabs.closed) },
   { name: 'loading', path: '/events', stalledRequests: /^\/events/ },
+  { name: 'empty', path: '/events', emptyRequests: /^\/events$/ },
   { name: 'collab', path: (getId) => `/collabs/${getId('collab', 'celadon-court')}` },
   { name: 'detail', path: getEventPath('celadon-court') },
-  { name: 'detail-rules', path: getEventPath('celadon-court'), steps: scrollToRules },
+  { name: 'detail-loading', path: getEventPath('celadon-court'), stalledRequests: /^\/events\// },
+  { name: 'detail-offline', path: getEventPath('celadon-court'), steps: goOffline },
+  {
+    name: 'detail-rules',
+    path: getEventPath('celadon-court'),
+    getScrollTarget: locateText(() => 'Apple'),
+  },
   {
     name: 'size-sheet',
     path: getEventPath('celadon-court'),
@@ -36,6 +36,11 @@ export const screens: Screen[] = [
       page.getByRole('button', { name: strings.events.entry.enter, exact: true }).click(),
   },
   { name: 'entered', path: getEventPath('patchwork-runner') },
+  {
+    name: 'withdraw',
+    path: getEventPath('patchwork-runner'),
+    steps: pressButtons(({ events }) => [events.entry.withdraw]),
+  },
   { name: 'reminder', path: getEventPath('dancheong-varsity') },
   { name: 'account-too-new', account: 'newcomer', path: getEventPath('moon-knit') },
   { name: 'results-pending', path: getEventPath('moon-runner') },
@@ -51,6 +56,17 @@ export const screens: Screen[] = [
   },
   { name: 'check-failed', path: getEventPath('ink-high'), steps: truncateTicketList },
   { name: 'claim', path: getEventPath('ink-high', '/claim') },
+  {
+    name: 'claim-errors',
+    path: getEventPath('ink-high', '/claim'),
+    steps: pressButtons(({ events }) => [events.claim.submit.delivery]),
+  },
+  { name: 'claim-unavailable', path: getEventPath('violet-puffer', '/claim') },
+  {
+    name: 'decline',
+    path: getEventPath('ink-high'),
+    steps: pressButtons(({ events }) => [events.claim.decline]),
+  },
   { name: 'pickup-code', path: getEventPath('tiger-high-popup') },
   { name: 'shipped', path: getEventPath('dancheong-court') },
   { name: 'entries', path: '/entries' },

@@ -1,6 +1,5 @@
-import type { Screen } from '../screen';
-
-type Steps = NonNullable<Screen['steps']>;
+import type { Screen, Steps } from '../screen';
+import { locateText, matchPrefix, openMoreMenu, pressButtons, unknownId } from '../steps';
 
 function getListingPath(key: string, suffix = ''): Screen['path'] {
   return (getId) => `/listings/${getId('listing', key)}${suffix}`;
@@ -26,6 +25,13 @@ export const screens: Screen[] = [
   { name: 'market', path: '/market' },
   { name: 'market-loading', path: '/market', stalledRequests: /^\/listings/ },
   { name: 'market-error', path: '/market', failedRequests: /^\/listings/ },
+  { name: 'market-empty', path: '/market', emptyRequests: /^\/listings$/ },
+  { name: 'market-menu', path: '/market', steps: pressButtons(({ market }) => [market.menu]) },
+  {
+    name: 'sort',
+    path: '/market',
+    steps: pressButtons(({ market }) => [matchPrefix(market.browse.sortLabel)]),
+  },
   { name: 'search', path: '/market', steps: searchMarket('tiger') },
   { name: 'search-empty', path: '/market', steps: searchMarket('umbrella') },
   { name: 'filters', path: '/market', steps: openFilters },
@@ -34,22 +40,20 @@ export const screens: Screen[] = [
   {
     name: 'collab-section',
     path: (getId) => `/collabs/${getId('collab', 'tiger-high')}`,
-    steps: ({ page, strings }) =>
-      page
-        .getByRole('button', { name: strings.market.collabSection.sell })
-        .scrollIntoViewIfNeeded(),
+    getScrollTarget: locateText(({ market }) => market.collabSection.title),
   },
   { name: 'listing', path: getListingPath('tiger-high') },
   { name: 'listing-loading', path: getListingPath('tiger-high'), stalledRequests: /^\/listings/ },
   {
     name: 'listing-won',
     path: getListingPath('dancheong-court-won'),
-    steps: ({ page, strings }) =>
-      page.getByText(strings.market.detail.collab).scrollIntoViewIfNeeded(),
+    getScrollTarget: locateText(({ market }) => market.detail.collab),
   },
   { name: 'listing-sold', path: getListingPath('moon-knit') },
   { name: 'listing-long-title', path: getListingPath('tiger-beanie') },
   { name: 'listing-own', path: getListingPath('member-moon-runner') },
+  { name: 'listing-own-menu', path: getListingPath('member-moon-runner'), steps: openMoreMenu },
+  { name: 'listing-unavailable', path: `/listings/${unknownId}` },
   { name: 'new-listing', path: '/listings/new' },
   {
     name: 'new-listing-errors',
@@ -61,6 +65,12 @@ export const screens: Screen[] = [
     },
   },
   { name: 'edit-listing', path: getListingPath('member-moon-runner', '/edit') },
+  {
+    name: 'edit-listing-end',
+    path: getListingPath('member-moon-runner', '/edit'),
+    getScrollTarget: locateText(({ market }) => market.form.areaHint),
+  },
+  { name: 'edit-listing-locked', path: getListingPath('member-dancheong-knit', '/edit') },
   { name: 'my-listings', path: '/listings/mine' },
   { name: 'my-listings-empty', account: 'newcomer', path: '/listings/mine' },
   {

@@ -1,4 +1,5 @@
 import type { Screen } from '../screen';
+import { locateText } from '../steps';
 
 export const screens: Screen[] = [
   { name: 'blocked', path: '/settings/blocks' },
@@ -19,6 +20,11 @@ export const screens: Screen[] = [
     },
   },
   { name: 'delete-account', path: '/delete-account' },
+  {
+    name: 'delete-account-end',
+    path: '/delete-account',
+    getScrollTarget: locateText(({ privacy }) => privacy.deletion.retained.reports),
+  },
   {
     name: 'deletion-page',
     account: null,

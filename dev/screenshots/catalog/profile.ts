@@ -1,4 +1,5 @@
 import type { GetId, Screen } from '../screen';
+import { buildPath, goOffline, openMoreMenu } from '../steps';
 
 const getProfilePath = (getId: GetId): string => `/users/${getId('user', 'jun')}`;
 
@@ -22,10 +23,13 @@ export const screens: Screen[] = [
     name: 'my-page-offline',
     account: 'manager',
     path: '/me',
-    steps: ({ page }) => page.context().setOffline(true),
+    steps: goOffline,
   },
+  { name: 'my-page-empty', account: 'newcomer', path: '/me' },
+  { name: 'my-page-menu', path: '/me', steps: openMoreMenu },
   { name: 'edit', path: '/settings/profile' },
   { name: 'member', path: getProfilePath },
+  { name: 'member-long-nickname', path: buildPath('/users', 'user', 'remy') },
   { name: 'member-loading', path: getProfilePath, stalledRequests: /^\/users\// },
   {
     name: 'member-reviews',
@@ -33,6 +37,10 @@ export const screens: Screen[] = [
     steps: ({ page, strings }) => page.getByRole('tab', { name: strings.profile.reviews }).click(),
   },
   { name: 'followers', path: (getId) => `/users/${getId('user', 'member')}/follows` },
-  { name: 'suggestion-rail', path: '/discover' },
+  {
+    name: 'followers-empty',
+    account: 'newcomer',
+    path: buildPath('/users', 'user', 'newcomer', '/follows'),
+  },
   { name: 'suggestions', path: '/discover?filter=member' },
 ];

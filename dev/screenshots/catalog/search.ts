@@ -12,6 +12,7 @@ function buildResultsScreen(name: string, tab: string, query: string): Screen {
 }
 
 export const screens: Screen[] = [
+  { name: 'start', path: '/search' },
   {
     name: 'recent',
     path: '/search',

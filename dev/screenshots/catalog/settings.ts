@@ -1,7 +1,13 @@
 import type { Screen } from '../screen';
+import { locateText } from '../steps';
 
 export const screens: Screen[] = [
   { name: 'settings', path: '/settings' },
+  {
+    name: 'settings-end',
+    path: '/settings',
+    getScrollTarget: locateText(({ settings }) => settings.signOut.label),
+  },
   {
     name: 'language',
     path: '/settings',

@@ -1,32 +1,29 @@
-import type { Screen } from '../screen';
-
-type Steps = NonNullable<Screen['steps']>;
+import type { Screen, Steps } from '../screen';
+import { locateText } from '../steps';
 
 function getPath(type: string, key: string, suffix = ''): Screen['path'] {
   return (getId) => `/${type}s/${getId(type, key)}${suffix}`;
 }
 
-const scrollToPrices: Steps = ({ page, strings }) =>
-  page
-    .getByRole('heading', { name: strings.trades.prices.title })
-    .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
+const locatePrices: Screen['getScrollTarget'] = ({ page, strings }) =>
+  page.getByRole('heading', { name: strings.trades.prices.title });
 
 const openBuyerPicker: Steps = ({ page, strings }) =>
   page.getByRole('button', { name: strings.market.selling.actions.markSold, exact: true }).click();
 
 export const screens: Screen[] = [
-  { name: 'trusted-seller', path: getPath('listing', 'tiger-high') },
-  { name: 'new-seller', path: getPath('listing', 'tiger-high-270'), steps: scrollToPrices },
-  { name: 'low-price', path: getPath('listing', 'tiger-tee'), steps: scrollToPrices },
+  { name: 'new-seller', path: getPath('listing', 'tiger-high-270'), getScrollTarget: locatePrices },
+  { name: 'low-price', path: getPath('listing', 'tiger-tee'), getScrollTarget: locatePrices },
   { name: 'purchased-listing', path: getPath('listing', 'pending-review') },
-  { name: 'collab-prices', path: getPath('collab', 'dancheong-court'), steps: scrollToPrices },
+  {
+    name: 'collab-prices',
+    path: getPath('collab', 'dancheong-court'),
+    getScrollTarget: locatePrices,
+  },
   {
     name: 'price-guide',
     path: (getId) => `/listings/new?collabId=${getId('collab', 'tiger-high')}`,
-    steps: ({ page, strings }) =>
-      page
-        .getByText(strings.trades.prices.guide.median)
-        .evaluate((label) => label.scrollIntoView({ block: 'center' })),
+    getScrollTarget: locateText(({ trades }) => trades.prices.guide.median),
   },
   { name: 'mark-sold', path: getPath('listing', 'member-moon-runner'), steps: openBuyerPicker },
   {

@@ -19,13 +19,16 @@ export function getAspectRatio({ width, height }: PhotoSource): number {
   return width && height ? width / height : 1;
 }
 
+/** `subject` is above the center, where portrait photos have the product or the face. */
+const CROP_POSITIONS = { subject: { top: '25%', left: '50%' }, top: 'top' } as const;
+
 interface PhotoProps {
   /** Without a photo only the background shows. */
   photo: PhotoSource | null | undefined;
   /** `thumbnail` is enough up to half the screen's width. */
   size?: 'thumbnail' | 'full';
   /** The part that stays visible when the frame crops the photo. */
-  cropAnchor?: 'center' | 'top';
+  cropAnchor?: keyof typeof CROP_POSITIONS;
   /** The alternative text. Without it the photo is decorative. */
   label?: string;
   /** Request headers, for a private image. */
@@ -39,7 +42,7 @@ interface PhotoProps {
 export function Photo({
   photo,
   size = 'thumbnail',
-  cropAnchor = 'center',
+  cropAnchor = 'subject',
   label,
   headers,
   style,
@@ -60,7 +63,7 @@ export function Photo({
             }}
             placeholder={photo.thumbhash ? { thumbhash: photo.thumbhash } : undefined}
             placeholderContentFit="cover"
-            contentPosition={cropAnchor}
+            contentPosition={CROP_POSITIONS[cropAnchor]}
             recyclingKey={photo.url}
             transition={durations.imageFade}
             cachePolicy="memory-disk"

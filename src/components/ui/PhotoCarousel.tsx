@@ -19,7 +19,7 @@ import { radii, spacing } from '@/theme/tokens';
 
 /**
  * A hero crops photos at the bottom, which keeps the subject clear of the status bar. A photo taller
- * than this ratio would lose its subject that way, so it stays centered.
+ * than this ratio would lose its subject that way, so it keeps the default crop.
  */
 const MIN_TOP_ANCHORED_RATIO = 3 / 4;
 
@@ -99,7 +99,7 @@ export function PhotoCarousel({
               photo={Math.abs(index - activeIndex) <= 1 ? photo : null}
               size="full"
               cropAnchor={
-                isInHero && getAspectRatio(photo) >= MIN_TOP_ANCHORED_RATIO ? 'top' : 'center'
+                isInHero && getAspectRatio(photo) >= MIN_TOP_ANCHORED_RATIO ? 'top' : 'subject'
               }
               style={styles.fill}
             />

@@ -15,7 +15,7 @@ import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { Thumbnail } from '@/components/ui/Thumbnail';
 import { formatPartnerNames, useReleaseLabel } from '@/features/collabs/labels';
-import { formatWon } from '@/lib/numbers';
+import { useFormat } from '@/i18n/useFormat';
 import { createStyles } from '@/theme/createStyles';
 import { spacing } from '@/theme/tokens';
 
@@ -106,6 +106,7 @@ function TipBlock({ text }: { text: string }): ReactElement {
 }
 
 function CollabBlock({ collab }: { collab: CollabSummary }): ReactElement {
+  const { formatWon } = useFormat();
   const styles = useStyles();
   const releaseLabel = useReleaseLabel(collab.releaseAt);
   return (

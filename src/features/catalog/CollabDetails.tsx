@@ -9,11 +9,10 @@ import { InfoRow } from '@/components/ui/InfoRow';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/i18n/useFormat';
-import { formatWon } from '@/lib/numbers';
 
 export function CollabDetails({ collab }: { collab: Collab }): ReactElement {
   const { t } = useTranslation('collabs');
-  const { formatDateTime } = useFormat();
+  const { formatDateTime, formatWon } = useFormat();
   const price = collab.priceKrw === null ? t('priceUnknown') : formatWon(collab.priceKrw);
   return (
     <Section title={t('detail.about')}>

@@ -10,7 +10,7 @@ import { Pressable } from '@/components/ui/Pressable';
 import { Scrim } from '@/components/ui/Scrim';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
-import { formatWon } from '@/lib/numbers';
+import { useFormat } from '@/i18n/useFormat';
 import { radii, spacing } from '@/theme/tokens';
 
 const TILE_ASPECT_RATIO = 3 / 4;
@@ -25,6 +25,7 @@ export function CollabTile({
   isInGrid = false,
 }: TileLayoutProps & { collab: CollabSummary }): ReactElement {
   const { t } = useTranslation('collabs');
+  const { formatWon } = useFormat();
   return (
     <Pressable
       role="link"

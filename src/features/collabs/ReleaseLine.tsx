@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { CollabSummary } from '@/api/generated/types.gen';
 import { Text } from '@/components/ui/Text';
 import { useReleaseLabel } from '@/features/collabs/labels';
-import { formatWon } from '@/lib/numbers';
+import { useFormat } from '@/i18n/useFormat';
 import { spacing } from '@/theme/tokens';
 
 interface ReleaseLineProps {
@@ -14,6 +14,7 @@ interface ReleaseLineProps {
 
 /** The release date and the price, which moves to a second line when both do not fit. */
 export function ReleaseLine({ collab, isOnPhoto = false }: ReleaseLineProps): ReactElement {
+  const { formatWon } = useFormat();
   const releaseLabel = useReleaseLabel(collab.releaseAt);
   return (
     <View style={styles.line}>

@@ -166,7 +166,7 @@ describe('Following', () => {
   test('keeps a link to Discover for a member with follows', async () => {
     const app = await renderApp({ user: buildAccount({ followingCount: 1 }) });
     await selectFollowing();
-    await screen.findByText('No drops from them yet');
+    await screen.findByText('No new drops yet');
 
     fireEvent.press(screen.getByRole('link', { name: 'Discover' }));
 

@@ -13,15 +13,16 @@ import { Pressable } from '@/components/ui/Pressable';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useListingLabels } from '@/features/market/labels';
+import { useFormat } from '@/i18n/useFormat';
 import { joinDetails } from '@/lib/text';
 import { ListingStatusBadge } from '@/features/market/ListingStatusBadge';
 import { SaveButton } from '@/features/market/SaveButton';
-import { formatWon } from '@/lib/numbers';
 import { radii, sizes, spacing } from '@/theme/tokens';
 
 /** Fills the width of its parent. */
 export function ListingTile({ listing }: { listing: ListingCard }): ReactElement {
   const { t } = useTranslation('market');
+  const { formatWon } = useFormat();
   const { formatSize, formatCondition } = useListingLabels();
   const { status } = listing;
   return (

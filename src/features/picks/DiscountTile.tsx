@@ -8,9 +8,8 @@ import { Badge } from '@/components/ui/Badge';
 import { Photo } from '@/components/ui/Photo';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
-import { formatDiscountedPrice } from '@/features/picks/labels';
+import { getDiscountedPrice } from '@/features/picks/labels';
 import { useFormat } from '@/i18n/useFormat';
-import { formatWon } from '@/lib/numbers';
 import { radii, spacing } from '@/theme/tokens';
 
 interface DiscountTileProps {
@@ -24,9 +23,9 @@ export function DiscountTile({
   isInGrid = false,
 }: DiscountTileProps): ReactElement | null {
   const { t } = useTranslation('picks');
-  const { formatDate } = useFormat();
+  const { formatDate, formatWon } = useFormat();
   if (!collab?.priceKrw || discountPct === null) return null;
-  const price = formatDiscountedPrice(collab.priceKrw, discountPct);
+  const price = formatWon(getDiscountedPrice(collab.priceKrw, discountPct));
   const originalPrice = formatWon(collab.priceKrw);
   return (
     <Pressable

@@ -11,7 +11,6 @@ import { Text } from '@/components/ui/Text';
 import { Thumbnail } from '@/components/ui/Thumbnail';
 import { formatPartnerNames } from '@/features/collabs/labels';
 import { useFormat } from '@/i18n/useFormat';
-import { formatWon } from '@/lib/numbers';
 import { spacing } from '@/theme/tokens';
 
 const MAX_HIGHLIGHTED_RANK = 3;
@@ -23,7 +22,7 @@ interface RisingRowProps {
 
 export function RisingRow({ item: { collab, score }, rank }: RisingRowProps): ReactElement | null {
   const { t } = useTranslation(['picks', 'collabs']);
-  const { formatCompactCount } = useFormat();
+  const { formatCompactCount, formatWon } = useFormat();
   if (!collab || score === null) return null;
   const tone = rank <= MAX_HIGHLIGHTED_RANK ? 'accent' : undefined;
   return (

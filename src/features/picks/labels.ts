@@ -1,6 +1,5 @@
 import type { PicksSection } from '@/api/generated/types.gen';
 import type { Language } from '@/lib/language';
-import { formatWon } from '@/lib/numbers';
 
 export function getSectionTitle(
   { title, titleKo }: Pick<PicksSection, 'title' | 'titleKo'>,
@@ -10,6 +9,6 @@ export function getSectionTitle(
 }
 
 /** Rounds down to a whole won. */
-export function formatDiscountedPrice(priceKrw: number, discountPct: number): string {
-  return formatWon(Math.floor((priceKrw * (100 - discountPct)) / 100));
+export function getDiscountedPrice(priceKrw: number, discountPct: number): number {
+  return Math.floor((priceKrw * (100 - discountPct)) / 100);
 }

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useTrustLabels } from '@/features/reviews/labels';
 import { openReviews } from '@/features/reviews/openReviews';
 import { TrustScore } from '@/features/reviews/TrustScore';
+import { spacing } from '@/theme/tokens';
 
 export function SellerCard({ seller }: { seller: TrustProfile }): ReactElement {
   const { formatTradeRecord } = useTrustLabels();
@@ -15,14 +16,16 @@ export function SellerCard({ seller }: { seller: TrustProfile }): ReactElement {
     <Card onPress={() => openReviews(seller.id)} style={styles.card}>
       <Avatar photo={seller.avatar} name={seller.nickname} size={48} />
       <View style={styles.labels}>
-        <Text variant="bodyStrong" numberOfLines={1}>
-          {seller.nickname}
-        </Text>
+        <View style={styles.heading}>
+          <Text variant="bodyStrong" numberOfLines={1} style={styles.labels}>
+            {seller.nickname}
+          </Text>
+          <TrustScore score={seller.trustScore} />
+        </View>
         <Text variant="caption" tone="secondary">
           {formatTradeRecord(seller)}
         </Text>
       </View>
-      <TrustScore score={seller.trustScore} />
     </Card>
   );
 }
@@ -30,4 +33,5 @@ export function SellerCard({ seller }: { seller: TrustProfile }): ReactElement {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center' },
   labels: { flex: 1 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

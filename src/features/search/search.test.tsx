@@ -28,9 +28,9 @@ test('a tab searches its own type for the typed text', async () => {
   await renderApp({ url: '/search' });
   await typeQuery(' mina ');
 
-  fireEvent.press(screen.getByRole('tab', { name: 'Users' }));
+  fireEvent.press(screen.getByRole('tab', { name: 'Members' }));
 
-  expect(await screen.findByText('No users for “mina”')).toBeOnTheScreen();
+  expect(await screen.findByText('No members for “mina”')).toBeOnTheScreen();
   expect(api.getRequests('searchUsers')).toMatchObject([{ query: { q: 'mina' } }]);
 });
 

@@ -9,7 +9,6 @@ import { Text } from '@/components/ui/Text';
 import { Thumbnail } from '@/components/ui/Thumbnail';
 import { ReviewPrompt, type ReviewPromptProps } from '@/features/trades/ReviewPrompt';
 import { useFormat } from '@/i18n/useFormat';
-import { formatWon } from '@/lib/numbers';
 import { joinDetails } from '@/lib/text';
 import { createStyles } from '@/theme/createStyles';
 import { spacing } from '@/theme/tokens';
@@ -19,7 +18,7 @@ const BADGE_TONES = { submitted: 'success', expired: 'neutral', voided: 'warning
 export function TradeRow({ trade, onReview }: ReviewPromptProps): ReactElement {
   const { t } = useTranslation(['trades', 'reviews']);
   const styles = useStyles();
-  const { formatDate } = useFormat();
+  const { formatDate, formatWon } = useFormat();
   const { reviewState } = trade;
   return (
     <View style={styles.row}>

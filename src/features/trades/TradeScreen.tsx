@@ -24,7 +24,6 @@ import { openReviews } from '@/features/reviews/openReviews';
 import { useTradeQuery } from '@/features/trades/queries';
 import { TradeReviews } from '@/features/trades/TradeReviews';
 import { useFormat } from '@/i18n/useFormat';
-import { formatWon } from '@/lib/numbers';
 import { joinDetails } from '@/lib/text';
 import { radii } from '@/theme/tokens';
 
@@ -59,7 +58,7 @@ export function TradeScreen(): ReactElement {
 
 function TradeSummary({ trade }: { trade: Trade }): ReactElement {
   const { t } = useTranslation('trades');
-  const { formatDateTime } = useFormat();
+  const { formatDateTime, formatWon } = useFormat();
   const { formatSize, formatCondition } = useListingLabels();
   const openListing = (): void => router.push(`/listings/${trade.listingId}`);
   return (

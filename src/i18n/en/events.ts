@@ -58,7 +58,7 @@ export const events = {
     drawDueMessage: '{{brand}} hasn’t run the draw yet. This page updates as soon as it does.',
     notices: 'Notices',
     prize: 'The prize',
-    method: 'Received by',
+    method: 'How to get it',
     claimPeriod: 'Time to claim',
     hourCount_one: '{{count, number}} hour',
     hourCount_other: '{{count, number}} hours',

@@ -11,7 +11,7 @@ export const feed = {
     message: 'We’ll tell you the moment they announce something new.',
   },
   noUpdates: {
-    title: 'No drops from them yet',
+    title: 'No new drops yet',
     message: 'We’ll tell you the moment they announce something. Until then, find more to follow.',
   },
 } as const;

@@ -132,7 +132,7 @@ export const moderator = {
     none: 'This follows the community rules.',
   },
   terms: {
-    title: 'Term list',
+    title: 'Flagged terms',
     summary: 'Words that send content to the queue',
     effect:
       'New content with one of these terms goes to the queue. It stays visible until a moderator decides.',

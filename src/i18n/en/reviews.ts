@@ -34,7 +34,7 @@ export const reviews = {
     title: 'No reviews yet',
     message: 'Buyers and sellers review each other after they complete a trade.',
   },
-  noMatches: { title: 'No reviews like that', action: 'Show all reviews' },
+  noMatches: { title: 'No matching reviews', action: 'Show all reviews' },
   form: {
     label: 'Review',
     title: 'How was your trade with {{nickname}}?',

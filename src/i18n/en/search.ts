@@ -7,7 +7,7 @@ export const search = {
     brands: 'Brands',
     posts: 'Posts',
     listings: 'Listings',
-    users: 'Users',
+    users: 'Members',
   },
   recent: {
     title: 'Recent searches',
@@ -34,7 +34,7 @@ export const search = {
       message: 'Find it under Collabs and set an alert to hear when one is listed.',
     },
     users: {
-      title: 'No users for “{{query}}”',
+      title: 'No members for “{{query}}”',
       message: 'Check the nickname, or type just a part of it.',
     },
   },

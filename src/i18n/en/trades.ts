@@ -31,7 +31,7 @@ export const trades = {
     completedAt: 'Completed',
     chat: 'Chat',
     writtenReview: 'Your review',
-    receivedReview: 'Review of you',
+    receivedReview: 'Their review',
     notReceived: 'No review yet. You’ll be notified when one arrives.',
     neverReceived: 'There is no review to show.',
     expired: 'The 14 days to review this trade have passed.',

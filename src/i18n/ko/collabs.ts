@@ -3,7 +3,7 @@ import type { Translation } from '@/i18n/types';
 export const collabs: Translation<'collabs'> = {
   limited: '한정판',
   drops: '{{date}} 발매',
-  released: '{{date}} 발매됨',
+  released: '{{date}} 발매',
   priceUnknown: '가격 미정',
   picker: {
     title: '콜라보 선택',
@@ -19,10 +19,10 @@ export const collabs: Translation<'collabs'> = {
     release: '발매일',
     retailPrice: '발매가',
     remind: '알림 받기',
-    reminderOn: '알림 신청됨',
+    reminderOn: '알림 받는 중',
     shop: '구매하러 가기',
     preview: {
-      draft: '임시 저장한 콜라보의 미리보기예요. 파트너 매니저만 볼 수 있어요.',
+      draft: '초안 미리보기예요. 파트너 매니저만 볼 수 있어요.',
       scheduled: '미리보기예요. {{date}}에 공개돼요.',
       unpublished: '비공개 상태예요. 파트너 매니저만 볼 수 있어요.',
     },

@@ -15,7 +15,7 @@ export const events: Translation<'events'> = {
     },
     closed: {
       title: '아직 발표된 결과가 없어요',
-      message: '마감된 이벤트와 당첨자를 여기서 볼 수 있어요.',
+      message: '마감된 이벤트와 당첨자를 여기에서 볼 수 있어요.',
     },
     action: '브랜드 둘러보기',
   },
@@ -27,7 +27,7 @@ export const events: Translation<'events'> = {
   prize: { gift: '무료 증정', purchase: '구매권 · {{price, won}}' },
   methods: { delivery: '배송', pickup: '방문 수령' },
   statuses: {
-    reminderOn: '알림 신청됨',
+    reminderOn: '알림 받는 중',
     entered: '응모 완료',
     drawDue: '발표 대기 중',
     announced: '발표 완료',
@@ -54,10 +54,11 @@ export const events: Translation<'events'> = {
   },
   facts: { entry: '응모', results: '발표', entries: '응모 수' },
   detail: {
-    preview: '미리보기예요. 게시하기 전에는 회원에게 보이지 않아요.',
+    preview: '미리보기예요. 공개하기 전에는 회원에게 보이지 않아요.',
     cancelledTitle: '취소된 이벤트예요',
     cancelledMessage: '추첨은 진행하지 않아요.',
-    drawDueMessage: '{{brand}}에서 아직 추첨하지 않았어요. 추첨이 끝나면 이 화면에 바로 나와요.',
+    drawDueMessage:
+      '{{brand}}에서 아직 추첨하지 않았어요. 추첨이 끝나면 여기에서 바로 볼 수 있어요.',
     notices: '공지',
     prize: '경품 안내',
     method: '수령 방법',
@@ -81,7 +82,7 @@ export const events: Translation<'events'> = {
     remind: '오픈 알림 받기',
     enter: '응모하기',
     closed: '응모 마감',
-    draft: '아직 게시 전이에요',
+    draft: '아직 공개 전이에요',
     yourSize: '사이즈',
     chooseSize: '사이즈를 선택해 주세요',
     sizeHint: '사이즈는 브랜드에 전달되며 당첨 확률과는 관계없어요.',
@@ -104,13 +105,13 @@ export const events: Translation<'events'> = {
     withdrawn: '응모를 취소했어요',
   },
   result: {
-    headlines: { won: '당첨됐어요!', lost: '당첨되지 않았어요' },
-    promoted: '내 차례가 되어 추가 당첨됐어요',
+    headlines: { won: '당첨됐어요!', lost: '아쉽지만 미당첨이에요' },
+    promoted: '내 순번이 돌아와 추가 당첨됐어요',
     excluded: '당첨자를 정할 때 계정이 이용 제한 상태여서 제외됐어요.',
     rankTitle: '{{total, number}}명 중 {{rank, number}}번째예요',
     waitlist:
       '수령하지 않은 경품은 다음 순번에게 넘어가요. 내 차례가 오면 알림과 이메일로 알려 드려요.',
-    allDelivered: '모든 경품이 당첨자에게 전달됐어요. 응모해 주셔서 고마워요.',
+    allDelivered: '모든 경품이 당첨자에게 전달됐어요. 응모해 주셔서 감사해요.',
     alert: '매물 알림 받기',
     alertHint: '마켓에 올라오면 바로 알려 드려요',
   },
@@ -186,14 +187,14 @@ export const events: Translation<'events'> = {
   },
   check: {
     title: '추첨 검증하기',
-    invitation: '이 휴대폰에서 추첨을 다시 계산해 같은 당첨자가 나오는지 확인해 보세요.',
-    passed: '이 휴대폰에서 검증한 추첨이에요',
+    invitation: '내 휴대폰에서 추첨을 다시 계산해 같은 당첨자가 나오는지 확인해 보세요.',
+    passed: '추첨 검증을 통과했어요',
     failed: '검증을 통과하지 못했어요',
     ranked:
       '{{total, number}}명 중 {{rank, number}}번째예요. 응모 전에 봉인된 추첨과 결과가 일치해요.',
     matched: '응모가 시작되기 전에 봉인된 추첨과 당첨자가 일치해요.',
     largeMessage:
-      '응모권이 {{total, number}}장이에요. {{megabytes}}MB를 내려받고 몇 분 걸릴 수 있으니 Wi-Fi를 권해요.',
+      '응모권이 {{total, number}}장이에요. {{megabytes}}MB를 내려받느라 몇 분 걸릴 수 있으니 Wi-Fi에서 진행해 주세요.',
     start: '{{megabytes}}MB 내려받고 검증하기',
     running: '추첨을 검증하고 있어요',
     stages: {

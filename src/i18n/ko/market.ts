@@ -4,7 +4,7 @@ export const market: Translation<'market'> = {
   title: '마켓',
   sell: '판매',
   menu: '내 마켓',
-  intermediary: 'Twofold는 중개자이며 거래 당사자가 아니에요.',
+  intermediary: 'Twofold는 통신판매중개자로, 거래 당사자가 아니에요.',
   status: { active: '판매 중', reserved: '예약 중', sold: '판매 완료' },
   hidden: '숨김',
   won: '당첨',
@@ -40,7 +40,7 @@ export const market: Translation<'market'> = {
       message: '검색어를 바꾸거나 필터를 줄여 보세요.',
       action: '필터 초기화',
     },
-    noCollabMatches: '알림을 받으면 상품이 올라오자마자 알려 드려요.',
+    noCollabMatches: '매물 알림을 설정하면 상품이 올라오자마자 알려 드려요.',
   },
   filters: {
     title: '필터',
@@ -76,7 +76,7 @@ export const market: Translation<'market'> = {
     more: '같은 콜라보의 다른 상품',
     safetyTitle: '안전하게 거래하세요',
     safetyMessage:
-      'Twofold는 중개자이며 거래 당사자가 아니고, 결제도 받지 않아요. 돈을 보내기 전에 상품을 꼭 확인하세요.',
+      'Twofold는 통신판매중개자로, 거래 당사자가 아니며 결제도 받지 않아요. 돈을 보내기 전에 상품을 꼭 확인하세요.',
   },
   collabSection: {
     title: '마켓에서 판매 중',
@@ -154,7 +154,7 @@ export const market: Translation<'market'> = {
     empty: {
       active: {
         title: '판매 중인 상품이 없어요',
-        message: '이제 입지 않는 콜라보 아이템을 올려 보세요. 1분이면 돼요.',
+        message: '이제 입지 않는 콜라보 아이템을 올려 보세요. 1분이면 충분해요.',
       },
       reserved: {
         title: '예약 중인 상품이 없어요',
@@ -174,7 +174,7 @@ export const market: Translation<'market'> = {
     prize: '당첨된 상품인가요?',
     prizeHint: '구매자에게 당첨 배지가 보여요. 당첨 1건당 상품 하나에만 붙일 수 있어요.',
     title: '제목',
-    titlePlaceholder: '타이거 하이, 박스 포함',
+    titlePlaceholder: '예: 타이거 하이, 박스 포함',
     category: '카테고리',
     size: '사이즈',
     condition: '상태',
@@ -182,7 +182,7 @@ export const market: Translation<'market'> = {
     description: '설명',
     descriptionPlaceholder: '구매 시기, 착용 횟수, 구성품을 적어 주세요',
     area: '거래 지역',
-    areaPlaceholder: '마포구',
+    areaPlaceholder: '예: 마포구',
     areaHint: '구매자에게는 지역 이름만 보여요.',
     useLocation: '현재 위치로 입력',
     locationDenied: '위치 권한이 꺼져 있어요. 지역을 직접 입력하거나 설정에서 권한을 켜 주세요.',

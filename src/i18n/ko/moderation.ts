@@ -6,7 +6,7 @@ export const moderation: Translation<'moderation'> = {
     scam: { label: '사기', description: '허위 거래, 피싱, 사칭이 의심돼요' },
     counterfeit: { label: '가품', description: '가품이거나 사진을 도용했어요' },
     abuse: { label: '욕설·비방', description: '괴롭힘, 혐오, 성적인 내용이 있어요' },
-    other: { label: '기타', description: '그 밖에 운영 정책에 어긋나요' },
+    other: { label: '기타', description: '그 밖에 운영정책에 어긋나요' },
   },
   report: {
     action: '신고하기',
@@ -39,7 +39,7 @@ export const moderation: Translation<'moderation'> = {
       review: '숨김 처리된 후기예요. 별점은 그대로 반영돼요',
       reply: '숨김 처리되어 나에게만 보이는 답글이에요',
     },
-    unknownReason: '운영 정책에 어긋날 수 있어요.',
+    unknownReason: '운영정책에 어긋날 수 있어요.',
     automaticReason: '신고가 여러 건 접수됐어요({{reason}}). 운영자가 곧 검토할게요.',
     moderatorReason: '사유: {{reason}}',
   },

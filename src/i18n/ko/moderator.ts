@@ -66,7 +66,7 @@ export const moderator: Translation<'moderator'> = {
       },
     },
     reports: '신고 내역',
-    dispute: '구매자의 주장',
+    dispute: '이의 제기 내용',
     reportStates: { actioned: '조치 완료', dismissed: '기각' },
     owner: {
       title: '회원 정보',
@@ -74,7 +74,7 @@ export const moderator: Translation<'moderator'> = {
       reports: '받은 신고',
       violations: '위반',
       trades: '거래',
-      trust: '신뢰도',
+      trust: '평점',
       history: '조치 이력',
     },
     reason: '회원에게 안내할 사유',
@@ -115,7 +115,7 @@ export const moderator: Translation<'moderator'> = {
       label: '무효 처리',
       title: '거래를 무효로 할까요?',
       effect:
-        '후기가 삭제되고 두 회원의 거래 횟수와 신뢰도가 되돌아가요. 판매글은 판매 완료로 남아요. 되돌릴 수 없어요.',
+        '후기가 삭제되고 두 회원의 거래 횟수와 평점이 되돌아가요. 판매글은 판매 완료로 남아요. 되돌릴 수 없어요.',
       done: '거래 무효 처리됨',
     },
     reject_appeal: {
@@ -130,12 +130,12 @@ export const moderator: Translation<'moderator'> = {
     scam: '허위 거래와 피싱은 허용되지 않아요.',
     counterfeit: '가품은 허용되지 않아요.',
     abuse: '욕설, 비방, 혐오 표현은 허용되지 않아요.',
-    other: '운영 정책에 어긋나는 내용이에요.',
-    none: '운영 정책에 어긋나지 않아요.',
+    other: '운영정책에 어긋나는 내용이에요.',
+    none: '운영정책에 어긋나지 않아요.',
   },
   terms: {
     title: '주의 단어',
-    summary: '포함되면 검토 대기로 보내는 단어',
+    summary: '자동으로 검토 대상이 되는 단어',
     effect:
       '이 단어가 들어간 새 콘텐츠는 검토 대기로 넘어와요. 운영자가 조치하기 전까지는 그대로 공개돼요.',
     matching: '대소문자와 띄어쓰기는 구분하지 않고, 긴 단어의 일부여도 찾아내요.',
@@ -146,13 +146,13 @@ export const moderator: Translation<'moderator'> = {
     empty: '아직 등록한 단어가 없어요',
     removal: {
       label: '{{text}} 삭제',
-      title: '“{{text}}” 단어를 삭제할까요?',
+      title: '‘{{text}}’ 단어를 삭제할까요?',
       message: '이미 접수된 건은 검토 대기에 남아요.',
     },
   },
   log: {
     title: '조치 기록',
-    summary: '누가 어떤 사유로 조치했는지',
+    summary: '담당자와 조치 사유',
     automatic: '신고 3건 누적',
     empty: {
       title: '아직 조치 기록이 없어요',

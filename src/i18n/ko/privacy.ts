@@ -9,7 +9,7 @@ export const privacy: Translation<'privacy'> = {
   deletion: {
     title: '회원 탈퇴',
     heading: '탈퇴 전에 확인해 주세요',
-    introduction: '탈퇴하면 모든 기기에서 계정이 바로 삭제되고, 다시 복구할 수 없어요.',
+    introduction: '탈퇴하면 모든 기기에서 계정이 바로 삭제되고, 복구할 수 없어요.',
     suspensionWarning:
       '이용 정지 중에 탈퇴하면 다시 가입할 수 없어요. 이를 위해 이메일 주소를 단방향으로 암호화한 값을 보관해요.',
     deleted: {
@@ -26,7 +26,7 @@ export const privacy: Translation<'privacy'> = {
       tickets: '추첨 검증에 필요한 응모권 번호',
       reports: '신고된 콘텐츠의 사본(신고 처리 후 90일까지)',
     },
-    acknowledgement: '되돌릴 수 없다는 걸 확인했어요',
+    acknowledgement: '되돌릴 수 없다는 점을 확인했어요',
     submit: '탈퇴하기',
     confirmation: {
       title: '정말 탈퇴할까요?',

@@ -6,7 +6,7 @@ export const profile: Translation<'profile'> = {
   posts: '게시물',
   listings: '판매',
   reviews: '후기',
-  followsYou: '나를 팔로우',
+  followsYou: '나를 팔로우 중',
   viewProfile: '내 프로필 보기',
   discover: '브랜드와 회원 둘러보기',
   settings: '설정',

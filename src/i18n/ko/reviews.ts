@@ -8,9 +8,9 @@ export const reviews: Translation<'reviews'> = {
   starCount_other: '{{count}}점',
   reviewCount_one: '후기 {{count, number}}개',
   reviewCount_other: '후기 {{count, number}}개',
-  daysLeft_one: '후기 마감까지 {{count}}일',
-  daysLeft_other: '후기 마감까지 {{count}}일',
-  lastDay: '후기 마감 임박',
+  daysLeft_one: '작성 기한 {{count}}일 남음',
+  daysLeft_other: '작성 기한 {{count}}일 남음',
+  lastDay: '작성 기한 임박',
   trust: {
     new: '신규',
     score: '5점 만점에 {{score}}점',
@@ -39,8 +39,8 @@ export const reviews: Translation<'reviews'> = {
   noMatches: { title: '조건에 맞는 후기가 없어요', action: '전체 후기 보기' },
   form: {
     label: '후기 작성',
-    title: '{{nickname}}님과의 거래는 어떠셨나요?',
-    anonymousTitle: '거래는 어떠셨나요?',
+    title: '{{nickname}}님과의 거래는 어땠나요?',
+    anonymousTitle: '거래는 어땠나요?',
     rating: '별점',
     ratingRequired: '별점을 선택해 주세요',
     comment: '후기 내용',

@@ -45,13 +45,13 @@ export const trades: Translation<'trades'> = {
   listingNotice: { buyer: '내가 구매한 상품이에요', seller: '내가 판매한 상품이에요' },
   completion: {
     action: '이 구매자와 거래 완료하기',
-    pickBuyer: '누구와 거래하셨나요?',
+    pickBuyer: '누구와 거래했나요?',
     soldElsewhere: '다른 곳에서 판매했어요',
     title: '거래를 완료할까요?',
     price: '거래 가격',
     priceHint: '실제 거래한 가격을 입력해 주세요. 시세에 익명으로 반영돼요.',
     notice:
-      '상품을 전달한 뒤에 완료해 주세요. 판매 완료로 바뀌고, 14일 동안 서로 후기를 남길 수 있어요. 되돌릴 수는 없어요.',
+      '상품을 전달한 뒤에 완료해 주세요. 판매 완료로 바뀌고, 14일 동안 서로 후기를 남길 수 있어요. 완료하면 되돌릴 수 없어요.',
     submit: '거래 완료',
   },
   prices: {

@@ -85,7 +85,7 @@ export function EnterAction(sizeSelection: SizeSelectionProps): ReactElement {
           )
         }
       >
-        <SizeField {...sizeSelection} isLabelHidden />
+        <SizeField {...sizeSelection} isInSheet />
       </Sheet>
     </>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { EventDetail } from '@/api/generated/types.gen';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
-import { Field, type FieldProps } from '@/components/ui/Field';
+import { Field } from '@/components/ui/Field';
 
 export interface SizeSelectionProps {
   event: EventDetail;
@@ -11,21 +11,27 @@ export interface SizeSelectionProps {
   onSizeChange: (size: string) => void;
 }
 
+interface SizeFieldProps extends SizeSelectionProps {
+  /** Wraps the sizes and hides the label. Otherwise one scrolling row stays clear of the footer. */
+  isInSheet?: boolean;
+}
+
 export function SizeField({
   event,
   size,
   onSizeChange,
-  isLabelHidden,
-}: SizeSelectionProps & Pick<FieldProps, 'isLabelHidden'>): ReactElement {
+  isInSheet = false,
+}: SizeFieldProps): ReactElement {
   const { t } = useTranslation('events');
   const options = event.sizes.map((value) => ({ value, label: value }));
   return (
-    <Field label={t('entry.yourSize')} hint={t('entry.sizeHint')} isLabelHidden={isLabelHidden}>
+    <Field label={t('entry.yourSize')} hint={t('entry.sizeHint')} isLabelHidden={isInSheet}>
       <ChoiceChips
         label={t('entry.yourSize')}
         options={options}
         value={size}
         onChange={onSizeChange}
+        isScrollable={!isInSheet}
       />
     </Field>
   );

@@ -16,8 +16,8 @@ import { playHaptic } from '@/components/ui/haptics';
 import { Photo } from '@/components/ui/Photo';
 import { Text } from '@/components/ui/Text';
 import { Confetti } from '@/features/events/result/Confetti';
+import { useFormat } from '@/i18n/useFormat';
 import { joinDetails } from '@/lib/text';
-import { formatWon } from '@/lib/numbers';
 import { useUserStorage } from '@/query/useStoredValue';
 import { colorsByScheme, fixedColors } from '@/theme/colors';
 import { radii, spacing } from '@/theme/tokens';
@@ -59,6 +59,7 @@ function useWinHaptic({ eventId, result }: Entry): void {
 
 export function ResultHero({ event, entry }: ResultHeroProps): ReactElement {
   const { t } = useTranslation('events');
+  const { formatWon } = useFormat();
   const paddingTop = useSafeAreaInsets().top + spacing.xxl;
   const result = entry.result === 'won' ? 'won' : 'lost';
   const { gradient, rotationDegrees } = APPEARANCES[result];

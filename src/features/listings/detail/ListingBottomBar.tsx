@@ -7,12 +7,13 @@ import { Text } from '@/components/ui/Text';
 import { StartChatButton } from '@/features/chat/StartChatButton';
 import type { ListingSectionProps } from '@/features/listings/detail/sectionProps';
 import { SaveButton } from '@/features/market/SaveButton';
-import { formatWon } from '@/lib/numbers';
+import { useFormat } from '@/i18n/useFormat';
 import { spacing } from '@/theme/tokens';
 import { maxFontScales } from '@/theme/typography';
 
 export function ListingBottomBar({ listing, sellerActions }: ListingSectionProps): ReactElement {
   const { t } = useTranslation('market');
+  const { formatWon } = useFormat();
   const { priceKrw, previousPriceKrw } = listing;
   return (
     <View style={styles.bar}>

@@ -16,7 +16,6 @@ import type { SellerAction } from '@/features/listings/selling/useSellerActions'
 import { useListingLabels } from '@/features/market/labels';
 import { joinDetails } from '@/lib/text';
 import { useFormat } from '@/i18n/useFormat';
-import { formatWon } from '@/lib/numbers';
 import { createStyles } from '@/theme/createStyles';
 import { spacing } from '@/theme/tokens';
 
@@ -31,7 +30,7 @@ export function MyListingRow({ listing, actions }: MyListingRowProps): ReactElem
   const { t } = useTranslation(['market', 'common']);
   const styles = useStyles();
   const { formatSize } = useListingLabels();
-  const { formatRelativeTime } = useFormat();
+  const { formatRelativeTime, formatWon } = useFormat();
   const { title, saveCount } = listing;
 
   return (

@@ -10,14 +10,13 @@ import { useListingLabels } from '@/features/market/labels';
 import { PriceChart } from '@/features/trades/prices/PriceChart';
 import { usePriceHistoryQuery } from '@/features/trades/queries';
 import { useFormat } from '@/i18n/useFormat';
-import { formatWon } from '@/lib/numbers';
 import { joinDetails } from '@/lib/text';
 
 const LISTED_TRADE_COUNT = 3;
 
 export function CollabPriceSection({ collab }: { collab: Collab }): ReactElement | null {
   const { t } = useTranslation('trades');
-  const { formatDate } = useFormat();
+  const { formatDate, formatWon } = useFormat();
   const { formatSize, formatCondition } = useListingLabels();
   const { data: history } = usePriceHistoryQuery(collab.id);
   if (!history?.medianPriceKrw) return null;

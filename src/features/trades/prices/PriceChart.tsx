@@ -12,7 +12,6 @@ import {
   findNearestIndex,
 } from '@/features/trades/prices/chartLayout';
 import { useFormat } from '@/i18n/useFormat';
-import { formatWon } from '@/lib/numbers';
 import { joinDetails } from '@/lib/text';
 import { useTheme } from '@/theme/ThemeProvider';
 import { spacing } from '@/theme/tokens';
@@ -85,7 +84,7 @@ interface ChartLegendProps {
 
 function ChartLegend({ history, selectedIndex }: ChartLegendProps): ReactElement {
   const { t } = useTranslation('trades');
-  const { formatRelativeDay } = useFormat();
+  const { formatRelativeDay, formatWon } = useFormat();
   const { formatSize } = useListingLabels();
   const point = history.points[selectedIndex];
   return (

@@ -7,7 +7,7 @@ import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { Text } from '@/components/ui/Text';
 import { usePriceHistoryQuery } from '@/features/trades/queries';
-import { formatWon } from '@/lib/numbers';
+import { useFormat } from '@/i18n/useFormat';
 import { spacing } from '@/theme/tokens';
 
 const PRICE_STEP = limits.NewListing.priceKrw.multipleOf;
@@ -20,6 +20,7 @@ interface PriceGuideProps {
 /** The lowest, median and highest recent price of a collab, each a button. */
 export function PriceGuide({ collabId, onSelect }: PriceGuideProps): ReactElement | null {
   const { t } = useTranslation('trades');
+  const { formatWon } = useFormat();
   const { data: history } = usePriceHistoryQuery(collabId);
   if (!history?.medianPriceKrw) return null;
   const prices = history.points.map((point) => point.priceKrw);

@@ -145,7 +145,7 @@ export const picks = {
     noPrice: 'No price yet',
     discountSummary: '{{discount}}% off · {{price}}',
     image: 'Banner photo',
-    imageHint: 'Without a photo or headline, the banner uses those of what it opens.',
+    imageHint: 'Leave the photo or headline empty to use the linked item’s.',
     title: 'Headline',
     subtitle: 'Second line',
     discount: 'Discount',

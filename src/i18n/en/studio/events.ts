@@ -106,7 +106,7 @@ export const events = {
         'Every winner could choose the same size. If stock is limited per size, use Duplicate event to run one for each.',
     },
     afterDraw: 'After the draw',
-    fulfillment: 'Received by',
+    fulfillment: 'How winners get it',
     checkoutUrl: 'Checkout link',
     checkoutUrlHint: 'Only winners see it, after they claim.',
     pickupLocation: 'Pickup location',

@@ -54,7 +54,7 @@ export const roles: Translation<'studio'>['roles'] = {
   names: {
     brand_manager: '브랜드 매니저',
     editor: '에디터',
-    moderator: '모더레이터',
+    moderator: '운영자',
     admin: '관리자',
   },
   descriptions: {

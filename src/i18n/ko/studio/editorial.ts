@@ -10,7 +10,7 @@ export const articles: Translation<'studio'>['articles'] = {
     title: '아직 아티클이 없어요',
     message: '첫 글을 써 보세요. 발행하면 추천 화면에 소개돼요.',
   },
-  statuses: { draft: '초안', scheduled: '예약', published: '발행됨' },
+  statuses: { draft: '초안', scheduled: '예약됨', published: '발행됨' },
   statusMessages: {
     draft: '미리보기예요. 초안은 에디터만 볼 수 있어요.',
     scheduled: '{{date}}에 발행돼요.',
@@ -124,13 +124,13 @@ export const picks: Translation<'studio'>['picks'] = {
   },
   kinds: {
     banner: { title: '배너', description: '콜라보, 이벤트, 아티클로 연결해요' },
-    category: { title: '카테고리 추천', description: '고른 콜라보를 원하는 순서로 보여줘요' },
+    category: { title: '카테고리 추천', description: '고른 콜라보를 원하는 순서로 보여 줘요' },
     discount: { title: '할인 특가', description: '할인 중인 콜라보를 모아요' },
-    rising: { title: '인기 급상승', description: '좋아요와 조회가 많은 콜라보를 보여줘요' },
+    rising: { title: '인기 급상승', description: '좋아요와 조회가 많은 콜라보를 보여 줘요' },
   },
   form: {
     title: '섹션 제목',
-    titleKo: '한국어 제목',
+    titleKo: '한글 제목',
     category: '카테고리',
     anyCategory: '전체',
     active: '추천 화면에 노출',

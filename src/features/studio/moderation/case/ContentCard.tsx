@@ -10,7 +10,7 @@ import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { useImageHeaders } from '@/features/chat/thread/useImageHeaders';
 import { Stars } from '@/features/reviews/Stars';
-import { formatWon } from '@/lib/numbers';
+import { useFormat } from '@/i18n/useFormat';
 import { radii, spacing } from '@/theme/tokens';
 
 const PHOTO_HEIGHT = 176;
@@ -21,6 +21,7 @@ interface ContentCardProps {
 }
 
 export function ContentCard({ content, hasPrivateImages }: ContentCardProps): ReactElement {
+  const { formatWon } = useFormat();
   const { title, text, priceKrw, rating, images } = content;
   const hasText = title !== null || text !== null || rating !== null;
   return (

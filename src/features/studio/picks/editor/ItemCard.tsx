@@ -20,14 +20,14 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { Thumbnail } from '@/components/ui/Thumbnail';
-import { formatDiscountedPrice } from '@/features/picks/labels';
+import { getDiscountedPrice } from '@/features/picks/labels';
 import {
   discountSchema,
   type ItemValues,
   type SectionControl,
 } from '@/features/studio/picks/editor/sectionForm';
 import { MoveButtons } from '@/features/studio/shared/MoveButtons';
-import { formatWon } from '@/lib/numbers';
+import { useFormat } from '@/i18n/useFormat';
 import { spacing } from '@/theme/tokens';
 
 const CLOCK_INTERVAL_MS = 60_000;
@@ -60,13 +60,14 @@ function useItemStatus({ target, startsAt, endsAt }: ItemValues): PicksItemStatu
 
 function useItemSummary(kind: PicksSectionKind, { target, discountPct }: ItemValues): string {
   const { t } = useTranslation('studio', { keyPrefix: 'picks.items' });
+  const { formatWon } = useFormat();
   if (kind === 'banner') return t('opens', { title: target.title });
   if (!target.priceKrw) return t('noPrice');
   const discount = discountSchema.safeParse(discountPct).data;
   if (!discount) return formatWon(target.priceKrw);
   return t('discountSummary', {
     discount,
-    price: formatDiscountedPrice(target.priceKrw, discount),
+    price: formatWon(getDiscountedPrice(target.priceKrw, discount)),
   });
 }
 
