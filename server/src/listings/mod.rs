@@ -8,6 +8,7 @@ mod errors;
 mod filter;
 mod models;
 mod price;
+mod price_history;
 mod prizes;
 mod queries;
 mod routes;
@@ -25,6 +26,7 @@ pub use errors::LISTING_SOLD;
 pub use filter::{ListingFilter, ListingSort};
 pub use models::{Listing, ListingCard, ListingCondition, ListingStatus, ListingSummary};
 pub use price::ListingPrice;
+pub use price_history::PriceHistory;
 pub use queries::{LockedListing, get_listing, lock_own_listing};
 pub use status::delete_listing;
 

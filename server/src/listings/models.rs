@@ -5,10 +5,10 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::price::ListingPrice;
+use super::price_history::PriceHistory;
 use crate::collabs::CollabSummary;
 use crate::media::Image;
 use crate::reviews::TrustProfile;
-use crate::trades::PriceHistory;
 use crate::validation::{List, Patch, Text};
 
 type Title = Text<1, 80>;

@@ -48,29 +48,24 @@ pub async fn set_status(
     Ok(())
 }
 
+/// Marks the listing as deleted and erases what its threads and its trade do not show. The prize of
+/// an unsold listing can be listed again.
 pub async fn delete_listing(
     connection: &mut PgConnection,
     seller_id: Uuid,
     id: Uuid,
 ) -> ApiResult<()> {
     lock_own_listing(connection, seller_id, id).await?;
-    erase_listings(connection, &[id]).await?;
-    add_system_message(connection, id, SystemEvent::ListingDeleted).await?;
-    stop_fan_outs(connection, id).await?;
-    Ok(withdraw_notifications(connection, id).await?)
-}
-
-/// Marks listings as deleted and erases what their threads and trades do not show. The prize of an
-/// unsold listing can be listed again.
-async fn erase_listings(connection: &mut PgConnection, ids: &[Uuid]) -> sqlx::Result<()> {
     sqlx::query!(
-        "UPDATE listings
-         SET deleted_at = now(), image_ids = '{}', description = '', area = NULL,
+        "UPDATE listings SET deleted_at = now(), image_ids = '{}', description = '', area = NULL,
              claim_id = CASE WHEN status = 'sold' THEN claim_id END
-         WHERE id = ANY ($1) AND deleted_at IS NULL",
-        ids,
+         WHERE id = $1",
+        id,
     )
     .execute(&mut *connection)
     .await?;
-    release_images(connection, PHOTOS.owner_type, ids).await
+    release_images(connection, PHOTOS.owner_type, &[id]).await?;
+    add_system_message(connection, id, SystemEvent::ListingDeleted).await?;
+    stop_fan_outs(connection, id).await?;
+    Ok(withdraw_notifications(connection, id).await?)
 }

@@ -7,8 +7,9 @@ use uuid::Uuid;
 use crate::language::Language;
 use crate::media::Image;
 
-#[derive(Clone, Copy, Deserialize, ToSchema)]
+#[derive(Clone, Copy, Debug, Deserialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]
+#[sqlx(type_name = "text", rename_all = "snake_case")]
 pub enum ShareTargetType {
     Article,
     Brand,

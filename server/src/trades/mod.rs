@@ -13,7 +13,6 @@ use utoipa_actix_web::service_config::ServiceConfig;
 use crate::jobs::JobRegistry;
 
 pub use completion::COVER_OWNER_TYPE;
-pub use models::PriceHistory;
 pub use voiding::void_trade;
 
 pub fn configure_routes(config: &mut ServiceConfig) {

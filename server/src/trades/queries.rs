@@ -2,8 +2,9 @@ use sqlx::PgPool;
 use sqlx::types::Json;
 use uuid::Uuid;
 
-use super::models::{PriceHistory, Trade};
+use super::models::Trade;
 use crate::error::{ApiResult, NOT_FOUND};
+use crate::listings::PriceHistory;
 use crate::pagination::{Cursor, Page};
 use crate::reviews::TradeRole;
 

@@ -2,11 +2,11 @@ use actix_web::web::{Data, Path};
 use actix_web::{get, post};
 use uuid::Uuid;
 
-use super::models::{PriceHistory, Trade, TradeCompletion, TradeFilter};
+use super::models::{Trade, TradeCompletion, TradeFilter};
 use super::{completion, queries};
 use crate::error::ApiResult;
 use crate::http::{Json, Query};
-use crate::listings::{Listing, get_listing};
+use crate::listings::{Listing, PriceHistory, get_listing};
 use crate::pagination::{Page, PageQuery};
 use crate::session::Member;
 use crate::state::AppState;
