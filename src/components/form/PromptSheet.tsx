@@ -6,7 +6,7 @@ import { FormTextField } from '@/components/form/FormTextField';
 import { createTextSchema } from '@/components/form/schemas';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { useAppForm } from '@/components/form/useAppForm';
-import { confirmDiscard } from '@/components/form/useDiscardWarning';
+import { getDiscardWarningProps } from '@/components/form/useDiscardWarning';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import type { TextFieldProps } from '@/components/ui/TextField';
@@ -33,16 +33,11 @@ interface PromptSheetProps {
 export function PromptSheet({ prompt, onClose }: PromptSheetProps): ReactElement {
   const [isDirty, setIsDirty] = useState(false);
 
-  async function requestClose(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
-
   return (
     <Sheet
       isOpen={prompt !== null}
-      onClose={requestClose}
+      {...getDiscardWarningProps(isDirty, onClose)}
       title={prompt?.title ?? ''}
-      canSwipeToClose={!isDirty}
     >
       {prompt && <PromptForm prompt={prompt} onDirtyChange={setIsDirty} onSuccess={onClose} />}
     </Sheet>

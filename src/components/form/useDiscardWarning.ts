@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { showActionMenu } from '@/components/ui/ActionMenu';
 import { confirmAction } from '@/components/ui/Confirmation';
+import type { SheetProps } from '@/components/ui/SheetPanel';
 import { i18n } from '@/i18n/i18n';
 
 /** Resolves to true if the user agrees to lose their input. */
@@ -18,6 +19,19 @@ export function confirmDiscard(): Promise<boolean> {
     cancelLabel: t('discard.cancel'),
     isDestructive: true,
   });
+}
+
+/** The Sheet props that ask before `onClose` while `hasUnsavedInput` is true. */
+export function getDiscardWarningProps(
+  hasUnsavedInput: boolean,
+  onClose: () => void,
+): Pick<SheetProps, 'onClose' | 'canSwipeToClose'> {
+  return {
+    canSwipeToClose: !hasUnsavedInput,
+    onClose: async () => {
+      if (!hasUnsavedInput || (await confirmDiscard())) onClose();
+    },
+  };
 }
 
 /**

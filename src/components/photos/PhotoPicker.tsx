@@ -8,6 +8,7 @@ import { DraggableCell, type Point } from '@/components/photos/DraggableCell';
 import { getPhotoKey, type FormPhoto } from '@/components/photos/formPhoto';
 import { PhotoTile } from '@/components/photos/PhotoTile';
 import { usePhotoSelection } from '@/components/photos/usePhotoSelection';
+import { moveItem } from '@/lib/moveItem';
 import { spacing } from '@/theme/tokens';
 
 const GAP = spacing.sm;
@@ -56,11 +57,6 @@ export function PhotoPicker({ photos, maxCount, onChange }: PhotoPickerProps): R
   const canAdd = photos.length < maxCount;
   const lastPosition = getPosition(canAdd ? photos.length : photos.length - 1);
 
-  function movePhoto(photo: FormPhoto, targetIndex: number): void {
-    const others = photos.filter((other) => other !== photo);
-    onChange([...others.slice(0, targetIndex), photo, ...others.slice(targetIndex)]);
-  }
-
   return (
     <View
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
@@ -73,13 +69,13 @@ export function PhotoPicker({ photos, maxCount, onChange }: PhotoPickerProps): R
           testID={`photo-drag-${index}`}
           position={getPosition(index)}
           size={tileSize}
-          onDrop={(position) => movePhoto(photo, getNearestIndex(position))}
+          onDrop={(position) => onChange(moveItem(photos, photo, getNearestIndex(position)))}
         >
           <PhotoTile
             photo={photo}
             index={index}
             photoCount={photos.length}
-            onMove={(targetIndex) => movePhoto(photo, targetIndex)}
+            onMove={(targetIndex) => onChange(moveItem(photos, photo, targetIndex))}
             onRemove={() => onChange(photos.filter((other) => other !== photo))}
           />
         </DraggableCell>

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useLocalSearchParams } from 'expo-router';
-import type { ComponentType, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Brand } from '@/api/generated/types.gen';
@@ -19,9 +19,6 @@ import { fixedColors } from '@/theme/colors';
 import { spacing } from '@/theme/tokens';
 
 const COVER_ASPECT_RATIO = 1.75;
-
-/** The sections above the collabs, in display order. */
-const SECTIONS: ComponentType<{ brand: Brand }>[] = [BrandProfile, BrandEventsSection];
 
 export function BrandScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -45,9 +42,8 @@ export function BrandScreen(): ReactElement {
           onRefresh={refreshBrand}
           onEndReached={collabs.query.isError ? undefined : loadMoreCollabs}
         >
-          {SECTIONS.map((Section, index) => (
-            <Section key={index} brand={brand} />
-          ))}
+          <BrandProfile brand={brand} />
+          <BrandEventsSection brand={brand} />
           <BrandCollabs
             list={collabs}
             totalCount={brand.collabCount}

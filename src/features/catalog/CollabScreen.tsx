@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ComponentType, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import type { Collab } from '@/api/generated/types.gen';
 import { QueryScreen } from '@/components/QueryView';
@@ -24,17 +24,6 @@ import { useRefreshEntity } from '@/query/useRefreshEntity';
 import { radii, spacing } from '@/theme/tokens';
 
 const HERO_ASPECT_RATIO = 0.96;
-
-/** In display order. A section returns null when it has nothing to show. */
-const SECTIONS: ComponentType<{ collab: Collab }>[] = [
-  CollabOverview,
-  CollabEventsSection,
-  CollabDetails,
-  CollabPostsSection,
-  CollabArticlesSection,
-  CollabPriceSection,
-  CollabListingsSection,
-];
 
 export function CollabScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -71,9 +60,13 @@ function CollabContent({ collab }: { collab: Collab }): ReactElement {
       footer={footer}
       onRefresh={refreshCollab}
     >
-      {SECTIONS.map((Section, index) => (
-        <Section key={index} collab={collab} />
-      ))}
+      <CollabOverview collab={collab} />
+      <CollabEventsSection collab={collab} />
+      <CollabDetails collab={collab} />
+      <CollabPostsSection collab={collab} />
+      <CollabArticlesSection collab={collab} />
+      <CollabPriceSection collab={collab} />
+      <CollabListingsSection collab={collab} />
     </HeroScreen>
   );
 }

@@ -1,10 +1,9 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 
 import type { CollabSummary } from '@/api/generated/types.gen';
 import { useServerTime } from '@/api/serverClock';
 import { useFormat } from '@/i18n/useFormat';
-
-const MINUTE_MS = 60_000;
 
 /** `Brand × Artist` */
 export function formatPartnerNames({ partners }: Pick<CollabSummary, 'partners'>): string {
@@ -12,7 +11,7 @@ export function formatPartnerNames({ partners }: Pick<CollabSummary, 'partners'>
 }
 
 export function useIsReleased(releaseAt: string): boolean {
-  return useServerTime(MINUTE_MS) >= Date.parse(releaseAt);
+  return useServerTime(millisecondsInMinute) >= Date.parse(releaseAt);
 }
 
 /** `Drops Jan 15, 11:00 KST`, then `Released Jan 15`. */

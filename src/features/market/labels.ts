@@ -2,8 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { Category, ListingCondition } from '@/api/generated/types.gen';
 import type { Option } from '@/components/ui/types';
-import { getCategoryName, useCategoriesQuery } from '@/features/collabs/categories';
-import { useLanguage } from '@/i18n/i18n';
 
 export const LISTING_STATUSES = ['active', 'reserved', 'sold'] as const;
 
@@ -44,13 +42,4 @@ export function useListingLabels(): ListingLabels {
     listSizeOptions: (categories) =>
       listSizes(categories).map((size) => ({ value: size, label: formatSize(size) })),
   };
-}
-
-export function useCategoryOptions(): Option<string>[] {
-  const language = useLanguage();
-  const { data: categories = [] } = useCategoriesQuery();
-  return categories.map((category) => ({
-    value: category.id,
-    label: getCategoryName(category, language),
-  }));
 }

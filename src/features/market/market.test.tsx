@@ -142,6 +142,17 @@ describe('alerts', () => {
     ]);
   });
 
+  test('a saved alert asks for push permission in its own words', async () => {
+    await openAlerts();
+    await pressButton(/265 · Up to ₩200,000/);
+
+    await pressButton('Save');
+
+    expect(
+      await screen.findByRole('heading', { name: 'Hear as soon as it’s listed' }),
+    ).toBeOnTheScreen();
+  });
+
   test('editing the size keeps the maximum price', async () => {
     await openAlerts();
     await pressButton(/265 · Up to ₩200,000/);

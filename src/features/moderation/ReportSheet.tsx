@@ -9,7 +9,7 @@ import type { Report, ReportReason, ReportTargetType } from '@/api/generated/typ
 import { FormTextField } from '@/components/form/FormTextField';
 import { createChoiceSchema, createTextSchema } from '@/components/form/schemas';
 import { SubmitButton } from '@/components/form/SubmitButton';
-import { confirmDiscard } from '@/components/form/useDiscardWarning';
+import { getDiscardWarningProps } from '@/components/form/useDiscardWarning';
 import { useSheetForm } from '@/components/form/useSheetForm';
 import { createOverlayChannel } from '@/components/ui/overlayChannel';
 import { RadioGroup } from '@/components/ui/RadioGroup';
@@ -73,15 +73,11 @@ export function ReportSheetHost(): ReactElement {
     });
   }
 
-  async function requestClose(): Promise<void> {
-    if (!hasDetails || (await confirmDiscard())) setRequest(null);
-  }
-
   return (
     <Sheet
       isOpen={target !== null}
-      onClose={requestClose}
-      canSwipeToClose={!hasDetails}
+      {...getDiscardWarningProps(hasDetails, () => setRequest(null))}
+
       title={target ? t(`report.title.${target.targetType}`) : ''}
       footer={
         <SubmitButton form={form} label={t('report.submit')} disabled={reason.value === ''} />

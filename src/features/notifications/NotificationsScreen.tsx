@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
@@ -20,8 +21,6 @@ import { spacing } from '@/theme/tokens';
 
 import { NotificationRow, NotificationRowSkeleton } from './NotificationRow';
 import { useNotificationList } from './queries';
-
-const TIME_LABEL_INTERVAL_MS = 60_000;
 
 function MarkAllReadLink(): ReactElement {
   const { t } = useTranslation('notifications');
@@ -55,7 +54,7 @@ function ListEnd(): ReactElement {
 export function NotificationsScreen(): ReactElement {
   const { t } = useTranslation('notifications');
   const { formatRelativeDay, formatRelativeTime } = useFormat();
-  const now = useServerTime(TIME_LABEL_INTERVAL_MS);
+  const now = useServerTime(millisecondsInMinute);
   const list = useNotificationList();
   const openNotification = useOpenNotification();
   const { items, query } = list;

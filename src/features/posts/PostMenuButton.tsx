@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
@@ -7,9 +6,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PostCard } from '@/api/generated/types.gen';
-import { showActionMenu, type MenuAction } from '@/components/ui/ActionMenu';
+import type { MenuAction } from '@/components/ui/ActionMenu';
 import { confirmAction } from '@/components/ui/Confirmation';
-import { IconButton } from '@/components/ui/IconButton';
+import { MenuButton } from '@/components/ui/MenuButton';
 import { useCurrentUser } from '@/features/auth/SessionProvider';
 import { useBlockActions } from '@/features/blocks/useBlockActions';
 import { useReportActions } from '@/features/moderation/useReportActions';
@@ -75,11 +74,5 @@ export function PostMenuButton({ post, onRemoved }: PostMenuProps): ReactElement
   };
   const actions = [shareAction, ...(isAuthor ? authorActions : reportActions), ...blockActions];
 
-  return (
-    <IconButton
-      icon={Ellipsis}
-      label={t('menu.open')}
-      onPress={() => showActionMenu({ actions })}
-    />
-  );
+  return <MenuButton label={t('menu.open')} actions={actions} />;
 }

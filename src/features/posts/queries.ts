@@ -4,6 +4,7 @@ import {
   type QueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 
 import {
   createPostMutation,
@@ -80,10 +81,12 @@ export function useUpdatePostMutation(): WriteMutation<Post, Options<UpdatePostD
 }
 
 export function useDeletePostMutation(): WriteMutation<void, Options<DeletePostData>> {
+  const { t } = useTranslation('posts');
   const queryClient = useQueryClient();
   const user = useCurrentUser();
   return useWriteMutation({
     ...deletePostMutation(),
+    successMessage: t('deletion.done'),
     onSuccess: (_response, { path }) => {
       removeEntity(queryClient, path.id);
       invalidatePostLists(queryClient, user.id);

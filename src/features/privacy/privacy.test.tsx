@@ -25,6 +25,16 @@ describe('blocking', () => {
     expect(app.getPathname()).toBe('/');
   });
 
+  test('blocking an author does not report their post as deleted', async () => {
+    const post = buildPost();
+    postState.posts.push(post);
+    await renderApp({ url: `/posts/${post.id}` });
+
+    for (const name of ['Post options', 'Block', 'Block']) await pressButton(name);
+
+    expect(screen.getByText('Blocked. You can undo this in Settings.')).toBeOnTheScreen();
+  });
+
   test('a suspended member can be unblocked without their name', async () => {
     privacyState.blocks.push({ userId: member.id, user: null, createdAt });
     await renderApp({ url: '/settings/blocks' });

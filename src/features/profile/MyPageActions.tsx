@@ -1,19 +1,19 @@
 import { router } from 'expo-router';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Compass from 'lucide-react-native/icons/compass';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Eye from 'lucide-react-native/icons/eye';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showActionMenu, type MenuAction } from '@/components/ui/ActionMenu';
+import type { MenuAction } from '@/components/ui/ActionMenu';
 import { IconButton } from '@/components/ui/IconButton';
+import { MenuButton } from '@/components/ui/MenuButton';
 import { useCurrentUser } from '@/features/auth/SessionProvider';
 import { useSignOutAction } from '@/features/settings/useSignOutAction';
 
 export function MyPageActions(): ReactElement {
-  const { t } = useTranslation(['profile', 'market', 'common']);
+  const { t } = useTranslation(['profile', 'market']);
   const user = useCurrentUser();
   const signOutAction = useSignOutAction();
   const actions: MenuAction[] = [
@@ -29,11 +29,7 @@ export function MyPageActions(): ReactElement {
         onPress={() => router.push('/listings/saved')}
       />
       <IconButton icon={Settings} label={t('settings')} onPress={() => router.push('/settings')} />
-      <IconButton
-        icon={Ellipsis}
-        label={t('common:actions.more')}
-        onPress={() => showActionMenu({ actions })}
-      />
+      <MenuButton actions={actions} />
     </>
   );
 }

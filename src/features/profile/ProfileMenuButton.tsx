@@ -1,12 +1,11 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Profile } from '@/api/generated/types.gen';
-import { showActionMenu, type MenuAction } from '@/components/ui/ActionMenu';
+import type { MenuAction } from '@/components/ui/ActionMenu';
 import { goBack } from '@/components/ui/goBack';
-import { IconButton } from '@/components/ui/IconButton';
+import { MenuButton } from '@/components/ui/MenuButton';
 import { useBlockActions } from '@/features/blocks/useBlockActions';
 import { useReportActions } from '@/features/moderation/useReportActions';
 import { useServices } from '@/services/ServicesContext';
@@ -30,11 +29,5 @@ export function ProfileMenuButton({ profile }: { profile: Profile }): ReactEleme
     ...reportActions,
     ...blockActions,
   ];
-  return (
-    <IconButton
-      icon={Ellipsis}
-      label={t('actions.more')}
-      onPress={() => showActionMenu({ title: profile.nickname, actions })}
-    />
-  );
+  return <MenuButton title={profile.nickname} actions={actions} />;
 }

@@ -1,12 +1,10 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Review, ReviewReply } from '@/api/generated/types.gen';
-import { showActionMenu, type MenuAction } from '@/components/ui/ActionMenu';
 import { Avatar } from '@/components/ui/Avatar';
-import { IconButton } from '@/components/ui/IconButton';
+import { MenuButton } from '@/components/ui/MenuButton';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { TextLink } from '@/components/ui/TextLink';
@@ -46,7 +44,13 @@ export function ReviewItem({
     <View style={styles.review}>
       <View style={styles.headerRow}>
         <ReviewHeader review={review} />
-        <MenuButton label={t('options')} actions={actions} />
+        <MenuButton
+          label={t('options')}
+          actions={actions}
+          size="small"
+          tone="secondary"
+          style={styles.menuButton}
+        />
       </View>
       {comment !== null && <Text selectable>{comment}</Text>}
       {showsListingTitle && listingTitle !== null && (
@@ -88,31 +92,17 @@ function ReplyCard({ review, reply }: { review: Review; reply: ReviewReply }): R
           </Text>
         </View>
         <View style={styles.replyMenu}>
-          <MenuButton label={t('reply.options')} actions={actions} />
+          <MenuButton
+            label={t('reply.options')}
+            actions={actions}
+            size="small"
+            tone="secondary"
+            style={styles.menuButton}
+          />
         </View>
       </View>
       {reply.isHidden && <HiddenBanner targetType="reply" targetId={reply.id} />}
     </>
-  );
-}
-
-interface MenuButtonProps {
-  label: string;
-  actions: MenuAction[];
-}
-
-function MenuButton({ label, actions }: MenuButtonProps): ReactElement | null {
-  const styles = useStyles();
-  if (actions.length === 0) return null;
-  return (
-    <IconButton
-      icon={Ellipsis}
-      label={label}
-      size="small"
-      tone="secondary"
-      onPress={() => showActionMenu({ actions })}
-      style={styles.menuButton}
-    />
   );
 }
 

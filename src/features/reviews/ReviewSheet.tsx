@@ -10,7 +10,7 @@ import type { Trade } from '@/api/generated/types.gen';
 import { FormTextField } from '@/components/form/FormTextField';
 import { createTextSchema } from '@/components/form/schemas';
 import { SubmitButton } from '@/components/form/SubmitButton';
-import { confirmDiscard } from '@/components/form/useDiscardWarning';
+import { getDiscardWarningProps } from '@/components/form/useDiscardWarning';
 import { useSheetForm } from '@/components/form/useSheetForm';
 import { Avatar } from '@/components/ui/Avatar';
 import { Icon } from '@/components/ui/Icon';
@@ -52,17 +52,13 @@ export function ReviewSheet({ trade, onClose }: ReviewSheetProps): ReactElement 
   const hasRating = rating.value > 0;
   const hasComment = comment.value.trim() !== '';
 
-  async function requestClose(): Promise<void> {
-    if (!hasComment || (await confirmDiscard())) onClose();
-  }
-
   return (
     <Sheet
       isOpen={trade !== null}
-      onClose={requestClose}
+      {...getDiscardWarningProps(hasComment, onClose)}
       title={t('form.label')}
       isHeaderHidden
-      canSwipeToClose={!hasComment}
+
       footer={
         <SubmitButton
           form={form}

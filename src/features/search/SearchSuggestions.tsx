@@ -14,11 +14,10 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { TextLink } from '@/components/ui/TextLink';
 import { showToast } from '@/components/ui/Toast';
-import { getCategoryName, useCategoriesQuery } from '@/features/collabs/categories';
+import { useCategoryOptions } from '@/features/collabs/categories';
 import { CollabTile } from '@/features/collabs/CollabTile';
 import { useCollabList } from '@/features/collabs/queries';
 import { useRecentSearches } from '@/features/search/useRecentSearches';
-import { useLanguage } from '@/i18n/i18n';
 import { spacing } from '@/theme/tokens';
 
 const RAIL_LENGTH = 8;
@@ -30,14 +29,12 @@ interface SuggestionsProps {
 /** What Search shows while its field is blank. */
 export function SearchSuggestions({ onSelect }: SuggestionsProps): ReactElement {
   const { t } = useTranslation('search');
-  const language = useLanguage();
-  const { data: categories } = useCategoriesQuery();
-  const categoryNames = categories?.map((category) => getCategoryName(category, language));
+  const categoryNames = useCategoryOptions().map(({ label }) => label);
   const collabs = useCollabList().items.slice(0, RAIL_LENGTH);
   return (
     <ScreenScroll>
       <RecentSearchesSection onSelect={onSelect} />
-      {categoryNames && (
+      {categoryNames.length > 0 && (
         <Section title={t('categories')}>
           <ChipRow>
             {categoryNames.map((name) => (

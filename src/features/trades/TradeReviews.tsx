@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { isBefore } from 'date-fns/isBefore';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,14 +12,12 @@ import { ReviewItem } from '@/features/reviews/ReviewItem';
 import { ReviewSheet } from '@/features/reviews/ReviewSheet';
 import { ReviewPrompt } from '@/features/trades/ReviewPrompt';
 
-const CLOCK_INTERVAL_MS = 60_000;
-
 /** The review that the viewer wrote and the one that they received. */
 export function TradeReviews({ trade }: { trade: Trade }): ReactElement {
   const { t } = useTranslation('trades');
   const [reviewedTrade, setReviewedTrade] = useState<Trade | null>(null);
   const [repliedReview, setRepliedReview] = useState<Review | null>(null);
-  const isWindowOpen = isBefore(useServerTime(CLOCK_INTERVAL_MS), trade.reviewDeadline);
+  const isWindowOpen = isBefore(useServerTime(millisecondsInMinute), trade.reviewDeadline);
   const { reviewState, writtenReview, receivedReview } = trade;
   return (
     <>

@@ -3,22 +3,24 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { Listing } from '@/api/generated/types.gen';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { CollabRow } from '@/features/collabs/CollabRow';
-import type { ListingSectionProps } from '@/features/listings/detail/sectionProps';
 import { ListingAlertButton } from '@/features/market/alerts/ListingAlertButton';
 import { ListingRail } from '@/features/market/ListingRail';
 import { useCollabListingList } from '@/features/market/queries';
 import { spacing } from '@/theme/tokens';
 
+interface ListingCollabProps {
+  listing: Listing;
+  isSeller: boolean;
+}
+
 /** The linked collab with its retail price, and its other listings. */
-export function ListingCollab({
-  listing,
-  sellerActions,
-}: ListingSectionProps): ReactElement | null {
+export function ListingCollab({ listing, isSeller }: ListingCollabProps): ReactElement | null {
   const { t } = useTranslation('market');
   const { collab } = listing;
   if (!collab) return null;
@@ -30,9 +32,7 @@ export function ListingCollab({
           {collab.priceKrw !== null && (
             <RetailComparison priceKrw={listing.priceKrw} retailPriceKrw={collab.priceKrw} />
           )}
-          {sellerActions.length === 0 && (
-            <ListingAlertButton collab={collab} initialSize={listing.size} />
-          )}
+          {!isSeller && <ListingAlertButton collab={collab} initialSize={listing.size} />}
         </Card>
       </Section>
       <OtherListings collabId={collab.id} excludedId={listing.id} />

@@ -1,17 +1,15 @@
 import { router } from 'expo-router';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Listing } from '@/api/generated/types.gen';
 import { ListRow } from '@/components/ui/ListRow';
-import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import type { ListingSectionProps } from '@/features/listings/detail/sectionProps';
 
-export function ListingDescription({ listing }: ListingSectionProps): ReactElement {
+export function ListingDescription({ listing }: { listing: Listing }): ReactElement {
   const { t } = useTranslation('market');
   const { description, condition, wonEvent } = listing;
   return (
@@ -34,17 +32,5 @@ export function ListingDescription({ listing }: ListingSectionProps): ReactEleme
         />
       )}
     </Section>
-  );
-}
-
-export function SafetyNotice({ sellerActions }: ListingSectionProps): ReactElement | null {
-  const { t } = useTranslation('market');
-  if (sellerActions.length > 0) return null;
-  return (
-    <Notice
-      icon={ShieldCheck}
-      title={t('detail.safetyTitle')}
-      message={t('detail.safetyMessage')}
-    />
   );
 }

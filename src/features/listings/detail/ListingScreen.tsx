@@ -1,15 +1,15 @@
 import { useLocalSearchParams } from 'expo-router';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import type { ComponentType, ReactElement } from 'react';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Listing } from '@/api/generated/types.gen';
 import { QueryScreen } from '@/components/QueryView';
 import { ShareButton } from '@/components/ShareButton';
-import { showActionMenu } from '@/components/ui/ActionMenu';
 import { goBack } from '@/components/ui/goBack';
 import { HeroScreen } from '@/components/ui/HeroScreen';
-import { IconButton } from '@/components/ui/IconButton';
+import { MenuButton } from '@/components/ui/MenuButton';
+import { Notice } from '@/components/ui/Notice';
 import { PhotoCarousel } from '@/components/ui/PhotoCarousel';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useCurrentUser } from '@/features/auth/SessionProvider';
@@ -17,14 +17,13 @@ import { useBlockActions } from '@/features/blocks/useBlockActions';
 import { ListingThreadsSection } from '@/features/chat/ListingThreadsSection';
 import { ListingBottomBar } from '@/features/listings/detail/ListingBottomBar';
 import { ListingCollab } from '@/features/listings/detail/ListingCollab';
-import { ListingDescription, SafetyNotice } from '@/features/listings/detail/ListingDescription';
+import { ListingDescription } from '@/features/listings/detail/ListingDescription';
 import { ListingOverview } from '@/features/listings/detail/ListingOverview';
-import { ListingSeller } from '@/features/listings/detail/ListingSeller';
-import type { ListingSectionProps } from '@/features/listings/detail/sectionProps';
 import { useSellerActions } from '@/features/listings/selling/useSellerActions';
 import { useListingQuery } from '@/features/market/queries';
 import { HiddenBanner } from '@/features/moderation/HiddenBanner';
 import { useReportActions } from '@/features/moderation/useReportActions';
+import { SellerCard } from '@/features/reviews/SellerCard';
 import { ListingTradeSection } from '@/features/trades/ListingTradeSection';
 import { ListingPriceSection } from '@/features/trades/prices/ListingPriceSection';
 import { useRefreshEntity } from '@/query/useRefreshEntity';
@@ -32,18 +31,6 @@ import { radii, spacing } from '@/theme/tokens';
 
 const HERO_ASPECT_RATIO = 1.04;
 const SECTION_GAP = 20;
-
-/** In display order. A section returns null when it has nothing to show. */
-const SECTIONS: ComponentType<ListingSectionProps>[] = [
-  ListingOverview,
-  ListingTradeSection,
-  ListingThreadsSection,
-  ListingSeller,
-  ListingPriceSection,
-  ListingDescription,
-  ListingCollab,
-  SafetyNotice,
-];
 
 export function ListingScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -56,7 +43,7 @@ export function ListingScreen(): ReactElement {
 }
 
 function ListingContent({ listing }: { listing: Listing }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation('market');
   const isSeller = useCurrentUser().id === listing.sellerId;
   const refreshListing = useRefreshEntity(listing.id);
   const { listActions, sheets } = useSellerActions(goBack);
@@ -67,7 +54,6 @@ function ListingContent({ listing }: { listing: Listing }): ReactElement {
     ownerId: listing.sellerId,
   });
   const blockActions = useBlockActions(listing.seller, goBack);
-  const menuActions = [...sellerActions, ...reportActions, ...blockActions];
 
   return (
     <HeroScreen
@@ -78,20 +64,27 @@ function ListingContent({ listing }: { listing: Listing }): ReactElement {
       actions={
         <>
           <ShareButton title={listing.title} url={listing.shareUrl} />
-          <IconButton
-            icon={Ellipsis}
-            label={t('actions.more')}
-            onPress={() => showActionMenu({ actions: menuActions })}
-          />
+          <MenuButton actions={[...sellerActions, ...reportActions, ...blockActions]} />
         </>
       }
       footer={<ListingBottomBar listing={listing} sellerActions={sellerActions} />}
       onRefresh={refreshListing}
     >
       {listing.isHidden && <HiddenBanner targetType="listing" targetId={listing.id} />}
-      {SECTIONS.map((Section, index) => (
-        <Section key={index} listing={listing} sellerActions={sellerActions} />
-      ))}
+      <ListingOverview listing={listing} sellerActions={sellerActions} />
+      <ListingTradeSection listing={listing} />
+      <ListingThreadsSection listing={listing} />
+      <SellerCard seller={listing.seller} />
+      <ListingPriceSection listing={listing} />
+      <ListingDescription listing={listing} />
+      <ListingCollab listing={listing} isSeller={isSeller} />
+      {!isSeller && (
+        <Notice
+          icon={ShieldCheck}
+          title={t('detail.safetyTitle')}
+          message={t('detail.safetyMessage')}
+        />
+      )}
       {sheets}
     </HeroScreen>
   );

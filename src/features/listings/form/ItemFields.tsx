@@ -9,11 +9,11 @@ import { FormTextField } from '@/components/form/FormTextField';
 import { QueryView } from '@/components/QueryView';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { Field } from '@/components/ui/Field';
-import { useCategoriesQuery } from '@/features/collabs/categories';
+import { useCategoriesQuery, useCategoryOptions } from '@/features/collabs/categories';
 import type { ListingFieldProps } from '@/features/listings/form/listingSchema';
 import { usePrefill } from '@/features/listings/form/usePrefill';
 import { CollabSelectField } from '@/features/market/CollabSelectField';
-import { useCategoryOptions, useListingLabels } from '@/features/market/labels';
+import { useListingLabels } from '@/features/market/labels';
 
 const CONDITIONS = ['new', 'like_new', 'good', 'worn'] as const;
 

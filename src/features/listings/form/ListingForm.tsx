@@ -1,4 +1,4 @@
-import type { ComponentType, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Listing, NewListing } from '@/api/generated/types.gen';
@@ -15,28 +15,13 @@ import {
   PhotosField,
   TitleField,
 } from '@/features/listings/form/ItemFields';
-import {
-  listingSchema,
-  type ListingFieldProps,
-  type ListingValues,
-} from '@/features/listings/form/listingSchema';
+import { listingSchema, type ListingValues } from '@/features/listings/form/listingSchema';
 import { PriceField } from '@/features/listings/form/PriceField';
 import { PrizeField } from '@/features/listings/form/PrizeField';
 
-/** In display order. */
-const FIELDS: ComponentType<ListingFieldProps>[] = [
-  PhotosField,
-  CollabField,
-  PrizeField,
-  TitleField,
-  CategoryFields,
-  ConditionField,
-  PriceField,
-  DescriptionField,
-  AreaField,
-];
-
-interface ListingFormProps extends Pick<ListingFieldProps, 'listing'> {
+interface ListingFormProps {
+  /** The listing that is being edited. */
+  listing?: Listing;
   defaultValues: ListingValues;
   draftName: string;
   onSubmit: (body: NewListing) => Promise<Listing>;
@@ -63,9 +48,15 @@ export function ListingForm({ listing, onSubmit, ...formOptions }: ListingFormPr
         <SubmitButton form={form} label={t(listing ? 'common:actions.save' : 'form.publish')} />
       }
     >
-      {FIELDS.map((Field, index) => (
-        <Field key={index} form={form} listing={listing} />
-      ))}
+      <PhotosField form={form} />
+      <CollabField form={form} />
+      <PrizeField form={form} listing={listing} />
+      <TitleField form={form} />
+      <CategoryFields form={form} />
+      <ConditionField form={form} />
+      <PriceField form={form} />
+      <DescriptionField form={form} />
+      <AreaField form={form} />
     </FormScreen>
   );
 }

@@ -22,7 +22,10 @@ function listAttachedPrizes(listing: Listing | undefined): Prize[] {
 }
 
 /** A switch for each prize of the linked collab, or for every prize while none is linked. */
-export function PrizeField({ form, listing }: ListingFieldProps): ReactElement | null {
+export function PrizeField({
+  form,
+  listing,
+}: ListingFieldProps & { listing?: Listing }): ReactElement | null {
   const { t } = useTranslation('market');
   const { selectCollab } = usePrefill(form);
   const { data: listablePrizes = [] } = useListablePrizesQuery();

@@ -27,8 +27,6 @@ export type ListingValues = z.input<typeof listingSchema>;
 
 export interface ListingFieldProps {
   form: UseFormReturn<ListingValues, unknown, z.output<typeof listingSchema>>;
-  /** The listing that is being edited. */
-  listing?: Listing;
 }
 
 export function buildNewValues(collab: CollabSummary | null, area: string): ListingValues {
@@ -47,28 +45,16 @@ export function buildNewValues(collab: CollabSummary | null, area: string): List
 }
 
 export function buildEditValues(listing: Listing): ListingValues {
-  const {
-    photos,
-    collab,
-    claimId,
-    title,
-    categoryId,
-    size,
-    condition,
-    priceKrw,
-    description,
-    area,
-  } = listing;
   return {
-    photoUrls: photos,
-    collab,
-    claimId,
-    title,
-    categoryId,
-    size,
-    condition,
-    priceKrw: String(priceKrw),
-    description,
-    area: area ?? '',
+    photoUrls: listing.photos,
+    collab: listing.collab,
+    claimId: listing.claimId,
+    title: listing.title,
+    categoryId: listing.categoryId,
+    size: listing.size,
+    condition: listing.condition,
+    priceKrw: String(listing.priceKrw),
+    description: listing.description,
+    area: listing.area ?? '',
   };
 }

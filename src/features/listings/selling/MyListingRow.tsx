@@ -1,13 +1,11 @@
 import { router } from 'expo-router';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ListingCard } from '@/api/generated/types.gen';
-import { showActionMenu } from '@/components/ui/ActionMenu';
 import { Badge } from '@/components/ui/Badge';
-import { IconButton } from '@/components/ui/IconButton';
+import { MenuButton } from '@/components/ui/MenuButton';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { Thumbnail } from '@/components/ui/Thumbnail';
@@ -60,11 +58,11 @@ export function MyListingRow({ listing, actions }: MyListingRowProps): ReactElem
             </View>
           </View>
         </Pressable>
-        <IconButton
-          icon={Ellipsis}
+        <MenuButton
           label={t('selling.actionFor', { action: t('common:actions.more'), title })}
           tone="secondary"
-          onPress={() => showActionMenu({ title, actions })}
+          title={title}
+          actions={actions}
           style={styles.menuButton}
         />
       </View>

@@ -61,7 +61,7 @@ export function ListingAlertSheet({
     onSuccess: () => {
       onClose();
       showToast({ message: t('alerts.saved'), tone: 'success' });
-      promptForPush('reminder');
+      promptForPush('listingAlert');
     },
   });
 

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
+import { useCategoryOptions } from '@/features/collabs/categories';
 import {
   applyScope,
   getScopeCategoryId,
@@ -14,7 +15,7 @@ import {
 } from '@/features/market/browse/filters';
 import { FilterSheet } from '@/features/market/browse/FilterSheet';
 import { SortChip } from '@/features/market/browse/SortChip';
-import { useCategoryOptions, useListingLabels } from '@/features/market/labels';
+import { useListingLabels } from '@/features/market/labels';
 import { spacing } from '@/theme/tokens';
 
 interface AppliedFilter {

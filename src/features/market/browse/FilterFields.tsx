@@ -8,11 +8,11 @@ import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { Field } from '@/components/ui/Field';
-import { useCategoriesQuery } from '@/features/collabs/categories';
+import { useCategoriesQuery, useCategoryOptions } from '@/features/collabs/categories';
 import { applyScope, getScopeCategoryId } from '@/features/market/browse/filters';
 import type { FilterForm } from '@/features/market/browse/filterSchema';
 import { CollabSelectField } from '@/features/market/CollabSelectField';
-import { LISTING_STATUSES, useCategoryOptions, useListingLabels } from '@/features/market/labels';
+import { LISTING_STATUSES, useListingLabels } from '@/features/market/labels';
 import { parsePrice } from '@/lib/numbers';
 import { spacing } from '@/theme/tokens';
 

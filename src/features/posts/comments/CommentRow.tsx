@@ -1,13 +1,11 @@
 import { router } from 'expo-router';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Comment } from '@/api/generated/types.gen';
-import { showActionMenu } from '@/components/ui/ActionMenu';
 import { Avatar } from '@/components/ui/Avatar';
-import { IconButton } from '@/components/ui/IconButton';
+import { MenuButton } from '@/components/ui/MenuButton';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { HiddenBanner } from '@/features/moderation/HiddenBanner';
@@ -50,12 +48,11 @@ export function CommentRow({ comment, postAuthorId }: CommentRowProps): ReactEle
         <Text selectable>{comment.body}</Text>
         {comment.isHidden && <HiddenBanner targetType="comment" targetId={comment.id} />}
       </View>
-      <IconButton
-        icon={Ellipsis}
+      <MenuButton
         label={t('comments.options', { nickname })}
         size="small"
         tone="secondary"
-        onPress={() => showActionMenu({ actions })}
+        actions={actions}
         style={styles.menuButton}
       />
     </View>

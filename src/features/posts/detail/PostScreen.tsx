@@ -11,7 +11,6 @@ import { ComposerScreen } from '@/components/ui/ComposerScreen';
 import { goBack } from '@/components/ui/goBack';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenScroll } from '@/components/ui/ScreenScroll';
-import { showToast } from '@/components/ui/Toast';
 import { CommentsSection } from '@/features/posts/comments/CommentsSection';
 import { useCommentList, useCreateCommentMutation } from '@/features/posts/comments/queries';
 import { PostOverview, PostOverviewSkeleton } from '@/features/posts/detail/PostOverview';
@@ -58,15 +57,10 @@ function PostContent({ post, onRefetch }: PostContentProps): ReactElement {
     if (post.commentCount === 0) inputRef.current?.focus();
   }
 
-  function closeDeletedPost(): void {
-    showToast({ message: t('deletion.done') });
-    goBack();
-  }
-
   return (
     <ComposerScreen
       title={t('title')}
-      actions={<PostMenuButton post={post} onRemoved={closeDeletedPost} />}
+      actions={<PostMenuButton post={post} onRemoved={goBack} />}
       footer={
         <Composer
           ref={inputRef}

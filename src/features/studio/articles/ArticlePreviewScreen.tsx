@@ -2,7 +2,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -12,11 +11,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { Article } from '@/api/generated/types.gen';
 import { QueryScreen } from '@/components/QueryView';
-import { showActionMenu } from '@/components/ui/ActionMenu';
 import { Button } from '@/components/ui/Button';
 import { confirmAction } from '@/components/ui/Confirmation';
 import { goBack } from '@/components/ui/goBack';
 import { IconButton } from '@/components/ui/IconButton';
+import { MenuButton } from '@/components/ui/MenuButton';
 import { Notice } from '@/components/ui/Notice';
 import { ArticleLayout, ArticleSkeleton } from '@/features/articles/ArticleLayout';
 import {
@@ -109,11 +108,7 @@ function HeaderActions({ article }: { article: Article }): ReactElement {
   return (
     <>
       <IconButton icon={Pencil} label={t('actions.edit')} onPress={() => openEditor(article)} />
-      <IconButton
-        icon={Ellipsis}
-        label={t('actions.more')}
-        onPress={() => showActionMenu({ actions: [removalAction] })}
-      />
+      <MenuButton actions={[removalAction]} />
     </>
   );
 }

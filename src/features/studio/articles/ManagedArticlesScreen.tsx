@@ -3,14 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ArticleStatus } from '@/api/generated/types.gen';
-import { PaginatedList } from '@/components/PaginatedList';
 import { Screen } from '@/components/ui/Screen';
 import { ManagedArticleRow } from '@/features/studio/articles/ManagedArticleRow';
 import { NoArticlesView } from '@/features/studio/articles/NoArticlesView';
 import { useManagedArticleList } from '@/features/studio/articles/queries';
+import { FilteredList } from '@/features/studio/shared/FilteredList';
 import { NewButton } from '@/features/studio/shared/NewButton';
-import { NoMatchesView } from '@/features/studio/shared/NoMatchesView';
-import { StatusFilter } from '@/features/studio/shared/StatusFilter';
 
 const STATUSES: ArticleStatus[] = ['published', 'scheduled', 'draft'];
 
@@ -24,23 +22,16 @@ export function ManagedArticlesScreen(): ReactElement {
   const articles = useManagedArticleList(status);
   return (
     <Screen title={t('title')} actions={<NewButton label={t('new')} onPress={openNewArticle} />}>
-      <StatusFilter
-        statuses={STATUSES}
-        getLabel={(value) => t(`statuses.${value}`)}
-        value={status}
-        onChange={setStatus}
-      />
-      <PaginatedList
-        key={status}
+      <FilteredList
+        filter={{
+          statuses: STATUSES,
+          getLabel: (value) => t(`statuses.${value}`),
+          value: status,
+          onChange: setStatus,
+        }}
         list={articles}
         renderItem={(article) => <ManagedArticleRow article={article} />}
-        empty={
-          status ? (
-            <NoMatchesView onShowAll={() => setStatus(undefined)} />
-          ) : (
-            <NoArticlesView action={{ label: t('write'), onPress: openNewArticle }} />
-          )
-        }
+        empty={<NoArticlesView action={{ label: t('write'), onPress: openNewArticle }} />}
       />
     </Screen>
   );

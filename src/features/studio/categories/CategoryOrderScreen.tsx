@@ -16,6 +16,7 @@ import { CategoryRow } from '@/features/studio/categories/CategoryRow';
 import { useReorderCategoriesMutation } from '@/features/studio/categories/queries';
 import { MoveButtons } from '@/features/studio/shared/MoveButtons';
 import { useLanguage } from '@/i18n/i18n';
+import { moveItem } from '@/lib/moveItem';
 
 const orderSchema = z.object({ orderedIds: z.array(z.string()) });
 
@@ -58,9 +59,8 @@ function OrderEditor({ categories }: { categories: Category[] }): ReactElement {
   const orderedCategories = sortCategories(categories, orderedIds);
 
   function moveCategory({ id }: Category, targetIndex: number): void {
-    const otherIds = getIds(orderedCategories).filter((otherId) => otherId !== id);
     playHaptic('selection');
-    onChange([...otherIds.slice(0, targetIndex), id, ...otherIds.slice(targetIndex)]);
+    onChange(moveItem(getIds(orderedCategories), id, targetIndex));
   }
 
   return (

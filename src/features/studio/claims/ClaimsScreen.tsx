@@ -7,7 +7,6 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ClaimStatus, EventDetail, EventSummary } from '@/api/generated/types.gen';
 import { PromptSheet, type Prompt } from '@/components/form/PromptSheet';
-import { PaginatedList } from '@/components/PaginatedList';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -20,8 +19,7 @@ import { CLAIM_STATUSES } from '@/features/studio/claims/statuses';
 import { useClaimActions } from '@/features/studio/claims/useClaimActions';
 import { OwnEventScreen } from '@/features/studio/events/OwnEventScreen';
 import { useEventStatisticsQuery } from '@/features/studio/events/queries';
-import { NoMatchesView } from '@/features/studio/shared/NoMatchesView';
-import { StatusFilter } from '@/features/studio/shared/StatusFilter';
+import { FilteredList } from '@/features/studio/shared/FilteredList';
 import { formatNumber } from '@/lib/numbers';
 import { useIsOnline } from '@/query/online';
 import { useRefreshEntity } from '@/query/useRefreshEntity';
@@ -64,14 +62,13 @@ function EventClaims({ event, initialStatus }: EventClaimsProps): ReactElement {
       actions={<ExportButton event={event} />}
       footer={method === 'pickup' && <RedeemButton />}
     >
-      <StatusFilter
-        statuses={CLAIM_STATUSES}
-        getLabel={getFilterLabel}
-        value={status}
-        onChange={setStatus}
-      />
-      <PaginatedList
-        key={status}
+      <FilteredList
+        filter={{
+          statuses: CLAIM_STATUSES,
+          getLabel: getFilterLabel,
+          value: status,
+          onChange: setStatus,
+        }}
         list={{ ...list, refresh: refreshEvent }}
         layout="cards"
         header={
@@ -84,17 +81,13 @@ function EventClaims({ event, initialStatus }: EventClaimsProps): ReactElement {
         renderItem={(claim) => <ManagedClaimCard claim={claim} method={method} actions={actions} />}
         skeleton={<Skeleton height={132} radius={radii.card} />}
         empty={
-          status ? (
-            <NoMatchesView onShowAll={() => setStatus(undefined)} />
-          ) : (
-            <StateView
-              kind="empty"
-              icon={Trophy}
-              title={t('empty.title')}
-              message={t('empty.message')}
-              isCompact
-            />
-          )
+          <StateView
+            kind="empty"
+            icon={Trophy}
+            title={t('empty.title')}
+            message={t('empty.message')}
+            isCompact
+          />
         }
       />
       <PromptSheet prompt={prompt} onClose={() => setPrompt(null)} />

@@ -16,7 +16,7 @@ import { QueryView } from '@/components/QueryView';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { getCategoryName, useCategoriesQuery } from '@/features/collabs/categories';
+import { useCategoriesQuery, useCategoryOptions } from '@/features/collabs/categories';
 import {
   collabSchema,
   type CollabFormControl,
@@ -24,7 +24,6 @@ import {
 } from '@/features/studio/collabs/collabForm';
 import { PartnersField } from '@/features/studio/collabs/PartnersField';
 import { FormUrlField } from '@/features/studio/shared/FormUrlField';
-import { useLanguage } from '@/i18n/i18n';
 import { sizes } from '@/theme/tokens';
 
 interface CollabEditorProps {
@@ -99,20 +98,12 @@ export function CollabEditor({
 
 function CategoryField({ control }: { control: CollabFormControl }): ReactElement {
   const { t } = useTranslation('studio', { keyPrefix: 'collabs.form' });
-  const language = useLanguage();
+  const options = useCategoryOptions();
   const query = useCategoriesQuery();
   return (
     <QueryView query={query} skeleton={<Skeleton height={sizes.input} />} isCompact>
-      {(categories) => (
-        <FormChips
-          control={control}
-          name="categoryId"
-          label={t('category')}
-          options={categories.map((category) => ({
-            value: category.id,
-            label: getCategoryName(category, language),
-          }))}
-        />
+      {() => (
+        <FormChips control={control} name="categoryId" label={t('category')} options={options} />
       )}
     </QueryView>
   );

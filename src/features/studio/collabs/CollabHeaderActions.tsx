@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
@@ -9,10 +8,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Collab } from '@/api/generated/types.gen';
-import { showActionMenu, type MenuAction } from '@/components/ui/ActionMenu';
+import type { MenuAction } from '@/components/ui/ActionMenu';
 import { goBack } from '@/components/ui/goBack';
 import type { IconComponent } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
+import { MenuButton } from '@/components/ui/MenuButton';
 import {
   useDeleteCollabMutation,
   useDetachBrandMutation,
@@ -76,13 +76,7 @@ export function CollabHeaderActions({ collab, isOwner }: CollabHeaderActionsProp
           onPress={() => router.push(`/studio/collabs/${collab.id}/edit`)}
         />
       )}
-      {(!isOwner || collab.status !== 'unpublished') && (
-        <IconButton
-          icon={Ellipsis}
-          label={t('actions.more')}
-          onPress={() => showActionMenu({ actions: [removalAction] })}
-        />
-      )}
+      {(!isOwner || collab.status !== 'unpublished') && <MenuButton actions={[removalAction]} />}
     </>
   );
 }

@@ -3,14 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { CollabStatus } from '@/api/generated/types.gen';
-import { PaginatedList } from '@/components/PaginatedList';
 import { Screen } from '@/components/ui/Screen';
 import { ManagedCollabRow } from '@/features/studio/collabs/ManagedCollabRow';
 import { NoCollabsView } from '@/features/studio/collabs/NoCollabsView';
 import { useManagedCollabList } from '@/features/studio/collabs/queries';
+import { FilteredList } from '@/features/studio/shared/FilteredList';
 import { NewButton } from '@/features/studio/shared/NewButton';
-import { NoMatchesView } from '@/features/studio/shared/NoMatchesView';
-import { StatusFilter } from '@/features/studio/shared/StatusFilter';
 
 const STATUSES: CollabStatus[] = ['published', 'scheduled', 'draft', 'unpublished'];
 
@@ -23,19 +21,16 @@ export function ManagedCollabsScreen(): ReactElement {
       title={t('title')}
       actions={<NewButton label={t('new')} onPress={() => router.push('/studio/collabs/new')} />}
     >
-      <StatusFilter
-        statuses={STATUSES}
-        getLabel={(value) => t(`statuses.${value}`)}
-        value={status}
-        onChange={setStatus}
-      />
-      <PaginatedList
-        key={status}
+      <FilteredList
+        filter={{
+          statuses: STATUSES,
+          getLabel: (value) => t(`statuses.${value}`),
+          value: status,
+          onChange: setStatus,
+        }}
         list={list}
         renderItem={(collab) => <ManagedCollabRow collab={collab} />}
-        empty={
-          status ? <NoMatchesView onShowAll={() => setStatus(undefined)} /> : <NoCollabsView />
-        }
+        empty={<NoCollabsView />}
       />
     </Screen>
   );

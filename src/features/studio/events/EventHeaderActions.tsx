@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import Copy from 'lucide-react-native/icons/copy';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
@@ -10,10 +9,11 @@ import { useTranslation } from 'react-i18next';
 import { limits } from '@/api/generated/limits.gen';
 import type { EventDetail } from '@/api/generated/types.gen';
 import { PromptSheet, type Prompt } from '@/components/form/PromptSheet';
-import { showActionMenu, type MenuAction } from '@/components/ui/ActionMenu';
+import type { MenuAction } from '@/components/ui/ActionMenu';
 import { confirmAction } from '@/components/ui/Confirmation';
 import { goBack } from '@/components/ui/goBack';
 import { IconButton } from '@/components/ui/IconButton';
+import { MenuButton } from '@/components/ui/MenuButton';
 import { canEditEvent } from '@/features/studio/events/canEditEvent';
 import { useCancelEventMutation, useDeleteEventMutation } from '@/features/studio/events/queries';
 import { useIsOnline } from '@/query/online';
@@ -35,7 +35,7 @@ export function EventHeaderActions({ event }: { event: EventDetail }): ReactElem
     if (isConfirmed) deleteEvent({ path: { id } }, { onSuccess: goBack });
   }
 
-  function showMenu(): void {
+  function listActions(): MenuAction[] {
     const destructive = { isDestructive: true, disabled: !isOnline };
     const actions: MenuAction[] = [
       {
@@ -60,7 +60,7 @@ export function EventHeaderActions({ event }: { event: EventDetail }): ReactElem
         onPress: () => setIsCancellationOpen(true),
       });
     }
-    showActionMenu({ title: event.title, actions });
+    return actions;
   }
 
   return (
@@ -72,7 +72,7 @@ export function EventHeaderActions({ event }: { event: EventDetail }): ReactElem
           onPress={() => router.push(`/studio/events/${id}/edit`)}
         />
       )}
-      <IconButton icon={Ellipsis} label={t('common:actions.more')} onPress={showMenu} />
+      <MenuButton title={event.title} actions={listActions()} />
       <CancellationSheet
         eventId={id}
         isOpen={isCancellationOpen}

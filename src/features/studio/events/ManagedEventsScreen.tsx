@@ -3,14 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { EventState } from '@/api/generated/types.gen';
-import { PaginatedList } from '@/components/PaginatedList';
 import { Screen } from '@/components/ui/Screen';
 import { ManagedEventRow } from '@/features/studio/events/ManagedEventRow';
 import { NoEventsView } from '@/features/studio/events/NoEventsView';
 import { useManagedEventList } from '@/features/studio/events/queries';
+import { FilteredList } from '@/features/studio/shared/FilteredList';
 import { NewButton } from '@/features/studio/shared/NewButton';
-import { NoMatchesView } from '@/features/studio/shared/NoMatchesView';
-import { StatusFilter } from '@/features/studio/shared/StatusFilter';
 
 const STATES: EventState[] = ['open', 'upcoming', 'draft', 'closed', 'announced'];
 
@@ -23,17 +21,16 @@ export function ManagedEventsScreen(): ReactElement {
       title={t('title')}
       actions={<NewButton label={t('new')} onPress={() => router.push('/studio/events/new')} />}
     >
-      <StatusFilter
-        statuses={STATES}
-        getLabel={(value) => t(`statuses.${value}`)}
-        value={state}
-        onChange={setState}
-      />
-      <PaginatedList
-        key={state}
+      <FilteredList
+        filter={{
+          statuses: STATES,
+          getLabel: (value) => t(`statuses.${value}`),
+          value: state,
+          onChange: setState,
+        }}
         list={list}
         renderItem={(event) => <ManagedEventRow event={event} />}
-        empty={state ? <NoMatchesView onShowAll={() => setState(undefined)} /> : <NoEventsView />}
+        empty={<NoEventsView />}
       />
     </Screen>
   );

@@ -23,6 +23,7 @@ import { SECTION_ICONS, SECTION_KINDS } from '@/features/studio/picks/sectionKin
 import { MoveButtons } from '@/features/studio/shared/MoveButtons';
 import { NewButton } from '@/features/studio/shared/NewButton';
 import { useLanguage } from '@/i18n/i18n';
+import { moveItem } from '@/lib/moveItem';
 import { spacing } from '@/theme/tokens';
 
 export function ManagedPicksScreen(): ReactElement {
@@ -79,10 +80,8 @@ function SectionList({ sections }: { sections: ManagedPicksSection[] }): ReactEl
   const { mutate: reorderSections } = useReorderSectionsMutation();
 
   function moveSection(section: ManagedPicksSection, targetIndex: number): void {
-    const orderedSections = sections.filter(({ id }) => id !== section.id);
-    orderedSections.splice(targetIndex, 0, section);
     playHaptic('selection');
-    reorderSections(orderedSections);
+    reorderSections(moveItem(sections, section, targetIndex));
   }
 
   return (

@@ -1,4 +1,3 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement, ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
@@ -6,14 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { limits } from '@/api/generated/limits.gen';
-import { showActionMenu } from '@/components/ui/ActionMenu';
+import type { MenuAction } from '@/components/ui/ActionMenu';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { confirmAction } from '@/components/ui/Confirmation';
 import { Field } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
-import { IconButton } from '@/components/ui/IconButton';
+import { MenuButton } from '@/components/ui/MenuButton';
 import { Text } from '@/components/ui/Text';
 import { isBlockBlank, type ArticleForm } from '@/features/studio/articles/editor/articleForm';
 import { BlockFields, type BlockFieldsProps } from '@/features/studio/articles/editor/BlockFields';
@@ -41,7 +40,7 @@ export function BlockList({ form: { control, getValues } }: { form: ArticleForm 
     if (isBlockBlank(getValues(`blocks.${index}`)) || (await confirmDeletion())) remove(index);
   }
 
-  function showBlockMenu(index: number): void {
+  function listBlockActions(index: number): MenuAction[] {
     const insertActions = BLANK_BLOCKS.map((block) => ({
       label: t(`insertBelow.${block.type}`),
       icon: BLOCK_ICONS[block.type],
@@ -54,7 +53,7 @@ export function BlockList({ form: { control, getValues } }: { form: ArticleForm 
       isDestructive: true,
       onPress: (): Promise<void> => deleteBlock(index),
     };
-    showActionMenu({ actions: [...insertActions, deleteAction] });
+    return [...insertActions, deleteAction];
   }
 
   return (
@@ -69,11 +68,10 @@ export function BlockList({ form: { control, getValues } }: { form: ArticleForm 
               itemCount={fields.length}
               onMove={(targetIndex) => move(index, targetIndex)}
             />
-            <IconButton
-              icon={Ellipsis}
+            <MenuButton
               label={t('options', { name })}
               size="small"
-              onPress={() => showBlockMenu(index)}
+              actions={listBlockActions(index)}
             />
           </BlockCard>
         );

@@ -1,14 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ModerationAction, ModerationCase } from '@/api/generated/types.gen';
 import { QueryScreen } from '@/components/QueryView';
-import { showActionMenu } from '@/components/ui/ActionMenu';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { IconButton } from '@/components/ui/IconButton';
+import { MenuButton } from '@/components/ui/MenuButton';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenScroll } from '@/components/ui/ScreenScroll';
@@ -66,15 +64,7 @@ function CaseContent({ moderationCase, onRefresh }: CaseContentProps): ReactElem
   return (
     <Screen
       title={t(`case.title.${moderationCase.targetType}`)}
-      actions={
-        menuActions.length > 0 && (
-          <IconButton
-            icon={Ellipsis}
-            label={t('case.allActions')}
-            onPress={() => showActionMenu({ actions: menuActions })}
-          />
-        )
-      }
+      actions={<MenuButton label={t('case.allActions')} actions={menuActions} />}
       footer={buttons.length > 0 && <ButtonRow>{buttons}</ButtonRow>}
     >
       <ScreenScroll onRefresh={onRefresh}>

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Trash from 'lucide-react-native/icons/trash';
@@ -30,7 +31,6 @@ import { MoveButtons } from '@/features/studio/shared/MoveButtons';
 import { useFormat } from '@/i18n/useFormat';
 import { spacing } from '@/theme/tokens';
 
-const CLOCK_INTERVAL_MS = 60_000;
 const STATUS_TONES = {
   live: 'success',
   scheduled: 'warning',
@@ -52,7 +52,7 @@ interface ItemCardProps extends ItemFieldsProps {
 }
 
 function useItemStatus({ target, startsAt, endsAt }: ItemValues): PicksItemStatus {
-  const now = useServerTime(CLOCK_INTERVAL_MS);
+  const now = useServerTime(millisecondsInMinute);
   if (!target.isAvailable) return 'unavailable';
   if (endsAt && Date.parse(endsAt) <= now) return 'expired';
   return startsAt && Date.parse(startsAt) > now ? 'scheduled' : 'live';

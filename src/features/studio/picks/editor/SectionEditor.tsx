@@ -17,7 +17,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Notice } from '@/components/ui/Notice';
 import { showToast } from '@/components/ui/Toast';
-import { getCategoryName, useCategoriesQuery } from '@/features/collabs/categories';
+import { useCategoryOptions } from '@/features/collabs/categories';
 import { ItemList } from '@/features/studio/picks/editor/ItemList';
 import {
   buildItemBody,
@@ -28,7 +28,6 @@ import {
 } from '@/features/studio/picks/editor/sectionForm';
 import { useDeleteSectionMutation, useSaveSectionMutation } from '@/features/studio/picks/queries';
 import { ConflictPanel, isVersionConflict } from '@/features/studio/shared/ConflictPanel';
-import { useLanguage } from '@/i18n/i18n';
 import { useIsOnline } from '@/query/online';
 
 export function SectionEditor({ defaultValues }: { defaultValues: SectionValues }): ReactElement {
@@ -92,12 +91,7 @@ export function SectionEditor({ defaultValues }: { defaultValues: SectionValues 
 
 function CategoryField({ control }: { control: SectionControl }): ReactElement {
   const { t } = useTranslation('studio', { keyPrefix: 'picks.form' });
-  const language = useLanguage();
-  const { data: categories = [] } = useCategoriesQuery();
-  const options = categories.map((category) => ({
-    value: category.id,
-    label: getCategoryName(category, language),
-  }));
+  const options = useCategoryOptions();
   return (
     <FormChips
       control={control}
