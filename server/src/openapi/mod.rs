@@ -1,6 +1,7 @@
 //! Builds the OpenAPI document from the registered routes.
 
 mod inline;
+mod optional_bodies;
 mod references;
 mod required;
 
@@ -43,6 +44,7 @@ pub fn build_document(configure_routes: impl FnOnce(&mut ServiceConfig)) -> anyh
     inline::inline_schemas(&mut document);
     references::check_references(&document)?;
     required::require_response_fields(&mut document);
+    optional_bodies::mark_optional_bodies(&mut document);
     document.sort_all_objects();
     Ok(document)
 }

@@ -153,3 +153,12 @@ fn a_page_refers_to_its_item_schema() {
         "#/components/schemas/Note"
     );
 }
+
+#[test]
+fn a_body_is_required_only_when_it_has_a_required_property() {
+    let paths = build_document(configure_routes).unwrap()["paths"].take();
+
+    let is_required = |path: &str| paths[path]["post"]["requestBody"]["required"].clone();
+    assert_eq!(is_required("/events/{id}/entries"), false);
+    assert_eq!(is_required("/posts"), true);
+}
