@@ -13,6 +13,8 @@ use crate::jobs::{Job, JobContext};
 
 /// Shorter than the app's request timeout, so that the app receives the failure.
 const SEND_TIMEOUT: Duration = Duration::from_secs(8);
+/// A slow server may accept a mail after the timeout, and the retry would then deliver it twice.
+const QUEUED_SEND_TIMEOUT: Duration = Duration::from_mins(5);
 /// The SMTP replies for a mailbox that is unavailable, not local or misspelled. Other permanent
 /// replies, such as a refused login, end when the operator corrects `SMTP_URL`.
 const UNDELIVERABLE_REPLY_CODES: [u16; 3] = [550, 551, 553];
@@ -32,7 +34,8 @@ impl Job for Mail {
     const KIND: &'static str = "send_mail";
 
     async fn run(self, context: &JobContext) -> anyhow::Result<()> {
-        match context.state.mailer.send(&self).await {
+        let mailer = &context.state.mailer;
+        match mailer.send_within(&self, QUEUED_SEND_TIMEOUT).await {
             Err(error) if is_undeliverable(&error) => {
                 // The reply's text holds the address, so it is not logged.
                 tracing::warn!("discarding a mail whose address the SMTP server rejected");
@@ -64,9 +67,13 @@ impl Mailer {
 
     /// Returns once the SMTP server has accepted `mail`.
     pub async fn send(&self, mail: &Mail) -> anyhow::Result<()> {
-        tokio::time::timeout(SEND_TIMEOUT, self.transport.send(self.build_message(mail)?))
+        self.send_within(mail, SEND_TIMEOUT).await
+    }
+
+    async fn send_within(&self, mail: &Mail, timeout: Duration) -> anyhow::Result<()> {
+        tokio::time::timeout(timeout, self.transport.send(self.build_message(mail)?))
             .await
-            .with_context(|| format!("the SMTP server did not answer within {SEND_TIMEOUT:?}"))?
+            .with_context(|| format!("the SMTP server did not answer within {timeout:?}"))?
             .context("the SMTP server did not accept the mail")?;
         Ok(())
     }
