@@ -15,6 +15,9 @@ pub static MIGRATOR: Migrator = sqlx::migrate!();
 /// Shorter than the app's request timeout, so that an overloaded server answers 503 in time.
 const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(8);
 const CONNECT_TIMEOUT: Duration = Duration::from_secs(30);
+/// A connection that was idle for longer is pinged before use, and replaced if a database restart
+/// closed it. The connections of a busy pool skip that round trip.
+const MAX_UNTESTED_IDLE_TIME: Duration = Duration::from_secs(1);
 
 /// Opens one connection. Unlike a pool, which retries until it times out, it reports the cause of
 /// a failure.
@@ -55,6 +58,14 @@ pub fn create_pool(config: &Config) -> PgPool {
         .max_connections(config.database_pool_size.get())
         .acquire_timeout(ACQUIRE_TIMEOUT)
         .test_before_acquire(false)
+        .before_acquire(|connection, metadata| {
+            Box::pin(async move {
+                if metadata.idle_for > MAX_UNTESTED_IDLE_TIME {
+                    connection.ping().await?;
+                }
+                Ok(true)
+            })
+        })
         .connect_lazy_with(config.database_url.0.clone().options(settings))
 }
 

@@ -7,6 +7,8 @@ export interface ServerEvents {
   'thread:update': Thread;
   'notification:new': Notification;
   'notification:update': Record<string, never>;
+  /** The server may have failed to emit events, although the socket stayed connected. */
+  'sync:required': Record<string, never>;
 }
 
 /** The payload and the acknowledged result of each event that the app emits. */

@@ -28,11 +28,13 @@ export function useSocketEvent<Name extends keyof ServerEvents>(
 
 /**
  * Calls `onConnect` after every connection, and at mount when the socket is already connected.
- * Events emitted during a disconnection are lost, so `onConnect` fetches what was missed.
+ * Events emitted during a disconnection are lost, so `onConnect` fetches what was missed. It also
+ * runs when the server has reconnected to its database.
  */
 export function useSocketConnect(onConnect: () => void): void {
   const socket = use(SocketContext);
   const handleConnect = useEffectEvent(onConnect);
+  useSocketEvent('sync:required', onConnect);
   useEffect(() => {
     const listener = (): void => handleConnect();
     if (socket?.connected) listener();

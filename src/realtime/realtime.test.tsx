@@ -115,3 +115,12 @@ test('a request made offline fails and is not sent later', async () => {
   await screen.findByText('Connections: 2');
   expect(socketServer.receivedEvents).toEqual([]);
 });
+
+test('the app catches up when the server reports lost events', async () => {
+  await renderConnectedApp();
+
+  act(() => socketServer.emit('sync:required', {}));
+
+  await screen.findByText('Connections: 2');
+  expect(socketServer.handshakes).toHaveLength(1);
+});

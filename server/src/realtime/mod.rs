@@ -5,6 +5,7 @@ mod driver;
 mod emitter;
 mod handlers;
 mod queries;
+mod resync;
 mod revocation;
 mod server;
 

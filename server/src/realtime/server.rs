@@ -8,11 +8,12 @@ use hyper_util::rt::{TokioIo, TokioTimer};
 use socketioxide::extract::TryData;
 use socketioxide::handler::ConnectHandler;
 use tokio::net::{TcpListener, TcpStream};
+use tokio::sync::Notify;
 
 use super::connection::{Dispatcher, Handshake};
 use super::handlers::NotificationHandler;
-use super::{NAMESPACE, Socket, SocketHandlers, revocation};
-use crate::pg_listener::{NotificationStream, listen_on_channels};
+use super::{NAMESPACE, Socket, SocketHandlers, resync, revocation};
+use crate::pg_listener::{ListenerEvent, ListenerEventStream, listen_for_events};
 use crate::state::AppState;
 
 /// `accept` fails without blocking while the process has no free file descriptor.
@@ -24,13 +25,18 @@ pub async fn start_server(
     state: &Data<AppState>,
     mut handlers: SocketHandlers,
 ) -> anyhow::Result<()> {
+    let reconnections = Arc::new(Notify::new());
     for (channel, handler) in handlers.listeners.drain(..) {
-        let notifications = listen_on_channels(&state.background_pool, &[channel]).await?;
+        let events = listen_for_events(&state.background_pool, &[channel]).await?;
         spawn_until_shutdown(
             state,
-            handle_notifications(state.clone(), notifications, handler),
+            handle_listener_events(state.clone(), events, handler, reconnections.clone()),
         );
     }
+    spawn_until_shutdown(
+        state,
+        resync::emit_after_reconnections(state.clone(), reconnections),
+    );
     open_namespace(state, handlers).await?;
 
     let address = listener.local_addr()?;
@@ -72,12 +78,17 @@ async fn close_sockets_at_shutdown(state: Data<AppState>) {
     state.realtime.io.close().await;
 }
 
-async fn handle_notifications(
+async fn handle_listener_events(
     state: Data<AppState>,
-    mut notifications: NotificationStream,
+    mut events: ListenerEventStream,
     handler: NotificationHandler,
+    reconnections: Arc<Notify>,
 ) {
-    while let Some(notification) = notifications.next().await {
+    while let Some(event) = events.next().await {
+        let ListenerEvent::Notification(notification) = event else {
+            reconnections.notify_one();
+            continue;
+        };
         if let Err(error) = handler(state.clone(), notification.payload().to_owned()).await {
             let (channel, error) = (notification.channel(), format!("{error:#}"));
             tracing::error!(channel, error, "failed to handle a PostgreSQL notification");

@@ -73,6 +73,16 @@ async fn delivery_resumes_after_a_database_outage() {
 }
 
 #[tokio::test]
+async fn a_socket_is_told_to_catch_up_after_a_database_outage() {
+    let cluster = Cluster::spawn().await;
+    let mut socket = cluster.connect_to_peer(&cluster.member, None).await;
+
+    interrupt_listeners(&cluster.app).await;
+
+    assert_eq!(socket.wait_for_event("sync:required").await, json!({}));
+}
+
+#[tokio::test]
 async fn a_socket_has_the_language_of_its_handshake_or_else_of_its_user() {
     let cluster = Cluster::spawn().await;
     let Cluster { app, member, .. } = &cluster;
