@@ -15,6 +15,8 @@ export interface MailCatcher {
   waitForMail: (address: string) => Promise<Mail>;
   /** Like `waitForMail`, and returns the mail's sign-in code. */
   waitForCode: (address: string) => Promise<string>;
+  /** Returns the recipient of every mail so far, once for each mail. */
+  listRecipients: () => string[];
 }
 
 /** Starts MailDev on loopback, with its web inbox if `inboxPort` is given. */
@@ -36,8 +38,12 @@ export async function startMailCatcher(
   cleanup.defer(() => mailDev.stop());
 
   const unreadMails = new Map<string, Mail>();
+  const recipients: string[] = [];
   smtp.on('new', (mail: Mail) => {
-    for (const { address } of mail.to) unreadMails.set(address, mail);
+    for (const { address } of mail.to) {
+      unreadMails.set(address, mail);
+      recipients.push(address);
+    }
   });
 
   async function waitForMail(address: string): Promise<Mail> {
@@ -53,5 +59,10 @@ export async function startMailCatcher(
     return code;
   }
 
-  return { smtpUrl: `smtp://${loopbackHost}:${smtp.getPort()}`, waitForMail, waitForCode };
+  return {
+    smtpUrl: `smtp://${loopbackHost}:${smtp.getPort()}`,
+    waitForMail,
+    waitForCode,
+    listRecipients: () => [...recipients],
+  };
 }

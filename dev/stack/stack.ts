@@ -37,6 +37,7 @@ export interface StackOptions {
   databaseUrl?: string;
   mediaDirectory?: string;
   logPath?: string;
+  mailCatcher?: MailCatcher;
   hosts?: Hosts;
   ports?: { api: number; socket: number; inbox?: number };
   /** Additional variables of the server. */
@@ -65,10 +66,10 @@ export async function startStack(
     logPath = path.join(directory, 'server.log'),
     hosts = loopbackHosts,
     ports = { api: await findFreePort(), socket: await findFreePort() },
+    mailCatcher = await startMailCatcher(cleanup, ports.inbox),
   } = options;
   mkdirSync(mediaDirectory, { recursive: true });
 
-  const mailCatcher = await startMailCatcher(cleanup, ports.inbox);
   const apiUrl = `http://${loopbackHost}:${ports.api}`;
   const server = new ServerProcess({
     executablePath: getExecutablePath(profile),
@@ -108,6 +109,6 @@ export function createSessionSecret(): string {
   return randomBytes(32).toString('hex');
 }
 
-function findFreePort(): Promise<number> {
+export function findFreePort(): Promise<number> {
   return getPort({ host: loopbackHost });
 }

@@ -31,7 +31,9 @@ export function createApiClient(apiUrl: string, accessToken?: string): Client {
     if (!isAxiosError(error)) throw error;
     const request = `${error.config?.method?.toUpperCase()} ${error.config?.url}`;
     const body = JSON.stringify(error.response?.data ?? error.message);
-    throw new Error(`${request} failed with ${error.status ?? error.code}: ${body}`);
+    throw new Error(`${request} failed with ${error.status ?? error.code}: ${body}`, {
+      cause: error,
+    });
   });
   return client;
 }
