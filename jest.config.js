@@ -43,7 +43,11 @@ function createProject(platform) {
 }
 
 module.exports = {
-  projects: ['ios', 'android'].map(createProject),
+  projects: [
+    createProject('ios'),
+    // Features have no platform branches: those are in services, components and the theme.
+    { ...createProject('android'), testPathIgnorePatterns: ['<rootDir>/src/features/'] },
+  ],
   // The first test of a run also compiles the modules that React Native loads lazily.
   testTimeout: 240_000,
   // The default leaves one core idle, which halves the speed on two cores.
