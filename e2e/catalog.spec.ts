@@ -1,7 +1,7 @@
 import { uploadArtwork } from '../dev/stack/users';
 import { expect, test } from './support/fixtures';
 
-test('acceptance 1: a new member’s Following is empty and leads to Discover', async ({
+test('acceptance check 1: a new member’s Following is empty and leads to Discover', async ({
   factory,
   openApp,
 }) => {
@@ -15,7 +15,7 @@ test('acceptance 1: a new member’s Following is empty and leads to Discover', 
   await expect(page.getByRole('button', { name: 'Follow Hanul Athletic' })).toBeVisible();
 });
 
-test('acceptance 10: offline, Home shows cached collabs and Like is disabled', async ({
+test('acceptance check 10: offline, Home shows cached collabs and Like is disabled', async ({
   factory,
   openApp,
   stack,

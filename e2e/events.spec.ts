@@ -3,7 +3,7 @@ import { getEvent, listClaims, runDraw } from '@/api/generated/sdk.gen';
 import { createPublishedEvent, makeDrawDue } from '../dev/stack/events';
 import { expect, test } from './support/fixtures';
 
-test('acceptance 3: an event open until tomorrow in Korea shows D-1', async ({
+test('acceptance check 3: an event open until tomorrow in Korea shows D-1', async ({
   factory,
   openApp,
 }) => {
@@ -18,7 +18,10 @@ test('acceptance 3: an event open until tomorrow in Korea shows D-1', async ({
   await expect(card.getByText('D-1', { exact: true })).toBeVisible();
 });
 
-test('acceptance 4: a double tap on Enter creates one entry', async ({ factory, openApp }) => {
+test('acceptance check 4: a double tap on Enter creates one entry', async ({
+  factory,
+  openApp,
+}) => {
   const { manager } = await factory.createBrand('Hanul Athletic');
   const { id } = await createPublishedEvent(manager);
   const page = await openApp(await factory.createMember(), `/events/${id}`);

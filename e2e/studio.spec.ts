@@ -144,7 +144,7 @@ test('a manager takes a raffle from creation to a fulfilled prize', async ({
   });
 });
 
-test('acceptance 5: a draw of 2 among 5 entries notifies all 5', async ({
+test('acceptance check 5: a draw of 2 among 5 entries notifies all 5', async ({
   factory,
   openApp,
   stack,

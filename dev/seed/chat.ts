@@ -57,7 +57,7 @@ async function runStep(
   await stack.database.query('UPDATE listings SET price_krw = previous_price_krw WHERE id = $1', [
     thread.listingId,
   ]);
-  return updateListing({ ...request, body: { priceKrw: thread.listing.priceKrw } });
+  return updateListing({ ...request, body: { priceKrw: thread.listing?.priceKrw } });
 }
 
 async function backdateMessages(

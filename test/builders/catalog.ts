@@ -60,6 +60,7 @@ export function buildCollab(overrides: Partial<TestCollab> = {}): TestCollab {
     isLiked: false,
     currentEvent: null,
     hasReminder: false,
+    createdBy: null,
     notifiedCount: null,
     ...overrides,
   };

@@ -5,7 +5,8 @@ import { buildListing } from './listing';
 
 /** An empty thread, as its buyer sees it. */
 export function buildThread(overrides: Partial<Thread> = {}): Thread {
-  const { id = buildId(), listing = buildListing() } = overrides;
+  const id = overrides.id ?? buildId();
+  const listing = overrides.listing ?? buildListing();
   return {
     id,
     providerChannelId: id,

@@ -2,6 +2,7 @@ import type { Claim, Entry } from '@/api/generated/types.gen';
 
 import drawVector from '../../server/tests/draw-vector.json';
 import { buildEvent, buildManagedClaim, type TestEvent } from './event';
+import { buildId } from './id';
 
 /** The draw that the server's tests also use. */
 export { drawVector };
@@ -10,6 +11,7 @@ export { drawVector };
 export function buildEntry(overrides: Partial<Entry> = {}): Entry {
   return {
     eventId: 'raffle',
+    userId: buildId(),
     ticketId: drawVector.winningTicketIds[0]!,
     seedCommitment: drawVector.seedCommitment,
     size: null,

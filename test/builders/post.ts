@@ -40,6 +40,7 @@ export function buildComment(overrides: Partial<Comment> = {}): Comment {
     author: { id: authorId, nickname: 'mingle', avatar: null },
     body: 'That coat with those runners!',
     isHidden: false,
+    deleted: false,
     createdAt: '2027-01-08T04:00:00Z',
     ...overrides,
   };

@@ -21,8 +21,9 @@ pub struct Thread {
     pub seller_id: Uuid,
     /// Names the thread in Socket.IO events. It equals `id`.
     pub provider_channel_id: String,
-    pub listing: ListingSummary,
-    /// False when the listing is deleted or invisible. Its summary then has no photo.
+    /// Null when the listing or its seller is invisible. A deleted listing has no photo.
+    pub listing: Option<ListingSummary>,
+    /// False when the listing is deleted or invisible.
     pub is_listing_available: bool,
     /// The listing's reservation names this thread.
     pub is_reserved_for_buyer: bool,

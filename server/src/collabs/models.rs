@@ -69,6 +69,8 @@ pub struct Collab {
     pub partners: Json<Vec<BrandCard>>,
     /// The partner whose managers edit and publish the collab.
     pub owner_brand_id: Uuid,
+    /// Null unless the viewer manages a partner, and after the author's account is deleted.
+    pub created_by: Option<Uuid>,
     pub category_id: Uuid,
     #[schema(value_type = Category)]
     pub category: Json<Category>,

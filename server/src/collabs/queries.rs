@@ -11,6 +11,7 @@ pub async fn get_collab(pool: &PgPool, viewer_id: Uuid, id: Uuid) -> ApiResult<C
         r#"SELECT id, title, description, describe_images(image_ids) AS "images!: _", partner_ids,
                to_jsonb(ARRAY(SELECT describe_brand_card($1, unnest(partner_ids)))) AS "partners!: _",
                owner_brand_id, category_id,
+               CASE WHEN manages_any_brand($1, partner_ids) THEN created_by END AS created_by,
                (SELECT jsonb_build_object('id', id, 'name', name, 'nameKo', name_ko, 'sizes', sizes)
                 FROM categories WHERE id = category_id) AS "category!: _",
                release_at, price_krw, is_limited, shop_url,

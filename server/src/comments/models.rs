@@ -18,6 +18,8 @@ pub struct Comment {
     pub body: String,
     /// Hidden by moderation. Only the author sees such a comment.
     pub is_hidden: bool,
+    /// False in every response, because deleting a comment erases it.
+    pub deleted: bool,
     pub created_at: DateTime<Utc>,
 }
 

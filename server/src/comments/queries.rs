@@ -19,7 +19,7 @@ pub async fn list_comments(
     let rows = sqlx::query_as!(
         Comment,
         r#"SELECT id, post_id, author_id, describe_user(author_id) AS "author!: _", body,
-               hidden_at IS NOT NULL AS "is_hidden!", created_at
+               hidden_at IS NOT NULL AS "is_hidden!", false AS "deleted!", created_at
            FROM comments
            WHERE post_id = $2 AND (created_at, id) > ($3, $4) AND can_view_content($1, author_id, hidden_at)
            ORDER BY created_at, id LIMIT 21"#,
@@ -37,7 +37,7 @@ pub async fn get_comment(pool: &PgPool, id: Uuid) -> ApiResult<Comment> {
     sqlx::query_as!(
         Comment,
         r#"SELECT id, post_id, author_id, describe_user(author_id) AS "author!: _", body,
-               hidden_at IS NOT NULL AS "is_hidden!", created_at
+               hidden_at IS NOT NULL AS "is_hidden!", false AS "deleted!", created_at
            FROM comments WHERE id = $1"#,
         id,
     )

@@ -29,6 +29,7 @@ pub enum EntryRestriction {
 #[serde(rename_all = "camelCase")]
 pub struct Entry {
     pub event_id: Uuid,
+    pub user_id: Uuid,
     pub ticket_id: String,
     pub seed_commitment: String,
     pub size: Option<String>,

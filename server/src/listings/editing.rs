@@ -74,7 +74,7 @@ pub async fn update_listing(
     }
     let updated = lock_own_listing(connection, seller_id, id).await?;
     validate_references(connection, &updated, Some(&previous)).await?;
-    if updated.price_krw != previous.price_krw {
+    if updated.is_public && updated.price_krw != previous.price_krw {
         let event = SystemEvent::PriceChanged {
             previous_price_krw: previous.price_krw,
             price_krw: updated.price_krw,

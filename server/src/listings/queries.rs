@@ -21,6 +21,8 @@ pub struct LockedListing {
     pub reserved_thread_id: Option<Uuid>,
     pub buyer_id: Option<Uuid>,
     pub cover_id: Uuid,
+    /// False while moderation hides the listing or its seller.
+    pub is_public: bool,
 }
 
 pub async fn get_listing(pool: &PgPool, viewer_id: Uuid, id: Uuid) -> ApiResult<Listing> {
@@ -93,7 +95,8 @@ pub async fn lock_own_listing(
     let listing = sqlx::query_as!(
         LockedListing,
         r#"SELECT id, seller_id, status AS "status: _", title, price_krw, category_id, size,
-               collab_id, claim_id, reserved_thread_id, buyer_id, image_ids[1] AS "cover_id!"
+               collab_id, claim_id, reserved_thread_id, buyer_id, image_ids[1] AS "cover_id!",
+               can_view_content(NULL, seller_id, hidden_at) AS "is_public!"
            FROM listings
            WHERE id = $2 AND deleted_at IS NULL AND can_view_content($1, seller_id, hidden_at)
            FOR NO KEY UPDATE"#,

@@ -45,9 +45,9 @@ export function ActionMenuHost(): ReactElement {
       isHeaderHidden={!hasTitle}
     >
       <View>
-        {request?.actions.map(({ label, onPress, isDestructive, ...rowProps }) => (
+        {request?.actions.map(({ label, onPress, isDestructive, ...rowProps }, index) => (
           <ListRow
-            key={label}
+            key={index}
             title={label}
             tone={isDestructive ? 'danger' : 'default'}
             trailing={null}

@@ -1,7 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
 
 import type { ListingSummary, Message } from '@/api/generated/types.gen';
-import { cacheThread, refreshThreadLists } from '@/features/chat/queries';
+import {
+  cacheThread,
+  refreshMessages,
+  refreshThread,
+  refreshThreadLists,
+} from '@/features/chat/queries';
 import { patchEntity } from '@/query/entities';
 import { useSocketConnect, useSocketEvent } from '@/realtime/hooks';
 
@@ -9,14 +14,23 @@ import { useSocketConnect, useSocketEvent } from '@/realtime/hooks';
 export function ChatHost(): null {
   const queryClient = useQueryClient();
   useSocketEvent('thread:update', (thread) => {
-    const { id, status, priceKrw } = thread.listing;
     cacheThread(queryClient, thread);
-    patchEntity<ListingSummary>(queryClient, id, { status, priceKrw });
+    if (thread.listing) {
+      const { id, status, priceKrw } = thread.listing;
+      patchEntity<ListingSummary>(queryClient, id, { status, priceKrw });
+    }
     refreshThreadLists(queryClient);
   });
   useSocketEvent('message:update', (message) =>
     patchEntity<Message>(queryClient, message.id, message),
   );
+  useSocketEvent('notification:new', ({ kind, targetType, targetId }) => {
+    const isPartnerSuspended = kind === 'moderation' && targetType === 'thread';
+    if (!isPartnerSuspended) return;
+    refreshThread(queryClient, targetId);
+    refreshMessages(queryClient, targetId);
+    refreshThreadLists(queryClient);
+  });
   useSocketConnect(() => refreshThreadLists(queryClient));
   return null;
 }

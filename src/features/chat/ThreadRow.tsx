@@ -28,18 +28,15 @@ interface ThreadRowProps {
 }
 
 export function ThreadRow({ thread, showsListing = true }: ThreadRowProps): ReactElement {
-  const { t } = useTranslation(['chat', 'market', 'common']);
+  const { t } = useTranslation(['chat', 'common']);
   const styles = useStyles();
   const queryClient = useQueryClient();
   const { partnerName } = useThreadLabels(thread);
   const preview = usePreview(thread);
   const time = useFormat().formatRelativeTime(thread.lastMessageAt);
   const { listing, partner, unreadCount } = thread;
-  const listingState =
-    listing.status === 'active'
-      ? formatWon(listing.priceKrw)
-      : t(`market:status.${listing.status}`);
-  const label = [partnerName, listing.title, preview, time].join(', ');
+  const listingLine = useListingLine(thread);
+  const label = [partnerName, listing?.title ?? listingLine, preview, time].join(', ');
 
   function openThread(): void {
     cacheThread(queryClient, thread);
@@ -57,7 +54,7 @@ export function ThreadRow({ thread, showsListing = true }: ThreadRowProps): Reac
     >
       {showsListing ? (
         <View style={styles.pictures}>
-          <Thumbnail photo={listing.photos[0]} />
+          <Thumbnail photo={listing?.photos[0]} />
           <View style={styles.cornerAvatar}>
             <Avatar photo={partner?.avatar} name={partnerName} size={CORNER_AVATAR_SIZE} />
           </View>
@@ -86,15 +83,20 @@ export function ThreadRow({ thread, showsListing = true }: ThreadRowProps): Reac
         </View>
         {showsListing && (
           <Text variant="caption" tone="secondary" numberOfLines={1} style={styles.listing}>
-            {joinDetails(
-              thread.isListingAvailable ? listingState : t('listingUnavailable'),
-              listing.title,
-            )}
+            {listingLine}
           </Text>
         )}
       </View>
     </Pressable>
   );
+}
+
+function useListingLine({ listing, isListingAvailable }: Thread): string {
+  const { t } = useTranslation(['chat', 'market']);
+  if (!listing) return t('listingInvisible');
+  const { status, priceKrw, title } = listing;
+  const state = status === 'active' ? formatWon(priceKrw) : t(`market:status.${status}`);
+  return joinDetails(isListingAvailable ? state : t('listingUnavailable'), title);
 }
 
 function usePreview(thread: Thread): string {

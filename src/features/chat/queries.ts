@@ -11,6 +11,7 @@ import {
   getThreadQueryKey,
   getUnreadMessageCountOptions,
   getUnreadMessageCountQueryKey,
+  listMessagesQueryKey,
   listThreadsInfiniteOptions,
   listThreadsQueryKey,
 } from '@/api/generated/@tanstack/react-query.gen';
@@ -24,7 +25,7 @@ export function useThreadList(query: ListThreadsData['query']): CursorList<Threa
   return useCursorList({ ...listThreadsInfiniteOptions({ query }), meta: { persist: true } });
 }
 
-/** No event reports a block or a suspension, so each visit refetches. */
+/** No event reports a block or a hidden listing, so each visit refetches. */
 export function useThreadQuery(id: string): UseQueryResult<Thread> {
   return useQuery({ ...getThreadOptions({ path: { id } }), staleTime: 0, meta: { persist: true } });
 }
@@ -47,6 +48,12 @@ export function cacheThread(queryClient: QueryClient, thread: Thread): void {
 
 export function refreshThread(queryClient: QueryClient, id: string): void {
   void queryClient.invalidateQueries({ queryKey: getThreadQueryKey({ path: { id } }) });
+}
+
+/** Refetches the loaded pages of a thread's messages, unless they are being fetched. */
+export function refreshMessages(queryClient: QueryClient, id: string): void {
+  const queryKey = listMessagesQueryKey({ path: { id } });
+  void queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
 }
 
 /** Refetches the thread lists and the unread count. */

@@ -37,7 +37,7 @@ export function CompleteTradeSheet({
   const completion = useCompleteTradeMutation();
   const form = useSheetForm(thread !== null, {
     schema: completionSchema,
-    defaultValues: { priceKrw: String(thread?.listing.priceKrw ?? '') },
+    defaultValues: { priceKrw: String(thread?.listing?.priceKrw ?? '') },
     onSubmit: async ({ priceKrw }) =>
       thread &&
       completion.mutateAsync({
@@ -72,11 +72,13 @@ function TradePreview({ thread: { listing, partner } }: { thread: Thread }): Rea
   const { formatSize } = useListingLabels();
   return (
     <ListGroup>
-      <ListRow
-        title={listing.title}
-        subtitle={joinDetails(formatSize(listing.size), formatWon(listing.priceKrw))}
-        leading={<Thumbnail photo={listing.photos[0]} size={44} />}
-      />
+      {listing && (
+        <ListRow
+          title={listing.title}
+          subtitle={joinDetails(formatSize(listing.size), formatWon(listing.priceKrw))}
+          leading={<Thumbnail photo={listing.photos[0]} size={44} />}
+        />
+      )}
       {partner && (
         <ListRow
           title={partner.nickname}

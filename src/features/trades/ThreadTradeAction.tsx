@@ -14,7 +14,7 @@ function canCompleteTrade(thread: Thread, userId: string): boolean {
   return (
     thread.sellerId === userId &&
     thread.isListingAvailable &&
-    thread.listing.status !== 'sold' &&
+    thread.listing?.status !== 'sold' &&
     thread.partnerStatus === 'active'
   );
 }

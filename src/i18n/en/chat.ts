@@ -15,6 +15,7 @@ export const chat = {
     deleted: 'This member left Twofold, so you can’t send any more messages.',
   },
   listingUnavailable: 'Unavailable',
+  listingInvisible: 'This listing is no longer available',
   reservation: {
     title: 'Who is it reserved for?',
     someoneElse: 'Someone else',
@@ -27,6 +28,9 @@ export const chat = {
     reserve: 'Reserve for this buyer',
     cancelReservation: 'Cancel reservation',
     copy: 'Copy text',
+    reportMember: 'Report this member',
+    reportMessage: 'Report a message',
+    chooseMessage: 'Which message?',
   },
   composer: { placeholder: 'Message', send: 'Send', addPhotos: 'Send photos' },
   intro: {

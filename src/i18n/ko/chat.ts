@@ -17,6 +17,7 @@ export const chat: Translation<'chat'> = {
     deleted: '탈퇴한 회원이라 메시지를 보낼 수 없어요.',
   },
   listingUnavailable: '볼 수 없음',
+  listingInvisible: '더 이상 볼 수 없는 상품이에요',
   reservation: {
     title: '누구와 예약했나요?',
     someoneElse: '목록에 없는 사람',
@@ -29,6 +30,9 @@ export const chat: Translation<'chat'> = {
     reserve: '이 구매자와 예약하기',
     cancelReservation: '예약 취소하기',
     copy: '복사하기',
+    reportMember: '사용자 신고하기',
+    reportMessage: '메시지 신고하기',
+    chooseMessage: '신고할 메시지를 선택하세요',
   },
   composer: { placeholder: '메시지 입력', send: '보내기', addPhotos: '사진 보내기' },
   intro: {

@@ -9,6 +9,12 @@ async fn list_event_types(user: &TestUser, thread: &Value) -> Vec<String> {
         .collect()
 }
 
+async fn hide_listing(chat: &TestChat) {
+    chat.app
+        .execute_sql("UPDATE listings SET hidden_at = now()")
+        .await;
+}
+
 fn reserve_for_thread(chat: &TestChat, thread: &Value) -> TestRequest {
     let body = json!({ "status": "reserved", "threadId": thread["id"] });
     chat.seller
@@ -129,11 +135,46 @@ async fn a_thread_outlives_its_listing() {
 
     let thread = chat.buyer.get_thread(&chat.thread).await;
     assert_eq!(thread["isListingAvailable"], false);
+    assert_eq!(thread["listing"]["title"], "Tiger High");
     assert_eq!(
         thread["lastMessage"]["systemEvent"]["type"],
         "listing_deleted"
     );
     assert_eq!(chat.send_as_buyer("Hello").await["sequence"], 2);
+}
+
+#[tokio::test]
+async fn only_the_seller_receives_the_hidden_listing_of_a_thread() {
+    let chat = TestChat::spawn().await;
+
+    hide_listing(&chat).await;
+
+    let buyer_thread = chat.buyer.get_thread(&chat.thread).await;
+    let seller_thread = chat.get_seller_thread().await;
+    assert_eq!(buyer_thread["listing"], Value::Null);
+    assert_eq!(seller_thread["listing"]["title"], "Tiger High");
+}
+
+#[tokio::test]
+async fn a_thread_omits_the_listing_of_a_suspended_seller() {
+    let chat = TestChat::spawn().await;
+
+    chat.app.suspend_user(&chat.seller).await;
+
+    let thread = chat.buyer.get_thread(&chat.thread).await;
+    assert_eq!(thread["listing"], Value::Null);
+}
+
+#[tokio::test]
+async fn a_price_change_of_a_hidden_listing_adds_no_message() {
+    let chat = TestChat::spawn().await;
+    hide_listing(&chat).await;
+
+    chat.seller
+        .update_listing(&chat.listing, json!({ "priceKrw": 230_000 }))
+        .await;
+
+    assert_eq!(chat.buyer.get_thread(&chat.thread).await["lastSequence"], 0);
 }
 
 #[tokio::test]

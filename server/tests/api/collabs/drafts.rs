@@ -21,6 +21,19 @@ async fn a_manager_creates_a_draft() {
 }
 
 #[tokio::test]
+async fn only_the_partners_managers_see_who_created_a_collab() {
+    let app = TestApp::spawn().await;
+    let catalog = app.create_catalog().await;
+    let member = app.create_member().await;
+
+    let id = catalog.create_published_collab("Moon Runner").await;
+
+    let managed_collab = catalog.manager.get_collab(id).await;
+    assert_eq!(managed_collab["createdBy"], json!(catalog.manager.id));
+    assert_eq!(member.get_collab(id).await["createdBy"], Value::Null);
+}
+
+#[tokio::test]
 async fn a_retried_create_leaves_one_draft() {
     let app = TestApp::spawn().await;
     let catalog = app.create_catalog().await;

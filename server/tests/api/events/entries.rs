@@ -15,6 +15,17 @@ async fn an_entry_has_a_16_byte_ticket_and_the_commitment() {
 }
 
 #[tokio::test]
+async fn an_entry_names_its_member() {
+    let app = TestApp::spawn().await;
+    let event = app.create_event(json!({})).await;
+    let member = app.create_member().await;
+
+    let entry = event.enter(&member).await.expect_status(201);
+
+    assert_eq!(entry["userId"], json!(member.id));
+}
+
+#[tokio::test]
 async fn a_repeat_returns_the_same_entry_even_after_the_close() {
     let app = TestApp::spawn().await;
     let event = app.create_event(json!({})).await;

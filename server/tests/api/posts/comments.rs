@@ -19,6 +19,15 @@ async fn pages_run_from_oldest_to_newest() {
 }
 
 #[tokio::test]
+async fn a_new_comment_is_not_marked_deleted() {
+    let (_app, _, member, post) = spawn_app_with_post().await;
+
+    let comment = member.create_comment(&post, "That coat!").await;
+
+    assert_eq!(comment["deleted"], false);
+}
+
+#[tokio::test]
 async fn a_comment_is_counted_and_notifies_the_author() {
     let (_app, author, member, post) = spawn_app_with_post().await;
 

@@ -90,7 +90,7 @@ async fn a_hidden_member_raises_no_notification() {
 }
 
 #[tokio::test]
-async fn a_thread_update_omits_a_hidden_message_and_listing_photo() {
+async fn a_thread_update_omits_a_hidden_message_and_listing() {
     let scenario = Scenario::create().await;
     scenario.hide_content().await;
 
@@ -98,7 +98,7 @@ async fn a_thread_update_omits_a_hidden_message_and_listing_photo() {
 
     assert_eq!(update["lastMessage"]["isHidden"], true);
     assert_eq!(update["lastMessage"]["text"], Value::Null);
-    assert_eq!(update["listing"]["photos"], json!([]));
+    assert_eq!(update["listing"], Value::Null);
 }
 
 #[tokio::test]

@@ -35,6 +35,16 @@ function ListingLink({ thread }: { thread: Thread }): ReactElement {
   const { formatSize } = useListingLabels();
   const { reservationLabel } = useThreadLabels(thread);
   const { listing, isListingAvailable } = thread;
+  if (!listing) {
+    return (
+      <View style={styles.listing}>
+        <Thumbnail photo={undefined} size={HEADER_THUMBNAIL_SIZE} />
+        <Text variant="label" tone="secondary" style={styles.details}>
+          {t('listingInvisible')}
+        </Text>
+      </View>
+    );
+  }
   return (
     <Pressable
       feedback="fade"

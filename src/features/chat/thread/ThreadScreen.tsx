@@ -3,7 +3,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Thread } from '@/api/generated/types.gen';
+import type { Message, Thread } from '@/api/generated/types.gen';
 import { QueryScreen, QueryView } from '@/components/QueryView';
 import { showActionMenu } from '@/components/ui/ActionMenu';
 import { ComposerScreen } from '@/components/ui/ComposerScreen';
@@ -42,7 +42,7 @@ function ThreadContent({ thread }: { thread: Thread }): ReactElement {
   return (
     <ComposerScreen
       title={partnerName}
-      actions={<MenuButton thread={thread} />}
+      actions={<MenuButton thread={thread} messages={messages.items} />}
       footer={<ThreadFooter thread={thread} onSend={outbox.sendMessage} />}
     >
       <ThreadHeader thread={thread} />
@@ -59,9 +59,14 @@ function ThreadContent({ thread }: { thread: Thread }): ReactElement {
   );
 }
 
-function MenuButton({ thread }: { thread: Thread }): ReactElement | null {
+interface MenuButtonProps {
+  thread: Thread;
+  messages: Message[];
+}
+
+function MenuButton({ thread, messages }: MenuButtonProps): ReactElement | null {
   const { t } = useTranslation();
-  const actions = useThreadMenu(thread);
+  const actions = useThreadMenu(thread, messages);
   if (actions.length === 0) return null;
   return (
     <IconButton

@@ -3,6 +3,7 @@ import { chatState } from '@test/api/handlers/chat';
 import { api } from '@test/api/server';
 import { buildAccount } from '@test/builders/account';
 import { buildMessage, buildThread } from '@test/builders/chat';
+import { buildNotification } from '@test/builders/notification';
 import { handleChatEvents, replayEvents, storeMessage, storeSentMessage } from '@test/chatServer';
 import { advanceTime, pressButton, renderApp } from '@test/renderApp';
 import { socketServer } from '@test/socketServer';
@@ -78,6 +79,21 @@ describe('receiving', () => {
     for (const message of [loadedMessage, liveMessage]) {
       socketServer.emit('message:update', { ...message, text: null, isHidden: true });
     }
+    await advanceTime(0);
+
+    expect(listShownTexts()).toEqual(['#3']);
+  });
+
+  test('a message that was hidden during a disconnection loses its text', async () => {
+    storeText('#1');
+    await renderThread();
+    const liveMessage = storeText('#2');
+    await replayEvents([liveMessage, storeText('#3')]);
+
+    for (const message of chatState.messages.slice(0, 2)) {
+      Object.assign(message, { text: null, isHidden: true });
+    }
+    await replayEvents(['disconnect']);
     await advanceTime(0);
 
     expect(listShownTexts()).toEqual(['#3']);
@@ -264,6 +280,26 @@ describe('presentation', () => {
 
     expect(screen.getByText('Be careful with outside links')).toBeOnTheScreen();
     expect(screen.queryByText('Check before you transfer')).toBeNull();
+  });
+
+  test('the header names no listing that the member cannot view', async () => {
+    Object.assign(thread, { listing: null, isListingAvailable: false });
+
+    await renderApp({ url: `/threads/${thread.id}`, user });
+
+    expect(await screen.findByText('This listing is no longer available')).toBeOnTheScreen();
+  });
+
+  test('an open thread shows the warning as soon as the partner is suspended', async () => {
+    await renderThread();
+    Object.assign(thread, { partner: null, partnerStatus: 'suspended' });
+
+    socketServer.emit(
+      'notification:new',
+      buildNotification({ kind: 'moderation', targetType: 'thread', targetId: thread.id }),
+    );
+
+    expect(await screen.findByText(/^This member was suspended/)).toBeOnTheScreen();
   });
 
   test('a warning replaces the composer when the partner is suspended', async () => {

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { listMessages } from '@/api/generated/sdk.gen';
 import type { Message, Thread } from '@/api/generated/types.gen';
-import { refreshThread } from '@/features/chat/queries';
+import { refreshMessages, refreshThread } from '@/features/chat/queries';
 import type { ThreadMessages } from '@/features/chat/thread/useMessages';
 import { useSocketConnect, useSocketRequest } from '@/realtime/hooks';
 
@@ -51,6 +51,8 @@ export function useCatchUp(thread: Thread, messages: ThreadMessages): void {
   useSocketConnect(() => {
     restartCatchUp();
     refreshThread(queryClient, thread.id);
+    // A loaded message may have been hidden or restored during the disconnection.
+    refreshMessages(queryClient, thread.id);
   });
 
   const lastKnownSequence = Math.max(thread.lastSequence, items[0]?.sequence ?? 0);
