@@ -47,7 +47,7 @@ test('a member enters, wins, checks the draw and claims the prize', async ({
   await test.step('enter', async () => {
     await page.getByRole('link', { name: 'Patchwork Runner raffle' }).click();
     await page.getByRole('radio', { name: '265' }).click();
-    await getButton('Enter').click();
+    await getButton('Enter with size 265').click();
     await getButton('Turn on notifications').click();
     await expect(getButton('Entered')).toBeVisible();
   });

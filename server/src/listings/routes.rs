@@ -131,19 +131,29 @@ pub async fn set_listing_status(
         .map(Json)
 }
 
-/// Lists the caller's listings, newest first, with their number in each status.
-#[utoipa::path(params(StatusQuery, PageQuery), responses((status = OK, body = OwnListingPage)))]
+/// Lists the caller's listings that match `q`, newest first, with their number in each status.
+#[utoipa::path(
+    params(StatusQuery, SearchQuery, PageQuery),
+    responses((status = OK, body = OwnListingPage)),
+)]
 #[get("/me/listings")]
 pub async fn list_my_listings(
     member: Member,
     state: Data<AppState>,
     Query(filter): Query<StatusQuery>,
+    Query(search): Query<SearchQuery>,
     page: PageQuery,
 ) -> ApiResult<Json<OwnListingPage>> {
     let cursor = page.decode_descending()?;
-    sellers::list_own_listings(&state.pool, member.id, filter.status, cursor)
-        .await
-        .map(Json)
+    sellers::list_own_listings(
+        &state.pool,
+        member.id,
+        filter.status,
+        search.as_deref(),
+        cursor,
+    )
+    .await
+    .map(Json)
 }
 
 /// Lists a user's listings, newest first.
@@ -158,7 +168,7 @@ pub async fn list_user_listings(
 ) -> ApiResult<Json<Page<ListingCard>>> {
     let cursor = page.decode_descending()?;
     require_visible(&state.pool, member.id, TargetType::User, *id).await?;
-    sellers::list_seller_listings(&state.pool, member.id, *id, filter.status, cursor)
+    sellers::list_seller_listings(&state.pool, member.id, *id, filter.status, None, cursor)
         .await
         .map(Json)
 }

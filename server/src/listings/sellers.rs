@@ -13,12 +13,13 @@ pub async fn list_seller_listings(
     viewer_id: Uuid,
     seller_id: Uuid,
     status: Option<ListingStatus>,
+    keyword: Option<&str>,
     cursor: Cursor,
 ) -> ApiResult<Page<ListingCard>> {
     let positions = sqlx::query!(
         "SELECT id, created_at FROM listings
          WHERE seller_id = $2 AND (created_at, id) < ($3, $4)
-             AND ($5::listing_status IS NULL OR status = $5)
+             AND ($5::listing_status IS NULL OR status = $5) AND contains_query(search_text, $6)
              AND deleted_at IS NULL AND can_view_content($1, seller_id, hidden_at)
          ORDER BY created_at DESC, id DESC LIMIT 21",
         viewer_id,
@@ -26,6 +27,7 @@ pub async fn list_seller_listings(
         cursor.key,
         cursor.id,
         status as Option<ListingStatus>,
+        keyword,
     )
     .fetch_all(pool)
     .await?;
@@ -37,17 +39,20 @@ pub async fn list_own_listings(
     pool: &PgPool,
     seller_id: Uuid,
     status: Option<ListingStatus>,
+    keyword: Option<&str>,
     cursor: Cursor,
 ) -> ApiResult<OwnListingPage> {
     let Page { items, next_cursor } =
-        list_seller_listings(pool, seller_id, seller_id, status, cursor).await?;
+        list_seller_listings(pool, seller_id, seller_id, status, keyword, cursor).await?;
     let counts = sqlx::query_as!(
         ListingStatusCounts,
         r#"SELECT count(*) FILTER (WHERE status = 'active') AS "active!",
                count(*) FILTER (WHERE status = 'reserved') AS "reserved!",
                count(*) FILTER (WHERE status = 'sold') AS "sold!"
-           FROM listings WHERE seller_id = $1 AND deleted_at IS NULL"#,
+           FROM listings
+           WHERE seller_id = $1 AND deleted_at IS NULL AND contains_query(search_text, $2)"#,
         seller_id,
+        keyword,
     )
     .fetch_one(pool)
     .await?;

@@ -5,7 +5,8 @@ import { buildBrand, buildCollab } from '@test/builders/catalog';
 import { buildEntry } from '@test/builders/entry';
 import { buildEvent, type TestEvent } from '@test/builders/event';
 import { advanceTime, pressButton, renderApp } from '@test/renderApp';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 const SCHEDULE = {
   startsAt: '2027-02-27T01:00:00Z',
@@ -114,6 +115,17 @@ describe('entering', () => {
     await pressButton('Enter with size 265');
 
     expect(api.getRequests('createEntry')).toMatchObject([{ body: { size: '265' } }]);
+  });
+
+  test('offers the size of the previous entry', async () => {
+    await openEvent({ sizes: ['260', '265'] });
+    eventState.events.push(buildEvent({ id: 'next', ...SCHEDULE, sizes: ['265', '270'] }));
+    fireEvent.press(screen.getByRole('radio', { name: '265' }));
+    await pressButton('Enter with size 265');
+
+    act(() => router.replace('/events/next'));
+
+    expect(await screen.findByRole('button', { name: 'Enter with size 265' })).toBeEnabled();
   });
 
   test('shows the server’s refusal', async () => {

@@ -30,6 +30,7 @@ import {
 import type {
   Claim,
   ClaimRequest,
+  DeliveryDetails,
   DrawProof,
   Entry,
   EntryWithEvent,
@@ -42,6 +43,7 @@ import type {
   Winner,
 } from '@/api/generated/types.gen';
 import { playHaptic } from '@/components/ui/haptics';
+import { useRecentSizes } from '@/features/events/detail/useRecentSizes';
 import type { EventPhase } from '@/features/events/phase';
 import { useStoredTicket } from '@/features/events/verification/useStoredTicket';
 import { usePushPrompt } from '@/features/push/usePushPrompt';
@@ -80,6 +82,11 @@ export function useEventQuery(id: string): UseQueryResult<EventDetail> {
 export function useEntryList(): CursorList<EntryWithEvent> {
   useLiveEventLists();
   return useCursorList({ ...listMyEntriesInfiniteOptions(), meta: { persist: true } });
+}
+
+/** The delivery details of a recent prize, until the server erases them. */
+export function useRecentDelivery(): DeliveryDetails | undefined {
+  return useEntryList().items.flatMap(({ claim }) => claim?.delivery ?? [])[0];
 }
 
 export function useWinnerList(id: string, isPromotion: boolean): CursorList<Winner> {
@@ -128,12 +135,14 @@ export function useCreateEntryMutation(id: string): WriteMutation<Entry, NewEntr
   const queryClient = useQueryClient();
   const promptForPush = usePushPrompt();
   const { storeTicket } = useStoredTicket(id);
+  const { addRecentSize } = useRecentSizes();
   return useWriteMutation({
     mutationFn: async (body: NewEntry) => (await createEntry({ path: { id }, body })).data,
     invalidates: getAffectedQueryKeys(id),
     successMessage: t('entry.success'),
     onSuccess: (entry) => {
       storeTicket(entry);
+      if (entry.size) addRecentSize(entry.size);
       patchEntity<EventCard>(queryClient, id, { entry });
       playHaptic('success');
       promptForPush('entry');

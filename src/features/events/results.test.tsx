@@ -63,6 +63,26 @@ describe('a claim', () => {
     expect(api.getRequests('claimPrize')).toEqual([]);
   });
 
+  test('for delivery reuses the address of an earlier prize', async () => {
+    const delivery = {
+      recipientName: '김하늘',
+      phone: '010-0000-0100',
+      address: '서울 마포구 와우산로 1',
+      addressDetail: '302호',
+      postalCode: '04066',
+    };
+    const earlierWin = buildWinningEntry({ status: 'fulfilled', delivery });
+    eventState.entries = [{ ...earlierWin, event: buildAnnouncedEvent(), needsAction: false }];
+    api.on('claimPrize', getServerClaim);
+    await openResult({}, '/claim');
+
+    await pressButton(/^Use my last address/);
+    fireEvent.press(screen.getByRole('checkbox'));
+    await pressButton('Confirm delivery details');
+
+    expect(api.getRequests('claimPrize')).toMatchObject([{ body: delivery }]);
+  });
+
   test('shows the server’s field error and keeps the input', async () => {
     api.on('claimPrize', () => {
       throw new HttpError(422, 'invalid_input', 'Invalid input', { phone: 'Check the number.' });

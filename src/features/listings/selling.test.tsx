@@ -55,6 +55,18 @@ describe('the form', () => {
     ]);
   });
 
+  test('List another opens an empty form', async () => {
+    const app = await openAsSeller('/listings/new');
+    await selectCollab();
+    await fillRemainingFields();
+    await pressButton('List item');
+
+    await pressButton('List another');
+
+    expect(app.getPathname()).toBe('/listings/new');
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
+  });
+
   test('a collab keeps a title that the user wrote', async () => {
     await openAsSeller('/listings/new');
     fireEvent.changeText(await screen.findByLabelText('Title'), 'My runners');
@@ -170,6 +182,15 @@ describe('My listings', () => {
 
     expect(await screen.findByRole('tab', { name: 'Active 1' })).toBeOnTheScreen();
     expect(screen.getByText('Nothing reserved')).toBeOnTheScreen();
+  });
+
+  test('a search asks the server for the typed word', async () => {
+    await openAsSeller('/listings/mine');
+
+    fireEvent.changeText(await screen.findByLabelText('Search my listings'), ' moon ');
+    await advanceTime(1000);
+
+    expect(api.getRequests('listMyListings').at(-1)?.query).toMatchObject({ q: 'moon' });
   });
 
   test('Delete removes the row after a confirmation', async () => {

@@ -85,11 +85,14 @@ export function useListingCountQuery(
   });
 }
 
-export function useMyListingList(status: ListingStatus): CursorList<ListingCard, OwnListingPage> {
+export function useMyListingList(
+  status: ListingStatus,
+  keyword?: string,
+): CursorList<ListingCard, OwnListingPage> {
   return useCursorList({
-    ...listMyListingsInfiniteOptions({ query: { status } }),
+    ...listMyListingsInfiniteOptions({ query: { status, q: keyword } }),
     placeholderData: keepPreviousData,
-    meta: { persist: true },
+    meta: { persist: keyword === undefined },
   });
 }
 

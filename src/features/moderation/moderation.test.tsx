@@ -122,6 +122,21 @@ describe('Studio', () => {
     ]);
   });
 
+  test('a closed case leads to the next one that the moderator can decide', async () => {
+    const closedCase = buildCase({ openedAt: null });
+    const nextCase = buildCase();
+    moderationState.cases = [buildCase({ isOwnCase: true }), nextCase];
+    api.on('getModerationCase', ({ path }) =>
+      path.id === closedCase.targetId ? closedCase : nextCase,
+    );
+    const url = `/studio/moderation/cases/${closedCase.targetId}`;
+    const app = await renderApp({ user: moderator, url });
+
+    await pressButton('Next case');
+
+    expect(app.getPathname()).toBe(`/studio/moderation/cases/${nextCase.targetId}`);
+  });
+
   test('a moderator gets no action in a case that involves them', async () => {
     await openCase({ isOwnCase: true, availableActions: [] });
 

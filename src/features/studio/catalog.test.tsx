@@ -26,6 +26,18 @@ function openOwnDraft() {
   return openOwnCollab({ status: 'draft', publishedAt: null });
 }
 
+test.each([
+  { brandCount: 0, action: 'Add a brand' },
+  { brandCount: 1, action: 'Add another' },
+  { brandCount: 2, action: 'Choose a manager' },
+])('with $brandCount brands and no manager, an admin is offered $action', async (step) => {
+  catalogState.brands = Array.from({ length: step.brandCount }, () => buildBrand());
+
+  await renderApp({ user: admin, url: '/studio' });
+
+  expect(await screen.findByText(step.action)).toBeOnTheScreen();
+});
+
 describe('access', () => {
   test.each([
     { role: 'admin', url: '/studio/collabs/new' },

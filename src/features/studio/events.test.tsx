@@ -1,8 +1,9 @@
-import { findById } from '@test/api/handlers/catalog';
+import { catalogState, findById } from '@test/api/handlers/catalog';
 import { eventState } from '@test/api/handlers/events';
 import { addManagedBrand } from '@test/api/handlers/studio';
 import { paginate } from '@test/api/paginate';
 import { api, HttpError } from '@test/api/server';
+import { buildCollab } from '@test/builders/catalog';
 import { buildEvent, buildManagedClaim, type TestEvent } from '@test/builders/event';
 import { buildId } from '@test/builders/id';
 import { buildImage } from '@test/builders/image';
@@ -31,6 +32,51 @@ async function typeText(label: string, text: string) {
 }
 
 describe('the event form', () => {
+  async function openWithCollabs(url: string) {
+    const { brand, user } = addManagedBrand();
+    catalogState.collabs = [
+      buildCollab({ id: 'runner', title: 'Moon Runner', priceKrw: 219_000, partners: [brand] }),
+      buildCollab({ title: 'Ink Tee', priceKrw: 59_000, partners: [brand] }),
+    ];
+    const managedFields = { createdAt: pastSchedule.startsAt, notifiedCount: 0 };
+    api.on('listManagedCollabs', () =>
+      paginate(catalogState.collabs.map((collab) => ({ ...collab, ...managedFields }))),
+    );
+    await renderApp({ user, url });
+  }
+
+  async function selectCollab(title: RegExp) {
+    await pressButton(/^Collab/);
+    await pressButton(title);
+  }
+
+  test('a live collab starts a raffle with its name and price', async () => {
+    await openWithCollabs('/studio/collabs/runner');
+
+    await pressButton('Run a raffle for it');
+    fireEvent.press(await screen.findByRole('radio', { name: 'Right to buy' }));
+
+    expect(screen.getByDisplayValue('Moon Runner raffle')).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('219,000')).toBeOnTheScreen();
+  });
+
+  test('another collab replaces the suggested name', async () => {
+    await openWithCollabs('/studio/events/new?collabId=runner');
+
+    await selectCollab(/^Ink Tee/);
+
+    expect(screen.getByDisplayValue('Ink Tee raffle')).toBeOnTheScreen();
+  });
+
+  test('a collab keeps a name that the manager wrote', async () => {
+    await openWithCollabs('/studio/events/new');
+    await typeText('Event name', 'Seollal giveaway');
+
+    await selectCollab(/^Ink Tee/);
+
+    expect(screen.getByDisplayValue('Seollal giveaway')).toBeOnTheScreen();
+  });
+
   test('entry closes at 23:59 Korea time by default', async () => {
     await renderApp({ user: addManagedBrand().user, url: '/studio/events/new' });
 

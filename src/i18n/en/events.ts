@@ -145,6 +145,7 @@ export const events = {
     pickupHint_one: 'You’ll get a code to show at the counter within {{count, number}} day.',
     pickupHint_other: 'You’ll get a code to show at the counter within {{count, number}} days.',
     success: 'Your prize is claimed',
+    useRecentAddress: 'Use my last address',
     addressSaved: 'Address saved',
     unavailableTitle: 'There’s no prize to claim',
     unavailableMessage: 'The event page shows where your entry stands.',

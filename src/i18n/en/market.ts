@@ -114,6 +114,8 @@ export const market = {
   },
   selling: {
     title: 'My listings',
+    search: 'Search my listings',
+    noMatches: { message: 'Try another word, or another tab.', action: 'Clear search' },
     actions: {
       edit: 'Edit',
       changePrice: 'Change price',
@@ -187,6 +189,7 @@ export const market = {
     locationFailed: 'We couldn’t find your area. Type it instead.',
     publish: 'List item',
     published: 'Your item is listed',
+    listAnother: 'List another',
     updated: 'Listing updated',
     locked: {
       title: 'This listing can’t be edited',

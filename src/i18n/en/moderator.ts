@@ -41,6 +41,7 @@ export const moderator = {
       reply: 'Reported reply',
       trade: 'Disputed trade',
     },
+    next: 'Next case',
     allActions: 'All actions',
     ownCase: 'You are involved in this case, so another moderator must decide it.',
     noCopy: 'No copy is available. Copies are erased 90 days after a report closes.',

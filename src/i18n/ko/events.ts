@@ -147,6 +147,7 @@ export const events: Translation<'events'> = {
     pickupHint_one: '코드를 받은 뒤 {{count, number}}일 안에 매장에서 보여 주세요.',
     pickupHint_other: '코드를 받은 뒤 {{count, number}}일 안에 매장에서 보여 주세요.',
     success: '수령 신청을 마쳤어요',
+    useRecentAddress: '최근 배송지 불러오기',
     addressSaved: '배송지를 저장했어요',
     unavailableTitle: '수령 신청할 경품이 없어요',
     unavailableMessage: '응모 상태는 이벤트 화면에서 확인할 수 있어요.',

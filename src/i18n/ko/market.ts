@@ -116,6 +116,8 @@ export const market: Translation<'market'> = {
   },
   selling: {
     title: '내 판매 상품',
+    search: '내 상품 검색',
+    noMatches: { message: '검색어를 바꾸거나 다른 탭을 확인해 보세요.', action: '검색어 지우기' },
     actions: {
       edit: '수정',
       changePrice: '가격 변경',
@@ -189,6 +191,7 @@ export const market: Translation<'market'> = {
     locationFailed: '현재 지역을 찾지 못했어요. 직접 입력해 주세요.',
     publish: '올리기',
     published: '상품을 올렸어요',
+    listAnother: '하나 더 올리기',
     updated: '상품을 수정했어요',
     locked: {
       title: '수정할 수 없는 상품이에요',

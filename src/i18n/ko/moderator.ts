@@ -43,6 +43,7 @@ export const moderator: Translation<'moderator'> = {
       reply: '신고된 답글',
       trade: '분쟁 거래',
     },
+    next: '다음 건 보기',
     allActions: '모든 조치',
     ownCase: '본인이 관련된 건이라 다른 운영자가 처리해야 해요.',
     noCopy: '보관된 사본이 없어요. 사본은 신고 처리 후 90일이 지나면 삭제돼요.',

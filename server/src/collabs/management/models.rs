@@ -73,6 +73,7 @@ pub struct ManagedCollab {
     pub partners: Json<Vec<BrandSummary>>,
     pub owner_brand_id: Uuid,
     pub release_at: DateTime<Utc>,
+    pub price_krw: Option<i32>,
     pub status: CollabStatus,
     pub published_at: Option<DateTime<Utc>>,
     pub created_at: DateTime<Utc>,

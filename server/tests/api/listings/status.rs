@@ -156,3 +156,20 @@ async fn my_listings_filters_by_status_and_counts_every_status() {
         json!({ "active": 2, "reserved": 1, "sold": 0 })
     );
 }
+
+#[tokio::test]
+async fn a_keyword_filters_my_listings_and_their_counts() {
+    let app = TestApp::spawn().await;
+    let seller = app.create_member().await;
+    for title in ["Moon Runner", "Ink Tee"] {
+        seller.create_listing_with(json!({ "title": title })).await;
+    }
+
+    let response = seller.get("/me/listings?q=moon").await;
+
+    assert_eq!(
+        collect_strings(&response.expect_items(), "title"),
+        ["Moon Runner"]
+    );
+    assert_eq!(response.body["counts"]["active"], 1);
+}

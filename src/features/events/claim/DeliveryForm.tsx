@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import { limits } from '@/api/generated/limits.gen';
+import type { DeliveryDetails } from '@/api/generated/types.gen';
 import { FormTextField } from '@/components/form/FormTextField';
 import { createTextSchema } from '@/components/form/schemas';
 import { SubmitButton } from '@/components/form/SubmitButton';
@@ -13,12 +15,15 @@ import { useAppForm } from '@/components/form/useAppForm';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { Field } from '@/components/ui/Field';
 import { FormScreen } from '@/components/ui/FormScreen';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
 import { showToast } from '@/components/ui/Toast';
 import type { ClaimProps } from '@/features/events/claim/claimProps';
 import { PrizeSummary } from '@/features/events/claim/PrizeSummary';
 import { PaymentNotice } from '@/features/events/claim/PrizeTerms';
-import { useClaimPrizeMutation } from '@/features/events/queries';
+import { useClaimPrizeMutation, useRecentDelivery } from '@/features/events/queries';
 import { i18n } from '@/i18n/i18n';
+import { joinDetails } from '@/lib/text';
 import { spacing } from '@/theme/tokens';
 
 const fieldLimits = limits.ClaimRequest;
@@ -35,23 +40,29 @@ const deliverySchema = z.object({
   }),
 });
 
+function getDeliveryValues(
+  delivery: DeliveryDetails | null,
+): Record<keyof DeliveryDetails, string> {
+  return {
+    recipientName: delivery?.recipientName ?? '',
+    phone: delivery?.phone ?? '',
+    address: delivery?.address ?? '',
+    addressDetail: delivery?.addressDetail ?? '',
+    postalCode: delivery?.postalCode ?? '',
+  };
+}
+
 /** Claims a delivered prize, or corrects the address of one that is claimed. */
 export function DeliveryForm({ event, claim }: ClaimProps): ReactElement {
   const { t } = useTranslation('events', { keyPrefix: 'claim' });
   const { mutateAsync: submitClaim } = useClaimPrizeMutation(event.id);
+  const recentDelivery = useRecentDelivery();
   const { delivery } = claim;
   // Fixed at mount, because a successful submission sets `delivery`.
   const [isCorrection] = useState(delivery !== null);
   const form = useAppForm({
     schema: deliverySchema,
-    defaultValues: {
-      recipientName: delivery?.recipientName ?? '',
-      phone: delivery?.phone ?? '',
-      address: delivery?.address ?? '',
-      addressDetail: delivery?.addressDetail ?? '',
-      postalCode: delivery?.postalCode ?? '',
-      consentAccepted: isCorrection,
-    },
+    defaultValues: { ...getDeliveryValues(delivery), consentAccepted: isCorrection },
     onSubmit: (values) => submitClaim(values),
     onSuccess: () => {
       showToast({ message: t(isCorrection ? 'addressSaved' : 'success'), tone: 'success' });
@@ -60,6 +71,10 @@ export function DeliveryForm({ event, claim }: ClaimProps): ReactElement {
   });
   const { control } = form;
 
+  function fillDelivery(details: DeliveryDetails): void {
+    form.reset({ ...form.getValues(), ...getDeliveryValues(details) }, { keepDefaultValues: true });
+  }
+
   return (
     <FormScreen
       title={t(isCorrection ? 'editTitle' : 'title')}
@@ -67,6 +82,18 @@ export function DeliveryForm({ event, claim }: ClaimProps): ReactElement {
     >
       <PrizeSummary event={event} claim={claim} />
       <View style={styles.fields}>
+        {recentDelivery && !isCorrection && (
+          <ListGroup>
+            <ListRow
+              icon={MapPin}
+              title={t('useRecentAddress')}
+              subtitle={joinDetails(recentDelivery.recipientName, recentDelivery.address)}
+              tone="accent"
+              trailing={null}
+              onPress={() => fillDelivery(recentDelivery)}
+            />
+          </ListGroup>
+        )}
         <FormTextField
           control={control}
           name="recipientName"

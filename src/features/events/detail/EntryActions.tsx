@@ -66,7 +66,9 @@ export function EnterAction(sizeSelection: SizeSelectionProps): ReactElement {
   return (
     <>
       <FooterAction
-        label={t('entry.enter')}
+        label={
+          size === undefined || isSheetOpen ? t('entry.enter') : t('entry.enterWithSize', { size })
+        }
         caption={
           event.entryCount > 0 ? t('entry.count', { count: event.entryCount }) : t('entry.first')
         }

@@ -20,6 +20,7 @@ import { NoticesSection, PrizeSection, RulesSection } from '@/features/events/de
 import { SizeField } from '@/features/events/detail/SizeField';
 import { TicketCard } from '@/features/events/detail/TicketCard';
 import { useDeviceSync } from '@/features/events/detail/useDeviceSync';
+import { useRecentSizes } from '@/features/events/detail/useRecentSizes';
 import { isForfeited, useClaimStatus, useEventPhase } from '@/features/events/phase';
 import { useEventQuery, useRefetchOnTransition } from '@/features/events/queries';
 import { ResultHero } from '@/features/events/result/ResultHero';
@@ -55,11 +56,12 @@ function EventContent({ event }: { event: EventDetail }): ReactElement {
   const claimStatus = useClaimStatus(entry?.claim);
   const refreshEvent = useRefreshEntity(event.id);
   const [selectedSize, setSelectedSize] = useState<string>();
+  const { recentSizes } = useRecentSizes();
   useRefetchOnTransition(event, phase);
   useDeviceSync(event, phase);
 
   // Until the first entry, an edit of the event can remove the selected size.
-  const size = event.sizes.find((value) => value === selectedSize);
+  const size = [selectedSize, ...recentSizes].find((value) => value && event.sizes.includes(value));
   const sizeSelection = { event, size, onSizeChange: setSelectedSize };
   const canEnter = !entry && !event.entryRestriction && ['upcoming', 'open'].includes(phase);
   const hasResultHero = entry !== null && entry.result !== 'pending' && !isForfeited(claimStatus);

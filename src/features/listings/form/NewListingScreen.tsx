@@ -36,7 +36,11 @@ function NewListingForm({ collab }: { collab: CollabSummary | null }): ReactElem
   function openListing({ id, area }: Listing): void {
     setLastArea(area ?? '');
     playHaptic('success');
-    showToast({ message: t('form.published'), tone: 'success' });
+    showToast({
+      message: t('form.published'),
+      tone: 'success',
+      action: { label: t('form.listAnother'), onPress: () => router.push('/listings/new') },
+    });
     router.replace(`/listings/${id}`);
   }
 

@@ -48,8 +48,8 @@ export function BrandsScreen(): ReactElement {
               kind="empty"
               icon={Store}
               title={t('brands:none.title')}
-              message={t('home.setup.message')}
-              action={{ label: t('brands.add'), onPress: openNewBrand }}
+              message={t('home.setup.firstBrand.message')}
+              action={{ label: t('home.setup.firstBrand.action'), onPress: openNewBrand }}
             />
           )
         }

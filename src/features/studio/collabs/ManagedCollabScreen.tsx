@@ -4,12 +4,14 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Handshake from 'lucide-react-native/icons/handshake';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
+import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Collab } from '@/api/generated/types.gen';
 import { QueryScreen } from '@/components/QueryView';
+import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenScroll } from '@/components/ui/ScreenScroll';
@@ -53,7 +55,13 @@ function CollabDashboard({ collab }: { collab: Collab }): ReactElement {
     <Screen
       title={t('collabs.manage')}
       actions={<CollabHeaderActions collab={collab} isOwner={isOwner} />}
-      footer={isOwner && collab.status !== 'published' && <PublishButtons collab={collab} />}
+      footer={
+        collab.status === 'published' ? (
+          <NewEventButton collab={collab} />
+        ) : (
+          isOwner && <PublishButtons collab={collab} />
+        )
+      }
     >
       <ScreenScroll onRefresh={useRefreshEntity(collab.id)}>
         <View style={styles.status}>
@@ -76,6 +84,18 @@ function CollabDashboard({ collab }: { collab: Collab }): ReactElement {
         </PreviewSection>
       </ScreenScroll>
     </Screen>
+  );
+}
+
+function NewEventButton({ collab }: { collab: Collab }): ReactElement {
+  const { t } = useTranslation('studio');
+  return (
+    <Button
+      label={t('collabs.newEvent')}
+      icon={Ticket}
+      variant="tonal"
+      onPress={() => router.push(`/studio/events/new?collabId=${collab.id}`)}
+    />
   );
 }
 

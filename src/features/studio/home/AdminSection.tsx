@@ -4,12 +4,11 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { limits } from '@/api/generated/limits.gen';
-import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { BrandRow } from '@/features/brands/BrandRow';
 import { NoBrandsView } from '@/features/brands/NoBrandsView';
 import { useBrandList } from '@/features/brands/queries';
+import { SetupNotice } from '@/features/studio/home/SetupNotice';
 import { RecentSection } from '@/features/studio/shared/RecentSection';
 import { ToolCard } from '@/features/studio/shared/ToolCard';
 
@@ -21,19 +20,10 @@ const TOOLS = [
 export function AdminSection(): ReactElement {
   const { t } = useTranslation('studio');
   const brands = useBrandList({});
-  // A collab has at least two partners, so none can be published before that many brands exist.
-  const needsBrands =
-    brands.query.isSuccess && brands.items.length < limits.NewCollab.partnerIds.minItems;
   return (
     <>
       <Section title={t('roles.names.admin')}>
-        {needsBrands && (
-          <Notice
-            title={t('home.setup.title')}
-            message={t('home.setup.message')}
-            action={{ label: t('brands.add'), onPress: () => router.push('/studio/brands/new') }}
-          />
-        )}
+        <SetupNotice />
         {TOOLS.map(({ area, icon }) => (
           <ToolCard
             key={area}

@@ -46,6 +46,13 @@ export function useCaseQuery(id: string): UseQueryResult<ModerationCase> {
   return useQuery({ ...getModerationCaseOptions({ path: { id } }), ...useRefetchOnFocus() });
 }
 
+/** The case to offer once `summary` is closed: the first in the queue that the moderator can decide. */
+export function useNextCase({ targetId, openedAt }: CaseSummary): CaseSummary | undefined {
+  const { items } = useQueueList();
+  if (openedAt !== null) return undefined;
+  return items.find((item) => item.targetId !== targetId && !item.isOwnCase);
+}
+
 export function useActionMutation(): WriteMutation<
   AuditEntry,
   Options<CreateModerationActionData>

@@ -1,7 +1,6 @@
 export const brands = {
   title: 'Brands',
   new: 'New brand',
-  add: 'Add a brand',
   editProfile: 'Edit profile',
   created: 'Added. Give it a manager in Roles.',
   form: {

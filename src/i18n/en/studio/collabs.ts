@@ -3,6 +3,7 @@ export const collabs = {
   manage: 'Manage collab',
   new: 'New collab',
   edit: 'Edit collab',
+  newEvent: 'Run a raffle for it',
   empty: {
     title: 'No collabs yet',
     message: 'Publish one, and your followers hear about it within seconds.',
@@ -72,7 +73,8 @@ export const collabs = {
     title: 'Product name',
     titlePlaceholder: 'Without the partners’ names',
     partners: 'Partners',
-    partnersHint: 'Each partner’s managers are notified when you save.',
+    partnersHint:
+      'Each partner’s managers are notified when you save. If one isn’t listed, ask a Twofold admin to add it.',
     ownBrand: 'Your brand',
     addPartner: 'Add a partner',
     removePartner: 'Remove {{name}}',

@@ -81,6 +81,7 @@ export const events = {
   form: {
     title: 'Event name',
     titlePlaceholder: 'Name it after the prize',
+    suggestedTitle: '{{title}} raffle',
     collab: 'Collab',
     collabSelected: 'Linked collab',
     collabNotLive: 'Publish this collab before you publish the event.',

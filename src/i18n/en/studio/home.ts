@@ -11,6 +11,17 @@ export const home = {
   },
   setup: {
     title: 'Get ready for the first collab',
-    message: 'Add two brands or creators, then give one of them a manager in Roles.',
+    firstBrand: {
+      message: 'Add two brands or creators, then give one of them a manager in Roles.',
+      action: 'Add a brand',
+    },
+    secondBrand: {
+      message: 'A collab has at least two partners. Add one more brand or creator.',
+      action: 'Add another',
+    },
+    manager: {
+      message: 'A brand’s manager publishes its collabs. Choose any member, or yourself.',
+      action: 'Choose a manager',
+    },
   },
 } as const;

@@ -3,7 +3,6 @@ import type { Translation } from '@/i18n/types';
 export const brands: Translation<'studio'>['brands'] = {
   title: '브랜드',
   new: '새 브랜드',
-  add: '브랜드 등록하기',
   editProfile: '프로필 수정',
   created: '등록했어요. 권한 메뉴에서 매니저를 지정해 주세요.',
   form: {

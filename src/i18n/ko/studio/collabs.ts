@@ -5,6 +5,7 @@ export const collabs: Translation<'studio'>['collabs'] = {
   manage: '콜라보 관리',
   new: '새 콜라보',
   edit: '콜라보 수정',
+  newEvent: '이 콜라보로 래플 열기',
   empty: {
     title: '아직 콜라보가 없어요',
     message: '콜라보를 공개하면 팔로워에게 바로 알림이 가요.',
@@ -67,7 +68,8 @@ export const collabs: Translation<'studio'>['collabs'] = {
     title: '상품명',
     titlePlaceholder: '파트너 이름은 빼고 적어 주세요',
     partners: '파트너',
-    partnersHint: '저장하면 각 파트너의 매니저에게 알림이 가요.',
+    partnersHint:
+      '저장하면 각 파트너의 매니저에게 알림이 가요. 목록에 없는 파트너는 Twofold 관리자에게 등록을 요청해 주세요.',
     ownBrand: '내 브랜드',
     addPartner: '파트너 추가',
     removePartner: '{{name}} 빼기',

@@ -87,6 +87,7 @@ export const events: Translation<'studio'>['events'] = {
   form: {
     title: '이벤트 이름',
     titlePlaceholder: '경품이 드러나게 적어 주세요',
+    suggestedTitle: '{{title}} 래플',
     collab: '콜라보',
     collabSelected: '연결된 콜라보',
     collabNotLive: '이 콜라보를 먼저 공개해야 이벤트를 공개할 수 있어요.',

@@ -13,6 +13,17 @@ export const home: Translation<'studio'>['home'] = {
   },
   setup: {
     title: '첫 콜라보를 준비해 볼까요?',
-    message: '브랜드나 크리에이터를 둘 이상 등록하고, 권한 메뉴에서 매니저를 지정해 주세요.',
+    firstBrand: {
+      message: '브랜드나 크리에이터를 둘 이상 등록하고, 권한 메뉴에서 매니저를 지정해 주세요.',
+      action: '브랜드 등록하기',
+    },
+    secondBrand: {
+      message: '콜라보에는 파트너가 둘 이상 필요해요. 브랜드나 크리에이터를 하나 더 등록해 주세요.',
+      action: '하나 더 등록하기',
+    },
+    manager: {
+      message: '콜라보는 브랜드 매니저가 공개해요. 다른 회원이나 나를 매니저로 지정해 주세요.',
+      action: '매니저 지정하기',
+    },
   },
 };

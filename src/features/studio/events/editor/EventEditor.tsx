@@ -49,6 +49,7 @@ export function EventEditor({
 
   return (
     <FormScreen title={title} footer={<SubmitButton form={form} label={submitLabel} />}>
+      <LinkedCollabField form={form} />
       <FormTextField
         control={control}
         name="title"
@@ -56,7 +57,6 @@ export function EventEditor({
         placeholder={t('titlePlaceholder')}
         maxCharacters={limits.NewEvent.title.maxLength}
       />
-      <LinkedCollabField control={control} />
       <FormImage
         control={control}
         name="coverUrl"

@@ -15,23 +15,36 @@ import { Sheet } from '@/components/ui/Sheet';
 import { StateView } from '@/components/ui/StateView';
 import { Thumbnail } from '@/components/ui/Thumbnail';
 import { CollabRow } from '@/features/collabs/CollabRow';
-import type { EventFormControl } from '@/features/studio/events/editor/eventForm';
+import { getCollabValues, type EventForm } from '@/features/studio/events/editor/eventForm';
 import { useCursorList } from '@/query/useCursorList';
 
 /** One of the brand's collabs. A draft event can link a collab that is not published yet. */
-export function LinkedCollabField({ control }: { control: EventFormControl }): ReactElement {
+export function LinkedCollabField({ form }: { form: EventForm }): ReactElement {
   const { t } = useTranslation(['studio', 'collabs']);
-  const { field, fieldState } = useController({ control, name: 'collabId' });
+  const { field, fieldState } = useController({ control: form.control, name: 'collabId' });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const collabId = field.value;
   const { data: collab } = useQuery({
     ...getCollabOptions({ path: { id: collabId ?? '' } }),
     enabled: collabId !== null,
   });
+
+  /** Also fills in the name and the price, unless the manager has written their own. */
+  function selectCollab(selectedCollab: ManagedCollab): void {
+    const previousValues = getCollabValues(collab);
+    const values = getCollabValues(selectedCollab);
+    field.onChange(values.collabId);
+    for (const name of ['title', 'priceKrw'] as const) {
+      if (!['', previousValues[name]].includes(form.getValues(name))) continue;
+      form.setValue(name, values[name], { shouldDirty: true });
+      form.clearErrors(name);
+    }
+  }
+
   const picker: PickerProps<ManagedCollab> = {
     isOpen: isPickerOpen,
     onClose: () => setIsPickerOpen(false),
-    onSelect: ({ id }) => field.onChange(id),
+    onSelect: selectCollab,
     selectedIds: collabId ? [collabId] : [],
   };
 

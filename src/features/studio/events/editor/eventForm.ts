@@ -1,11 +1,11 @@
 import { addDays } from 'date-fns/addDays';
 import { roundToNearestHours } from 'date-fns/roundToNearestHours';
 import { set } from 'date-fns/set';
-import type { Control } from 'react-hook-form';
+import type { Control, UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
 import { limits } from '@/api/generated/limits.gen';
-import type { EventDetail, FulfillmentMethod, PrizeKind } from '@/api/generated/types.gen';
+import type { Collab, EventDetail, FulfillmentMethod, PrizeKind } from '@/api/generated/types.gen';
 import { getServerTime } from '@/api/serverClock';
 import {
   allowBlank,
@@ -18,6 +18,7 @@ import {
 } from '@/components/form/schemas';
 import type { FormPhoto } from '@/components/photos/formPhoto';
 import { createListSchema, createUrlSchema, formatList } from '@/features/studio/shared/schemas';
+import { i18n } from '@/i18n/i18n';
 import { koreaTimeZone } from '@/lib/dates';
 
 const fieldLimits = limits.NewEvent;
@@ -105,6 +106,8 @@ export const eventSchema = z
   .transform(clearHiddenFields)
   .pipe(requestSchema);
 
+export type EventForm = UseFormReturn<EventFormValues, unknown, z.output<typeof eventSchema>>;
+
 export type EventFormControl = Control<EventFormValues, unknown, z.output<typeof eventSchema>>;
 
 /** Opens at the next full hour, closes at 23:59 Korea time, and announces at 11:00 the day after. */
@@ -119,16 +122,29 @@ function getDefaultSchedule(): Schedule {
   };
 }
 
-export function getNewEventValues(): EventFormValues {
+export type LinkedCollab = Pick<Collab, 'id' | 'title' | 'priceKrw'>;
+
+/** The values that an event takes from its collab. They are blank without one. */
+export function getCollabValues(
+  collab: LinkedCollab | undefined,
+): Pick<EventFormValues, 'collabId' | 'title' | 'priceKrw'> {
+  return {
+    collabId: collab?.id ?? null,
+    title: collab
+      ? i18n.t('events.form.suggestedTitle', { ns: 'studio', title: collab.title })
+      : '',
+    priceKrw: String(collab?.priceKrw ?? ''),
+  };
+}
+
+export function getNewEventValues(collab?: LinkedCollab): EventFormValues {
   return {
     ...getDefaultSchedule(),
-    collabId: null,
-    title: '',
+    ...getCollabValues(collab),
     coverUrl: null,
     rules: '',
     winnerCount: '',
     prizeKind: 'gift',
-    priceKrw: '',
     sizes: '',
     fulfillmentMethod: 'delivery',
     checkoutUrl: '',

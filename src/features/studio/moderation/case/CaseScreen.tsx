@@ -18,7 +18,8 @@ import { ContentSections } from '@/features/studio/moderation/case/ContentSectio
 import { OwnerSections } from '@/features/studio/moderation/case/OwnerSections';
 import { ReportsSection } from '@/features/studio/moderation/case/ReportsSection';
 import { RestrictionSection } from '@/features/studio/moderation/case/RestrictionSection';
-import { useCaseQuery } from '@/features/studio/moderation/queries';
+import { replaceCase } from '@/features/studio/moderation/openCase';
+import { useCaseQuery, useNextCase } from '@/features/studio/moderation/queries';
 import { useIsOnline } from '@/query/online';
 import { radii } from '@/theme/tokens';
 
@@ -43,6 +44,7 @@ function CaseContent({ moderationCase, onRefresh }: CaseContentProps): ReactElem
   const { t } = useTranslation('moderator');
   const isOnline = useIsOnline();
   const [selectedAction, setSelectedAction] = useState<ModerationAction | null>(null);
+  const nextCase = useNextCase(moderationCase);
   const mainActions = selectMainActions(moderationCase);
   const menuActions = moderationCase.availableActions.map((action) => ({
     label: t(`actions.${action}.label`),
@@ -60,6 +62,11 @@ function CaseContent({ moderationCase, onRefresh }: CaseContentProps): ReactElem
       onPress={() => setSelectedAction(action)}
     />
   ));
+  if (nextCase) {
+    buttons.push(
+      <Button key="next" label={t('case.next')} onPress={() => replaceCase(nextCase.targetId)} />,
+    );
+  }
 
   return (
     <Screen
