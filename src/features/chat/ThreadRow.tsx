@@ -14,7 +14,6 @@ import { useCurrentUser } from '@/features/auth/SessionProvider';
 import { useThreadLabels } from '@/features/chat/labels';
 import { cacheThread } from '@/features/chat/queries';
 import { useFormat } from '@/i18n/useFormat';
-import { formatWon } from '@/lib/numbers';
 import { joinDetails } from '@/lib/text';
 import { createStyles } from '@/theme/createStyles';
 import { AVATAR_RADIUS_RATIO, spacing } from '@/theme/tokens';
@@ -93,6 +92,7 @@ export function ThreadRow({ thread, showsListing = true }: ThreadRowProps): Reac
 
 function useListingLine({ listing, isListingAvailable }: Thread): string {
   const { t } = useTranslation(['chat', 'market']);
+  const { formatWon } = useFormat();
   if (!listing) return t('listingInvisible');
   const { status, priceKrw, title } = listing;
   const state = status === 'active' ? formatWon(priceKrw) : t(`market:status.${status}`);
@@ -103,9 +103,12 @@ function usePreview(thread: Thread): string {
   const { t } = useTranslation('chat');
   const { partnerName, formatMessage } = useThreadLabels(thread);
   const userId = useCurrentUser().id;
-  if (!thread.lastMessage) return t('intro.title', { nickname: partnerName });
-  const text = formatMessage(thread.lastMessage).replace(/\s+/g, ' ');
-  return thread.lastMessage.senderId === userId ? t('message.ownText', { text }) : text;
+  const { lastMessage } = thread;
+  if (!lastMessage) return t('intro.title', { nickname: partnerName });
+  const text = formatMessage(lastMessage).replace(/\s+/g, ' ');
+  if (lastMessage.senderId === userId) return t('message.ownText', { text });
+  // Flagged text is read only beside its safety notice.
+  return lastMessage.safetyNotice ? t('message.flagged') : text;
 }
 
 const useStyles = createStyles(({ colors }) => ({

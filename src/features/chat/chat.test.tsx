@@ -41,6 +41,17 @@ test('the list shows a message that arrived during a disconnection', async () =>
   expect(await screen.findByText('Still interested?')).toBeOnTheScreen();
 });
 
+test('the list previews no text that has a safety notice', async () => {
+  const thread = buildThread();
+  chatState.threads.push(thread);
+  storeMessage(thread, { text: 'https://pay.example', safetyNotice: 'link' });
+
+  await renderApp({ url: '/threads' });
+
+  expect(await screen.findByText('Sent you a message')).toBeOnTheScreen();
+  expect(screen.queryByText('https://pay.example')).toBeNull();
+});
+
 test('an empty list leads to Market', async () => {
   const app = await renderApp({ url: '/threads' });
 

@@ -118,6 +118,14 @@ describe('a claim', () => {
     expect(services.openWebPage).toHaveBeenCalledWith('https://shop.test/pay');
   });
 
+  test('of a right to buy warns against paying twice', async () => {
+    const entry = buildWinningEntry({ status: 'claimed', checkoutUrl: 'https://shop.test/pay' });
+
+    await openResult({ entry });
+
+    expect(await screen.findByText(/^Already paid\?/)).toBeOnTheScreen();
+  });
+
   test('shows the tracking number once shipped', async () => {
     await openResult({
       entry: buildWinningEntry({ status: 'fulfilled', trackingNumber: '6812-3456' }),

@@ -122,6 +122,14 @@ describe('Studio', () => {
     ]);
   });
 
+  test('suspending suggests a reason from the reports', async () => {
+    await openCase();
+
+    await pressButton('Suspend member');
+
+    expect(screen.getByDisplayValue('Advertising and spam aren’t allowed.')).toBeOnTheScreen();
+  });
+
   test('a closed case leads to the next one that the moderator can decide', async () => {
     const closedCase = buildCase({ openedAt: null });
     const nextCase = buildCase();

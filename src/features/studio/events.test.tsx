@@ -10,7 +10,7 @@ import { buildImage } from '@test/builders/image';
 import { advanceTime, pressButton, renderApp } from '@test/renderApp';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import type { ManagedClaim } from '@/api/generated/types.gen';
+import type { FulfillmentMethod, ManagedClaim } from '@/api/generated/types.gen';
 
 const pastSchedule = {
   startsAt: '2026-01-02T01:00:00Z',
@@ -244,10 +244,10 @@ describe('managing an event', () => {
 });
 
 describe('claims', () => {
-  function openClaims(claim: ManagedClaim) {
+  function openClaims(claim: ManagedClaim, fulfillmentMethod: FulfillmentMethod = 'pickup') {
     api.on('listClaims', () => paginate([claim]));
     return openOwnEvent(
-      { title: '문 러너 / 265', state: 'announced', fulfillmentMethod: 'pickup' },
+      { title: '문 러너 / 265', state: 'announced', fulfillmentMethod },
       '/claims',
     );
   }
@@ -257,6 +257,14 @@ describe('claims', () => {
 
     expect(await screen.findByRole('button', { name: 'Mark as picked up' })).toBeEnabled();
     expect(screen.queryByRole('button', { name: 'Expire' })).toBeNull();
+  });
+
+  test('sending a purchase asks the manager to check its payment', async () => {
+    await openClaims(buildManagedClaim({ fulfillBy: '2099-01-24T02:00:00Z' }), 'delivery');
+
+    await pressButton('Mark as sent');
+
+    expect(screen.getByText(/^Check first that .+ has paid/)).toBeOnTheScreen();
   });
 
   test('an overdue claim is expired with a reason', async () => {

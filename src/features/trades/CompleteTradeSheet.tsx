@@ -16,7 +16,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Thumbnail } from '@/components/ui/Thumbnail';
 import { useListingLabels } from '@/features/market/labels';
 import { useCompleteTradeMutation } from '@/features/trades/queries';
-import { formatWon } from '@/lib/numbers';
+import { useFormat } from '@/i18n/useFormat';
 import { joinDetails } from '@/lib/text';
 
 const completionSchema = z.object({ priceKrw: createPriceSchema(limits.TradeCompletion.priceKrw) });
@@ -69,6 +69,7 @@ export function CompleteTradeSheet({
 
 function TradePreview({ thread: { listing, partner } }: { thread: Thread }): ReactElement {
   const { t } = useTranslation('reviews');
+  const { formatWon } = useFormat();
   const { formatSize } = useListingLabels();
   return (
     <ListGroup>

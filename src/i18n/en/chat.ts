@@ -45,6 +45,7 @@ export const chat = {
     photoFrom: 'Photo from {{nickname}}',
     ownPhoto: 'Photo you sent',
     ownText: 'You: {{text}}',
+    flagged: 'Sent you a message',
     hidden: 'This message is no longer available',
     sending: 'Sending…',
     sent: 'Sent',

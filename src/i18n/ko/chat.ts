@@ -47,6 +47,7 @@ export const chat: Translation<'chat'> = {
     photoFrom: '{{nickname}}님이 보낸 사진',
     ownPhoto: '내가 보낸 사진',
     ownText: '나: {{text}}',
+    flagged: '메시지를 보냈어요',
     hidden: '더 이상 볼 수 없는 메시지예요',
     sending: '보내는 중…',
     sent: '전송됨',

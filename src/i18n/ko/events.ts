@@ -164,6 +164,8 @@ export const events: Translation<'events'> = {
     pickupCode: '수령 코드',
     pickupCodeHint:
       '매장에서 이 코드를 보여 주세요. 한 번만 쓸 수 있으니 다른 사람에게 알려 주지 마세요.',
+    alreadyPaid:
+      '이미 결제했다면 다시 결제하지 마세요. {{brand}}에서 발송할 때까지 결제 버튼이 보여요.',
     checkout: '결제하러 가기',
     trackingNumber: '운송장 번호',
     copyTrackingNumber: '운송장 번호 복사',

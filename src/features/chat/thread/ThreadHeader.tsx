@@ -12,7 +12,7 @@ import { useThreadLabels } from '@/features/chat/labels';
 import { useListingLabels } from '@/features/market/labels';
 import { ListingStatusBadge } from '@/features/market/ListingStatusBadge';
 import { ThreadTradeAction } from '@/features/trades/ThreadTradeAction';
-import { formatWon } from '@/lib/numbers';
+import { useFormat } from '@/i18n/useFormat';
 import { joinDetails } from '@/lib/text';
 import { createStyles } from '@/theme/createStyles';
 import { spacing } from '@/theme/tokens';
@@ -32,6 +32,7 @@ export function ThreadHeader({ thread }: { thread: Thread }): ReactElement {
 function ListingLink({ thread }: { thread: Thread }): ReactElement {
   const { t } = useTranslation('chat');
   const styles = useStyles();
+  const { formatWon } = useFormat();
   const { formatSize } = useListingLabels();
   const { reservationLabel } = useThreadLabels(thread);
   const { listing, isListingAvailable } = thread;

@@ -53,6 +53,9 @@ export function ClaimDetails({ event, claim }: ClaimProps): ReactElement | null 
           <PickupLocationRow event={event} />
         </>
       )}
+      {claim.checkoutUrl !== null && (
+        <Notice message={t('claim.alreadyPaid', { brand: event.brand.name })} />
+      )}
       <DeliveryCard claim={claim} />
     </>
   );

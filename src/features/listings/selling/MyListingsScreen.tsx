@@ -50,7 +50,7 @@ export function MyListingsScreen(): ReactElement {
         value={text}
         onChangeText={setText}
         placeholder={t('selling.search')}
-        maxLength={limits.list_listings.q.maxLength}
+        maxLength={limits.list_my_listings.q.maxLength}
         style={styles.searchField}
       />
       <Tabs options={tabs} value={status} onChange={setStatus} hasGutters />

@@ -46,7 +46,10 @@ export function useClaimActions(
     markSent: (claim) =>
       showPrompt({
         title: t('send.label'),
-        message: t('send.message', { name: getWinnerName(claim) }),
+        // Among deliveries, only a purchase has a deadline.
+        message: t(claim.fulfillBy ? 'send.purchaseMessage' : 'send.message', {
+          name: getWinnerName(claim),
+        }),
         field: { label: t('tracking.number'), autoCorrect: false, isOptional: true },
         textLimits: trackingLimits,
         submitLabel: t('send.submit'),

@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
 import Shapes from 'lucide-react-native/icons/shapes';
+import Store from 'lucide-react-native/icons/store';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Section } from '@/components/ui/Section';
+import { StateView } from '@/components/ui/StateView';
 import { BrandRow } from '@/features/brands/BrandRow';
-import { NoBrandsView } from '@/features/brands/NoBrandsView';
 import { useBrandList } from '@/features/brands/queries';
 import { SetupNotice } from '@/features/studio/home/SetupNotice';
 import { RecentSection } from '@/features/studio/shared/RecentSection';
@@ -40,7 +41,15 @@ export function AdminSection(): ReactElement {
         renderRow={(brand) => (
           <BrandRow brand={brand} onPress={() => router.push(`/studio/brands/${brand.id}`)} />
         )}
-        empty={<NoBrandsView isSearch={false} />}
+        empty={
+          <StateView
+            kind="empty"
+            icon={Store}
+            title={t('brands.empty.title')}
+            message={t('brands.empty.message')}
+            isCompact
+          />
+        }
         onSeeAll={() => router.push('/studio/brands')}
       />
     </>

@@ -1,6 +1,7 @@
 export const brands = {
   title: 'Brands',
   new: 'New brand',
+  empty: { title: 'No brands yet', message: 'Members can follow each one as soon as you add it.' },
   editProfile: 'Edit profile',
   created: 'Added. Give it a manager in Roles.',
   form: {

@@ -3,6 +3,7 @@ import type { Translation } from '@/i18n/types';
 export const brands: Translation<'studio'>['brands'] = {
   title: '브랜드',
   new: '새 브랜드',
+  empty: { title: '아직 브랜드가 없어요', message: '등록하면 회원이 바로 팔로우할 수 있어요.' },
   editProfile: '프로필 수정',
   created: '등록했어요. 권한 메뉴에서 매니저를 지정해 주세요.',
   form: {

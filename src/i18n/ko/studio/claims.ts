@@ -36,6 +36,8 @@ export const claims: Translation<'studio'>['claims'] = {
   send: {
     label: '발송 처리',
     message: '{{name}}님에게 발송 알림이 가요.',
+    purchaseMessage:
+      'Twofold에서는 결제 여부를 알 수 없으니 {{name}}님의 결제를 먼저 확인해 주세요. 처리하면 발송 알림이 가요.',
     submit: '처리하고 알림 보내기',
     success: '발송 정보를 저장했어요',
   },

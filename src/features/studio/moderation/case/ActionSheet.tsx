@@ -21,8 +21,10 @@ export function ActionSheet({ summary, action, onClose }: ActionSheetProps): Rea
   const { t } = useTranslation('moderator');
   const creation = useActionMutation();
   const { targetType, targetId } = summary;
+  const violation = t(`suggestedReasons.${findMainReason(summary) ?? 'other'}`);
   const suggestedReasons: Partial<Record<ModerationAction, string>> = {
-    hide: t(`suggestedReasons.${findMainReason(summary) ?? 'other'}`),
+    hide: violation,
+    suspend: violation,
     dismiss: t('suggestedReasons.none'),
   };
   const prompt: Prompt | null = action && {
