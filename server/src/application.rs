@@ -11,23 +11,36 @@ use crate::state::AppState;
 pub struct Listeners {
     pub http: TcpListener,
     pub socket: TcpListener,
+    pub metrics: Option<TcpListener>,
 }
 
 impl Listeners {
     pub fn bind(http_address: &str, socket_address: &str) -> anyhow::Result<Self> {
         Ok(Self {
-            http: TcpListener::bind(http_address)
-                .with_context(|| format!("cannot listen on HTTP_ADDRESS {http_address}"))?,
-            socket: TcpListener::bind(socket_address)
-                .with_context(|| format!("cannot listen on SOCKET_ADDRESS {socket_address}"))?,
+            http: bind_listener("HTTP_ADDRESS", http_address)?,
+            socket: bind_listener("SOCKET_ADDRESS", socket_address)?,
+            metrics: None,
         })
     }
+
+    pub fn bind_metrics(mut self, address: Option<&str>) -> anyhow::Result<Self> {
+        self.metrics = address
+            .map(|address| bind_listener("METRICS_ADDRESS", address))
+            .transpose()?;
+        Ok(self)
+    }
+}
+
+fn bind_listener(variable_name: &str, address: &str) -> anyhow::Result<TcpListener> {
+    TcpListener::bind(address)
+        .with_context(|| format!("cannot listen on {variable_name} {address}"))
 }
 
 /// A running server.
 pub struct Application {
     pub state: Data<AppState>,
     pub(crate) http_server: ServerHandle,
+    pub(crate) metrics_server: Option<ServerHandle>,
 }
 
 impl Application {
@@ -47,6 +60,10 @@ impl Application {
         };
         if tokio::time::timeout(timeout, drain).await.is_err() {
             tracing::warn!("background tasks exceeded SHUTDOWN_TIMEOUT_SECONDS");
+        }
+        // Stops last, because the background pool may hold a connection that its worker opened.
+        if let Some(metrics_server) = self.metrics_server {
+            metrics_server.stop(false).await;
         }
     }
 }

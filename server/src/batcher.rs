@@ -8,12 +8,15 @@ use std::time::Duration;
 use anyhow::{Context, anyhow};
 use tokio::sync::{mpsc, oneshot};
 
+use crate::capacity::build_overload_error;
 use crate::error::{ApiResult, SERVICE_UNAVAILABLE};
 
 const MAX_BATCH_SIZE: usize = 512;
 const QUEUE_CAPACITY: usize = 8192;
 /// Keeps a stalled connection from blocking every later batch.
 const BATCH_TIMEOUT: Duration = Duration::from_secs(30);
+/// Shorter than the app's request timeout, so that the app receives the 503.
+const REPLY_TIMEOUT: Duration = Duration::from_secs(8);
 
 type Request<Input, Output> = (Input, oneshot::Sender<ApiResult<Output>>);
 
@@ -33,6 +36,10 @@ impl<Input: Send + 'static, Output: Send + 'static> Batcher<Input, Output> {
         tokio::spawn(async move {
             let mut requests = Vec::new();
             while receiver.recv_many(&mut requests, MAX_BATCH_SIZE).await > 0 {
+                requests.retain(|(_, reply)| !reply.is_closed());
+                if requests.is_empty() {
+                    continue;
+                }
                 let (inputs, replies): (Vec<_>, Vec<_>) = requests.drain(..).unzip();
                 let results: Vec<_> = match run_batch(process(inputs), replies.len()).await {
                     Ok(outputs) => outputs.into_iter().map(Ok).collect(),
@@ -47,15 +54,18 @@ impl<Input: Send + 'static, Output: Send + 'static> Batcher<Input, Output> {
         Self { queue }
     }
 
-    /// Adds `input` to the next batch and returns its output.
+    /// Adds `input` to the next batch and returns its output. Refuses with 503 when the queue is
+    /// full, and after `REPLY_TIMEOUT`. A batch that has started still completes, so a write must
+    /// be safe to repeat.
     pub async fn submit(&self, input: Input) -> ApiResult<Output> {
         let (reply, result) = oneshot::channel();
-        let request = (input, reply);
         self.queue
-            .send(request)
+            .try_send((input, reply))
+            .map_err(|_| build_overload_error())?;
+        tokio::time::timeout(REPLY_TIMEOUT, result)
             .await
-            .map_err(|_| SERVICE_UNAVAILABLE)?;
-        result.await.map_err(|_| SERVICE_UNAVAILABLE)?
+            .map_err(|_| build_overload_error())?
+            .map_err(|_| SERVICE_UNAVAILABLE)?
     }
 }
 
@@ -79,6 +89,7 @@ async fn run_batch<Output: Send + 'static>(
 
 #[cfg(test)]
 mod tests {
+    use futures_util::FutureExt;
     use futures_util::future::try_join_all;
 
     use super::*;
@@ -93,6 +104,28 @@ mod tests {
         let outputs = try_join_all(['a', 'b', 'c'].map(|input| batcher.submit(input))).await;
 
         assert_eq!(outputs.unwrap(), [('a', 3), ('b', 3), ('c', 3)]);
+    }
+
+    #[tokio::test]
+    async fn an_input_past_the_queue_capacity_is_refused() {
+        let batcher = Batcher::spawn(|inputs: Vec<usize>| async { Ok(inputs) });
+        for input in 0..QUEUE_CAPACITY {
+            batcher.submit(input).now_or_never();
+        }
+
+        assert_eq!(batcher.submit(0).await.unwrap_err().code, "server_busy");
+    }
+
+    #[tokio::test]
+    async fn the_input_of_a_cancelled_caller_is_skipped() {
+        let batcher =
+            Batcher::spawn(
+                |inputs: Vec<char>| async move { Ok(vec![inputs.clone(); inputs.len()]) },
+            );
+
+        batcher.submit('a').now_or_never();
+
+        assert_eq!(batcher.submit('b').await.unwrap(), ['b']);
     }
 
     #[tokio::test]

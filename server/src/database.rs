@@ -12,8 +12,6 @@ use crate::config::{Config, DatabaseUrl};
 
 pub static MIGRATOR: Migrator = sqlx::migrate!();
 
-/// Shorter than the app's request timeout, so that an overloaded server answers 503 in time.
-const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(8);
 const CONNECT_TIMEOUT: Duration = Duration::from_secs(30);
 /// A connection that was idle for longer is pinged before use, and replaced if a database restart
 /// closed it. The connections of a busy pool skip that round trip.
@@ -56,7 +54,7 @@ pub fn create_pool(config: &Config) -> PgPool {
     ];
     PgPoolOptions::new()
         .max_connections(config.database_pool_size.get())
-        .acquire_timeout(ACQUIRE_TIMEOUT)
+        .acquire_timeout(config.database_acquire_timeout)
         .test_before_acquire(false)
         .before_acquire(|connection, metadata| {
             Box::pin(async move {

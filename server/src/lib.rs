@@ -3,7 +3,9 @@
 // Infrastructure
 pub mod application;
 pub mod batcher;
+pub mod capacity;
 pub mod config;
+pub mod cpu_pool;
 pub mod database;
 pub mod error;
 pub mod http;
@@ -12,6 +14,7 @@ pub mod jobs;
 pub mod language;
 pub mod mail;
 pub mod media;
+pub mod metrics;
 pub mod notifications;
 pub mod openapi;
 pub mod pagination;
@@ -161,5 +164,13 @@ pub async fn start_application(
         routes.app_data(picks_loader.clone());
         configure_routes(routes);
     })?;
-    Ok(Application { state, http_server })
+    let metrics_server = listeners
+        .metrics
+        .map(|listener| metrics::start_server(listener, state.clone()))
+        .transpose()?;
+    Ok(Application {
+        state,
+        http_server,
+        metrics_server,
+    })
 }

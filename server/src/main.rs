@@ -54,7 +54,8 @@ async fn run_command(command: Command, environment: Environment) -> anyhow::Resu
 async fn serve(environment: Environment) -> anyhow::Result<()> {
     initialize_logging(&environment)?;
     let config = Config::read(environment)?;
-    let listeners = Listeners::bind(&config.http_address, &config.socket_address)?;
+    let listeners = Listeners::bind(&config.http_address, &config.socket_address)?
+        .bind_metrics(config.metrics_address.as_deref())?;
     let application = start_application(config, listeners).await?;
     wait_for_stop_signal()
         .await

@@ -5,9 +5,11 @@ use tokio_util::sync::CancellationToken;
 use tokio_util::task::TaskTracker;
 use uuid::Uuid;
 
+use crate::capacity::Capacity;
 use crate::config::Config;
 use crate::mail::Mailer;
 use crate::media::{MediaStore, UploadProcessor};
+use crate::metrics::LatencyMetrics;
 use crate::push::PushRelay;
 use crate::rate_limit::{Quota, RateLimiter};
 use crate::realtime::Realtime;
@@ -28,6 +30,11 @@ pub struct AppState {
     pub push_relay: Option<PushRelay>,
     /// Limits the writes of each user.
     pub write_limiter: RateLimiter<Uuid>,
+    pub http_requests: Capacity,
+    /// Counts socket events and handshakes, which thus keep working while HTTP is overloaded.
+    pub socket_requests: Capacity,
+    pub sockets: Capacity,
+    pub latencies: LatencyMetrics,
     /// Cancelled after the HTTP server has stopped. Background tasks then return.
     pub shutdown: CancellationToken,
     /// Shutdown waits for the tasks spawned here.
@@ -43,10 +50,14 @@ impl AppState {
             sessions: Sessions::new(&config.session_secret, background_pool.clone())?,
             mailer: Mailer::new(config.smtp_url.as_str(), config.mail_from.clone())?,
             media: MediaStore::new(object_store),
-            uploads: UploadProcessor::default(),
+            uploads: UploadProcessor::new()?,
             realtime: Realtime::new(background_pool.clone()),
             push_relay: PushRelay::from_environment(&config.environment)?,
             write_limiter: RateLimiter::new(Quota::per_minute(config.write_limit_per_minute)),
+            http_requests: Capacity::new(config.max_concurrent_requests),
+            socket_requests: Capacity::new(config.max_concurrent_requests),
+            sockets: Capacity::new(config.max_sockets),
+            latencies: LatencyMetrics::default(),
             shutdown: CancellationToken::new(),
             tasks: TaskTracker::new(),
             background_pool,

@@ -1,5 +1,5 @@
 use actix_web::web::{Data, Path};
-use actix_web::{delete, get, post, put};
+use actix_web::{HttpResponse, delete, get, post, put};
 use uuid::Uuid;
 
 use super::cards::list_collab_cards;
@@ -26,14 +26,14 @@ pub async fn list_collabs(
     Query(filter): Query<CollabFilter>,
     Query(search): Query<SearchQuery>,
     page: PageQuery,
-) -> ApiResult<Json<Page<CollabCard>>> {
+) -> ApiResult<HttpResponse> {
     let search = search.as_deref();
-    let cards = if filter.is_empty() && search.is_none() && page.page.is_none() {
-        first_page_loader.load_page(member.id).await?
-    } else {
-        list_collab_cards(&state.pool, member.id, &filter, search, &page).await?
-    };
-    Ok(Json(cards))
+    if filter.is_empty() && search.is_none() && page.page.is_none() {
+        let first_page = first_page_loader.load_page(member.id).await?;
+        return Ok(HttpResponse::Ok().json(first_page));
+    }
+    let cards = list_collab_cards(&state.pool, member.id, &filter, search, &page).await?;
+    Ok(HttpResponse::Ok().json(cards))
 }
 
 /// Returns a collab. The managers of its partners also see it while it is not published.

@@ -58,3 +58,11 @@ pub const SERVICE_UNAVAILABLE: ApiError = ApiError::new(
     "Twofold is unavailable right now. Try again in a moment.",
     "지금은 서비스를 이용할 수 없어요. 잠시 후 다시 시도해 주세요.",
 );
+
+/// The process is at one of its capacity limits.
+pub const SERVER_BUSY: ApiError = ApiError::new(
+    StatusCode::SERVICE_UNAVAILABLE,
+    "server_busy",
+    "Twofold is very busy right now. Try again in a moment.",
+    "지금 접속자가 많아요. 잠시 후 다시 시도해 주세요.",
+);

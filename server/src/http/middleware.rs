@@ -1,12 +1,18 @@
-use std::time::Instant;
+use std::pin::pin;
+use std::time::{Duration, Instant};
 
-use actix_web::body::MessageBody;
+use actix_web::body::{BoxBody, MessageBody};
 use actix_web::dev::{ServiceRequest, ServiceResponse};
 use actix_web::middleware::Next;
+use actix_web::web::Data;
 
 use crate::error::{
     ApiError, BODY_TOO_LARGE, INTERNAL_ERROR, MALFORMED_REQUEST, NOT_FOUND, StatusCode,
 };
+use crate::state::AppState;
+
+/// The server's own waits time out sooner, so a longer request is waiting for its client's body.
+const PERMIT_LIFETIME: Duration = Duration::from_secs(15);
 
 /// Renders every error, Actix's own included, as JSON in the request's language.
 pub async fn render_error(
@@ -21,14 +27,41 @@ pub async fn render_error(
     Ok(response.into_response(error.to_response(language)))
 }
 
-/// Logs the route pattern, because a path or a query string can hold a token or a search term.
-pub async fn log_request(
+/// Refuses a request past `MAX_CONCURRENT_REQUESTS` before any other work. The health check is
+/// exempt, so that a load balancer does not remove a process for being busy.
+pub async fn limit_concurrency(
+    state: Data<AppState>,
+    request: ServiceRequest,
+    next: Next<BoxBody>,
+) -> actix_web::Result<ServiceResponse> {
+    if request.path() == "/health" {
+        return next.call(request).await;
+    }
+    let permit = match state.http_requests.take_permit() {
+        Ok(permit) => permit,
+        Err(error) => return Ok(request.error_response(error)),
+    };
+    let mut response = pin!(next.call(request));
+    match tokio::time::timeout(PERMIT_LIFETIME, &mut response).await {
+        Ok(result) => result,
+        Err(_) => {
+            drop(permit);
+            response.await
+        }
+    }
+}
+
+/// Logs and measures a request by its route pattern, because a path or a query string can hold a
+/// token or a search term.
+pub async fn record_request(
+    state: Data<AppState>,
     request: ServiceRequest,
     next: Next<impl MessageBody>,
 ) -> actix_web::Result<ServiceResponse<impl MessageBody>> {
     let started_at = Instant::now();
     let response = next.call(request).await?;
-    let duration_ms = started_at.elapsed().as_micros() as f64 / 1000.0;
+    let duration = started_at.elapsed();
+    let duration_ms = duration.as_micros() as f64 / 1000.0;
     let method = response.request().method().as_str();
     let route = response.request().match_pattern();
     let status = response.status().as_u16();
@@ -41,6 +74,10 @@ pub async fn log_request(
             tracing::info!(method, route, status, duration_ms, code, "request");
         }
     }
+    let (method, status) = (response.request().method(), response.status());
+    state
+        .latencies
+        .record_http_request(method, route, status, duration);
     Ok(response)
 }
 

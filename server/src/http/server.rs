@@ -9,7 +9,7 @@ use actix_web::web::{self, Data};
 use actix_web::{App, HttpResponse, HttpServer};
 use utoipa_actix_web::service_config::ServiceConfig;
 
-use super::middleware::{log_request, render_error};
+use super::middleware::{limit_concurrency, record_request, render_error};
 use crate::config::Origin;
 use crate::error::{ApiResult, ROUTE_NOT_FOUND};
 use crate::session::authenticate_request;
@@ -36,7 +36,8 @@ pub fn start_server(
             .configure(|routes| configure(&mut ServiceConfig::new(routes)))
             .default_service(web::to(refuse_unknown_route))
             .wrap(from_fn(authenticate_request))
-            .wrap(from_fn(log_request))
+            .wrap(from_fn(limit_concurrency))
+            .wrap(from_fn(record_request))
             .wrap(from_fn(render_error))
             .wrap(build_default_headers())
             .wrap(build_cors(&state.config.cors_allowed_origins))

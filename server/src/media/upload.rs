@@ -1,10 +1,10 @@
-use std::num::NonZeroUsize;
+use std::num::NonZeroU32;
 use std::sync::Arc;
 use std::time::Duration;
 
 use actix_multipart::{Field, Multipart};
-use anyhow::Context;
 use futures_util::TryStreamExt;
+use thread_priority::ThreadPriority;
 use tokio::sync::{OwnedSemaphorePermit, Semaphore};
 use twofold_imaging::{ImagingError, ProcessedImage, process_image};
 use utoipa::ToSchema;
@@ -13,6 +13,7 @@ use super::errors::{
     CORRUPT_IMAGE, FILE_TOO_LARGE, MEDIA_UNAVAILABLE, TOO_MANY_PIXELS, UNSUPPORTED_FORMAT,
 };
 use super::models::ImagePurpose;
+use crate::cpu_pool::{CpuPool, CpuPoolOptions, count_cpus};
 use crate::error::{ApiError, ApiResult, INTERNAL_ERROR, MALFORMED_REQUEST, VALIDATION_FAILED};
 use crate::validation::REQUIRED;
 
@@ -20,6 +21,8 @@ const MAX_FILE_BYTES: usize = 10 * 1024 * 1024;
 const MAX_TEXT_FIELD_BYTES: usize = 1024;
 /// The total over all uploads that are being received or await processing.
 const MAX_BUFFERED_BYTES: usize = 24 * MAX_FILE_BYTES;
+/// About six seconds of work for two threads.
+const MAX_PENDING_IMAGES: NonZeroU32 = NonZeroU32::new(128).expect("128 is not zero");
 const RECEIVE_TIMEOUT: Duration = Duration::from_mins(2);
 const OVERLOAD_RETRY_DELAY: Duration = Duration::from_secs(2);
 
@@ -41,21 +44,23 @@ pub struct BufferedFile {
 /// Receives and processes uploads within this process's memory and CPU limits.
 pub struct UploadProcessor {
     buffered_bytes: Arc<Semaphore>,
-    processing_threads: Arc<Semaphore>,
-}
-
-impl Default for UploadProcessor {
-    /// Leaves half of the CPUs to other requests.
-    fn default() -> Self {
-        let cpu_count = std::thread::available_parallelism().map_or(1, NonZeroUsize::get);
-        Self {
-            buffered_bytes: Arc::new(Semaphore::new(MAX_BUFFERED_BYTES)),
-            processing_threads: Arc::new(Semaphore::new(cpu_count.div_ceil(2))),
-        }
-    }
+    pool: CpuPool,
 }
 
 impl UploadProcessor {
+    /// Processes on half of the CPUs, at a priority that yields them to every other request.
+    pub fn new() -> anyhow::Result<Self> {
+        Ok(Self {
+            buffered_bytes: Arc::new(Semaphore::new(MAX_BUFFERED_BYTES)),
+            pool: CpuPool::new(CpuPoolOptions {
+                thread_name: "image-processor",
+                thread_count: count_cpus().div_ceil(2),
+                priority: Some(ThreadPriority::Min),
+                max_task_count: MAX_PENDING_IMAGES,
+            })?,
+        })
+    }
+
     pub(super) async fn receive_form(&self, multipart: Multipart) -> ApiResult<UploadForm> {
         tokio::time::timeout(RECEIVE_TIMEOUT, self.read_fields(multipart))
             .await
@@ -63,15 +68,13 @@ impl UploadProcessor {
     }
 
     pub(super) async fn process_file(&self, file: BufferedFile) -> ApiResult<ProcessedImage> {
-        let thread_permit = self.processing_threads.clone().acquire_owned().await;
         // The task owns the permits because it continues when the client disconnects.
-        let task = tokio::task::spawn_blocking(move || {
-            let _permits = (thread_permit, file.byte_permits);
+        let task = move || {
+            let _permits = file.byte_permits;
             process_image(&file.content)
-        });
-        task.await
-            .context("image processing panicked")?
-            .map_err(map_imaging_error)
+        };
+        let result = self.pool.reserve_task()?.run_task(task).await?;
+        result.map_err(map_imaging_error)
     }
 
     async fn read_fields(&self, mut multipart: Multipart) -> ApiResult<UploadForm> {

@@ -1,6 +1,7 @@
 //! The handshake, and the dispatch of client events.
 
 use std::sync::Arc;
+use std::time::Instant;
 
 use actix_web::web::Data;
 use chrono::{DateTime, Utc};
@@ -9,9 +10,12 @@ use serde_json::{Value, json};
 use socketioxide::extract::{AckSender, Event, TryData};
 use uuid::Uuid;
 
+use super::handlers::EventHandler;
 use super::{Adapter, Socket, SocketContext, SocketHandlers, queries};
-use crate::error::{ApiError, ApiResult};
+use crate::capacity::Permit;
+use crate::error::{ApiError, ApiResult, StatusCode};
 use crate::language::Language;
+use crate::session::Claims;
 use crate::state::AppState;
 
 /// The handshake's `auth` object.
@@ -26,7 +30,8 @@ pub struct SocketIdentity {
     pub session_id: Uuid,
     pub language: Language,
     pub token_expires_at: DateTime<Utc>,
-    access_token: String,
+    /// Counts the socket against `MAX_SOCKETS`.
+    _permit: Permit,
 }
 
 pub fn build_user_room(user_id: Uuid) -> String {
@@ -76,6 +81,8 @@ impl Dispatcher {
     }
 
     async fn authenticate(&self, handshake: Handshake) -> ApiResult<SocketIdentity> {
+        let socket_permit = self.state.sockets.take_permit()?;
+        let _request_permit = self.state.socket_requests.take_permit()?;
         let session = self.state.sessions.authenticate(&handshake.token).await?;
         let token_expires_at = session.token_expires_at;
         let member = session.into_member()?;
@@ -88,28 +95,48 @@ impl Dispatcher {
             session_id: member.session_id,
             language,
             token_expires_at,
-            access_token: handshake.token,
+            _permit: socket_permit,
         })
     }
 
-    /// Checks the session again, like every HTTP request, and runs the handler of `event`.
     async fn dispatch_event(
         &self,
         identity: &SocketIdentity,
         event: &str,
         payload: Value,
     ) -> ApiResult<Value> {
-        let handler = self.handlers.get_event_handler(event)?;
-        let session = self
-            .state
-            .sessions
-            .authenticate(&identity.access_token)
-            .await?;
+        let (event, handler) = self.handlers.get_event_handler(event)?;
+        let started_at = Instant::now();
+        let result = self.run_handler(identity, handler, payload).await;
+        let status = result
+            .as_ref()
+            .err()
+            .map_or(StatusCode::OK, |error| error.status);
+        let latencies = &self.state.latencies;
+        latencies.record_socket_event(event, status, started_at.elapsed());
+        result
+    }
+
+    /// Checks the session again, like every HTTP request. The rate limit comes first, so that one
+    /// socket cannot take the permits of all.
+    async fn run_handler(
+        &self,
+        identity: &SocketIdentity,
+        handler: &EventHandler,
+        payload: Value,
+    ) -> ApiResult<Value> {
+        self.state.write_limiter.check(&identity.user_id)?;
+        let _permit = self.state.socket_requests.take_permit()?;
+        let claims = Claims {
+            user_id: identity.user_id,
+            session_id: identity.session_id,
+            expires_at: identity.token_expires_at,
+        };
+        let session = self.state.sessions.load_session(claims).await?;
         let context = SocketContext {
             state: self.state.clone(),
             user_id: session.into_member()?.id,
         };
-        self.state.write_limiter.check(&context.user_id)?;
         handler(context, payload).await
     }
 }

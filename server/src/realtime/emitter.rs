@@ -16,6 +16,8 @@ use crate::language::Language;
 
 const MAX_MESSAGE_BYTES: usize = 128 * 1024;
 const READ_BUFFER_BYTES: usize = 1024;
+/// The outgoing packets that wait for one slow client. Further ones are dropped.
+const MAX_QUEUED_PACKETS: usize = 128;
 
 /// Reaches connected clients. Call it after the commit. Delivery is best effort: a failure is
 /// logged, and clients fetch what they missed over HTTP.
@@ -44,6 +46,7 @@ impl Realtime {
             .ws_max_message_size(MAX_MESSAGE_BYTES)
             .ws_max_frame_size(MAX_MESSAGE_BYTES)
             .ws_read_buffer_size(READ_BUFFER_BYTES)
+            .max_buffer_size(MAX_QUEUED_PACKETS)
             .with_adapter::<Adapter>(adapter)
             .build_svc();
         Self { io, service }

@@ -20,7 +20,7 @@ pub struct SocketContext {
     pub user_id: Uuid,
 }
 
-type EventHandler =
+pub(super) type EventHandler =
     Box<dyn Fn(SocketContext, Value) -> BoxFuture<'static, ApiResult<Value>> + Send + Sync>;
 pub(super) type NotificationHandler =
     Box<dyn Fn(Data<AppState>, String) -> BoxFuture<'static, anyhow::Result<()>> + Send + Sync>;
@@ -76,7 +76,12 @@ impl SocketHandlers {
         self.listeners.push((channel, Box::new(handle_json)));
     }
 
-    pub(super) fn get_event_handler(&self, event: &str) -> ApiResult<&EventHandler> {
-        self.events.get(event).ok_or(ROUTE_NOT_FOUND)
+    /// Returns the registered name of `event`, and its handler.
+    pub(super) fn get_event_handler(
+        &self,
+        event: &str,
+    ) -> ApiResult<(&'static str, &EventHandler)> {
+        let (name, handler) = self.events.get_key_value(event).ok_or(ROUTE_NOT_FOUND)?;
+        Ok((name, handler))
     }
 }

@@ -8,6 +8,7 @@ mod queries;
 mod resync;
 mod revocation;
 mod server;
+mod upgrade;
 
 pub use emitter::{LocalSocket, Realtime};
 pub use handlers::{SocketContext, SocketHandlers};

@@ -4,6 +4,7 @@ use std::time::Duration;
 use actix_web::web::Data;
 use futures_util::StreamExt;
 use hyper::server::conn::http1;
+use hyper::service::{Service, service_fn};
 use hyper_util::rt::{TokioIo, TokioTimer};
 use socketioxide::extract::TryData;
 use socketioxide::handler::ConnectHandler;
@@ -12,6 +13,7 @@ use tokio::sync::Notify;
 
 use super::connection::{Dispatcher, Handshake};
 use super::handlers::NotificationHandler;
+use super::upgrade::compact_request;
 use super::{NAMESPACE, Socket, SocketHandlers, resync, revocation};
 use crate::pg_listener::{ListenerEvent, ListenerEventStream, listen_for_events};
 use crate::state::AppState;
@@ -114,8 +116,17 @@ async fn accept_connections(state: Data<AppState>, listener: TcpListener) {
 #[tracing::instrument(skip_all, level = "debug", err(level = "debug"))]
 async fn serve_connection(state: Data<AppState>, stream: TcpStream) -> anyhow::Result<()> {
     stream.set_nodelay(true)?;
+    let service = service_fn(|request| async {
+        anyhow::Ok(
+            state
+                .realtime
+                .service
+                .call(compact_request(request)?)
+                .await?,
+        )
+    });
     let connection = http1::Builder::new()
         .timer(TokioTimer::new())
-        .serve_connection(TokioIo::new(stream), state.realtime.service.clone());
+        .serve_connection(TokioIo::new(stream), service);
     Ok(connection.with_upgrades().await?)
 }

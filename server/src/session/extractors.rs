@@ -4,7 +4,7 @@
 
 use std::future::{Ready, ready};
 
-use actix_web::body::MessageBody;
+use actix_web::body::BoxBody;
 use actix_web::dev::{Payload, ServiceRequest, ServiceResponse};
 use actix_web::http::header::AUTHORIZATION;
 use actix_web::middleware::Next;
@@ -21,8 +21,8 @@ use crate::state::AppState;
 pub async fn authenticate_request(
     state: Data<AppState>,
     request: ServiceRequest,
-    next: Next<impl MessageBody>,
-) -> actix_web::Result<ServiceResponse<impl MessageBody>> {
+    next: Next<BoxBody>,
+) -> actix_web::Result<ServiceResponse> {
     let session = load_session(&state, request.request()).await;
     request.extensions_mut().insert(session);
     next.call(request).await

@@ -6,6 +6,7 @@ mod models;
 mod queries;
 mod tokens;
 
+use chrono::Utc;
 use sqlx::PgPool;
 use uuid::Uuid;
 
@@ -13,10 +14,11 @@ use crate::batcher::Batcher;
 use crate::config::SessionSecret;
 use crate::error::ApiResult;
 use errors::UNAUTHENTICATED;
-use tokens::{Claims, TokenKeys};
+use tokens::TokenKeys;
 
 pub use extractors::authenticate_request;
 pub use models::{Admin, BrandManager, Editor, Member, Moderator, Role, Session, UserStatus};
+pub use tokens::Claims;
 
 pub struct Sessions {
     keys: TokenKeys,
@@ -38,7 +40,15 @@ impl Sessions {
 
     /// Verifies `access_token` and reads the current status, roles and brand of its user.
     pub async fn authenticate(&self, access_token: &str) -> ApiResult<Session> {
-        let claims = self.keys.verify_token(access_token)?;
+        self.load_session(self.keys.verify_token(access_token)?)
+            .await
+    }
+
+    /// Like [`Self::authenticate`], for the `claims` of a token whose signature is verified.
+    pub async fn load_session(&self, claims: Claims) -> ApiResult<Session> {
+        if claims.expires_at.timestamp() < Utc::now().timestamp() {
+            return Err(UNAUTHENTICATED);
+        }
         self.lookups.submit(claims).await?.ok_or(UNAUTHENTICATED)
     }
 }

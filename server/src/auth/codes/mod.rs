@@ -56,13 +56,14 @@ impl SignInCodes {
         client_ip: IpAddr,
         language: Language,
     ) -> ApiResult<CodeDelivery> {
+        let hash = self.hasher.reserve_hash()?;
         let code_id = self
             .quota
             .reserve_code(&state.pool, email, client_ip)
             .await?;
         let delivery = async {
             let code = Code::generate();
-            let code_hash = self.hasher.hash_code(code.clone()).await?;
+            let code_hash = hash.hash_code(code.clone()).await?;
             queries::set_code_hash(&state.pool, code_id, &code_hash).await?;
             state
                 .mailer
@@ -82,10 +83,11 @@ impl SignInCodes {
     /// Returns the ID of the stored code if `code` matches it. The attempt is committed before
     /// the comparison, so concurrent guesses cannot exceed `MAX_ATTEMPT_COUNT` comparisons.
     pub async fn check_code(&self, pool: &PgPool, email: &Email, code: Code) -> ApiResult<i64> {
+        let hash = self.hasher.reserve_hash()?;
         let stored = queries::count_attempt(pool, email)
             .await?
             .ok_or(CODE_EXPIRED)?;
-        if self.hasher.verify_code(code, stored.code_hash).await? {
+        if hash.verify_code(code, &stored.code_hash).await? {
             return Ok(stored.id);
         }
         match MAX_ATTEMPT_COUNT - stored.attempt_count {

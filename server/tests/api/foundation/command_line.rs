@@ -99,10 +99,11 @@ async fn a_missing_variable_stops_start_up_with_its_name() {
 async fn an_invalid_variable_stops_start_up_with_its_name() {
     let deployment = Deployment::create("UTF8").await;
 
-    for name in REQUIRED_VARIABLES
-        .iter()
-        .chain(&["DATABASE_POOL_SIZE", "TRUSTED_PROXIES"])
-    {
+    for name in REQUIRED_VARIABLES.iter().chain(&[
+        "DATABASE_POOL_SIZE",
+        "TRUSTED_PROXIES",
+        "METRICS_ADDRESS",
+    ]) {
         let message = expect_failure(deployment.build_command("serve").env(name, "invalid"));
         assert!(message.contains(name), "{name}: {message}");
     }
@@ -144,6 +145,20 @@ async fn the_request_log_holds_no_token_or_query() {
     let entry = server.wait_for_log("request");
     assert_eq!(entry["route"], "/health");
     assert!(!entry.to_string().contains("secret"), "{entry}");
+}
+
+#[tokio::test]
+async fn metrics_are_served_on_their_own_address() {
+    let deployment = Deployment::create("UTF8").await;
+    let mut command = deployment.build_command("serve");
+    let (mut server, _) = ServerProcess::spawn(command.env("METRICS_ADDRESS", "127.0.0.1:0"));
+    let address = server.wait_for_log("serving metrics").get_string("address");
+
+    let response = TestClient::new(&format!("http://{address}"))
+        .get("/metrics")
+        .await;
+
+    assert!(response.get_text().contains("twofold_database_up 1"));
 }
 
 #[cfg(unix)]

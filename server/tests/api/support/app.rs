@@ -111,6 +111,7 @@ pub fn build_variables(database_url: &str, media_directory: &Path) -> HashMap<St
     let variables = [
         ("DATABASE_URL", database_url),
         ("DATABASE_POOL_SIZE", "5"),
+        ("DATABASE_ACQUIRE_TIMEOUT_SECONDS", "8"),
         ("HTTP_ADDRESS", "127.0.0.1:0"),
         ("SOCKET_ADDRESS", "127.0.0.1:0"),
         ("PUBLIC_URL", "https://api.example.com"),
