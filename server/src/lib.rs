@@ -113,6 +113,7 @@ fn build_job_registry() -> JobRegistry {
     claims::register_jobs(&mut registry);
     collabs::register_jobs(&mut registry);
     events::register_jobs(&mut registry);
+    global_search::register_jobs(&mut registry);
     idempotency::register_jobs(&mut registry);
     auth::register_jobs(&mut registry);
     listings::register_jobs(&mut registry);

@@ -23,7 +23,9 @@ pub async fn search_with_completion<Item>(
         && let Some(completion) = find_completion(pool, target_type, &query.pattern).await?
     {
         let completed_query = format!("{}{completion}", query.prefix);
-        return find_page(Some(&completed_query)).await.map(Json);
+        if search.as_deref() != Some(&completed_query) {
+            return find_page(Some(&completed_query)).await.map(Json);
+        }
     }
     Ok(Json(page))
 }

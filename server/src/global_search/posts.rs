@@ -5,7 +5,7 @@ use uuid::Uuid;
 use crate::error::ApiResult;
 use crate::pagination::{Cursor, PAGE_SIZE, Page, PageQuery};
 use crate::posts::{PostCard, load_post_cards};
-use crate::search::begin_search;
+use crate::search::{SearchTable, begin_search, find_selective_grams};
 
 struct Position {
     id: Uuid,
@@ -67,6 +67,7 @@ async fn scan_search_index(
     search: &str,
     cursor: Cursor,
 ) -> sqlx::Result<Vec<Position>> {
+    let grams = find_selective_grams(connection, SearchTable::Posts, search).await?;
     sqlx::query_as!(
         Position,
         r#"SELECT id AS "id!", created_at AS "created_at!"
@@ -76,8 +77,7 @@ async fn scan_search_index(
            ) AS buckets, LATERAL (
                SELECT * FROM (
                    SELECT * FROM posts
-                   WHERE build_bucket_grams(build_search_grams(search_text), get_week_bucket(created_at))
-                       @> build_bucket_grams(build_query_grams($2), bucket)
+                   WHERE matches_bucket_grams(search_text, get_week_bucket(created_at), $5, bucket)
                    OFFSET 0
                ) AS candidates
                WHERE (created_at, id) < ($3, $4) AND contains_query(search_text, $2)
@@ -90,6 +90,7 @@ async fn scan_search_index(
         search,
         cursor.key,
         cursor.id,
+        &grams,
     )
     .fetch_all(connection)
     .await

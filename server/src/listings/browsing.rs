@@ -11,7 +11,7 @@ use super::models::{ListingCard, ListingCount, ListingStatus};
 use super::queries::load_card_page;
 use crate::error::ApiResult;
 use crate::pagination::{Cursor, PAGE_SIZE, Page, PageQuery};
-use crate::search::begin_search;
+use crate::search::{SearchTable, begin_search, find_selective_grams};
 
 const MAX_COUNT: usize = 100;
 
@@ -19,6 +19,8 @@ struct Position {
     id: Uuid,
     created_at: DateTime<Utc>,
     price_krw: i32,
+    /// Marks the row, a match or not, at which a scan of the sort index gave up.
+    is_scan_limit: bool,
 }
 
 struct ScanRequest<'a> {
@@ -92,8 +94,10 @@ async fn find_positions(
     let mut positions = Vec::new();
     for size_filter in size_filters {
         let rows = scan_sort_index(connection, request, size_filter).await?;
-        if request.search.is_some() && rows.len() < request.row_limit {
-            return scan_search_index(connection, request, sizes.as_deref()).await;
+        if let Some(search) = request.search
+            && rows.iter().any(|row| row.is_scan_limit)
+        {
+            return scan_search_index(connection, request, sizes.as_deref(), search).await;
         }
         positions.extend(rows);
     }
@@ -106,9 +110,9 @@ async fn find_positions(
     Ok(positions)
 }
 
-/// Runs `$sql` with a `ScanRequest` and `$sizes` as its 13 parameters.
+/// Runs `$sql` with a `ScanRequest` and `$sizes` as its first 13 parameters, and `$last` as the 14th.
 macro_rules! fetch_positions {
-    ($connection:ident, $request:ident, $sizes:ident, $sql:literal) => {{
+    ($connection:ident, $request:ident, $sizes:ident, $last:ident, $sql:literal) => {{
         let (min_price, max_price) = $request.filter.parse_price_range()?;
         let query = sqlx::query_as!(
             Position,
@@ -126,6 +130,7 @@ macro_rules! fetch_positions {
             $request.cursor.key.1,
             $request.cursor.id,
             $request.row_limit as i64,
+            $last,
         );
         Ok(query.fetch_all($connection).await?)
     }};
@@ -139,12 +144,17 @@ async fn scan_sort_index(
     request: &ScanRequest<'_>,
     sizes: Option<&[String]>,
 ) -> ApiResult<Vec<Position>> {
+    let scan_limit = request
+        .search
+        .map(|_| 500.max(10 * request.row_limit as i64));
     fetch_positions!(
         connection,
         request,
         sizes,
-        r#"SELECT id AS "id!", created_at AS "created_at!", price_krw AS "price_krw!"
-           FROM (
+        scan_limit,
+        r#"SELECT id AS "id!", created_at AS "created_at!", price_krw AS "price_krw!",
+               (row_number = $14) IS TRUE AS "is_scan_limit!"
+           FROM (SELECT *, row_number() OVER () FROM (
                SELECT * FROM listings
                WHERE matches_listing_filters(listings, $3, $4, $5, $6, $7, $8)
                    AND follows_listing_cursor(listings, $9, $10, least(greatest($11, $6 - 1), $7 + 1), $12)
@@ -153,9 +163,9 @@ async fn scan_sort_index(
                    CASE $9 WHEN 'price_desc' THEN price_krw END DESC,
                    CASE $9 WHEN 'price_asc' THEN price_krw END, CASE $9 WHEN 'price_asc' THEN id END,
                    id DESC
-               LIMIT CASE WHEN $2::text IS NOT NULL THEN greatest(500, 10 * $13::bigint) END
-           ) AS sorted
-           WHERE contains_query(search_text, $2) AND can_view_content($1, seller_id, hidden_at)
+               LIMIT $14
+           ) AS sorted) AS numbered
+           WHERE row_number = $14 OR (contains_query(search_text, $2) AND can_view_content($1, seller_id, hidden_at))
            LIMIT $13"#
     )
 }
@@ -165,14 +175,18 @@ async fn scan_search_index(
     connection: &mut PgConnection,
     request: &ScanRequest<'_>,
     sizes: Option<&[String]>,
+    search: &str,
 ) -> ApiResult<Vec<Position>> {
+    let grams = find_selective_grams(connection, SearchTable::Listings, search).await?;
+    let grams = grams.as_slice();
     fetch_positions!(
         connection,
         request,
         sizes,
-        r#"SELECT id AS "id!", created_at AS "created_at!", price_krw AS "price_krw!"
+        grams,
+        r#"SELECT id AS "id!", created_at AS "created_at!", price_krw AS "price_krw!", false AS "is_scan_limit!"
            FROM list_listing_buckets($9, $10, $11, $6, $7) AS bucket, LATERAL (
-               SELECT * FROM search_listing_bucket($2, $9, bucket) AS listing
+               SELECT * FROM search_listing_bucket($14, $9, bucket) AS listing
                WHERE matches_listing_filters(listing, $3, $4, $5, $6, $7, $8)
                    AND follows_listing_cursor(listing, $9, $10, $11, $12)
                ORDER BY

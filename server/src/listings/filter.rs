@@ -2,6 +2,7 @@
 
 use std::collections::BTreeSet;
 
+use csv::ReaderBuilder;
 use serde::Deserialize;
 use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
@@ -19,7 +20,7 @@ type PriceBound = Integer<0, 2_000_000_000>;
 pub struct ListingFilter {
     pub collab_id: Option<Uuid>,
     pub category_id: Option<Uuid>,
-    /// One size, or several separated by commas.
+    /// One size, or several separated by commas. Quote a size that has a comma, as in CSV.
     #[param(inline)]
     size: Option<Text<0, 200>>,
     #[param(inline)]
@@ -34,7 +35,11 @@ pub struct ListingFilter {
 impl ListingFilter {
     pub fn parse_sizes(&self) -> Option<Vec<String>> {
         let sizes = self.size.as_ref()?.as_non_empty()?;
-        let distinct_sizes: BTreeSet<_> = sizes.split(',').map(str::trim).collect();
+        let mut reader = ReaderBuilder::new()
+            .has_headers(false)
+            .from_reader(sizes.as_bytes());
+        let record = reader.records().next()?.ok()?;
+        let distinct_sizes: BTreeSet<_> = record.iter().map(str::trim).collect();
         Some(distinct_sizes.into_iter().map(String::from).collect())
     }
 

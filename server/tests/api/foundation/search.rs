@@ -52,6 +52,16 @@ async fn treats_wildcards_as_text() {
 }
 
 #[tokio::test]
+async fn pattern_characters_match_only_themselves() {
+    let app = TestApp::spawn().await;
+
+    let sql = r"SELECT array_agg(query) FROM unnest(ARRAY['a_c', 'a%c', '', 'c', '\_']) AS query
+                WHERE contains_query('abc\_', query)";
+
+    assert_eq!(app.query_scalar::<Vec<String>>(sql).await, [r"c", r"\_"]);
+}
+
+#[tokio::test]
 async fn requires_every_word() {
     assert!(search_titles("air wool").await.is_empty());
 }

@@ -119,8 +119,20 @@ async fn a_new_brand_alias_finds_existing_listings() {
         .app
         .execute_sql("UPDATE brands SET aliases = '{하늘}' WHERE kind = 'brand'")
         .await;
+    market.app.drain_jobs().await;
 
     assert_eq!(list_initials(&market, "q=하늘").await, "CBA");
+}
+
+#[tokio::test]
+async fn a_quoted_size_can_have_a_comma() {
+    let (market, _) = spawn_stocked_market().await;
+    market
+        .app
+        .execute_sql("UPDATE listings SET size = '265,5' WHERE title = 'A'")
+        .await;
+
+    assert_eq!(list_initials(&market, "size=%22265,5%22,270").await, "BA");
 }
 
 #[tokio::test]

@@ -71,12 +71,31 @@ async fn a_keyword_finds_matches_beyond_the_ordered_scan() {
 }
 
 #[tokio::test]
+async fn a_keyword_without_ngrams_finds_matches_beyond_the_ordered_scan() {
+    let market = Market::spawn().await;
+    insert_listings(&market, "Visible", 1).await;
+    insert_listings(&market, "Hidden", 500).await;
+    market
+        .app
+        .execute_sql("UPDATE listings SET hidden_at = now() WHERE title = 'Hidden'")
+        .await;
+
+    assert_eq!(
+        market.list_titles("/listings?q=%E2%80%8B").await,
+        ["Visible"]
+    );
+}
+
+#[tokio::test]
 async fn pages_keep_the_sort_order_across_sizes_and_search_buckets() {
     let market = Market::spawn().await;
     insert_listings(&market, "Tiger High", 45).await;
+    // The matches are too sparse for the sort index, so the keyword uses the search index.
+    insert_listings(&market, "Moon", 1500).await;
     let variation = "UPDATE listings
         SET price_krw = 1000 * (1 + floor(random() * 3000)), created_at = now() - random() * interval '1 year',
-            size = CASE WHEN random() < 0.5 THEN '265' ELSE '270' END";
+            size = CASE WHEN title = 'Moon' OR random() < 0.5 THEN '265' ELSE '270' END,
+            status = CASE title WHEN 'Moon' THEN 'sold' ELSE status END";
     market.app.execute_sql(variation).await;
     let orders = [
         ("newest", "created_at DESC"),
@@ -85,10 +104,10 @@ async fn pages_keep_the_sort_order_across_sizes_and_search_buckets() {
     ];
 
     for (sort, order) in orders {
-        let sql = format!("SELECT array_agg(id ORDER BY {order}) FROM listings");
+        let sql =
+            format!("SELECT array_agg(id ORDER BY {order}) FROM listings WHERE title <> 'Moon'");
         let expected_ids: Vec<Uuid> = market.app.query_scalar(sql).await;
-        // The size without listings makes every page of the keyword use the search index.
-        for filter in ["size=265,270,265", "q=tiger&size=265,270,XL"] {
+        for filter in ["status=active&size=265,270,265", "q=tiger&size=265,270,XL"] {
             let items = market
                 .buyer
                 .list_all_items(&format!("/listings?sort={sort}&{filter}"))

@@ -1,4 +1,5 @@
 mod composition;
+mod renames;
 mod results;
 
 use crate::support::*;

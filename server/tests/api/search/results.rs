@@ -25,6 +25,7 @@ async fn an_alias_finds_the_brand_its_collabs_and_the_posts_that_tag_them() {
 
     app.execute_sql("UPDATE brands SET aliases = '{하늘}' WHERE name = 'Hanul Athletic'")
         .await;
+    app.drain_jobs().await;
 
     for (result_type, id) in [
         ("brands", catalog.brand_id),
@@ -95,6 +96,26 @@ async fn the_closest_nickname_comes_first() {
     assert_eq!(
         collect_strings(&items, "nickname"),
         ["mina", "Romina", "mina.archive"]
+    );
+}
+
+#[tokio::test]
+async fn nickname_pages_list_every_match_shortest_first() {
+    let app = TestApp::spawn().await;
+    let viewer = app.create_named_member("jun").await;
+    app.execute_sql(
+        "INSERT INTO users (nickname, registered_at)
+         SELECT 'mina' || number, now() FROM generate_series(1, 45) AS number",
+    )
+    .await;
+
+    let items = viewer.list_all_items("/search/users?q=mina").await;
+
+    let sql =
+        "SELECT array_agg(id ORDER BY length(nickname), id) FROM users WHERE nickname <> 'jun'";
+    assert_eq!(
+        collect_ids(&items),
+        app.query_scalar::<Vec<Uuid>>(sql).await
     );
 }
 

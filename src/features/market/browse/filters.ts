@@ -43,6 +43,11 @@ export function applyScope<Filters extends Scope & Pick<ListingFilters, 'sizes'>
   return { ...filters, collab, categoryId, sizes: keepsSizes ? filters.sizes : [] };
 }
 
+/** The `size` parameter is one CSV record. */
+function quoteSize(size: string): string {
+  return /[",]/.test(size) ? `"${size.replaceAll('"', '""')}"` : size;
+}
+
 export function buildFilterQuery(
   filters: ListingFilters,
   keyword: string | undefined,
@@ -51,7 +56,7 @@ export function buildFilterQuery(
     q: keyword,
     collabId: filters.collab?.id,
     categoryId: filters.categoryId ?? undefined,
-    size: filters.sizes.join(',') || undefined,
+    size: filters.sizes.map(quoteSize).join(',') || undefined,
     minPrice: filters.minPrice ?? undefined,
     maxPrice: filters.maxPrice ?? undefined,
     status: filters.status ?? undefined,

@@ -1,11 +1,15 @@
 //! Substring search. A searchable table has the generated columns `search_text` and
 //! `search_grams`, and its queries filter with the SQL function `matches_search`.
 
+mod grams;
+
 use serde::Deserialize;
 use sqlx::{PgPool, PgTransaction};
 use utoipa::IntoParams;
 
 use crate::validation::Text;
+
+pub use grams::{SearchTable, find_selective_grams};
 
 /// The `?q=` parameter.
 #[derive(Debug, Deserialize, IntoParams)]
