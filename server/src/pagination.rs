@@ -133,6 +133,14 @@ impl<T> Page<T> {
         }
     }
 
+    /// Builds the only page of a list that is not paginated.
+    pub fn from_all(items: Vec<T>) -> Self {
+        Self {
+            items,
+            next_cursor: None,
+        }
+    }
+
     pub fn map<U>(self, convert: impl FnMut(T) -> U) -> Page<U> {
         Page {
             items: self.items.into_iter().map(convert).collect(),

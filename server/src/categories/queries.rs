@@ -13,10 +13,7 @@ pub async fn list_categories(pool: &PgPool) -> sqlx::Result<Page<Category>> {
     )
     .fetch_all(pool)
     .await?;
-    Ok(Page {
-        items,
-        next_cursor: None,
-    })
+    Ok(Page::from_all(items))
 }
 
 pub async fn get_category(pool: &PgPool, id: Uuid) -> ApiResult<Category> {

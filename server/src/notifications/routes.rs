@@ -59,10 +59,7 @@ pub async fn list_notification_preferences(
     state: Data<AppState>,
 ) -> ApiResult<Json<Page<NotificationPreference>>> {
     let items = preferences::list_preferences(&state.pool, member.id).await?;
-    Ok(Json(Page {
-        items,
-        next_cursor: None,
-    }))
+    Ok(Json(Page::from_all(items)))
 }
 
 /// Enables or disables the alerts of one notification kind.

@@ -137,10 +137,10 @@ async fn accepts_follow_2000_and_refuses_follow_2001() {
 async fn follow_counts_omit_the_members_whom_the_viewer_cannot_view() {
     let app = TestApp::spawn().await;
     let owner = app.create_member().await;
-    let viewer = create_mutual_follower(&app, &owner).await;
-    let suspended_member = create_mutual_follower(&app, &owner).await;
-    let hidden_member = create_mutual_follower(&app, &owner).await;
-    let blocked_member = create_mutual_follower(&app, &owner).await;
+    let viewer = app.create_mutual_follower(&owner).await;
+    let suspended_member = app.create_mutual_follower(&owner).await;
+    let hidden_member = app.create_mutual_follower(&owner).await;
+    let blocked_member = app.create_mutual_follower(&owner).await;
 
     app.suspend_user(&suspended_member).await;
     app.update_user(&hidden_member, "hidden_at = now()").await;
@@ -153,13 +153,4 @@ async fn follow_counts_omit_the_members_whom_the_viewer_cannot_view() {
         assert_eq!(user["followerCount"], expected_count);
         assert_eq!(user["followingCount"], expected_count);
     }
-}
-
-async fn create_mutual_follower(app: &TestApp, user: &TestUser) -> TestUser {
-    let member = app.create_member().await;
-    for (follower, target) in [(&member, user), (user, &member)] {
-        let path = format!("/follows/user/{}", target.id);
-        follower.put(path, json!({})).await.expect_status(204);
-    }
-    member
 }

@@ -4,7 +4,7 @@ mod editing;
 mod lifecycle;
 mod models;
 mod notices;
-mod reports;
+mod queries;
 mod routes;
 
 use utoipa_actix_web::service_config::ServiceConfig;

@@ -6,7 +6,7 @@ use super::models::{
     EventCancellation, EventChanges, EventStatistics, ManagedEvent, ManagedEventFilter, NewEvent,
     NewEventNotice, StudioEventSummary,
 };
-use super::{editing, lifecycle, notices, reports};
+use super::{editing, lifecycle, notices, queries};
 use crate::error::ApiResult;
 use crate::events::locks::require_owned_event;
 use crate::events::models::{EventDetail, EventNotice};
@@ -31,7 +31,7 @@ pub async fn list_managed_events(
     page: PageQuery,
 ) -> ApiResult<Json<Page<ManagedEvent>>> {
     let events =
-        reports::list_managed_events(&state.pool, manager.brand_id, filter.state, &page).await?;
+        queries::list_managed_events(&state.pool, manager.brand_id, filter.state, &page).await?;
     Ok(Json(events))
 }
 
@@ -42,7 +42,7 @@ pub async fn get_studio_event_summary(
     manager: BrandManager,
     state: Data<AppState>,
 ) -> ApiResult<Json<StudioEventSummary>> {
-    let summary = reports::get_summary(&state.pool, manager.brand_id).await?;
+    let summary = queries::get_summary(&state.pool, manager.brand_id).await?;
     Ok(Json(summary))
 }
 
@@ -55,7 +55,7 @@ pub async fn get_event_statistics(
     id: Path<Uuid>,
 ) -> ApiResult<Json<EventStatistics>> {
     require_owned_event(&state.pool, manager, *id).await?;
-    Ok(Json(reports::get_statistics(&state.pool, *id).await?))
+    Ok(Json(queries::get_statistics(&state.pool, *id).await?))
 }
 
 /// Creates a draft event for the manager's brand.

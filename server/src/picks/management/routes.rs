@@ -18,10 +18,8 @@ pub async fn list_managed_picks_sections(
     _editor: Editor,
     state: Data<AppState>,
 ) -> ApiResult<Json<Page<ManagedPicksSection>>> {
-    Ok(Json(Page {
-        items: queries::list_sections(&state.pool, None).await?,
-        next_cursor: None,
-    }))
+    let sections = queries::list_sections(&state.pool, None).await?;
+    Ok(Json(Page::from_all(sections)))
 }
 
 /// Returns a section with every item and its status.

@@ -119,7 +119,7 @@ async fn the_store_keeps_only_the_photos_of_other_members() {
 }
 
 #[tokio::test]
-async fn counters_drop() {
+async fn counters_exclude_the_deleted_account() {
     let scenario = Scenario::create().await;
     let Scenario {
         app,

@@ -2,18 +2,11 @@ use std::collections::HashSet;
 
 use crate::support::*;
 
-async fn create_mutual_follower(app: &TestApp, user: &TestUser) -> TestUser {
-    let follower = app.create_member().await;
-    follower.follow_target("user", user.id).await;
-    user.follow_target("user", follower.id).await;
-    follower
-}
-
 #[tokio::test]
 async fn followers_are_listed_latest_first_with_the_viewers_follow_state() {
     let app = TestApp::spawn().await;
     let (member, stranger) = (app.create_member().await, app.create_member().await);
-    let mutual_follower = create_mutual_follower(&app, &member).await;
+    let mutual_follower = app.create_mutual_follower(&member).await;
     stranger.follow_target("user", member.id).await;
 
     let items = member
@@ -29,7 +22,7 @@ async fn followers_are_listed_latest_first_with_the_viewers_follow_state() {
 async fn following_lists_members_but_no_brands() {
     let app = TestApp::spawn().await;
     let member = app.create_follower(app.create_brand("Ridge").await).await;
-    let followed = create_mutual_follower(&app, &member).await;
+    let followed = app.create_mutual_follower(&member).await;
 
     let items = member
         .list_all_items(&format!("/users/{}/following", member.id))
@@ -42,10 +35,10 @@ async fn following_lists_members_but_no_brands() {
 async fn both_lists_omit_blocked_and_suspended_members() {
     let app = TestApp::spawn().await;
     let (viewer, member) = (app.create_member().await, app.create_member().await);
-    let visible = create_mutual_follower(&app, &member).await;
-    app.insert_block(&viewer, &create_mutual_follower(&app, &member).await)
+    let visible = app.create_mutual_follower(&member).await;
+    app.insert_block(&viewer, &app.create_mutual_follower(&member).await)
         .await;
-    app.suspend_user(&create_mutual_follower(&app, &member).await)
+    app.suspend_user(&app.create_mutual_follower(&member).await)
         .await;
 
     for list_name in ["followers", "following"] {

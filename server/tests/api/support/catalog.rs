@@ -14,6 +14,13 @@ pub struct TestCatalog {
 }
 
 impl TestApp {
+    pub async fn create_mutual_follower(&self, user: &TestUser) -> TestUser {
+        let follower = self.create_member().await;
+        follower.follow_target("user", user.id).await;
+        user.follow_target("user", follower.id).await;
+        follower
+    }
+
     pub async fn create_catalog(&self) -> TestCatalog {
         let brand_id = self.create_brand("Hanul Athletic").await;
         let manager = self.create_brand_manager(brand_id).await;
