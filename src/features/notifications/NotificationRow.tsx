@@ -5,15 +5,14 @@ import { View } from 'react-native';
 
 import type { Notification } from '@/api/generated/types.gen';
 import { Avatar } from '@/components/ui/Avatar';
+import { IconTile } from '@/components/ui/IconTile';
 import { Photo } from '@/components/ui/Photo';
 import { Pressable } from '@/components/ui/Pressable';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
-import { IconTile } from '@/features/push/IconTile';
+import { KIND_ICONS } from '@/features/notifications/kindIcons';
 import { createStyles } from '@/theme/createStyles';
-import { radii, sizes, spacing } from '@/theme/tokens';
-
-import { KIND_ICONS } from './kindIcons';
+import { AVATAR_RADIUS_RATIO, radii, sizes, spacing } from '@/theme/tokens';
 
 const THUMBNAIL_SIZE = { width: 44, height: 54 };
 
@@ -28,7 +27,8 @@ function SenderPicture({ notification }: { notification: Notification }): ReactE
   if (logo) return <Avatar photo={logo} name="" />;
   if (actor) return <Avatar photo={actor.avatar} name={actor.nickname} />;
   // A later server version can add kinds.
-  return <IconTile icon={KIND_ICONS[kind] ?? Bell} variant="primary" />;
+  const radius = sizes.touchTarget * AVATAR_RADIUS_RATIO;
+  return <IconTile icon={KIND_ICONS[kind] ?? Bell} tone="onAccent" radius={radius} />;
 }
 
 export function NotificationRow({

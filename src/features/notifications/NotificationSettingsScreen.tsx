@@ -10,12 +10,11 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenScroll } from '@/components/ui/ScreenScroll';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { KIND_ICONS } from '@/features/notifications/kindIcons';
+import { usePreferenceMutation, usePreferencesQuery } from '@/features/notifications/queries';
 import { usePushPermission } from '@/features/push/usePushPermission';
 import { useIsOnline } from '@/query/online';
 import { useServices } from '@/services/ServicesContext';
-
-import { KIND_ICONS } from './kindIcons';
-import { usePreferenceMutation, usePreferencesQuery } from './queries';
 
 const GROUPS = [
   { name: 'collabs', kinds: ['new_collab', 'release'] },

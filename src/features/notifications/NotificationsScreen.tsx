@@ -12,15 +12,14 @@ import { Screen } from '@/components/ui/Screen';
 import { StateView } from '@/components/ui/StateView';
 import { Text } from '@/components/ui/Text';
 import { TextLink } from '@/components/ui/TextLink';
+import { NotificationRow, NotificationRowSkeleton } from '@/features/notifications/NotificationRow';
+import { useNotificationList } from '@/features/notifications/queries';
 import { useMarkReadMutation, useUnreadNotificationCount } from '@/features/push/queries';
 import { useOpenNotification } from '@/features/push/useOpenNotification';
 import { useFormat } from '@/i18n/useFormat';
 import { countKoreaDays, formatTime } from '@/lib/dates';
 import { useIsOnline } from '@/query/online';
 import { spacing } from '@/theme/tokens';
-
-import { NotificationRow, NotificationRowSkeleton } from './NotificationRow';
-import { useNotificationList } from './queries';
 
 function MarkAllReadLink(): ReactElement {
   const { t } = useTranslation('notifications');

@@ -4,8 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/IconButton';
-
-import { useUnreadNotificationCount } from './queries';
+import { useUnreadNotificationCount } from '@/features/push/queries';
 
 export function NotificationBell(): ReactElement {
   const { t } = useTranslation('notifications');

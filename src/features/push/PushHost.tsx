@@ -5,16 +5,15 @@ import { AppState } from 'react-native';
 
 import type { NotificationReference } from '@/api/generated/types.gen';
 import { useSignOutListener } from '@/features/auth/SessionProvider';
+import { PushPermissionSheet } from '@/features/push/PushPermissionSheet';
+import { refreshNotifications, useUnreadNotificationCount } from '@/features/push/queries';
+import { getTargetPath, useOpenNotification } from '@/features/push/useOpenNotification';
+import { usePushPermission } from '@/features/push/usePushPermission';
+import { useReminderSync } from '@/features/push/useReminderSync';
 import { useLanguage } from '@/i18n/i18n';
 import { useSocketConnect, useSocketEvent } from '@/realtime/hooks';
 import type { DeviceToken } from '@/services/pushGateway';
 import { useServices } from '@/services/ServicesContext';
-
-import { PushPermissionSheet } from './PushPermissionSheet';
-import { refreshNotifications, useUnreadNotificationCount } from './queries';
-import { getTargetPath, useOpenNotification } from './useOpenNotification';
-import { usePushPermission } from './usePushPermission';
-import { useReminderSync } from './useReminderSync';
 
 /** Registers the device while alerts are permitted, and unregisters it at sign-out. */
 function useTokenRegistration(): void {

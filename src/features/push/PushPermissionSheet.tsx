@@ -7,15 +7,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { StateIllustration } from '@/components/ui/StateIllustration';
 import { Text } from '@/components/ui/Text';
+import { usePushPermission } from '@/features/push/usePushPermission';
+import { pushPromptChannel } from '@/features/push/usePushPrompt';
 import { spacing } from '@/theme/tokens';
-
-import { IconTile } from './IconTile';
-import { usePushPermission } from './usePushPermission';
-import { pushPromptChannel } from './usePushPrompt';
 
 const TOPICS = [
   { name: 'collabs', icon: Sparkles },
@@ -67,7 +66,7 @@ export function PushPermissionSheet(): ReactElement {
           <ListRow
             key={name}
             isCompact
-            leading={<IconTile icon={icon} variant="tonal" />}
+            leading={<IconTile icon={icon} />}
             title={t(`prompt.${name}.title`)}
             subtitle={t(`prompt.${name}.subtitle`)}
           />

@@ -1,6 +1,5 @@
 import type { Collab, EventDetail } from '@/api/generated/types.gen';
-
-import type { DeviceReminder } from './deviceReminders';
+import type { DeviceReminder } from '@/features/push/deviceReminders';
 
 export function buildReleaseReminder(collab: Collab): DeviceReminder {
   return {

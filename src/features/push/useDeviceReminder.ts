@@ -1,10 +1,13 @@
 import { useEffect } from 'react';
 
+import {
+  applyReminder,
+  logReminderFailure,
+  type DeviceReminder,
+} from '@/features/push/deviceReminders';
+import { usePushPermission } from '@/features/push/usePushPermission';
 import { useIsOnline } from '@/query/online';
 import { useServices } from '@/services/ServicesContext';
-
-import { applyReminder, logReminderFailure, type DeviceReminder } from './deviceReminders';
-import { usePushPermission } from './usePushPermission';
 
 /**
  * Keeps an alert scheduled on the device while `isEnabled`, so that it fires when the app is

@@ -2,9 +2,8 @@ import { router, usePathname } from 'expo-router';
 
 import type { NotificationReference, TargetType } from '@/api/generated/types.gen';
 import { dismissOverlays } from '@/components/ui/overlayDismissal';
-
-import { isReminderId } from './deviceReminders';
-import { useMarkReadMutation } from './queries';
+import { isReminderId } from '@/features/push/deviceReminders';
+import { useMarkReadMutation } from '@/features/push/queries';
 
 const TARGET_ROUTES: Record<TargetType, string> = {
   user: '/users/[id]',

@@ -3,10 +3,6 @@ import { useEffect } from 'react';
 import { toApiError } from '@/api/errors';
 import { getCollab, getEvent } from '@/api/generated/sdk.gen';
 import { useServerConfigQuery } from '@/api/serverConfig';
-import { useSocketEvent } from '@/realtime/hooks';
-import type { PushGateway } from '@/services/pushGateway';
-import { useServices } from '@/services/ServicesContext';
-
 import {
   applyReminder,
   cancelReminder,
@@ -15,12 +11,15 @@ import {
   logReminderFailure,
   type DeviceReminder,
   type ReminderKey,
-} from './deviceReminders';
+} from '@/features/push/deviceReminders';
 import {
   buildOpeningReminder,
   buildReleaseReminder,
   buildResultReminder,
-} from './reminderBuilders';
+} from '@/features/push/reminderBuilders';
+import { useSocketEvent } from '@/realtime/hooks';
+import type { PushGateway } from '@/services/pushGateway';
+import { useServices } from '@/services/ServicesContext';
 
 async function fetchReminder({ kind, targetId }: ReminderKey): Promise<DeviceReminder> {
   const path = { id: targetId };

@@ -3,13 +3,13 @@ import Link from 'lucide-react-native/icons/link';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { toApiError } from '@/api/errors';
 import { Button } from '@/components/ui/Button';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { goBack } from '@/components/ui/goBack';
-import { Icon } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { TextLink } from '@/components/ui/TextLink';
@@ -19,7 +19,6 @@ import { ResendButton } from '@/features/auth/components/ResendButton';
 import { usePendingCode, type CodeRecipient, type PendingCode } from '@/features/auth/pendingCode';
 import { useRequestCodeMutation, useVerifyCodeMutation } from '@/features/auth/queries';
 import { useIsOnline } from '@/query/online';
-import { createStyles } from '@/theme/createStyles';
 import { radii, spacing } from '@/theme/tokens';
 
 export function VerifyCodeScreen(): ReactElement {
@@ -29,7 +28,6 @@ export function VerifyCodeScreen(): ReactElement {
 
 function CodeForm({ email, link, resendAt }: PendingCode): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
-  const styles = useStyles();
   const isOnline = useIsOnline();
   const verifyCode = useVerifyCodeMutation();
   const requestCode = useRequestCodeMutation();
@@ -94,12 +92,15 @@ function CodeForm({ email, link, resendAt }: PendingCode): ReactElement {
 
 function Instructions({ email, link }: CodeRecipient): ReactElement {
   const { t } = useTranslation('auth');
-  const styles = useStyles();
   return (
     <View style={styles.instructions}>
-      <View style={styles.iconTile}>
-        <Icon icon={MailOpen} size={26} tone="accent" />
-      </View>
+      <IconTile
+        icon={MailOpen}
+        size={50}
+        iconSize={26}
+        radius={radii.card}
+        style={styles.iconTile}
+      />
       <Text role="heading" variant="title">
         {t('verify.title')}
       </Text>
@@ -127,18 +128,12 @@ function Instructions({ email, link }: CodeRecipient): ReactElement {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   instructions: { gap: spacing.sm },
-  iconTile: {
-    alignSelf: 'flex-start',
-    marginBottom: spacing.sm,
-    padding: spacing.md,
-    borderRadius: radii.card,
-    backgroundColor: colors.accentMuted,
-  },
+  iconTile: { marginBottom: spacing.sm },
   emailRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   email: { flexShrink: 1, minWidth: 0 },
   // The touch target overlaps the adjacent lines instead of spreading them.
   changeLink: { marginVertical: -spacing.md },
   resend: { alignItems: 'flex-start', gap: spacing.xs },
-}));
+});

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Entry, EventDetail } from '@/api/generated/types.gen';
+import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { ClaimDetails } from '@/features/events/claim/ClaimDetails';
 import { WinnersSection } from '@/features/events/result/WinnersSection';
 import { DrawCheckCard } from '@/features/events/verification/DrawCheckCard';
-import { IconTile } from '@/features/push/IconTile';
 import { spacing } from '@/theme/tokens';
 
 /** The member's outcome, the draw check and the winners of an announced event. */
@@ -34,7 +34,7 @@ function WaitlistNotice({ event, entry }: { event: EventDetail; entry: Entry }):
   return (
     <ListRow
       isCompact
-      leading={<IconTile icon={ListOrdered} variant="tonal" />}
+      leading={<IconTile icon={ListOrdered} />}
       title={t('result.rankTitle', { rank: entry.rank, total: event.entryCount })}
       subtitle={t(hasUnfulfilledPrizes ? 'result.waitlist' : 'result.allDelivered')}
     />

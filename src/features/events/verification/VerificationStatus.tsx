@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import type { VerificationSummary } from '@/features/events/verification/useVerificationSummary';
-import { useTheme } from '@/theme/ThemeProvider';
 import { radii, spacing } from '@/theme/tokens';
 
 interface VerificationStatusProps extends VerificationSummary {
@@ -20,12 +19,16 @@ export function VerificationStatus({
   message,
   percent,
 }: VerificationStatusProps): ReactElement {
-  const { colors } = useTheme();
   return (
     <View style={styles.status}>
-      <View style={[styles.iconTile, { backgroundColor: colors[`${tone}Muted`] }]}>
-        <Icon icon={icon} tone={tone} size={36} />
-      </View>
+      <IconTile
+        icon={icon}
+        tone={tone}
+        size={72}
+        iconSize={36}
+        radius={radii.hero}
+        style={styles.iconTile}
+      />
       <Text role="heading" aria-live="polite" variant="title" align="center">
         {title}
       </Text>
@@ -41,6 +44,6 @@ export function VerificationStatus({
 
 const styles = StyleSheet.create({
   status: { alignItems: 'center', gap: spacing.sm, paddingTop: spacing.sm },
-  iconTile: { marginBottom: spacing.sm, padding: 18, borderRadius: radii.hero },
+  iconTile: { marginBottom: spacing.sm },
   progress: { alignSelf: 'stretch', marginTop: spacing.sm },
 });

@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { ManagedPicksSection } from '@/api/generated/types.gen';
-import { Icon } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -14,8 +13,6 @@ import { useSectionActiveMutation } from '@/features/studio/picks/queries';
 import { SECTION_ICONS } from '@/features/studio/picks/sectionKinds';
 import { useLanguage } from '@/i18n/i18n';
 import { useIsOnline } from '@/query/online';
-import { createStyles } from '@/theme/createStyles';
-import { radii, spacing } from '@/theme/tokens';
 
 interface SectionCardProps {
   section: ManagedPicksSection;
@@ -52,20 +49,7 @@ export function SectionCard({ section, moveButtons }: SectionCardProps): ReactEl
 }
 
 function SectionImage({ section }: { section: ManagedPicksSection }): ReactElement {
-  const styles = useStyles();
   const [firstItem] = section.items;
   if (firstItem) return <Thumbnail photo={firstItem.targetImage} size={48} />;
-  return (
-    <View style={styles.iconTile}>
-      <Icon icon={SECTION_ICONS[section.kind]} size={24} tone="accent" />
-    </View>
-  );
+  return <IconTile icon={SECTION_ICONS[section.kind]} size={48} iconSize={24} />;
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  iconTile: {
-    padding: spacing.md,
-    borderRadius: radii.thumbnail,
-    backgroundColor: colors.accentMuted,
-  },
-}));

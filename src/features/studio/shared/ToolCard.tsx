@@ -1,12 +1,10 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Icon, type IconComponent } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
-import { createStyles } from '@/theme/createStyles';
-import { radii } from '@/theme/tokens';
 
 interface ToolCardProps {
   icon: IconComponent;
@@ -17,24 +15,15 @@ interface ToolCardProps {
 
 /** The link to one area on Studio's first screen. */
 export function ToolCard({ icon, title, subtitle, onPress }: ToolCardProps): ReactElement {
-  const styles = useStyles();
   return (
     <Card onPress={onPress}>
       <ListRow
         title={title}
         subtitle={subtitle}
-        leading={
-          <View style={styles.tile}>
-            <Icon icon={icon} size={24} tone="accent" />
-          </View>
-        }
+        leading={<IconTile icon={icon} size={52} iconSize={24} />}
         trailing={<Icon icon={ChevronRight} size={18} tone="secondary" />}
         isCompact
       />
     </Card>
   );
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  tile: { padding: 14, borderRadius: radii.thumbnail, backgroundColor: colors.accentMuted },
-}));

@@ -1,17 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { AuditEntry } from '@/api/generated/types.gen';
-import { Icon } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { ACTION_ICONS, isPenalty } from '@/features/studio/moderation/actions';
 import { openCase } from '@/features/studio/moderation/openCase';
 import { useFormat } from '@/i18n/useFormat';
 import { joinDetails } from '@/lib/text';
-import { createStyles } from '@/theme/createStyles';
-import { radii, spacing } from '@/theme/tokens';
+import { spacing } from '@/theme/tokens';
 
 interface AuditRowProps {
   entry: AuditEntry;
@@ -20,7 +19,6 @@ interface AuditRowProps {
 
 export function AuditRow({ entry, opensCase }: AuditRowProps): ReactElement {
   const { t } = useTranslation('moderator');
-  const styles = useStyles();
   const { formatDateTime } = useFormat();
   const { action, reason, owner, moderator } = entry;
   const isAutomatic = reason === null;
@@ -33,9 +31,7 @@ export function AuditRow({ entry, opensCase }: AuditRowProps): ReactElement {
       onPress={() => openCase(entry.targetId)}
       style={styles.row}
     >
-      <View style={[styles.tile, isHighlighted && styles.penaltyTile]}>
-        <Icon icon={ACTION_ICONS[action]} size={20} tone={isHighlighted ? 'danger' : 'secondary'} />
-      </View>
+      <IconTile icon={ACTION_ICONS[action]} tone={isHighlighted ? 'danger' : 'secondary'} />
       <View style={styles.body}>
         <Text variant="bodyStrong">
           {isAutomatic ? t('statuses.auto_hidden') : t(`actions.${action}.done`)}
@@ -56,18 +52,12 @@ export function AuditRow({ entry, opensCase }: AuditRowProps): ReactElement {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'flex-start',
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
-  tile: {
-    padding: spacing.md,
-    borderRadius: radii.thumbnail,
-    backgroundColor: colors.surfaceMuted,
-  },
-  penaltyTile: { backgroundColor: colors.dangerMuted },
   body: { flex: 1, gap: spacing.xxs },
-}));
+});

@@ -8,10 +8,11 @@ import Star from 'lucide-react-native/icons/star';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { CaseSummary, ReportTargetType } from '@/api/generated/types.gen';
-import { Icon, type IconComponent } from '@/components/ui/Icon';
+import type { IconComponent } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { Thumbnail } from '@/components/ui/Thumbnail';
@@ -19,8 +20,7 @@ import { CaseBadges } from '@/features/studio/moderation/CaseBadges';
 import { openCase } from '@/features/studio/moderation/openCase';
 import { useFormat } from '@/i18n/useFormat';
 import { joinDetails } from '@/lib/text';
-import { createStyles } from '@/theme/createStyles';
-import { radii, spacing } from '@/theme/tokens';
+import { spacing } from '@/theme/tokens';
 
 export const CASE_IMAGE_SIZE = 68;
 
@@ -37,7 +37,6 @@ const TARGET_ICONS: Record<ReportTargetType, IconComponent> = {
 
 export function CaseRow({ summary }: { summary: CaseSummary }): ReactElement {
   const { t } = useTranslation('moderator');
-  const styles = useStyles();
   const { formatRelativeTime } = useFormat();
   const { targetType, content, owner, openedAt } = summary;
   const typeName = t(`types.${targetType}`);
@@ -48,9 +47,12 @@ export function CaseRow({ summary }: { summary: CaseSummary }): ReactElement {
       {cover ? (
         <Thumbnail photo={cover} size={CASE_IMAGE_SIZE} />
       ) : (
-        <View style={styles.tile}>
-          <Icon icon={TARGET_ICONS[targetType]} size={26} tone="secondary" />
-        </View>
+        <IconTile
+          icon={TARGET_ICONS[targetType]}
+          tone="secondary"
+          size={CASE_IMAGE_SIZE}
+          iconSize={26}
+        />
       )}
       <View style={styles.body}>
         <View>
@@ -71,15 +73,7 @@ export function CaseRow({ summary }: { summary: CaseSummary }): ReactElement {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
-  tile: {
-    width: CASE_IMAGE_SIZE,
-    height: CASE_IMAGE_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.thumbnail,
-    backgroundColor: colors.surfaceMuted,
-  },
   body: { flex: 1, gap: spacing.xs },
-}));
+});
