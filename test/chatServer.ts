@@ -1,6 +1,6 @@
 import type { Message, NewMessage, Thread } from '@/api/generated/types.gen';
 
-import { findById } from './api/handlers/catalog';
+import { findById } from './api/findById';
 import { chatState } from './api/handlers/chat';
 import { buildMessage } from './builders/chat';
 import { buildImage } from './builders/image';

@@ -36,6 +36,12 @@ export async function pressButton(name: string | RegExp) {
   await advanceTime(durations.sheet);
 }
 
+/** Waits for the field `label`, enters `text`, and lets its validation finish. */
+export async function typeText(label: string | RegExp, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await advanceTime(0);
+}
+
 /** Starts the whole app on the in-memory API, under fake timers. */
 export async function renderApp({
   url = '/',

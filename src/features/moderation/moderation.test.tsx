@@ -7,7 +7,7 @@ import { buildAccount } from '@test/builders/account';
 import { buildCase, buildRestriction } from '@test/builders/moderation';
 import { buildPost } from '@test/builders/post';
 import { buildTrade } from '@test/builders/trade';
-import { advanceTime, pressButton, renderApp } from '@test/renderApp';
+import { pressButton, renderApp, typeText } from '@test/renderApp';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { ModerationCase, Post } from '@/api/generated/types.gen';
@@ -20,11 +20,6 @@ async function openPost(overrides: Partial<Post> = {}) {
   postState.posts.push(post);
   await renderApp({ user, url: `/posts/${post.id}` });
   return post;
-}
-
-async function typeText(label: RegExp, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-  await advanceTime(0);
 }
 
 describe('reporting', () => {

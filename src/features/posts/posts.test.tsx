@@ -5,7 +5,7 @@ import { buildAccount } from '@test/builders/account';
 import { buildCollab } from '@test/builders/catalog';
 import { buildImage } from '@test/builders/image';
 import { buildComment, buildPost } from '@test/builders/post';
-import { advanceTime, pressButton, renderApp } from '@test/renderApp';
+import { advanceTime, pressButton, renderApp, typeText } from '@test/renderApp';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Post } from '@/api/generated/types.gen';
@@ -17,10 +17,6 @@ function renderPost(overrides: Partial<Post> = {}) {
   const post = buildPost(overrides);
   postState.posts = [post];
   return renderApp({ url: `/posts/${post.id}`, user });
-}
-
-async function typeText(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
 async function doubleTapPhoto() {

@@ -1,4 +1,5 @@
-import { catalogState, findById } from '@test/api/handlers/catalog';
+import { findById } from '@test/api/findById';
+import { catalogState } from '@test/api/handlers/catalog';
 import { sessionState } from '@test/api/handlers/session';
 import { addManagedBrand } from '@test/api/handlers/studio';
 import { paginate } from '@test/api/paginate';

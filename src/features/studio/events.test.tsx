@@ -1,4 +1,5 @@
-import { catalogState, findById } from '@test/api/handlers/catalog';
+import { findById } from '@test/api/findById';
+import { catalogState } from '@test/api/handlers/catalog';
 import { eventState } from '@test/api/handlers/events';
 import { addManagedBrand } from '@test/api/handlers/studio';
 import { paginate } from '@test/api/paginate';
@@ -7,7 +8,7 @@ import { buildCollab } from '@test/builders/catalog';
 import { buildEvent, buildManagedClaim, type TestEvent } from '@test/builders/event';
 import { buildId } from '@test/builders/id';
 import { buildImage } from '@test/builders/image';
-import { advanceTime, pressButton, renderApp } from '@test/renderApp';
+import { advanceTime, pressButton, renderApp, typeText } from '@test/renderApp';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { FulfillmentMethod, ManagedClaim } from '@/api/generated/types.gen';
@@ -24,11 +25,6 @@ async function openOwnEvent(overrides: Partial<TestEvent>, subpath = '') {
   eventState.events.push(event);
   const app = await renderApp({ user, url: `/studio/events/${event.id}${subpath}` });
   return { app, event };
-}
-
-async function typeText(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-  await advanceTime(0);
 }
 
 describe('the event form', () => {

@@ -1,6 +1,7 @@
 import { sneakersCategory, type TestBrand, type TestCollab } from '../../builders/catalog';
+import { findById } from '../findById';
 import { paginate } from '../paginate';
-import { HttpError, type Handlers } from '../server';
+import type { Handlers } from '../server';
 import { defineState } from '../state';
 
 export const catalogState = defineState(() => ({
@@ -8,12 +9,6 @@ export const catalogState = defineState(() => ({
   brands: [] as TestBrand[],
   collabs: [] as TestCollab[],
 }));
-
-export function findById<Item extends { id: string }>(items: Item[], id: string) {
-  const item = items.find((candidate) => candidate.id === id);
-  if (!item) throw new HttpError(404, 'not_found', 'No longer available');
-  return item;
-}
 
 export const handlers: Handlers = {
   listCategories: () => paginate(catalogState.categories),

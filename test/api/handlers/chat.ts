@@ -1,10 +1,10 @@
 import type { Message, Thread } from '@/api/generated/types.gen';
 
 import { buildThread } from '../../builders/chat';
+import { findById } from '../findById';
 import { paginate } from '../paginate';
 import type { Handlers } from '../server';
 import { defineState } from '../state';
-import { findById } from './catalog';
 import { marketState } from './market';
 import { sessionState } from './session';
 

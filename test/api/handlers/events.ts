@@ -1,9 +1,9 @@
 import type { EntryWithEvent, EventDetail } from '@/api/generated/types.gen';
 
+import { findById } from '../findById';
 import { paginate } from '../paginate';
 import type { Handlers } from '../server';
 import { defineState } from '../state';
-import { findById } from './catalog';
 
 export const eventState = defineState(() => ({
   events: [] as EventDetail[],

@@ -6,10 +6,10 @@ import type {
 } from '@/api/generated/types.gen';
 
 import { buildListing, buildListingAlert } from '../../builders/listing';
+import { findById } from '../findById';
 import { paginate } from '../paginate';
 import type { Handlers } from '../server';
 import { defineState } from '../state';
-import { findById } from './catalog';
 
 export const marketState = defineState(() => ({
   listings: [] as Listing[],

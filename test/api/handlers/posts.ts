@@ -1,10 +1,10 @@
 import type { Comment, Post } from '@/api/generated/types.gen';
 
 import { buildComment, buildPost } from '../../builders/post';
+import { findById } from '../findById';
 import { paginate } from '../paginate';
 import type { Handlers } from '../server';
 import { defineState } from '../state';
-import { findById } from './catalog';
 
 export const postState = defineState(() => ({ posts: [] as Post[], comments: [] as Comment[] }));
 

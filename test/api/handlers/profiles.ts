@@ -1,10 +1,10 @@
 import type { Profile } from '@/api/generated/types.gen';
 
 import { buildProfile } from '../../builders/profile';
+import { findById } from '../findById';
 import { paginate } from '../paginate';
 import type { Handlers } from '../server';
 import { defineState } from '../state';
-import { findById } from './catalog';
 import { sessionState } from './session';
 
 export const profileState = defineState(() => ({ profiles: [] as Profile[] }));

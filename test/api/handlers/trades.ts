@@ -6,10 +6,10 @@ import {
   buildReviewReply,
   buildTrustProfile,
 } from '../../builders/trade';
+import { findById } from '../findById';
 import { paginate } from '../paginate';
 import type { Handlers } from '../server';
 import { defineState } from '../state';
-import { findById } from './catalog';
 
 export const tradeState = defineState(() => ({
   trades: [] as Trade[],

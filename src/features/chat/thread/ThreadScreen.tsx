@@ -1,13 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import type { Message, Thread } from '@/api/generated/types.gen';
+import type { Thread } from '@/api/generated/types.gen';
 import { QueryScreen, QueryView } from '@/components/QueryView';
-import { showActionMenu } from '@/components/ui/ActionMenu';
 import { ComposerScreen } from '@/components/ui/ComposerScreen';
-import { IconButton } from '@/components/ui/IconButton';
+import { MenuButton } from '@/components/ui/MenuButton';
 import { useThreadLabels } from '@/features/chat/labels';
 import { useThreadQuery } from '@/features/chat/queries';
 import { MessageList } from '@/features/chat/thread/MessageList';
@@ -35,6 +32,7 @@ function ThreadContent({ thread }: { thread: Thread }): ReactElement {
   const { partnerName } = useThreadLabels(thread);
   const messages = useMessages(thread.id);
   const outbox = useOutbox(thread.id, messages);
+  const menuActions = useThreadMenu(thread, messages.items);
   useCatchUp(thread, messages);
   useReadPosition(thread, messages.contiguousSequence);
   const isEmpty = messages.items.length === 0 && outbox.items.length === 0;
@@ -42,7 +40,7 @@ function ThreadContent({ thread }: { thread: Thread }): ReactElement {
   return (
     <ComposerScreen
       title={partnerName}
-      actions={<MenuButton thread={thread} messages={messages.items} />}
+      actions={<MenuButton actions={menuActions} />}
       footer={<ThreadFooter thread={thread} onSend={outbox.sendMessage} />}
     >
       <ThreadHeader thread={thread} />
@@ -56,23 +54,5 @@ function ThreadContent({ thread }: { thread: Thread }): ReactElement {
         }
       </QueryView>
     </ComposerScreen>
-  );
-}
-
-interface MenuButtonProps {
-  thread: Thread;
-  messages: Message[];
-}
-
-function MenuButton({ thread, messages }: MenuButtonProps): ReactElement | null {
-  const { t } = useTranslation();
-  const actions = useThreadMenu(thread, messages);
-  if (actions.length === 0) return null;
-  return (
-    <IconButton
-      icon={Ellipsis}
-      label={t('actions.more')}
-      onPress={() => showActionMenu({ actions })}
-    />
   );
 }

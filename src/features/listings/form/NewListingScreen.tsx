@@ -1,12 +1,11 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { CollabSummary, Listing } from '@/api/generated/types.gen';
-import { QueryScreen } from '@/components/QueryView';
 import { playHaptic } from '@/components/ui/haptics';
 import { showToast } from '@/components/ui/Toast';
-import { useCollabQuery } from '@/features/collabs/queries';
+import { CollabParamScreen } from '@/features/collabs/CollabParamScreen';
 import { ListingForm } from '@/features/listings/form/ListingForm';
 import { buildNewValues } from '@/features/listings/form/listingSchema';
 import { useCreateListingMutation } from '@/features/market/queries';
@@ -14,17 +13,11 @@ import { useStoredValue } from '@/query/useStoredValue';
 
 /** `?collabId=` starts the form with that collab. */
 export function NewListingScreen(): ReactElement {
-  const { collabId } = useLocalSearchParams<{ collabId?: string }>();
-  return collabId ? <NewCollabListing collabId={collabId} /> : <NewListingForm collab={null} />;
-}
-
-function NewCollabListing({ collabId }: { collabId: string }): ReactElement {
   const { t } = useTranslation('market');
-  const query = useCollabQuery(collabId);
   return (
-    <QueryScreen query={query} title={t('form.newTitle')}>
+    <CollabParamScreen title={t('form.newTitle')}>
       {(collab) => <NewListingForm collab={collab} />}
-    </QueryScreen>
+    </CollabParamScreen>
   );
 }
 

@@ -1,32 +1,25 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { CollabSummary, Post } from '@/api/generated/types.gen';
-import { QueryScreen } from '@/components/QueryView';
 import { playHaptic } from '@/components/ui/haptics';
 import { showToast } from '@/components/ui/Toast';
-import { useCollabQuery } from '@/features/collabs/queries';
+import { CollabParamScreen } from '@/features/collabs/CollabParamScreen';
 import { PostForm } from '@/features/posts/form/PostForm';
 import { useCreatePostMutation } from '@/features/posts/queries';
 
 /** `?collabId=` starts the form with that collab tagged. */
 export function NewPostScreen(): ReactElement {
-  const { collabId } = useLocalSearchParams<{ collabId?: string }>();
-  return collabId ? <NewCollabPost collabId={collabId} /> : <NewPostForm />;
-}
-
-function NewCollabPost({ collabId }: { collabId: string }): ReactElement {
   const { t } = useTranslation('posts');
-  const query = useCollabQuery(collabId);
   return (
-    <QueryScreen query={query} title={t('form.newTitle')}>
+    <CollabParamScreen title={t('form.newTitle')}>
       {(collab) => <NewPostForm collab={collab} />}
-    </QueryScreen>
+    </CollabParamScreen>
   );
 }
 
-function NewPostForm({ collab }: { collab?: CollabSummary }): ReactElement {
+function NewPostForm({ collab }: { collab: CollabSummary | null }): ReactElement {
   const { t } = useTranslation('posts');
   const creation = useCreatePostMutation();
 
