@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { FormChips } from '@/components/form/FormChips';
 import { FormDateTimeField } from '@/components/form/FormDateTimeField';
@@ -15,12 +15,12 @@ import { usePhotoUploader } from '@/components/photos/uploads';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { useWriteMutation } from '@/query/useWriteMutation';
 
-const schema = z.object({
+const schema = v.object({
   title: schemas.createTextSchema({ maxLength: 10 }),
   priceKrw: schemas.allowBlank(schemas.createPriceSchema({ minimum: 1000, maximum: 1_000_000 })),
   condition: schemas.createChoiceSchema<'new' | 'worn'>(),
   releaseAt: schemas.allowBlank(schemas.createDateTimeSchema()),
-  isLimited: z.boolean(),
+  isLimited: v.boolean(),
   photoUrls: schemas.createPhotosSchema({ maxItems: 10 }),
   logoUrl: schemas.optionalPhotoSchema,
 });

@@ -14,7 +14,6 @@ import { useServices } from '@/services/ServicesContext';
 import { spacing } from '@/theme/tokens';
 
 interface DateTimeProps extends Omit<FieldProps, 'error'> {
-  minimumDate?: Date;
   disabled?: boolean;
 }
 
@@ -26,7 +25,6 @@ function getNextFullHour(): string {
 export function FormDateTimeField<Values extends FieldValues, Output>({
   control,
   name,
-  minimumDate,
   ...fieldProps
 }: FieldBinding<Values, Output, string> & DateTimeProps): ReactElement {
   const { t } = useTranslation('forms');
@@ -58,7 +56,6 @@ export function FormDateTimeField<Values extends FieldValues, Output>({
         <DateTimePicker
           label={fieldProps.label}
           value={new Date(field.value)}
-          minimumDate={minimumDate}
           onChange={(date) => field.onChange(date.toISOString())}
           onClose={() => setIsExpanded(false)}
         />

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { FormTextField } from '@/components/form/FormTextField';
 import { createTextSchema } from '@/components/form/schemas';
@@ -52,7 +52,7 @@ interface PromptFormProps {
 
 function PromptForm({ prompt, onDirtyChange, onSuccess }: PromptFormProps): ReactElement {
   const form = useAppForm({
-    schema: z.object({ text: createTextSchema(prompt.textLimits) }),
+    schema: v.object({ text: createTextSchema(prompt.textLimits) }),
     defaultValues: { text: prompt.initialText ?? '' },
     warnsBeforeDiscard: false,
     onSubmit: ({ text }) => prompt.onSubmit(text),

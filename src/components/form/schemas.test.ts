@@ -1,12 +1,12 @@
-import type { z } from 'zod';
+import * as v from 'valibot';
 
 import { allowBlank, createPriceSchema, createTextSchema } from '@/components/form/schemas';
 
 const commentSchema = createTextSchema({ minLength: 1, maxLength: 500 });
 const priceSchema = createPriceSchema({ minimum: 1000, maximum: 100_000_000, multipleOf: 100 });
 
-function getFirstMessage(schema: z.ZodType, input: string) {
-  return schema.safeParse(input).error?.issues[0]?.message;
+function getFirstMessage(schema: v.GenericSchema, input: string) {
+  return v.safeParse(schema, input).issues?.[0].message;
 }
 
 test('a text limit counts grapheme clusters', () => {
@@ -15,7 +15,7 @@ test('a text limit counts grapheme clusters', () => {
 });
 
 test('text is trimmed and normalized to NFC', () => {
-  expect(commentSchema.parse(' \u1102\u1161\u110B\u1175\u110F\u1175 ')).toBe('나이키');
+  expect(v.parse(commentSchema, ' \u1102\u1161\u110B\u1175\u110F\u1175 ')).toBe('나이키');
 });
 
 test('blank text does not fill a required field', () => {
@@ -23,7 +23,7 @@ test('blank text does not fill a required field', () => {
 });
 
 test.each(['128,000', '₩128,000', '128000원'])('the price %s is 128000', (input) => {
-  expect(priceSchema.parse(input)).toBe(128000);
+  expect(v.parse(priceSchema, input)).toBe(128000);
 });
 
 test.each(['500', '100000100', '', 'free'])('the price "%s" gets the range message', (input) => {
@@ -35,5 +35,5 @@ test('a price between steps gets the step message', () => {
 });
 
 test('a blank optional field is null', () => {
-  expect(allowBlank(priceSchema).parse(' ')).toBeNull();
+  expect(v.parse(allowBlank(priceSchema), ' ')).toBeNull();
 });

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { FormPhoto } from '@/components/photos/formPhoto';
 import type { forms } from '@/i18n/en/forms';
@@ -22,86 +22,105 @@ interface ArrayLimits {
   maxItems: number;
 }
 
-/** Zod parameters that translate the message at validation time, in the current language. */
+/** Returns a function, so that the message is in the language that is current at validation. */
 function describeError(
   name: keyof typeof forms.errors,
   { min = 0, max = 0, step = 1 } = {},
-): { error: () => string } {
-  return { error: () => i18n.t(`errors.${name}`, { ns: 'forms', min, max, step }) };
+): () => string {
+  return () => i18n.t(`errors.${name}`, { ns: 'forms', min, max, step });
+}
+
+/** A field that the user cannot type into, such as a picked record. It accepts every value. */
+export function createUncheckedSchema<Value>(): v.GenericSchema<Value> {
+  return v.custom<Value>(() => true);
 }
 
 /** Text measured as the server measures it. The output is trimmed and in NFC. */
 export function createTextSchema({
   minLength = 0,
   maxLength,
-}: TextLimits): z.ZodType<string, string> {
-  return z
-    .string()
-    .overwrite(normalizeText)
-    .refine((text) => minLength === 0 || text !== '', describeError('required'))
-    .refine(
+}: TextLimits): v.GenericSchema<string> {
+  return v.pipe(
+    v.string(),
+    v.transform(normalizeText),
+    v.check((text) => minLength === 0 || text !== '', describeError('required')),
+    v.check(
       (text) => countCharacters(text) >= minLength,
       describeError('tooShort', { min: minLength }),
-    )
-    .refine(
+    ),
+    v.check(
       (text) => countCharacters(text) <= maxLength,
       describeError('tooLong', { max: maxLength }),
-    );
+    ),
+  );
 }
 
 function createRangeSchema(
   { minimum, maximum, multipleOf = 1 }: NumberLimits,
   errorName: 'priceRange' | 'numberRange',
-): z.ZodType<number, string> {
+): v.GenericSchema<string, number> {
   const rangeError = describeError(errorName, { min: minimum, max: maximum });
-  const valueSchema = z
-    .number(rangeError)
-    .min(minimum, rangeError)
-    .max(maximum, rangeError)
-    .multipleOf(multipleOf, describeError('priceStep', { step: multipleOf }));
-  return z.string().transform(parsePrice).pipe(valueSchema);
+  return v.pipe(
+    v.string(),
+    v.transform(parsePrice),
+    v.number(rangeError),
+    v.minValue(minimum, rangeError),
+    v.maxValue(maximum, rangeError),
+    v.multipleOf(multipleOf, describeError('priceStep', { step: multipleOf })),
+  );
 }
 
 /** Parses a typed price such as `₩128,000` or `128000원`. */
-export function createPriceSchema(limits: NumberLimits): z.ZodType<number, string> {
+export function createPriceSchema(limits: NumberLimits): v.GenericSchema<string, number> {
   return createRangeSchema(limits, 'priceRange');
 }
 
-export function createIntegerSchema(limits: NumberLimits): z.ZodType<number, string> {
+export function createIntegerSchema(limits: NumberLimits): v.GenericSchema<string, number> {
   return createRangeSchema(limits, 'numberRange');
 }
 
 /** Makes a field optional: blank input becomes null, and `schema` checks any other input. */
 export function allowBlank<Output>(
-  schema: z.ZodType<Output, string>,
-): z.ZodType<Output | null, string> {
-  return z
-    .string()
-    .transform((text) => (text.trim() === '' ? null : text))
-    .pipe(schema.nullable());
+  schema: v.GenericSchema<string, Output>,
+): v.GenericSchema<string, Output | null> {
+  return v.pipe(
+    v.string(),
+    v.transform((text) => (text.trim() === '' ? null : text)),
+    v.nullable(schema),
+  );
 }
 
 /** A required choice. The field holds an empty string until the user chooses. */
-export function createChoiceSchema<Choice extends string = string>(): z.ZodType<
-  Choice,
-  Choice | ''
+export function createChoiceSchema<Choice extends string = string>(): v.GenericSchema<
+  Choice | '',
+  Choice
 > {
-  return z.custom<Choice>((choice) => choice !== '', describeError('selectionRequired'));
+  return v.custom<Choice>((choice) => choice !== '', describeError('selectionRequired'));
 }
 
 /** A required RFC 3339 time. The field holds an empty string until the user chooses. */
-export function createDateTimeSchema(): z.ZodType<string, string> {
-  return z.string().min(1, describeError('dateTimeRequired'));
+export function createDateTimeSchema(): v.GenericSchema<string> {
+  return v.pipe(v.string(), v.nonEmpty(describeError('dateTimeRequired')));
 }
 
 export function createPhotosSchema({
   minItems = 0,
   maxItems,
-}: ArrayLimits): z.ZodType<FormPhoto[], FormPhoto[]> {
-  return z
-    .array(z.custom<FormPhoto>())
-    .min(minItems, describeError('photoRequired'))
-    .max(maxItems, describeError('tooManyPhotos', { max: maxItems }));
+}: ArrayLimits): v.GenericSchema<FormPhoto[]> {
+  return v.pipe(
+    v.array(createUncheckedSchema<FormPhoto>()),
+    v.minLength(minItems, describeError('photoRequired')),
+    v.maxLength(maxItems, describeError('tooManyPhotos', { max: maxItems })),
+  );
 }
 
-export const optionalPhotoSchema = z.custom<FormPhoto | null>();
+export const optionalPhotoSchema = createUncheckedSchema<FormPhoto | null>();
+
+/** The output of `schema`, or undefined when `input` is invalid. */
+export function parseIfValid<Output>(
+  schema: v.GenericSchema<unknown, Output>,
+  input: unknown,
+): Output | undefined {
+  const result = v.safeParse(schema, input);
+  return result.success ? result.output : undefined;
+}

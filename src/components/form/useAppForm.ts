@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useEffectEvent, useState } from 'react';
 import {
   useForm,
@@ -8,15 +7,16 @@ import {
   type FieldValues,
   type UseFormReturn,
 } from 'react-hook-form';
-import type { z } from 'zod';
+import type * as v from 'valibot';
 
 import { toApiError, type ApiError } from '@/api/errors';
+import { createResolver } from '@/components/form/createResolver';
 import { useDiscardWarning } from '@/components/form/useDiscardWarning';
 import { useFormDraft } from '@/components/form/useFormDraft';
 import { showToast } from '@/components/ui/Toast';
 
 export interface AppFormOptions<Input, Output, Result> {
-  schema: z.ZodType<Output, Input>;
+  schema: v.GenericSchema<Input, Output>;
   defaultValues: NoInfer<Input>;
   /** Saves the input on the device under this name until it is submitted or discarded. */
   draftName?: string;
@@ -64,7 +64,7 @@ export function useAppForm<Input extends FieldValues, Output, Result>({
   onError = showErrorToast,
 }: AppFormOptions<Input, Output, Result>): AppForm<Input, Output> {
   const form = useForm<Input, unknown, Output>({
-    resolver: zodResolver(schema),
+    resolver: createResolver(schema),
     defaultValues: defaultValues as DefaultValues<Input>,
   });
   const { isDirty, isSubmitting } = useFormState({ control: form.control });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { limits } from '@/api/generated/limits.gen';
 import type { Report, ReportReason, ReportTargetType } from '@/api/generated/types.gen';
@@ -35,7 +35,7 @@ const REASONS: Record<ReportTarget['targetType'], ReportReason[]> = {
   reply: ['abuse', 'spam', 'other'],
 };
 
-const schema = z.object({
+const schema = v.object({
   reason: createChoiceSchema<ReportReason>(),
   details: createTextSchema(limits.NewReport.details),
 });

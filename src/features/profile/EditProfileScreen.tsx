@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { limits } from '@/api/generated/limits.gen';
 import { FormImage } from '@/components/form/FormImage';
@@ -16,7 +16,7 @@ import { NicknameField } from '@/features/auth/components/NicknameField';
 import { useCurrentUser } from '@/features/auth/SessionProvider';
 import { useUpdateProfileMutation } from '@/features/profile/queries';
 
-const schema = z.object({
+const schema = v.object({
   avatarUrl: optionalPhotoSchema,
   nickname: createTextSchema(limits.AccountUpdate.nickname),
   bio: createTextSchema(limits.AccountUpdate.bio),

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { limits } from '@/api/generated/limits.gen';
 import type { Trade } from '@/api/generated/types.gen';
@@ -25,8 +25,8 @@ import { StarsInput } from '@/features/reviews/Stars';
 import { joinDetails } from '@/lib/text';
 import { spacing } from '@/theme/tokens';
 
-const reviewSchema = z.object({
-  rating: z.number(),
+const reviewSchema = v.object({
+  rating: v.number(),
   comment: createTextSchema(limits.NewReview.comment),
 });
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { limits } from '@/api/generated/limits.gen';
 import type { Listing, Thread } from '@/api/generated/types.gen';
@@ -19,7 +19,7 @@ import { useCompleteTradeMutation } from '@/features/trades/queries';
 import { useFormat } from '@/i18n/useFormat';
 import { joinDetails } from '@/lib/text';
 
-const completionSchema = z.object({ priceKrw: createPriceSchema(limits.TradeCompletion.priceKrw) });
+const completionSchema = v.object({ priceKrw: createPriceSchema(limits.TradeCompletion.priceKrw) });
 
 interface CompleteTradeSheetProps {
   /** The buyer's thread. Null closes the sheet. */

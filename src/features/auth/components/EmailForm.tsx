@@ -3,7 +3,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { limits } from '@/api/generated/limits.gen';
 import { FormTextField } from '@/components/form/FormTextField';
@@ -13,7 +13,7 @@ import { Button } from '@/components/ui/Button';
 import { useRequestCodeMutation } from '@/features/auth/queries';
 import { useIsOnline } from '@/query/online';
 
-const schema = z.object({ email: createTextSchema(limits.CodeRequest.email) });
+const schema = v.object({ email: createTextSchema(limits.CodeRequest.email) });
 
 export function EmailForm(): ReactElement {
   const { t } = useTranslation('auth');

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { limits } from '@/api/generated/limits.gen';
 import { FormImage } from '@/components/form/FormImage';
@@ -20,12 +20,13 @@ import { useSession } from '@/features/auth/SessionProvider';
 import { i18n } from '@/i18n/i18n';
 import { spacing } from '@/theme/tokens';
 
-const schema = z.object({
+const schema = v.object({
   avatarUrl: optionalPhotoSchema,
   nickname: createTextSchema(limits.Registration.nickname),
-  consents: z
-    .array(z.enum(REQUIRED_CONSENTS))
-    .length(REQUIRED_CONSENTS.length, { error: () => i18n.t('consent.required', { ns: 'auth' }) }),
+  consents: v.pipe(
+    v.array(v.picklist(REQUIRED_CONSENTS)),
+    v.length(REQUIRED_CONSENTS.length, () => i18n.t('consent.required', { ns: 'auth' })),
+  ),
 });
 
 export function RegistrationScreen(): ReactElement {

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { limits } from '@/api/generated/limits.gen';
 import type { DeliveryDetails } from '@/api/generated/types.gen';
@@ -29,15 +29,19 @@ import { spacing } from '@/theme/tokens';
 const fieldLimits = limits.ClaimRequest;
 
 /** The server validates and normalizes the formats of `phone` and `postalCode`. */
-const deliverySchema = z.object({
+const deliverySchema = v.object({
   recipientName: createTextSchema(fieldLimits.recipientName),
   phone: createTextSchema(fieldLimits.phone),
   address: createTextSchema(fieldLimits.address),
   addressDetail: createTextSchema(fieldLimits.addressDetail),
   postalCode: createTextSchema(fieldLimits.postalCode),
-  consentAccepted: z.boolean().refine((isAccepted) => isAccepted, {
-    error: () => i18n.t('claim.consentRequired', { ns: 'events' }),
-  }),
+  consentAccepted: v.pipe(
+    v.boolean(),
+    v.check(
+      (isAccepted) => isAccepted,
+      () => i18n.t('claim.consentRequired', { ns: 'events' }),
+    ),
+  ),
 });
 
 function getDeliveryValues(

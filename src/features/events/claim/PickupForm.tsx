@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { useAppForm } from '@/components/form/useAppForm';
@@ -19,7 +19,7 @@ export function PickupForm({ event, claim }: ClaimProps): ReactElement {
   const { t } = useTranslation('events');
   const { mutateAsync: submitClaim } = useClaimPrizeMutation(event.id);
   const form = useAppForm({
-    schema: z.object({}),
+    schema: v.object({}),
     defaultValues: {},
     onSubmit: () => submitClaim({}),
     onSuccess: () => router.dismissTo(`/events/${event.id}`),

@@ -1,5 +1,5 @@
 import type { UseFormReturn } from 'react-hook-form';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { limits } from '@/api/generated/limits.gen';
 import type { CollabSummary, Listing, ListingCondition } from '@/api/generated/types.gen';
@@ -8,12 +8,13 @@ import {
   createPhotosSchema,
   createPriceSchema,
   createTextSchema,
+  createUncheckedSchema,
 } from '@/components/form/schemas';
 
-export const listingSchema = z.object({
+export const listingSchema = v.object({
   photoUrls: createPhotosSchema(limits.NewListing.photoUrls),
-  collab: z.custom<CollabSummary | null>(),
-  claimId: z.string().nullable(),
+  collab: createUncheckedSchema<CollabSummary | null>(),
+  claimId: v.nullable(v.string()),
   title: createTextSchema(limits.NewListing.title),
   categoryId: createChoiceSchema(),
   size: createChoiceSchema(),
@@ -23,10 +24,10 @@ export const listingSchema = z.object({
   area: createTextSchema(limits.NewListing.area),
 });
 
-export type ListingValues = z.input<typeof listingSchema>;
+export type ListingValues = v.InferInput<typeof listingSchema>;
 
 export interface ListingFieldProps {
-  form: UseFormReturn<ListingValues, unknown, z.output<typeof listingSchema>>;
+  form: UseFormReturn<ListingValues, unknown, v.InferOutput<typeof listingSchema>>;
 }
 
 export function buildNewValues(collab: CollabSummary | null, area: string): ListingValues {

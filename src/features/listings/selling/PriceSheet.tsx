@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { limits } from '@/api/generated/limits.gen';
 import type { ListingCard } from '@/api/generated/types.gen';
@@ -19,7 +19,7 @@ import { useUpdateListingMutation } from '@/features/market/queries';
 const PRICE_LIMITS = limits.ListingChanges.priceKrw;
 const DISCOUNT_PERCENTS = [5, 10, 15, 20];
 
-const priceSchema = z.object({ priceKrw: createPriceSchema(PRICE_LIMITS) });
+const priceSchema = v.object({ priceKrw: createPriceSchema(PRICE_LIMITS) });
 
 /** Rounds down to a valid price. */
 function applyDiscount(priceKrw: number, percent: number): number {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { limits } from '@/api/generated/limits.gen';
 import type { CollabSummary, ListingAlert } from '@/api/generated/types.gen';
@@ -17,8 +17,8 @@ import { useCreateAlertMutation, useUpdateAlertMutation } from '@/features/marke
 import { useListingLabels } from '@/features/market/labels';
 import { usePushPrompt } from '@/features/push/usePushPrompt';
 
-const alertSchema = z.object({
-  size: allowBlank(z.string()),
+const alertSchema = v.object({
+  size: allowBlank(v.string()),
   maxPriceKrw: allowBlank(createPriceSchema(limits.NewListingAlert.maxPriceKrw)),
 });
 

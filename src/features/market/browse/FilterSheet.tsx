@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { parseIfValid } from '@/components/form/schemas';
 import { useSheetForm } from '@/components/form/useSheetForm';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
@@ -77,7 +78,7 @@ interface ApplyButtonProps extends Pick<FilterSheetProps, 'keyword'> {
 
 function ApplyButton({ control, keyword, onPress }: ApplyButtonProps): ReactElement {
   const { t } = useTranslation('market');
-  const { data: filters } = filterSchema.safeParse(useWatch({ control }));
+  const filters = parseIfValid(filterSchema, useWatch({ control }));
   const { data: result } = useListingCountQuery(filters && buildFilterQuery(filters, keyword));
   const label =
     filters && result

@@ -1,12 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { limits } from '@/api/generated/limits.gen';
 import type { CollabSummary, NewPost, Post } from '@/api/generated/types.gen';
 import { FormPhotos } from '@/components/form/FormPhotos';
 import { FormTextField } from '@/components/form/FormTextField';
-import { createPhotosSchema, createTextSchema } from '@/components/form/schemas';
+import {
+  createPhotosSchema,
+  createTextSchema,
+  createUncheckedSchema,
+} from '@/components/form/schemas';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { useAppForm } from '@/components/form/useAppForm';
 import { usePhotoUploader } from '@/components/photos/uploads';
@@ -14,16 +18,21 @@ import { FormScreen } from '@/components/ui/FormScreen';
 import { TaggedCollabsField } from '@/features/posts/form/TaggedCollabsField';
 
 /** The fields have the request's names, so that the server's field errors appear beside them. */
-const postSchema = z.object({
+const postSchema = v.object({
   photoUrls: createPhotosSchema(limits.NewPost.photoUrls),
   caption: createTextSchema(limits.NewPost.caption),
-  taggedCollabIds: z.array(z.custom<CollabSummary>().transform((collab) => collab.id)),
+  taggedCollabIds: v.array(
+    v.pipe(
+      createUncheckedSchema<CollabSummary>(),
+      v.transform((collab) => collab.id),
+    ),
+  ),
 });
 
 interface PostFormProps {
   title: string;
   submitLabel: string;
-  defaultValues: z.input<typeof postSchema>;
+  defaultValues: v.InferInput<typeof postSchema>;
   draftName: string;
   onSubmit: (body: NewPost) => Promise<Post>;
   onSuccess: (post: Post) => void;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { limits } from '@/api/generated/limits.gen';
 import type { Brand, BrandKind, NewBrand } from '@/api/generated/types.gen';
@@ -22,7 +22,7 @@ import { createListSchema, formatList } from '@/features/studio/shared/schemas';
 
 const KINDS: BrandKind[] = ['brand', 'creator'];
 
-const brandSchema = z.object({
+const brandSchema = v.object({
   logoUrl: optionalPhotoSchema,
   coverUrl: optionalPhotoSchema,
   name: createTextSchema(limits.NewBrand.name),

@@ -1,7 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { limits } from '@/api/generated/limits.gen';
 import type { Category, NewCategory } from '@/api/generated/types.gen';
@@ -18,7 +18,7 @@ import { FormListField } from '@/features/studio/shared/FormListField';
 import { createListSchema, formatList } from '@/features/studio/shared/schemas';
 import { useIsOnline } from '@/query/online';
 
-const categorySchema = z.object({
+const categorySchema = v.object({
   name: createTextSchema(limits.NewCategory.name),
   nameKo: createTextSchema(limits.NewCategory.nameKo),
   sizes: createListSchema(limits.NewCategory.sizes),

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { Category } from '@/api/generated/types.gen';
 import { SubmitButton } from '@/components/form/SubmitButton';
@@ -18,7 +18,7 @@ import { MoveButtons } from '@/features/studio/shared/MoveButtons';
 import { useLanguage } from '@/i18n/i18n';
 import { moveItem } from '@/lib/moveItem';
 
-const orderSchema = z.object({ orderedIds: z.array(z.string()) });
+const orderSchema = v.object({ orderedIds: v.array(v.string()) });
 
 function getIds(categories: Category[]): string[] {
   return categories.map((category) => category.id);

@@ -4,7 +4,7 @@ import TicketCheck from 'lucide-react-native/icons/ticket-check';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { ManagedClaim } from '@/api/generated/types.gen';
 import { FormTextField } from '@/components/form/FormTextField';
@@ -34,11 +34,12 @@ function formatCode(text: string): string {
   return extractDigits(text).replace(/(\d{4})(?=\d)/g, '$1-');
 }
 
-const redemptionSchema = z.object({
-  code: z
-    .string()
-    .overwrite(extractDigits)
-    .length(CODE_LENGTH, { error: () => i18n.t('claims.redeem.invalid', { ns: 'studio' }) }),
+const redemptionSchema = v.object({
+  code: v.pipe(
+    v.string(),
+    v.transform(extractDigits),
+    v.length(CODE_LENGTH, () => i18n.t('claims.redeem.invalid', { ns: 'studio' })),
+  ),
 });
 
 export function RedeemScreen(): ReactElement {

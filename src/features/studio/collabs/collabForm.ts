@@ -1,5 +1,5 @@
 import type { Control } from 'react-hook-form';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { limits } from '@/api/generated/limits.gen';
 import type { BrandSummary, Collab } from '@/api/generated/types.gen';
@@ -10,31 +10,37 @@ import {
   createPhotosSchema,
   createPriceSchema,
   createTextSchema,
+  createUncheckedSchema,
 } from '@/components/form/schemas';
 import { createUrlSchema } from '@/features/studio/shared/schemas';
 import { i18n } from '@/i18n/i18n';
 
 const fieldLimits = limits.NewCollab;
 
-export const collabSchema = z.object({
+export const collabSchema = v.object({
   imageUrls: createPhotosSchema(fieldLimits.imageUrls),
   title: createTextSchema(fieldLimits.title),
-  partnerIds: z
-    .array(z.custom<BrandSummary>())
-    .min(fieldLimits.partnerIds.minItems, {
-      error: () => i18n.t('collabs.form.partnerRequired', { ns: 'studio' }),
-    })
-    .transform((partners) => partners.map((partner) => partner.id)),
+  partnerIds: v.pipe(
+    v.array(createUncheckedSchema<BrandSummary>()),
+    v.minLength(fieldLimits.partnerIds.minItems, () =>
+      i18n.t('collabs.form.partnerRequired', { ns: 'studio' }),
+    ),
+    v.transform((partners) => partners.map((partner) => partner.id)),
+  ),
   categoryId: createChoiceSchema(),
   releaseAt: createDateTimeSchema(),
   priceKrw: allowBlank(createPriceSchema(fieldLimits.priceKrw)),
-  isLimited: z.boolean(),
+  isLimited: v.boolean(),
   description: createTextSchema(fieldLimits.description),
   shopUrl: allowBlank(createUrlSchema(fieldLimits.shopUrl)),
 });
 
-export type CollabFormValues = z.input<typeof collabSchema>;
-export type CollabFormControl = Control<CollabFormValues, unknown, z.output<typeof collabSchema>>;
+export type CollabFormValues = v.InferInput<typeof collabSchema>;
+export type CollabFormControl = Control<
+  CollabFormValues,
+  unknown,
+  v.InferOutput<typeof collabSchema>
+>;
 
 export function getNewCollabValues(ownBrand: BrandSummary): CollabFormValues {
   return {

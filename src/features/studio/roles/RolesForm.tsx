@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { BrandSummary, Role, UserWithRoles } from '@/api/generated/types.gen';
+import { createUncheckedSchema } from '@/components/form/schemas';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { useAppForm } from '@/components/form/useAppForm';
 import { Avatar } from '@/components/ui/Avatar';
@@ -17,15 +18,26 @@ import { i18n } from '@/i18n/i18n';
 
 const ROLES: Role[] = ['brand_manager', 'editor', 'moderator', 'admin'];
 
-const rolesSchema = z
-  .object({ roles: z.array(z.enum(ROLES)), brandId: z.custom<BrandSummary | null>() })
-  .refine(({ roles, brandId }) => brandId !== null || !roles.includes('brand_manager'), {
-    path: ['brandId'],
-    error: () => i18n.t('roles.brandRequired', { ns: 'studio' }),
-  })
-  .transform(({ roles, brandId: brand }) => ({ roles, brandId: brand?.id ?? null }));
+const rolesSchema = v.pipe(
+  v.object({
+    roles: v.array(v.picklist(ROLES)),
+    brandId: createUncheckedSchema<BrandSummary | null>(),
+  }),
+  v.forward(
+    v.check(
+      ({ roles, brandId }) => brandId !== null || !roles.includes('brand_manager'),
+      () => i18n.t('roles.brandRequired', { ns: 'studio' }),
+    ),
+    ['brandId'],
+  ),
+  v.transform(({ roles, brandId: brand }) => ({ roles, brandId: brand?.id ?? null })),
+);
 
-type RolesControl = Control<z.input<typeof rolesSchema>, unknown, z.output<typeof rolesSchema>>;
+type RolesControl = Control<
+  v.InferInput<typeof rolesSchema>,
+  unknown,
+  v.InferOutput<typeof rolesSchema>
+>;
 
 interface RolesFormProps {
   user: UserWithRoles;

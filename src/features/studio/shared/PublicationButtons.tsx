@@ -1,7 +1,7 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { FormDateTimeField } from '@/components/form/FormDateTimeField';
 import { createDateTimeSchema } from '@/components/form/schemas';
@@ -65,7 +65,7 @@ export function PublicationButtons({
   );
 }
 
-const scheduleSchema = z.object({ publishAt: createDateTimeSchema() });
+const scheduleSchema = v.object({ publishAt: createDateTimeSchema() });
 
 interface ScheduleFormProps {
   schedule: ScheduleOptions;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { createTextSchema } from '@/components/form/schemas';
 import { i18n } from '@/i18n/i18n';
@@ -22,21 +22,22 @@ export function createListSchema({
 }: {
   maxItems: number;
   items: TextLimits;
-}): z.ZodType<string[], string> {
-  return z
-    .string()
-    .transform(parseList)
-    .refine((items) => items.length <= maxItems, {
-      error: () => i18n.t('list.tooMany', { ns: 'studio', max: maxItems }),
-    })
-    .refine((items) => items.every((item) => countCharacters(item) <= maxLength), {
-      error: () => i18n.t('list.itemTooLong', { ns: 'studio', max: maxLength }),
-    });
+}): v.GenericSchema<string, string[]> {
+  return v.pipe(
+    v.string(),
+    v.transform(parseList),
+    v.maxLength(maxItems, () => i18n.t('list.tooMany', { ns: 'studio', max: maxItems })),
+    v.everyItem(
+      (item) => countCharacters(item) <= maxLength,
+      () => i18n.t('list.itemTooLong', { ns: 'studio', max: maxLength }),
+    ),
+  );
 }
 
 /** Adds `https://` to a link typed without a scheme. The server validates the URL. */
-export function createUrlSchema(textLimits: TextLimits): z.ZodType<string, string> {
-  return createTextSchema(textLimits).transform((url) =>
-    /^\w+:\/\//.test(url) ? url : `https://${url}`,
+export function createUrlSchema(textLimits: TextLimits): v.GenericSchema<string> {
+  return v.pipe(
+    createTextSchema(textLimits),
+    v.transform((url) => (/^\w+:\/\//.test(url) ? url : `https://${url}`)),
   );
 }

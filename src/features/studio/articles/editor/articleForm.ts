@@ -1,5 +1,5 @@
 import type { Control, UseFormReturn } from 'react-hook-form';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { limits } from '@/api/generated/limits.gen';
 import type {
@@ -8,55 +8,59 @@ import type {
   NewArticle,
   NewArticleBlock,
 } from '@/api/generated/types.gen';
-import { createTextSchema, optionalPhotoSchema } from '@/components/form/schemas';
+import {
+  createTextSchema,
+  createUncheckedSchema,
+  optionalPhotoSchema,
+} from '@/components/form/schemas';
 import type { FormPhoto } from '@/components/photos/formPhoto';
 
 const blockLimits = limits.NewArticleBlock;
 
 /** A block can be blank in the form. `buildArticleBody` omits it. */
-function createBlockTextSchema({ maxLength }: { maxLength: number }): z.ZodType<string, string> {
+function createBlockTextSchema({ maxLength }: { maxLength: number }): v.GenericSchema<string> {
   return createTextSchema({ maxLength });
 }
 
 /** `collab` is null while the collab `collabId` is unpublished, or `collabId` is empty. */
-const collabReferenceSchema = z.object({
-  collabId: z.string(),
-  collab: z.custom<CollabSummary | null>(),
+const collabReferenceSchema = v.object({
+  collabId: v.string(),
+  collab: createUncheckedSchema<CollabSummary | null>(),
 });
 
-const blockSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('heading'), text: createBlockTextSchema(blockLimits.heading.text) }),
-  z.object({
-    type: z.literal('paragraph'),
+const blockSchema = v.variant('type', [
+  v.object({ type: v.literal('heading'), text: createBlockTextSchema(blockLimits.heading.text) }),
+  v.object({
+    type: v.literal('paragraph'),
     text: createBlockTextSchema(blockLimits.paragraph.text),
   }),
-  z.object({ type: z.literal('tip'), text: createBlockTextSchema(blockLimits.tip.text) }),
-  z.object({
-    type: z.literal('quote'),
+  v.object({ type: v.literal('tip'), text: createBlockTextSchema(blockLimits.tip.text) }),
+  v.object({
+    type: v.literal('quote'),
     text: createBlockTextSchema(blockLimits.quote.text),
     attribution: createBlockTextSchema(blockLimits.quote.attribution),
   }),
-  z.object({
-    type: z.literal('image'),
+  v.object({
+    type: v.literal('image'),
     image: optionalPhotoSchema,
     caption: createBlockTextSchema(blockLimits.image.caption),
   }),
-  collabReferenceSchema.extend({ type: z.literal('collab') }),
+  v.object({ type: v.literal('collab'), ...collabReferenceSchema.entries }),
 ]);
 
-export const articleSchema = z.object({
+export const articleSchema = v.object({
   /** The saved article that the other fields were edited from. A stored draft includes it. */
-  base: z.custom<Article | null>(),
+  base: createUncheckedSchema<Article | null>(),
   cover: optionalPhotoSchema,
   title: createTextSchema(limits.NewArticle.title),
   subtitle: createTextSchema(limits.NewArticle.subtitle),
-  blocks: z.array(blockSchema),
-  linkedCollabs: z.array(collabReferenceSchema),
+  blocks: v.array(blockSchema),
+  linkedCollabs: v.array(collabReferenceSchema),
 });
 
-export type CollabReference = z.input<typeof collabReferenceSchema>;
-export type BlockValues = z.input<typeof blockSchema>;
-export type ArticleValues = z.input<typeof articleSchema>;
+export type CollabReference = v.InferInput<typeof collabReferenceSchema>;
+export type BlockValues = v.InferInput<typeof blockSchema>;
+export type ArticleValues = v.InferInput<typeof articleSchema>;
 export type ArticleForm = UseFormReturn<ArticleValues>;
 export type ArticleControl = Control<ArticleValues>;
 

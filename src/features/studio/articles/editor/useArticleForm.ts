@@ -1,9 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useEffectEvent } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
+import * as v from 'valibot';
 
 import { createArticle, updateArticle } from '@/api/generated/sdk.gen';
 import type { Article } from '@/api/generated/types.gen';
+import { createResolver } from '@/components/form/createResolver';
 import { useDiscardWarning } from '@/components/form/useDiscardWarning';
 import { useFormDraft } from '@/components/form/useFormDraft';
 import { usePhotoUploader } from '@/components/photos/uploads';
@@ -35,7 +36,7 @@ export interface ArticleFormState {
 /** The form of `article`, or of a new one. Input that the server lacks is stored on the device. */
 export function useArticleForm(article: Article | null): ArticleFormState {
   const form = useForm<ArticleValues>({
-    resolver: zodResolver(articleSchema),
+    resolver: createResolver(articleSchema),
     defaultValues: buildArticleValues(article),
     mode: 'onChange',
   });
@@ -53,7 +54,7 @@ export function useArticleForm(article: Article | null): ArticleFormState {
   }, [storage, wasCreated]);
   useDiscardWarning(isDirty, () => form.reset());
   useAutosave(form, hasAutosave && isOnline && !isVersionConflict(saveMutation.error), () => {
-    if (isDirty && articleSchema.safeParse(form.getValues()).success) saveMutation.mutate();
+    if (isDirty && v.is(articleSchema, form.getValues())) saveMutation.mutate();
   });
 
   return { form, saveMutation, hasAutosave };

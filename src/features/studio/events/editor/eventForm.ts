@@ -2,7 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { roundToNearestHours } from 'date-fns/roundToNearestHours';
 import { set } from 'date-fns/set';
 import type { Control, UseFormReturn } from 'react-hook-form';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { limits } from '@/api/generated/limits.gen';
 import type { Collab, EventDetail, FulfillmentMethod, PrizeKind } from '@/api/generated/types.gen';
@@ -14,6 +14,7 @@ import {
   createIntegerSchema,
   createPriceSchema,
   createTextSchema,
+  createUncheckedSchema,
   optionalPhotoSchema,
 } from '@/components/form/schemas';
 import type { FormPhoto } from '@/components/photos/formPhoto';
@@ -65,8 +66,8 @@ export function getPrizeFields({
   };
 }
 
-const requestSchema = z.object({
-  collabId: z.string().nullable(),
+const requestSchema = v.object({
+  collabId: v.nullable(v.string()),
   title: createTextSchema(fieldLimits.title),
   coverUrl: optionalPhotoSchema,
   rules: createTextSchema(fieldLimits.rules),
@@ -75,21 +76,22 @@ const requestSchema = z.object({
   announceAt: createDateTimeSchema(),
   winnerCount: createIntegerSchema(fieldLimits.winnerCount),
   prizeKind: createChoiceSchema<PrizeKind>(),
-  priceKrw: createPriceSchema(fieldLimits.priceKrw).nullable(),
+  priceKrw: v.nullable(createPriceSchema(fieldLimits.priceKrw)),
   sizes: createListSchema(fieldLimits.sizes),
   fulfillmentMethod: createChoiceSchema<FulfillmentMethod>(),
-  checkoutUrl: createUrlSchema(fieldLimits.checkoutUrl).nullable(),
-  pickupLocation: createTextSchema(fieldLimits.pickupLocation).nullable(),
-  pickupHours: createTextSchema(fieldLimits.pickupHours).nullable(),
+  checkoutUrl: v.nullable(createUrlSchema(fieldLimits.checkoutUrl)),
+  pickupLocation: v.nullable(createTextSchema(fieldLimits.pickupLocation)),
+  pickupHours: v.nullable(createTextSchema(fieldLimits.pickupHours)),
   claimPeriodHours: createIntegerSchema(fieldLimits.claimPeriodHours),
-  fulfillmentPeriodDays: createIntegerSchema(fieldLimits.fulfillmentPeriodDays).nullable(),
-  minAccountAgeDays: allowBlank(createIntegerSchema(fieldLimits.minAccountAgeDays)).transform(
-    (dayCount) => dayCount ?? 0,
+  fulfillmentPeriodDays: v.nullable(createIntegerSchema(fieldLimits.fulfillmentPeriodDays)),
+  minAccountAgeDays: v.pipe(
+    allowBlank(createIntegerSchema(fieldLimits.minAccountAgeDays)),
+    v.transform((dayCount) => dayCount ?? 0),
   ),
 });
 
 /** A hidden field keeps its text in the form, but is neither validated nor sent. */
-function clearHiddenFields(values: EventFormValues): z.input<typeof requestSchema> {
+function clearHiddenFields(values: EventFormValues): v.InferInput<typeof requestSchema> {
   const { hasPrice, hasCheckout, hasPickup, hasDeadline } = getPrizeFields(values);
   return {
     ...values,
@@ -101,14 +103,15 @@ function clearHiddenFields(values: EventFormValues): z.input<typeof requestSchem
   };
 }
 
-export const eventSchema = z
-  .custom<EventFormValues>()
-  .transform(clearHiddenFields)
-  .pipe(requestSchema);
+export const eventSchema = v.pipe(
+  createUncheckedSchema<EventFormValues>(),
+  v.transform(clearHiddenFields),
+  requestSchema,
+);
 
-export type EventForm = UseFormReturn<EventFormValues, unknown, z.output<typeof eventSchema>>;
+export type EventForm = UseFormReturn<EventFormValues, unknown, v.InferOutput<typeof eventSchema>>;
 
-export type EventFormControl = Control<EventFormValues, unknown, z.output<typeof eventSchema>>;
+export type EventFormControl = Control<EventFormValues, unknown, v.InferOutput<typeof eventSchema>>;
 
 /** Opens at the next full hour, closes at 23:59 Korea time, and announces at 11:00 the day after. */
 function getDefaultSchedule(): Schedule {

@@ -13,6 +13,7 @@ import { useServerTime } from '@/api/serverClock';
 import { FormDateTimeField } from '@/components/form/FormDateTimeField';
 import { FormImage } from '@/components/form/FormImage';
 import { FormTextField } from '@/components/form/FormTextField';
+import { parseIfValid } from '@/components/form/schemas';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -63,7 +64,7 @@ function useItemSummary(kind: PicksSectionKind, { target, discountPct }: ItemVal
   const { formatWon } = useFormat();
   if (kind === 'banner') return t('opens', { title: target.title });
   if (!target.priceKrw) return t('noPrice');
-  const discount = discountSchema.safeParse(discountPct).data;
+  const discount = parseIfValid(discountSchema, discountPct);
   if (!discount) return formatWon(target.priceKrw);
   return t('discountSummary', {
     discount,

@@ -1,5 +1,5 @@
 import type { Control } from 'react-hook-form';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { limits } from '@/api/generated/limits.gen';
 import type {
@@ -14,6 +14,7 @@ import {
   createDateTimeSchema,
   createIntegerSchema,
   createTextSchema,
+  createUncheckedSchema,
   optionalPhotoSchema,
 } from '@/components/form/schemas';
 import type { FormPhoto } from '@/components/photos/formPhoto';
@@ -29,16 +30,17 @@ interface ItemTarget {
 }
 
 /** The server refuses a blank discount in a discount section. */
-export const discountSchema = z
-  .string()
-  .transform((text) => text.replace('%', ''))
-  .pipe(allowBlank(createIntegerSchema(limits.NewPicksItem.discountPct)));
+export const discountSchema = v.pipe(
+  v.string(),
+  v.transform((text) => text.replace('%', '')),
+  allowBlank(createIntegerSchema(limits.NewPicksItem.discountPct)),
+);
 
-const itemSchema = z.object({
-  target: z.custom<ItemTarget>(),
-  collabId: z.string().nullable(),
-  eventId: z.string().nullable(),
-  articleId: z.string().nullable(),
+const itemSchema = v.object({
+  target: createUncheckedSchema<ItemTarget>(),
+  collabId: v.nullable(v.string()),
+  eventId: v.nullable(v.string()),
+  articleId: v.nullable(v.string()),
   image: optionalPhotoSchema,
   title: createTextSchema(limits.NewPicksItem.title),
   subtitle: createTextSchema(limits.NewPicksItem.subtitle),
@@ -47,20 +49,20 @@ const itemSchema = z.object({
   endsAt: allowBlank(createDateTimeSchema()),
 });
 
-export const sectionSchema = z.object({
+export const sectionSchema = v.object({
   /** The saved section that the other fields were edited from. */
-  base: z.custom<ManagedPicksSection | null>(),
-  kind: z.custom<PicksSectionKind>(),
+  base: createUncheckedSchema<ManagedPicksSection | null>(),
+  kind: createUncheckedSchema<PicksSectionKind>(),
   title: createTextSchema(limits.NewPicksSection.title),
   titleKo: allowBlank(createTextSchema(limits.NewPicksSection.titleKo)),
-  categoryId: allowBlank(z.string()),
-  active: z.boolean(),
-  items: z.array(itemSchema),
+  categoryId: allowBlank(v.string()),
+  active: v.boolean(),
+  items: v.array(itemSchema),
 });
 
-export type ItemValues = z.input<typeof itemSchema>;
-export type SectionValues = z.input<typeof sectionSchema>;
-export type SectionControl = Control<SectionValues, unknown, z.output<typeof sectionSchema>>;
+export type ItemValues = v.InferInput<typeof itemSchema>;
+export type SectionValues = v.InferInput<typeof sectionSchema>;
+export type SectionControl = Control<SectionValues, unknown, v.InferOutput<typeof sectionSchema>>;
 export type TargetSelection = Pick<ItemValues, 'target'> &
   ({ collabId: string } | { eventId: string } | { articleId: string });
 
@@ -127,7 +129,7 @@ export function buildSectionValues(section: ManagedPicksSection): SectionValues 
 }
 
 export async function buildItemBody(
-  item: z.output<typeof itemSchema>,
+  item: v.InferOutput<typeof itemSchema>,
   uploadPhoto: (photo: FormPhoto) => Promise<string>,
 ): Promise<NewPicksItem> {
   const { collabId, eventId, articleId, title, subtitle, discountPct, startsAt, endsAt } = item;
