@@ -35,8 +35,19 @@ function subscribeToTicks(intervalMs: number, listener: () => void): () => void 
   };
 }
 
+const secondListeners = new Set<() => void>();
+let stopSecondTicks: (() => void) | undefined;
+
+/** All listeners share one timer, so a list of countdowns renders once a second. */
 function subscribeToSeconds(listener: () => void): () => void {
-  return subscribeToTicks(1000, listener);
+  if (secondListeners.size === 0) {
+    stopSecondTicks = subscribeToTicks(1000, () => secondListeners.forEach((notify) => notify()));
+  }
+  secondListeners.add(listener);
+  return () => {
+    secondListeners.delete(listener);
+    if (secondListeners.size === 0) stopSecondTicks?.();
+  };
 }
 
 /** `getServerTime()`, updated at each multiple of `intervalMs` and after each sync. */

@@ -1,8 +1,5 @@
 import { tz, tzOffset } from '@date-fns/tz';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
-import { format } from 'date-fns/format';
-import { isSameMonth } from 'date-fns/isSameMonth';
-import { isSameYear } from 'date-fns/isSameYear';
 
 import type { Language } from '@/lib/language';
 
@@ -13,28 +10,33 @@ export type Instant = string | number | Date;
 const KOREA_TIME_ZONE = '+09:00';
 const KOREA_OFFSET_MS = tzOffset(KOREA_TIME_ZONE, new Date()) * millisecondsInMinute;
 
+/** For date arithmetic. Each operation calls `Intl.DateTimeFormat`, which is too slow for labels. */
 export const koreaTimeZone = tz(KOREA_TIME_ZONE);
 
-const IN_KOREA = { in: koreaTimeZone };
-
-const DATE_PATTERNS = {
-  en: { monthDay: 'MMM d', full: 'MMM d, yyyy' },
-  ko: { monthDay: 'M월 d일', full: 'yyyy년 M월 d일' },
-};
-
-const SAME_MONTH_RANGE_PATTERNS = {
-  en: { currentYear: ['MMM d', 'd'], otherYear: ['MMM d', 'd, yyyy'] },
-  ko: { currentYear: ['M월 d일', 'd일'], otherYear: ['yyyy년 M월 d일', 'd일'] },
-} as const;
+const ENGLISH_MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 
 const TIME_SEPARATORS = { en: ', ', ko: ' ' };
 
-/**
- * Days since the epoch, in Korea. Countdowns and chat timelines call this often, so it avoids
- * `koreaTimeZone`, which calls `Intl.DateTimeFormat` on every operation.
- */
+interface CalendarDate {
+  year: number;
+  /** From 1 to 12. */
+  month: number;
+  day: number;
+}
+
+/** A Date whose UTC fields hold the time in Korea at `instant`. */
+function shiftToKoreaTime(instant: Instant): Date {
+  return new Date(new Date(instant).getTime() + KOREA_OFFSET_MS);
+}
+
+export function getKoreaDate(instant: Instant): CalendarDate {
+  const date = shiftToKoreaTime(instant);
+  return { year: date.getUTCFullYear(), month: date.getUTCMonth() + 1, day: date.getUTCDate() };
+}
+
+/** Days since the epoch, in Korea. */
 function getKoreaDayIndex(instant: Instant): number {
-  return Math.floor((new Date(instant).getTime() + KOREA_OFFSET_MS) / millisecondsInDay);
+  return Math.floor(shiftToKoreaTime(instant).getTime() / millisecondsInDay);
 }
 
 /** Calendar days in Korea from `start` to `end`; negative when `end` is on an earlier day. */
@@ -51,13 +53,33 @@ export function formatDday(deadline: Instant, now: Instant): string | null {
 
 /** `14:02`, in Korea time. */
 export function formatTime(instant: Instant): string {
-  return format(instant, 'HH:mm', IN_KOREA);
+  const date = shiftToKoreaTime(instant);
+  return [date.getUTCHours(), date.getUTCMinutes()]
+    .map((value) => String(value).padStart(2, '0'))
+    .join(':');
+}
+
+function formatDay(day: number, language: Language): string {
+  return language === 'ko' ? `${day}일` : String(day);
+}
+
+/** Adds the month of a date to `dayText`, and its year when that differs from the year of `now`. */
+function formatDaysOfMonth(
+  dayText: string,
+  { year, month }: CalendarDate,
+  language: Language,
+  now: Instant,
+): string {
+  const isCurrentYear = year === getKoreaDate(now).year;
+  return language === 'ko'
+    ? `${isCurrentYear ? '' : `${year}년 `}${month}월 ${dayText}`
+    : `${ENGLISH_MONTH_NAMES[month - 1]} ${dayText}${isCurrentYear ? '' : `, ${year}`}`;
 }
 
 /** `Jan 15`, in Korea time, with the year when it differs from the year of `now`. */
 export function formatDate(instant: Instant, language: Language, now: Instant): string {
-  const { monthDay, full } = DATE_PATTERNS[language];
-  return format(instant, isSameYear(instant, now, IN_KOREA) ? monthDay : full, IN_KOREA);
+  const date = getKoreaDate(instant);
+  return formatDaysOfMonth(formatDay(date.day, language), date, language, now);
 }
 
 function formatDateWithTime(instant: Instant, language: Language, now: Instant): string {
@@ -76,12 +98,14 @@ export function formatDateRange(
   language: Language,
   now: Instant,
 ): string {
-  const startText = formatDate(start, language, now);
-  if (countKoreaDays(start, end) === 0) return startText;
-  if (!isSameMonth(start, end, IN_KOREA)) return `${startText} – ${formatDate(end, language, now)}`;
-  const { currentYear, otherYear } = SAME_MONTH_RANGE_PATTERNS[language];
-  const [startPattern, endPattern] = isSameYear(start, now, IN_KOREA) ? currentYear : otherYear;
-  return `${format(start, startPattern, IN_KOREA)} – ${format(end, endPattern, IN_KOREA)}`;
+  if (countKoreaDays(start, end) === 0) return formatDate(start, language, now);
+  const startDate = getKoreaDate(start);
+  const endDate = getKoreaDate(end);
+  if (startDate.year !== endDate.year || startDate.month !== endDate.month) {
+    return `${formatDate(start, language, now)} – ${formatDate(end, language, now)}`;
+  }
+  const dayRange = `${formatDay(startDate.day, language)} – ${formatDay(endDate.day, language)}`;
+  return formatDaysOfMonth(dayRange, startDate, language, now);
 }
 
 /** `Jan 8 – Jan 13, 23:59 KST`, or `Jan 8, 10:00 – 18:00 KST` within one day. */

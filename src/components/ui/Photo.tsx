@@ -14,6 +14,9 @@ export interface PhotoSource {
   height?: number;
 }
 
+/** Lists load the `thumbnail`, whose long edge is 1080 px. `full` is for detail screens. */
+export type PhotoSize = 'thumbnail' | 'full';
+
 /** Width divided by height, or 1 when the dimensions are unknown. */
 export function getAspectRatio({ width, height }: PhotoSource): number {
   return width && height ? width / height : 1;
@@ -25,8 +28,7 @@ const CROP_POSITIONS = { subject: { top: '25%', left: '50%' }, top: 'top' } as c
 interface PhotoProps {
   /** Without a photo only the background shows. */
   photo: PhotoSource | null | undefined;
-  /** `thumbnail` is enough up to half the screen's width. */
-  size?: 'thumbnail' | 'full';
+  size?: PhotoSize;
   /** The part that stays visible when the frame crops the photo. */
   cropAnchor?: keyof typeof CROP_POSITIONS;
   /** The alternative text. Without it the photo is decorative. */

@@ -11,7 +11,7 @@ import {
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { HeartBurst } from '@/components/ui/HeartBurst';
-import { getAspectRatio, Photo, type PhotoSource } from '@/components/ui/Photo';
+import { getAspectRatio, Photo, type PhotoSize, type PhotoSource } from '@/components/ui/Photo';
 import { showPhotoViewer } from '@/components/ui/PhotoViewer';
 import { useDoublePress } from '@/components/ui/useDoublePress';
 import { createStyles } from '@/theme/createStyles';
@@ -30,6 +30,7 @@ export const IsInHeroContext = createContext(false);
 
 interface PhotoCarouselProps {
   photos: readonly PhotoSource[];
+  size?: PhotoSize;
   /** Replaces the default, which opens the full-screen viewer. */
   onPhotoPress?: (index: number) => void;
   /** Runs on a double tap, which also shows a heart. */
@@ -40,6 +41,7 @@ interface PhotoCarouselProps {
 
 export function PhotoCarousel({
   photos,
+  size = 'full',
   onPhotoPress,
   onLike,
   style,
@@ -97,7 +99,7 @@ export function PhotoCarousel({
             {/* Only the current page and the adjacent ones hold a decoded image. */}
             <Photo
               photo={Math.abs(index - activeIndex) <= 1 ? photo : null}
-              size="full"
+              size={size}
               cropAnchor={
                 isInHero && getAspectRatio(photo) >= MIN_TOP_ANCHORED_RATIO ? 'top' : 'subject'
               }

@@ -15,7 +15,7 @@ export function ArticleCoverCard({ article }: { article: ArticleSummary }): Reac
   const dateline = useDateline(article);
   return (
     <Pressable role="link" onPress={() => router.push(`/articles/${article.id}`)}>
-      <Photo photo={article.cover} size="full" style={styles.cover}>
+      <Photo photo={article.cover} style={styles.cover}>
         <Scrim>
           <Text variant="overline" tone="onPhoto">
             {dateline}

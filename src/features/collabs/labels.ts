@@ -1,8 +1,7 @@
-import { millisecondsInMinute } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 
 import type { CollabSummary } from '@/api/generated/types.gen';
-import { useServerTime } from '@/api/serverClock';
+import { useServerTimeSelector } from '@/api/serverClock';
 import { useFormat } from '@/i18n/useFormat';
 
 /** `Brand × Artist` */
@@ -11,7 +10,7 @@ export function formatPartnerNames({ partners }: Pick<CollabSummary, 'partners'>
 }
 
 export function useIsReleased(releaseAt: string): boolean {
-  return useServerTime(millisecondsInMinute) >= Date.parse(releaseAt);
+  return useServerTimeSelector((now) => now >= Date.parse(releaseAt));
 }
 
 /** `Drops Jan 15, 11:00 KST`, then `Released Jan 15`. */

@@ -33,7 +33,7 @@ interface BannerProps {
 export function Banner({ banner, positionLabel }: BannerProps): ReactElement {
   return (
     <Pressable role="link" onPress={() => router.push(getTargetPath(banner))}>
-      <Photo photo={banner.image} size="full" style={styles.photo}>
+      <Photo photo={banner.image} style={styles.photo}>
         <Scrim>
           <Text variant="title" adjustsFontSizeToFit {...TEXT_PROPS}>
             {banner.title}

@@ -28,7 +28,7 @@ export function PostCard({ post }: { post: PostCardData }): ReactElement {
           </View>
         }
       />
-      <PostPhotos post={post} onPhotoPress={openPost} style={styles.photos} />
+      <PostPhotos post={post} size="thumbnail" onPhotoPress={openPost} style={styles.photos} />
       <View style={styles.footer}>
         <PostReactions post={post} onCommentsPress={openPost} />
         {firstTag && <TagLink tag={firstTag} />}

@@ -1,11 +1,10 @@
 import { differenceInDays } from 'date-fns/differenceInDays';
-import { getYear } from 'date-fns/getYear';
 import { useTranslation } from 'react-i18next';
 
 import type { Trade, TrustProfile } from '@/api/generated/types.gen';
 import { useServerTime } from '@/api/serverClock';
 import { useFormat } from '@/i18n/useFormat';
-import { koreaTimeZone } from '@/lib/dates';
+import { getKoreaDate } from '@/lib/dates';
 import { joinDetails } from '@/lib/text';
 
 const CLOCK_INTERVAL_MS = 60_000;
@@ -28,7 +27,7 @@ export function useTrustLabels(): TrustLabels {
   function formatJoinDate(createdAt: string): string {
     return differenceInDays(now, createdAt) < YOUNG_ACCOUNT_DAYS
       ? t('trust.sinceDate', { date: formatDate(createdAt) })
-      : t('trust.sinceYear', { year: getYear(createdAt, { in: koreaTimeZone }) });
+      : t('trust.sinceYear', { year: getKoreaDate(createdAt).year });
   }
 
   return {

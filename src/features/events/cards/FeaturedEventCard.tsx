@@ -31,7 +31,7 @@ export function FeaturedEventCard({ event }: { event: EventCard }): ReactElement
   useRefetchOnTransition(event, phase);
   return (
     <Pressable role="link" onPress={() => router.push(`/events/${event.id}`)}>
-      <Photo photo={event.cover} size="full" style={styles.photo}>
+      <Photo photo={event.cover} style={styles.photo}>
         <Scrim>
           <Text variant="labelStrong" tone="onPhoto" numberOfLines={1}>
             {event.collab ? formatPartnerNames(event.collab) : event.brand.name}
