@@ -75,6 +75,7 @@ export function createFakeServices() {
     deleteSharedFiles: jest.fn().mockResolvedValue(undefined),
     openSettings: jest.fn().mockResolvedValue(undefined),
     openWebPage: jest.fn().mockResolvedValue(undefined),
+    setColorScheme: jest.fn(),
     DateTimePicker: FakeDateTimePicker,
   } satisfies Services;
 }

@@ -28,6 +28,7 @@ export class FakePushGateway implements PushGateway {
     value: `fake-${Math.random().toString(36).slice(2)}`,
     platform: 'android',
   };
+  hasExactScheduling = true;
   badgeCount = 0;
   private readonly timeouts = new Map<string, ReturnType<typeof setTimeout>>();
   private readonly showHandlers = new Set<(alert: PushAlert | null) => void>();

@@ -11,18 +11,12 @@ function formatInputValue(date: Date): string {
   return format(date, "yyyy-MM-dd'T'HH:mm", { in: tz(KOREA_OFFSET) });
 }
 
-export function DateTimePicker({
-  label,
-  value,
-  minimumDate,
-  onChange,
-}: DateTimePickerProps): ReactElement {
+export function DateTimePicker({ label, value, onChange }: DateTimePickerProps): ReactElement {
   return (
     <input
       type="datetime-local"
       aria-label={label}
       defaultValue={formatInputValue(value)}
-      min={minimumDate && formatInputValue(minimumDate)}
       onChange={(event) => {
         const date = new Date(`${event.target.value}${KOREA_OFFSET}`);
         if (isValid(date)) onChange(date);

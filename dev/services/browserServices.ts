@@ -55,6 +55,9 @@ export function createBrowserServices(apiUrl: string): Omit<Services, 'push'> {
     async openWebPage(url) {
       window.open(url, '_blank', 'noopener');
     },
+    setColorScheme(scheme) {
+      document.documentElement.style.colorScheme = scheme === 'system' ? 'light dark' : scheme;
+    },
     DateTimePicker,
   };
 }

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useScreenStyles } from '@/components/ui/screenStyles';
 import { StateView } from '@/components/ui/StateView';
 import { i18n } from '@/i18n/i18n';
+import { erasePersistedCache } from '@/query/persistence';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 
 function RecoveryView({ onRetry }: { onRetry: () => unknown }): ReactElement {
@@ -21,9 +22,16 @@ function RecoveryView({ onRetry }: { onRetry: () => unknown }): ReactElement {
 /** Replaces the root layout, and so every provider, after a render error. */
 export function RecoveryScreen({ retry }: ErrorBoundaryProps): ReactElement {
   useEffect(() => SplashScreen.hide(), []);
+
+  async function restartApp(): Promise<void> {
+    // A cached response that caused the error would render again before its refetch.
+    await Promise.allSettled([erasePersistedCache()]);
+    await retry();
+  }
+
   return (
     <ThemeProvider>
-      <RecoveryView onRetry={retry} />
+      <RecoveryView onRetry={restartApp} />
     </ThemeProvider>
   );
 }

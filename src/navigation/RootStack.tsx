@@ -8,8 +8,9 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
 
 import { useSession } from '@/features/auth/SessionProvider';
-import { useDeferredDeepLink } from '@/navigation/useDeferredDeepLink';
+import { useIncomingLinks } from '@/navigation/useIncomingLinks';
 import { useTheme } from '@/theme/ThemeProvider';
+import { useNativeColorScheme } from '@/theme/useNativeColorScheme';
 
 /** The route guards. A route that is not listed here is open in every session state. */
 export function RootStack(): ReactElement {
@@ -17,7 +18,8 @@ export function RootStack(): ReactElement {
   const { scheme, colors } = useTheme();
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
   const navigationColors = { ...baseTheme.colors, background: colors.background };
-  useDeferredDeepLink(status === 'signedIn');
+  useIncomingLinks(status === 'signedIn');
+  useNativeColorScheme();
   useEffect(() => SplashScreen.hide(), []);
 
   return (

@@ -1,13 +1,17 @@
 import { sessionState } from '@test/api/handlers/session';
 import { api, HttpError } from '@test/api/server';
 import { buildAccount } from '@test/builders/account';
-import { advanceTime, renderApp } from '@test/renderApp';
+import { advanceTime, pressButton, renderApp } from '@test/renderApp';
 import { authRoutes, signInAs } from '@test/screens/authRoutes';
+import { useQuery } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { Text } from 'react-native';
+import { Linking, Text } from 'react-native';
 
 import { updateAccount } from '@/api/generated/sdk.gen';
+import { durations } from '@/theme/tokens';
+
+const CACHE_WRITE_DELAY_MS = 2000;
 
 const routes = {
   ...authRoutes,
@@ -15,6 +19,11 @@ const routes = {
   '(app)/(tabs)/studio': () => <Text>Studio overview</Text>,
   '(app)/studio/example': () => <Text>Studio tool</Text>,
 };
+
+function receiveLink(url: string) {
+  const [, listener] = jest.mocked(Linking.addEventListener).mock.lastCall!;
+  act(() => listener({ url }));
+}
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -35,18 +44,41 @@ test.each([
   },
 );
 
-test('a deep link opens after sign-in, above Home', async () => {
-  jest
-    .spyOn(jest.requireMock('expo-linking'), 'useLinkingURL')
-    .mockReturnValue('twofold://settings');
-  const app = await renderApp({ routes, user: null, url: '/settings' });
+describe('a link', () => {
+  test('that launched the app opens after sign-in, above Home', async () => {
+    jest
+      .spyOn(jest.requireMock('expo-linking'), 'getLinkingURL')
+      .mockReturnValue('twofold://settings');
+    const app = await renderApp({ routes, user: null, url: '/settings' });
 
-  await signInAs(buildAccount());
+    await signInAs(buildAccount());
 
-  expect(app.getPathname()).toBe('/settings');
-  act(() => router.back());
-  expect(app.getPathname()).toBe('/');
-  expect(router.canGoBack()).toBe(false);
+    expect(app.getPathname()).toBe('/settings');
+    act(() => router.back());
+    expect(app.getPathname()).toBe('/');
+    expect(router.canGoBack()).toBe(false);
+  });
+
+  test('opens after a social sign-in, whose redirect Android also delivers as a link', async () => {
+    const app = await renderApp({ routes, user: null });
+    receiveLink('twofold://settings');
+    receiveLink('twofold://sign-in?code=1');
+
+    await signInAs(buildAccount());
+
+    expect(app.getPathname()).toBe('/settings');
+  });
+
+  test('closes an open sheet', async () => {
+    await renderApp({ routes, url: '/settings' });
+    await pressButton('Sign out');
+    expect(screen.getByRole('button', { name: 'Cancel' })).toBeOnTheScreen();
+
+    receiveLink('twofold://notifications');
+    await advanceTime(durations.sheet);
+
+    expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull();
+  });
 });
 
 test('a member has no Studio tab', async () => {
@@ -101,4 +133,26 @@ test('the recovery screen leads from a render error back to Home', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
 
   expect(await screen.findByText('Feed')).toBeOnTheScreen();
+});
+
+test('the recovery screen discards a cached response that cannot be rendered', async () => {
+  jest.spyOn(console, 'error').mockImplementation();
+  let response = 'malformed';
+  function CachedScreen() {
+    const { data } = useQuery({
+      queryKey: ['example'],
+      queryFn: () => response,
+      meta: { persist: true },
+    });
+    if (data === 'malformed' && response !== data) throw new Error('Render failed');
+    return <Text>{data}</Text>;
+  }
+  const app = await renderApp({ routes: { ...routes, '(app)/(tabs)/index': CachedScreen } });
+  await advanceTime(CACHE_WRITE_DELAY_MS);
+  response = 'valid';
+  await app.restart();
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText('valid')).toBeOnTheScreen();
 });

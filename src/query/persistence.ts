@@ -4,10 +4,11 @@ import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-
 import Constants from 'expo-constants';
 
 import { toApiError } from '@/api/errors';
-import type { UserStorage } from '@/query/userStorage';
+import { eraseStoredItem, type UserStorage } from '@/query/userStorage';
 
 type DehydratedQuery = DehydratedState['queries'][number];
 
+const STORAGE_KEY = 'queries';
 const MAX_CACHE_BYTES = 1_000_000;
 const MAX_CACHE_AGE_MS = 7 * 24 * 60 * 60 * 1000;
 
@@ -73,7 +74,11 @@ export async function startCachePersistence(
 ): Promise<() => void> {
   const [stopSaving, restoration] = persistQueryClient({
     queryClient,
-    persister: createAsyncStoragePersister({ storage, key: 'queries', serialize: serializeCache }),
+    persister: createAsyncStoragePersister({
+      storage,
+      key: STORAGE_KEY,
+      serialize: serializeCache,
+    }),
     buster: Constants.expoConfig?.version,
     maxAge: MAX_CACHE_AGE_MS,
     dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
@@ -81,4 +86,9 @@ export async function startCachePersistence(
   // The library deletes an unreadable cache and rejects; the app then starts with an empty one.
   await Promise.allSettled([restoration]);
   return stopSaving;
+}
+
+/** Deletes the offline cache. Call it while no session is open. */
+export function erasePersistedCache(): Promise<void> {
+  return eraseStoredItem(STORAGE_KEY);
 }

@@ -53,6 +53,12 @@ export async function eraseUserStorage(): Promise<void> {
   await AsyncStorage.multiRemove(await listStoredKeys(KEY_PREFIX));
 }
 
+/** Deletes the value of `key` for every user. A storage that is open keeps it in memory. */
+export async function eraseStoredItem(key: string): Promise<void> {
+  const storedKeys = await listStoredKeys(KEY_PREFIX);
+  await AsyncStorage.multiRemove(storedKeys.filter((storedKey) => storedKey.endsWith(`:${key}`)));
+}
+
 /** Reads a value that was stored with `JSON.stringify`. */
 export function parseStoredJson<Value>(json: string | null): Value | undefined {
   return json === null ? undefined : JSON.parse(json);

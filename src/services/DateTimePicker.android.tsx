@@ -4,12 +4,7 @@ import { useEffect, useEffectEvent } from 'react';
 import type { DateTimePickerProps } from './types';
 
 /** Android has no combined picker, so the time dialog follows the date dialog. */
-export function DateTimePicker({
-  value,
-  minimumDate,
-  onChange,
-  onClose,
-}: DateTimePickerProps): null {
+export function DateTimePicker({ value, onChange, onClose }: DateTimePickerProps): null {
   const openDialogs = useEffectEvent(() => {
     const options = { timeZoneName: 'Asia/Seoul', onDismiss: onClose, onError: onClose };
     const openTimeDialog = (day: Date): void =>
@@ -27,7 +22,6 @@ export function DateTimePicker({
       ...options,
       mode: 'date',
       value,
-      minimumDate,
       onValueChange: (_event, day) => openTimeDialog(day),
     });
   });

@@ -7,12 +7,7 @@ import { useTheme } from '@/theme/ThemeProvider';
 import type { DateTimePickerProps } from './types';
 
 /** The iOS date and time wheels, shown below their field. */
-export function DateTimePicker({
-  label,
-  value,
-  minimumDate,
-  onChange,
-}: DateTimePickerProps): ReactElement {
+export function DateTimePicker({ label, value, onChange }: DateTimePickerProps): ReactElement {
   const language = useLanguage();
   const { scheme } = useTheme();
   return (
@@ -21,7 +16,6 @@ export function DateTimePicker({
       mode="datetime"
       display="spinner"
       value={value}
-      minimumDate={minimumDate}
       timeZoneName="Asia/Seoul"
       themeVariant={scheme}
       locale={language}

@@ -174,3 +174,14 @@ describe('registration', () => {
     expect(expo.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
   });
 });
+
+test.each([
+  { apiLevel: 33, isExactOnAndroid: true },
+  { apiLevel: 34, isExactOnAndroid: false },
+])('only Android 14 delays scheduled alerts: level $apiLevel', ({ apiLevel, isExactOnAndroid }) => {
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValueOnce(apiLevel);
+
+  expect(createExpoPushGateway().hasExactScheduling).toBe(
+    Platform.OS === 'ios' || isExactOnAndroid,
+  );
+});

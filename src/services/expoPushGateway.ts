@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 import type { NotificationReference } from '@/api/generated/types.gen';
 
@@ -12,6 +13,8 @@ import {
 
 /** The Android channel of local alerts, which the server also names in remote pushes. */
 const CHANNEL_ID = 'default';
+/** From this API level (Android 14), an app has no exact alarms until the user allows them. */
+const INEXACT_ALARM_API_LEVEL = 34;
 const LAUNCH_RESPONSE_STORAGE_KEY = 'push.launchResponse';
 
 /** Android 13 shows the permission prompt only once a channel exists. On iOS this does nothing. */
@@ -90,6 +93,7 @@ export function createExpoPushGateway(): PushGateway {
   });
 
   return {
+    hasExactScheduling: Platform.OS !== 'android' || Platform.Version < INEXACT_ALARM_API_LEVEL,
     async getPermission() {
       await createChannel();
       return convertPermission(await Notifications.getPermissionsAsync());

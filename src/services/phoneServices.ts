@@ -1,5 +1,5 @@
 import { openBrowserAsync } from 'expo-web-browser';
-import { Linking, Platform, Share } from 'react-native';
+import { Appearance, Linking, Platform, Share } from 'react-native';
 
 import { authBrowser } from './authBrowser';
 import { DateTimePicker } from './DateTimePicker';
@@ -32,6 +32,8 @@ export function createPhoneServices(apiUrl: string): Omit<Services, 'push'> {
     async openWebPage(url) {
       await openBrowserAsync(url);
     },
+    setColorScheme: (scheme) =>
+      Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),
     DateTimePicker,
   };
 }

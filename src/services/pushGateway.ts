@@ -15,6 +15,8 @@ export interface PushAlert extends NotificationReference {
 
 /** The device's alerts. Each `on` method returns its unsubscribe function. */
 export interface PushGateway {
+  /** False when the system may show a scheduled alert late. */
+  readonly hasExactScheduling: boolean;
   getPermission(): Promise<PushPermission>;
   requestPermission(): Promise<PushPermission>;
   /** Reports the device's token and each replacement. A build without remote push reports none. */

@@ -63,7 +63,6 @@ export interface NetworkMonitor {
 export interface DateTimePickerProps {
   label: string;
   value: Date;
-  minimumDate?: Date;
   onChange: (value: Date) => void;
   /** Called when a dialog closes itself. An inline picker stays until its field unmounts it. */
   onClose: () => void;
@@ -96,6 +95,8 @@ export interface Services {
   openSettings(): Promise<void>;
   /** Opens `url` in the in-app browser. */
   openWebPage(url: string): Promise<void>;
+  /** Sets the appearance of the system's own views in the app, such as pickers and dialogs. */
+  setColorScheme(scheme: 'system' | 'light' | 'dark'): void;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** Rendered on the sign-in screen, below the form. */
   SignInAccessory?: ComponentType;

@@ -52,8 +52,8 @@ export async function cancelReminder(push: PushGateway, key: ReminderKey): Promi
 }
 
 /**
- * Schedules `reminder` and tells the server not to send a second alert. Cancels it instead when it
- * is disabled or `firesAt` has passed.
+ * Schedules `reminder` and, unless it may fire late, tells the server not to send a second alert.
+ * Cancels it instead when it is disabled or `firesAt` has passed.
  */
 export async function applyReminder(push: PushGateway, reminder: DeviceReminder): Promise<void> {
   const { isEnabled, kind, targetType, targetId, firesAt, title } = reminder;
@@ -63,6 +63,7 @@ export async function applyReminder(push: PushGateway, reminder: DeviceReminder)
   const body = i18n.t(`reminders.${kind}`, { ns: 'notifications', title });
   const alert = { id: getReminderId(reminder), kind, targetType, targetId, body };
   await push.scheduleAlert(alert, new Date(Date.now() + delayMs));
+  if (!push.hasExactScheduling) return;
   await setDeviceReminder({ path: { kind, targetId }, body: { firesAt } });
 }
 

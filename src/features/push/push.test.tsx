@@ -186,6 +186,16 @@ describe('a device reminder', () => {
     expect(api.getRequests('deleteDeviceReminder')).toMatchObject([{ path }]);
   });
 
+  test('that may fire late does not suppress the alert of the server', async () => {
+    const app = await renderConnectedApp('granted');
+    app.push.hasExactScheduling = false;
+
+    await pressButton('Toggle reminder');
+
+    expect(await app.push.listScheduledAlertIds()).toHaveLength(1);
+    expect(api.getRequests('setDeviceReminder')).toEqual([]);
+  });
+
   test.each(['Toggle reminder', 'Sign out'])('is cancelled by "%s"', async (buttonName) => {
     const app = await renderConnectedApp('granted');
     await pressButton('Toggle reminder');

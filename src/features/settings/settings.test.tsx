@@ -29,6 +29,14 @@ test('the chosen appearance survives a restart', async () => {
   expect(screen.getByRole('button', { name: /Appearance/ })).toHaveTextContent(/Dark/);
 });
 
+test('the chosen appearance applies to the views of the system', async () => {
+  const app = await renderApp({ url: '/settings' });
+
+  await choosePreference(/Appearance/, 'Dark');
+
+  expect(app.services.setColorScheme).toHaveBeenLastCalledWith('dark');
+});
+
 test('Sign out asks first, then ends the session', async () => {
   const app = await renderApp({ url: '/settings', routes: authRoutes });
 
