@@ -16,12 +16,11 @@ import { useState } from 'react';
 import type { Notification } from '@/api/generated/types.gen';
 import { Button } from '@/components/ui/Button';
 import { useSession } from '@/features/auth/SessionProvider';
+import { NotificationBell } from '@/features/push/NotificationBell';
+import { useDeviceReminder } from '@/features/push/useDeviceReminder';
+import { usePushPrompt } from '@/features/push/usePushPrompt';
 import { languagePreference } from '@/i18n/i18n';
 import type { PushPermission } from '@/services/pushGateway';
-
-import { NotificationBell } from './NotificationBell';
-import { useDeviceReminder } from './useDeviceReminder';
-import { usePushPrompt } from './usePushPrompt';
 
 const RELEASE_DELAY_MS = 120_000;
 

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { differenceInDays } from 'date-fns/differenceInDays';
 import { useTranslation } from 'react-i18next';
 
@@ -6,8 +7,6 @@ import { useServerTime } from '@/api/serverClock';
 import { useFormat } from '@/i18n/useFormat';
 import { getKoreaDate } from '@/lib/dates';
 import { joinDetails } from '@/lib/text';
-
-const CLOCK_INTERVAL_MS = 60_000;
 
 /** A younger account shows its join day, because the year alone would overstate its age. */
 const YOUNG_ACCOUNT_DAYS = 90;
@@ -22,7 +21,7 @@ interface TrustLabels {
 export function useTrustLabels(): TrustLabels {
   const { t } = useTranslation('reviews');
   const { formatDate } = useFormat();
-  const now = useServerTime(CLOCK_INTERVAL_MS);
+  const now = useServerTime(millisecondsInMinute);
 
   function formatJoinDate(createdAt: string): string {
     return differenceInDays(now, createdAt) < YOUNG_ACCOUNT_DAYS

@@ -21,7 +21,7 @@ export function NewListingScreen(): ReactElement {
   );
 }
 
-function NewListingForm({ collab }: { collab: CollabSummary | null }): ReactElement {
+function NewListingForm({ collab }: { collab?: CollabSummary }): ReactElement {
   const { t } = useTranslation('market');
   const creation = useCreateListingMutation();
   const [lastArea, setLastArea] = useStoredValue('listing-area', '');
@@ -39,7 +39,7 @@ function NewListingForm({ collab }: { collab: CollabSummary | null }): ReactElem
 
   return (
     <ListingForm
-      defaultValues={buildNewValues(collab, lastArea)}
+      defaultValues={buildNewValues(collab ?? null, lastArea)}
       draftName={collab ? `new-listing-${collab.id}` : 'new-listing'}
       onSubmit={(body) => creation.mutateAsync({ body })}
       onSuccess={openListing}

@@ -19,7 +19,7 @@ export function NewPostScreen(): ReactElement {
   );
 }
 
-function NewPostForm({ collab }: { collab: CollabSummary | null }): ReactElement {
+function NewPostForm({ collab }: { collab?: CollabSummary }): ReactElement {
   const { t } = useTranslation('posts');
   const creation = useCreatePostMutation();
 

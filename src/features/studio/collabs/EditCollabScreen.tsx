@@ -6,7 +6,7 @@ import { QueryScreen } from '@/components/QueryView';
 import { goBack } from '@/components/ui/goBack';
 import { useCollabQuery } from '@/features/collabs/queries';
 import { CollabEditor } from '@/features/studio/collabs/CollabEditor';
-import { getCollabValues } from '@/features/studio/collabs/collabForm';
+import { buildCollabValues } from '@/features/studio/collabs/collabForm';
 import { useUpdateCollabMutation } from '@/features/studio/collabs/queries';
 import { BrandGuard } from '@/features/studio/shared/BrandGuard';
 
@@ -22,7 +22,7 @@ export function EditCollabScreen(): ReactElement {
           <CollabEditor
             title={t('collabs.edit')}
             submitLabel={t('common:actions.save')}
-            defaultValues={getCollabValues(collab)}
+            defaultValues={buildCollabValues(collab)}
             saveCollab={(body) => updateCollab({ path: { id }, body })}
             onSaved={goBack}
           />

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CollabEditor } from '@/features/studio/collabs/CollabEditor';
-import { getNewCollabValues } from '@/features/studio/collabs/collabForm';
+import { buildNewCollabValues } from '@/features/studio/collabs/collabForm';
 import { useCreateCollabMutation } from '@/features/studio/collabs/queries';
 import { useManagedBrand } from '@/features/studio/shared/useManagedBrand';
 
@@ -15,7 +15,7 @@ export function NewCollabScreen(): ReactElement {
     <CollabEditor
       title={t('collabs.new')}
       submitLabel={t('saveAndPreview')}
-      defaultValues={getNewCollabValues(brand)}
+      defaultValues={buildNewCollabValues(brand)}
       draftName={`new-collab-${brand.id}`}
       saveCollab={(body) => createCollab({ body })}
       onSaved={(collab) => router.replace(`/studio/collabs/${collab.id}`)}

@@ -42,7 +42,7 @@ export type CollabFormControl = Control<
   v.InferOutput<typeof collabSchema>
 >;
 
-export function getNewCollabValues(ownBrand: BrandSummary): CollabFormValues {
+export function buildNewCollabValues(ownBrand: BrandSummary): CollabFormValues {
   return {
     imageUrls: [],
     title: '',
@@ -56,7 +56,7 @@ export function getNewCollabValues(ownBrand: BrandSummary): CollabFormValues {
   };
 }
 
-export function getCollabValues(collab: Collab): CollabFormValues {
+export function buildCollabValues(collab: Collab): CollabFormValues {
   return {
     imageUrls: collab.images,
     title: collab.title,

@@ -7,7 +7,7 @@ import { Screen } from '@/components/ui/Screen';
 import { StateView } from '@/components/ui/StateView';
 import { canEditEvent } from '@/features/studio/events/canEditEvent';
 import { EventEditor } from '@/features/studio/events/editor/EventEditor';
-import { getEventValues } from '@/features/studio/events/editor/eventForm';
+import { buildEventValues } from '@/features/studio/events/editor/eventForm';
 import { OwnEventScreen } from '@/features/studio/events/OwnEventScreen';
 import { useUpdateEventMutation } from '@/features/studio/events/queries';
 
@@ -23,7 +23,7 @@ export function EditEventScreen(): ReactElement {
           <EventEditor
             title={title}
             submitLabel={t('common:actions.save')}
-            defaultValues={getEventValues(event)}
+            defaultValues={buildEventValues(event)}
             saveEvent={(body) => updateEvent({ path: { id }, body })}
             onSaved={goBack}
           />

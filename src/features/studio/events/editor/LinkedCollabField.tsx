@@ -15,7 +15,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { StateView } from '@/components/ui/StateView';
 import { Thumbnail } from '@/components/ui/Thumbnail';
 import { CollabRow } from '@/features/collabs/CollabRow';
-import { getCollabValues, type EventForm } from '@/features/studio/events/editor/eventForm';
+import { buildLinkedCollabValues, type EventForm } from '@/features/studio/events/editor/eventForm';
 import { useCursorList } from '@/query/useCursorList';
 
 /** One of the brand's collabs. A draft event can link a collab that is not published yet. */
@@ -31,8 +31,8 @@ export function LinkedCollabField({ form }: { form: EventForm }): ReactElement {
 
   /** Also fills in the name and the price, unless the manager has written their own. */
   function selectCollab(selectedCollab: ManagedCollab): void {
-    const previousValues = getCollabValues(collab);
-    const values = getCollabValues(selectedCollab);
+    const previousValues = buildLinkedCollabValues(collab);
+    const values = buildLinkedCollabValues(selectedCollab);
     field.onChange(values.collabId);
     for (const name of ['title', 'priceKrw'] as const) {
       if (!['', previousValues[name]].includes(form.getValues(name))) continue;

@@ -3,12 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { EventDetail } from '@/api/generated/types.gen';
-import { QueryScreen } from '@/components/QueryView';
-import { useCollabQuery } from '@/features/collabs/queries';
+import { CollabParamScreen } from '@/features/collabs/CollabParamScreen';
 import { EventEditor } from '@/features/studio/events/editor/EventEditor';
 import {
-  getDuplicateValues,
-  getNewEventValues,
+  buildDuplicateValues,
+  buildNewEventValues,
   type LinkedCollab,
 } from '@/features/studio/events/editor/eventForm';
 import { OwnEventScreen } from '@/features/studio/events/OwnEventScreen';
@@ -21,17 +20,11 @@ function openDraft(event: EventDetail): void {
 
 /** `?collabId=` starts the form with that collab. */
 export function NewEventScreen(): ReactElement {
-  const { collabId } = useLocalSearchParams<{ collabId?: string }>();
-  return collabId ? <NewCollabEvent collabId={collabId} /> : <NewEventEditor />;
-}
-
-function NewCollabEvent({ collabId }: { collabId: string }): ReactElement {
   const { t } = useTranslation('studio');
-  const query = useCollabQuery(collabId);
   return (
-    <QueryScreen query={query} title={t('events.new')}>
+    <CollabParamScreen title={t('events.new')}>
       {(collab) => <NewEventEditor collab={collab} />}
-    </QueryScreen>
+    </CollabParamScreen>
   );
 }
 
@@ -39,7 +32,7 @@ function NewEventEditor({ collab }: { collab?: LinkedCollab }): ReactElement {
   const { t } = useTranslation('studio');
   const brand = useManagedBrand();
   const { mutateAsync: createEvent } = useCreateEventMutation();
-  const [defaultValues] = useState(() => getNewEventValues(collab));
+  const [defaultValues] = useState(() => buildNewEventValues(collab));
   return (
     <EventEditor
       title={t('events.new')}
@@ -63,7 +56,7 @@ export function DuplicateEventScreen(): ReactElement {
         <EventEditor
           title={title}
           submitLabel={t('saveAndPreview')}
-          defaultValues={getDuplicateValues(source)}
+          defaultValues={buildDuplicateValues(source)}
           saveEvent={(body) => createEvent({ body: { ...body, duplicateOf: id } })}
           onSaved={openDraft}
         />

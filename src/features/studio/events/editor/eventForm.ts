@@ -128,7 +128,7 @@ function getDefaultSchedule(): Schedule {
 export type LinkedCollab = Pick<Collab, 'id' | 'title' | 'priceKrw'>;
 
 /** The values that an event takes from its collab. They are blank without one. */
-export function getCollabValues(
+export function buildLinkedCollabValues(
   collab: LinkedCollab | undefined,
 ): Pick<EventFormValues, 'collabId' | 'title' | 'priceKrw'> {
   return {
@@ -140,10 +140,10 @@ export function getCollabValues(
   };
 }
 
-export function getNewEventValues(collab?: LinkedCollab): EventFormValues {
+export function buildNewEventValues(collab?: LinkedCollab): EventFormValues {
   return {
     ...getDefaultSchedule(),
-    ...getCollabValues(collab),
+    ...buildLinkedCollabValues(collab),
     coverUrl: null,
     rules: '',
     winnerCount: '',
@@ -159,7 +159,7 @@ export function getNewEventValues(collab?: LinkedCollab): EventFormValues {
   };
 }
 
-export function getEventValues(event: EventDetail): EventFormValues {
+export function buildEventValues(event: EventDetail): EventFormValues {
   return {
     collabId: event.collabId,
     title: event.title,
@@ -184,8 +184,8 @@ export function getEventValues(event: EventDetail): EventFormValues {
 }
 
 /** A duplicate shares the schedule of `source`, unless that has ended. */
-export function getDuplicateValues(source: EventDetail): EventFormValues {
-  const values = getEventValues(source);
+export function buildDuplicateValues(source: EventDetail): EventFormValues {
+  const values = buildEventValues(source);
   const hasEnded = Date.parse(source.endsAt) <= getServerTime();
   return hasEnded ? { ...values, ...getDefaultSchedule() } : values;
 }
