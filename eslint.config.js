@@ -9,7 +9,7 @@ const sourceLayers = [
   ['src/components'],
   ...[
     ['auth', 'push', 'moderation', 'likes', 'follows'],
-    ['brands'],
+    ['brands', 'blocks', 'legal', 'privacy'],
     ['collabs'],
     ['reviews'],
     ['market'],
@@ -26,13 +26,14 @@ const sourceLayers = [
       'profile',
       'settings',
       'studio',
+      'suspension',
     ],
   ].map((features) => features.map((feature) => `src/features/${feature}`)),
   ['app', 'src/navigation'],
 ];
 
 const productionFiles = ['index.tsx', 'app/**/*.{ts,tsx}', 'src/**/*.{ts,tsx}'];
-const testFiles = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
+const testFiles = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**', 'resilience/**'];
 
 const importZones = [
   ...sourceLayers.slice(0, -1).map((layer, index) => ({
@@ -42,7 +43,7 @@ const importZones = [
   })),
   {
     target: ['index.tsx', 'app', 'src'],
-    from: ['dev', 'test', 'e2e', 'bench', 'scripts'],
+    from: ['dev', 'test', 'e2e', 'bench', 'resilience', 'scripts'],
     message: 'Production code does not import development or test code.',
   },
 ];
@@ -112,7 +113,7 @@ module.exports = defineConfig([
   },
   {
     // Playwright fixtures take a destructured first parameter and a callback named `use`.
-    files: ['e2e/**'],
+    files: ['e2e/**', 'resilience/**'],
     rules: { 'no-empty-pattern': 'off', 'react-hooks/rules-of-hooks': 'off' },
   },
 ]);

@@ -3,7 +3,6 @@ import {
   createCollab,
   createListing,
   createPost,
-  listCategories,
   publishCollab,
 } from '@/api/generated/sdk.gen';
 import type {
@@ -55,7 +54,7 @@ export class Factory {
 
   /** Unless `fields` has `partnerIds`, the second partner is the creator "Guest Studio". */
   async createDraftCollab(
-    brand: ManagedBrand,
+    brand: Pick<ManagedBrand, 'id' | 'manager'>,
     fields: CollabFields = {},
   ): Promise<CreateCollabResponse> {
     const {
@@ -80,7 +79,7 @@ export class Factory {
   }
 
   async createPublishedCollab(
-    brand: ManagedBrand,
+    brand: Pick<ManagedBrand, 'id' | 'manager'>,
     fields?: CollabFields,
   ): Promise<CreateCollabResponse> {
     const { id } = await this.createDraftCollab(brand, fields);
@@ -115,8 +114,11 @@ export class Factory {
   }
 
   async getCategoryId(name: string): Promise<string> {
-    const { data } = await listCategories({ client: (await this.getAdmin()).client });
-    const category = data.items.find((item) => item.name === name);
+    const { rows } = await this.stack.database.query<{ id: string }>(
+      'SELECT id FROM categories WHERE name = $1',
+      [name],
+    );
+    const [category] = rows;
     if (!category) throw new Error(`No category is named "${name}".`);
     return category.id;
   }

@@ -1,0 +1,30 @@
+import { isAxiosError } from 'axios';
+
+import type { ErrorBody } from '@/api/generated/types.gen';
+
+/** A failed request. The app shows `message`, or its offline banner for the code `offline`. */
+export interface Failure {
+  code: string;
+  message?: string;
+}
+
+export const offlineFailure: Failure = { code: 'offline' };
+
+export const unavailableFailure: Failure = {
+  code: 'service_unavailable',
+  message: 'Twofold is unavailable right now. Try again in a moment.',
+};
+
+/** A socket event that was refused, or that got no acknowledgement. */
+export class SocketRequestError extends Error {
+  constructor(readonly failure: Failure) {
+    super(`The socket event failed with ${failure.code}.`);
+  }
+}
+
+/** Converts the error of an API client or a socket event, and rethrows any other. */
+export function toFailure(error: unknown): Failure {
+  if (error instanceof SocketRequestError) return error.failure;
+  if (!(error instanceof Error) || !isAxiosError<ErrorBody>(error.cause)) throw error;
+  return error.cause.response?.data ?? offlineFailure;
+}

@@ -1,0 +1,5 @@
+import { buildServer } from '../../dev/stack/serverBuild';
+
+export default function buildDebugServer(): Promise<void> {
+  return buildServer();
+}
