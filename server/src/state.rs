@@ -64,4 +64,10 @@ impl AppState {
             config,
         })
     }
+
+    /// Runs `task` in the background, and cancels it at shutdown.
+    pub fn spawn_until_shutdown(&self, task: impl Future<Output = ()> + Send + 'static) {
+        self.tasks
+            .spawn(self.shutdown.clone().run_until_cancelled_owned(task));
+    }
 }

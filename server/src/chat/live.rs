@@ -1,17 +1,17 @@
 //! Delivery to connected apps. PostgreSQL publishes each change of a thread to every server process
 //! on commit; each process then emits to its own sockets.
 
-use std::collections::{HashMap, HashSet};
-use std::time::{Duration, Instant};
+use std::collections::HashMap;
 
 use actix_web::web::Data;
 use serde::Deserialize;
 use sqlx::PgPool;
 use sqlx::types::Json;
-use tokio::sync::mpsc::{UnboundedReceiver, UnboundedSender, unbounded_channel};
+use tokio::sync::mpsc::{Receiver, UnboundedSender, channel, unbounded_channel};
 use uuid::Uuid;
 
-use super::models::{Message, Thread};
+use super::models::Message;
+use super::thread_updates::{PendingUpdate, emit_queued_updates};
 use crate::realtime::SocketHandlers;
 use crate::state::AppState;
 
@@ -19,9 +19,8 @@ use crate::state::AppState;
 pub const CHANGES_CHANNEL: &str = "threads_changed";
 /// Its payload is a message ID. The SQL function `publish_message_update` also names it.
 const MESSAGE_UPDATES_CHANNEL: &str = "message_updated";
-/// The pause after a round of `thread:update` events, as a multiple of the round's duration.
-const UPDATE_PAUSE_FACTOR: u32 = 9;
-const MAX_UPDATE_PAUSE: Duration = Duration::from_secs(1);
+/// Further payloads wait in PostgreSQL.
+const MAX_QUEUED_PAYLOADS: usize = 32;
 
 /// The messages from `after_sequence + 1` to `last_sequence` are new. A read adds none.
 #[derive(Deserialize)]
@@ -33,32 +32,43 @@ struct ThreadChange {
     last_sequence: i32,
 }
 
-/// A connected participant whose copy of the thread is outdated.
-#[derive(PartialEq, Eq, Hash)]
-struct PendingUpdate {
-    thread_id: Uuid,
-    user_id: Uuid,
+pub fn start_delivery(handlers: &mut SocketHandlers, state: &Data<AppState>) {
+    let (update_queue, updates) = unbounded_channel();
+    let (change_queue, changes) = channel(MAX_QUEUED_PAYLOADS);
+    state.spawn_until_shutdown(emit_queued_updates(state.clone(), updates));
+    state.spawn_until_shutdown(deliver_queued_changes(
+        state.clone(),
+        update_queue.clone(),
+        changes,
+    ));
+    handlers.add_listener(MESSAGE_UPDATES_CHANNEL, move |state, message_id| {
+        deliver_message_update(state, update_queue.clone(), message_id)
+    });
+    handlers.add_listener(CHANGES_CHANNEL, move |_, changes| {
+        let change_queue = change_queue.clone();
+        async move { Ok(change_queue.send(changes).await?) }
+    });
 }
 
-pub fn start_delivery(handlers: &mut SocketHandlers, state: &Data<AppState>) {
-    let (update_queue, receiver) = unbounded_channel();
-    let updates = emit_queued_updates(state.clone(), receiver);
-    state
-        .tasks
-        .spawn(state.shutdown.clone().run_until_cancelled_owned(updates));
-    handlers.add_listener(MESSAGE_UPDATES_CHANNEL, {
-        let update_queue = update_queue.clone();
-        move |state, message_id| deliver_message_update(state, update_queue.clone(), message_id)
-    });
-    handlers.add_listener(CHANGES_CHANNEL, move |state, changes| {
-        deliver_changes(state, update_queue.clone(), changes)
-    });
+/// Loads the messages of all payloads that arrived during the previous delivery in one statement.
+async fn deliver_queued_changes(
+    state: Data<AppState>,
+    update_queue: UnboundedSender<PendingUpdate>,
+    mut queue: Receiver<Vec<ThreadChange>>,
+) {
+    let mut payloads = Vec::new();
+    while queue.recv_many(&mut payloads, MAX_QUEUED_PAYLOADS).await > 0 {
+        let changes = payloads.drain(..).flatten().collect();
+        if let Err(error) = deliver_changes(&state, &update_queue, changes).await {
+            tracing::error!(%error, "failed to emit message:new");
+        }
+    }
 }
 
 /// Emits `message:new` in sequence order, and queues `thread:update`.
 async fn deliver_changes(
-    state: Data<AppState>,
-    update_queue: UnboundedSender<PendingUpdate>,
+    state: &AppState,
+    update_queue: &UnboundedSender<PendingUpdate>,
     mut changes: Vec<ThreadChange>,
 ) -> anyhow::Result<()> {
     let realtime = &state.realtime;
@@ -151,41 +161,4 @@ async fn load_new_messages(
     )
     .fetch_all(pool)
     .await
-}
-
-/// A `thread:update` is a snapshot, so the changes that queue during a pause share one. The pause
-/// is a few milliseconds on an idle server, and leaves the database to the messages on a busy one.
-async fn emit_queued_updates(state: Data<AppState>, mut queue: UnboundedReceiver<PendingUpdate>) {
-    let mut updates = Vec::new();
-    while queue.recv_many(&mut updates, usize::MAX).await > 0 {
-        let started_at = Instant::now();
-        if let Err(error) = emit_updates(&state, updates.drain(..).collect()).await {
-            tracing::error!(%error, "failed to emit thread:update");
-        }
-        let pause = started_at.elapsed() * UPDATE_PAUSE_FACTOR;
-        tokio::time::sleep(pause.min(MAX_UPDATE_PAUSE)).await;
-    }
-}
-
-async fn emit_updates(state: &AppState, updates: HashSet<PendingUpdate>) -> sqlx::Result<()> {
-    let (thread_ids, user_ids): (Vec<Uuid>, Vec<Uuid>) = updates
-        .iter()
-        .map(|update| (update.thread_id, update.user_id))
-        .unzip();
-    let rows = sqlx::query!(
-        r#"SELECT user_id AS "user_id!", describe_thread(user_id, threads) AS "thread!: Json<Thread>"
-           FROM unnest($1::uuid[], $2::uuid[]) AS pending (thread_id, user_id)
-           JOIN threads ON threads.id = thread_id
-           WHERE can_view_thread(user_id, thread_id)"#,
-        &thread_ids,
-        &user_ids,
-    )
-    .fetch_all(&state.background_pool)
-    .await?;
-    for row in rows {
-        for socket in state.realtime.find_local_sockets(&[row.user_id]) {
-            socket.emit("thread:update", &row.thread);
-        }
-    }
-    Ok(())
 }

@@ -10,6 +10,7 @@ mod routes;
 mod safety;
 mod socket_events;
 mod system_messages;
+mod thread_updates;
 mod threads;
 mod writer;
 

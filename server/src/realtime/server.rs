@@ -30,25 +30,27 @@ pub async fn start_server(
     let reconnections = Arc::new(Notify::new());
     for (channel, handler) in handlers.listeners.drain(..) {
         let events = listen_for_events(&state.background_pool, &[channel]).await?;
-        spawn_until_shutdown(
-            state,
-            handle_listener_events(state.clone(), events, handler, reconnections.clone()),
-        );
+        state.spawn_until_shutdown(handle_listener_events(
+            state.clone(),
+            events,
+            handler,
+            reconnections.clone(),
+        ));
     }
-    spawn_until_shutdown(
-        state,
-        resync::emit_after_reconnections(state.clone(), reconnections),
-    );
+    state.spawn_until_shutdown(resync::emit_after_reconnections(
+        state.clone(),
+        reconnections,
+    ));
     open_namespace(state, handlers).await?;
 
     let address = listener.local_addr()?;
     listener.set_nonblocking(true)?;
-    spawn_until_shutdown(
-        state,
-        accept_connections(state.clone(), TcpListener::from_std(listener)?),
-    );
-    spawn_until_shutdown(state, revocation::disconnect_expired_sockets(state.clone()));
-    spawn_until_shutdown(state, revocation::disconnect_revoked_sockets(state.clone()));
+    state.spawn_until_shutdown(accept_connections(
+        state.clone(),
+        TcpListener::from_std(listener)?,
+    ));
+    state.spawn_until_shutdown(revocation::disconnect_expired_sockets(state.clone()));
+    state.spawn_until_shutdown(revocation::disconnect_revoked_sockets(state.clone()));
     state.tasks.spawn(close_sockets_at_shutdown(state.clone()));
     tracing::info!(%address, "serving Socket.IO");
     Ok(())
@@ -67,12 +69,6 @@ async fn open_namespace(state: &Data<AppState>, handlers: SocketHandlers) -> sql
         .io
         .ns(NAMESPACE, (async || {}).with(middleware))
         .await
-}
-
-fn spawn_until_shutdown(state: &AppState, task: impl Future<Output = ()> + Send + 'static) {
-    state
-        .tasks
-        .spawn(state.shutdown.clone().run_until_cancelled_owned(task));
 }
 
 async fn close_sockets_at_shutdown(state: Data<AppState>) {
