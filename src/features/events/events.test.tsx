@@ -1,5 +1,6 @@
 import { catalogState } from '@test/api/handlers/catalog';
 import { eventState } from '@test/api/handlers/events';
+import { addManagedBrand } from '@test/api/handlers/studio';
 import { api, HttpError } from '@test/api/server';
 import { buildBrand, buildCollab } from '@test/builders/catalog';
 import { buildEntry } from '@test/builders/entry';
@@ -106,6 +107,17 @@ test('the countdown ticks from server time', async () => {
   expect(screen.getByRole('timer')).toHaveTextContent('Entry closes in01days05hours42min17sec');
 });
 
+test('an event whose draw is due leads its manager to Studio', async () => {
+  const { brand, user } = addManagedBrand();
+  eventState.events = [buildEvent({ id: 'raffle', ...SCHEDULE, brand, state: 'closed' })];
+  setServerTime('2027-03-04T00:00:00Z');
+  const app = await renderApp({ user, url: '/events/raffle' });
+
+  await pressButton('Run the draw in Studio');
+
+  expect(app.getPathname()).toBe('/studio/events/raffle');
+});
+
 describe('entering', () => {
   test('asks for a size when none is selected', async () => {
     await openEvent({ sizes: ['260', '265'] });
@@ -122,6 +134,7 @@ describe('entering', () => {
     eventState.events.push(buildEvent({ id: 'next', ...SCHEDULE, sizes: ['265', '270'] }));
     fireEvent.press(screen.getByRole('radio', { name: '265' }));
     await pressButton('Enter with size 265');
+    await pressButton('Not now');
 
     act(() => router.replace('/events/next'));
 

@@ -90,6 +90,7 @@ export const events = {
     ownBrand: 'You manage this brand, so you can’t enter its events.',
     success: 'You’re in. Good luck!',
     resultsAt: 'Results on {{date}}',
+    drawInStudio: 'Run the draw in Studio',
     drawDue: 'Everyone who entered is notified after the draw',
     drawnAt: 'Drawn on {{date}}',
     ticket: 'Your ticket',

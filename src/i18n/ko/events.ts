@@ -93,6 +93,7 @@ export const events: Translation<'events'> = {
     ownBrand: '내가 관리하는 브랜드의 이벤트에는 응모할 수 없어요.',
     success: '응모했어요. 행운을 빌어요!',
     resultsAt: '{{date}} 발표',
+    drawInStudio: '스튜디오에서 추첨하기',
     drawDue: '추첨이 끝나면 응모한 모든 분께 알려 드려요',
     drawnAt: '{{date}} 추첨',
     ticket: '내 응모권',

@@ -1,6 +1,9 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { EventDetail } from '@/api/generated/types.gen';
+import { useCurrentUser } from '@/features/auth/SessionProvider';
 import { EnterAction, EnteredAction, ReminderAction } from '@/features/events/detail/EntryActions';
 import type { EventPhaseProps } from '@/features/events/detail/EventOverview';
 import { FooterAction } from '@/features/events/detail/FooterAction';
@@ -30,7 +33,7 @@ export function EventFooter({
         />
       );
     case 'drawDue':
-      return <FooterAction label={t('statuses.drawDue')} caption={t('entry.drawDue')} />;
+      return <DrawDueAction event={event} />;
     case 'cancelled':
       return (
         <FooterAction label={t('statuses.cancelled')} caption={t('detail.cancelledMessage')} />
@@ -38,4 +41,17 @@ export function EventFooter({
     case 'announced':
       return <ResultAction event={event} />;
   }
+}
+
+/** The reminder to draw opens this screen, so it leads the brand's manager on to Studio. */
+function DrawDueAction({ event }: { event: EventDetail }): ReactElement {
+  const { t } = useTranslation('events');
+  const isManager = useCurrentUser().brandId === event.brandId;
+  return (
+    <FooterAction
+      label={t(isManager ? 'entry.drawInStudio' : 'statuses.drawDue')}
+      caption={t('entry.drawDue')}
+      onPress={isManager ? (): void => router.dismissTo(`/studio/events/${event.id}`) : undefined}
+    />
+  );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { EventDetail } from '@/api/generated/types.gen';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { Field } from '@/components/ui/Field';
+import { joinDetails } from '@/lib/text';
 
 export interface SizeSelectionProps {
   event: EventDetail;
@@ -24,8 +25,10 @@ export function SizeField({
 }: SizeFieldProps): ReactElement {
   const { t } = useTranslation('events');
   const options = event.sizes.map((value) => ({ value, label: value }));
+  // The selected chip can be scrolled out of view.
+  const label = joinDetails(t('entry.yourSize'), size);
   return (
-    <Field label={t('entry.yourSize')} hint={t('entry.sizeHint')} isLabelHidden={isInSheet}>
+    <Field label={label} hint={t('entry.sizeHint')} isLabelHidden={isInSheet}>
       <ChoiceChips
         label={t('entry.yourSize')}
         options={options}
