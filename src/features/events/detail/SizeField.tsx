@@ -26,7 +26,7 @@ export function SizeField({
   const { t } = useTranslation('events');
   const options = event.sizes.map((value) => ({ value, label: value }));
   // The selected chip can be scrolled out of view.
-  const label = joinDetails(t('entry.yourSize'), size);
+  const label = joinDetails(t('entry.yourSize'), size ?? null);
   return (
     <Field label={label} hint={t('entry.sizeHint')} isLabelHidden={isInSheet}>
       <ChoiceChips
