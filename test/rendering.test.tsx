@@ -64,7 +64,7 @@ beforeEach(() => {
   const banner = buildPicksItem({ collab: collabs[0], image: buildImage() });
   api.on('getPicks', () => ({
     sections: [buildPicksSection({ kind: 'banner', items: [banner] })],
-    articles: [{ ...buildArticle(), cover: buildImage() }],
+    articles: [{ ...buildArticle(), cover: buildImage(), publishedAt: serverTime }],
   }));
 });
 
