@@ -12,8 +12,9 @@
       }
       body {
         overflow: hidden;
-        /* Phones wrap Korean between words. */
+        /* Phones wrap Korean between words, and avoid a last line of one word. */
         word-break: keep-all;
+        text-wrap-style: pretty;
       }
       #root {
         display: flex;

@@ -1,4 +1,3 @@
-import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { AxeBuilder } from '@axe-core/playwright';
@@ -30,6 +29,7 @@ export interface CaptureSettings {
   themes: Theme[];
   /** The system text size, where 1 is the default. */
   textScale: number;
+  pixelRatio: number;
   checksAccessibility: boolean;
 }
 
@@ -73,12 +73,13 @@ export async function captureScreen(
       await page.emulateMedia({ colorScheme: theme });
       await waitForRender(page);
       const fileName = `${screen.name}.${theme}.${language}.${viewport.width}.png`;
-      await saveScreenshot(page, path.join(outputDirectory, feature, fileName));
+      await page.screenshot({ path: path.join(outputDirectory, feature, fileName) });
       if (settings.checksAccessibility && index === 0) {
         for (const violation of await findSeriousViolations(page)) problems.add(violation);
       }
     }
   }
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
   await page.context().close();
   return problems;
 }
@@ -95,7 +96,7 @@ async function createScreenPage(
     locale: language,
     colorScheme: themes[0],
     viewport: viewports[0],
-    deviceScaleFactor: 2,
+    deviceScaleFactor: settings.pixelRatio,
   });
   page.setDefaultTimeout(20_000);
   return page;
@@ -121,14 +122,6 @@ async function applyTextScale(page: Page, textScale: number): Promise<void> {
 async function waitForRender(page: Page): Promise<void> {
   await page.evaluate('new Promise((resolve) => requestAnimationFrame(resolve))');
   await waitForMainThread(page);
-}
-
-/** `page.screenshot` has no option for the fast PNG encoder. */
-async function saveScreenshot(page: Page, filePath: string): Promise<void> {
-  const devTools = await page.context().newCDPSession(page);
-  const { data } = await devTools.send('Page.captureScreenshot', { optimizeForSpeed: true });
-  await mkdir(path.dirname(filePath), { recursive: true });
-  await writeFile(filePath, data, 'base64');
 }
 
 async function findSeriousViolations(page: Page): Promise<string[]> {

@@ -54,6 +54,7 @@ runCommand(async (cleanup) => {
       width: { type: 'string', multiple: true, default: ['390', '320'] },
       height: { type: 'string' },
       'text-scale': { type: 'string', default: '1' },
+      'pixel-ratio': { type: 'string', default: '1' },
       axe: { type: 'boolean', default: false },
     },
   });
@@ -79,6 +80,7 @@ runCommand(async (cleanup) => {
     viewports,
     themes,
     textScale: parsePositiveNumber(options['text-scale']),
+    pixelRatio: parsePositiveNumber(options['pixel-ratio']),
     checksAccessibility: options.axe,
   };
   let problemCount = 0;

@@ -17,6 +17,10 @@ export async function controlRequests(
     url.origin === apiUrl && pattern?.test(url.pathname) === true;
 
   if (stalledRequests) {
+    // Otherwise the app's request timeout ends the loading state before the last variant is saved.
+    await page.addInitScript(
+      "Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set() {} })",
+    );
     await page.route(
       (url) => matches(url, stalledRequests),
       () => undefined,
@@ -50,13 +54,17 @@ export async function controlRequests(
   page.on('requestfailed', finishRequest);
 
   const durationMs = failedRequests ? retryIdleDurationMs : idleDurationMs;
+  const isIdle = (): boolean =>
+    pendingRequests.size === 0 && Date.now() - lastActivityTime >= durationMs;
   return async () => {
     lastActivityTime = Date.now();
     await waitUntil(
       'the network to become idle',
       async () => {
+        if (!isIdle()) return false;
+        // Unfinished rendering can start another request.
         await waitForMainThread(page);
-        return pendingRequests.size === 0 && Date.now() - lastActivityTime >= durationMs;
+        return isIdle();
       },
       30_000,
     );

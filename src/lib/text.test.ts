@@ -1,4 +1,4 @@
-import { countCharacters, getInitial, normalizeText } from '@/lib/text';
+import { countCharacters, getInitial, joinDetails, normalizeText } from '@/lib/text';
 
 test('composes decomposed Hangul', () => {
   expect(normalizeText('\u1112\u1161\u11AB')).toBe('\uD55C');
@@ -23,4 +23,16 @@ test.each([
   ['', ''],
 ])('the initial of %j is %j', (name, expected) => {
   expect(getInitial(name)).toBe(expected);
+});
+
+test('joining details skips the absent ones', () => {
+  expect(joinDetails('265', null, false, 'Mapo-gu')).toBe('265 · Mapo-gu');
+});
+
+test('a short detail is joined with no-break spaces', () => {
+  expect(joinDetails('265', 'Like new')).toBe('265 · Like\u00A0new');
+});
+
+test('a long detail keeps its breakable spaces', () => {
+  expect(joinDetails('Tiger High, box included')).toBe('Tiger High, box included');
 });

@@ -16,7 +16,14 @@ export function getInitial(name: string): string {
   return firstGrapheme.toUpperCase();
 }
 
-/** `265 · Like new · Mapo-gu`, without the absent parts. */
+/** The longest detail that always fits one line. */
+const MAX_UNBROKEN_DETAIL_LENGTH = 16;
+
+function preventLineBreaks(detail: string): string {
+  return detail.length > MAX_UNBROKEN_DETAIL_LENGTH ? detail : detail.replace(/ /g, '\u00A0');
+}
+
+/** `265 · Like new · Mapo-gu`, without the absent parts. A line does not break inside a short part. */
 export function joinDetails(...details: (string | false | null)[]): string {
-  return details.filter(Boolean).join(' · ');
+  return details.flatMap((detail) => (detail ? preventLineBreaks(detail) : [])).join(' · ');
 }

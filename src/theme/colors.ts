@@ -10,7 +10,7 @@ export const fixedColors = {
   onPhotoMuted: 'rgba(255, 255, 255, 0.6)',
   photoBadgeText: '#0A0B14',
   photoBadge: 'rgba(10, 11, 20, 0.72)',
-  photoControl: 'rgba(10, 11, 20, 0.46)',
+  photoControl: 'rgba(10, 11, 20, 0.6)',
   scrimStart: 'rgba(0, 0, 0, 0)',
   scrimLight: 'rgba(0, 0, 0, 0.14)',
   scrimMiddle: 'rgba(0, 0, 0, 0.56)',
@@ -45,7 +45,7 @@ const lightColors = {
   skeleton: '#E9EBF3',
   illustrationMuted: '#C3C8D9',
   illustrationStrong: '#262A3A',
-  tabBar: 'rgba(255, 255, 255, 0.97)',
+  tabBar: 'rgba(255, 255, 255, 0.99)',
   tabBarOverBlur: 'rgba(255, 255, 255, 0.78)',
   shadow: 'rgba(10, 11, 20, 0.16)',
 };

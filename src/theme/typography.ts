@@ -28,8 +28,8 @@ const numeric: TextStyle = { ...extraBold, letterSpacing: -0.4, fontVariant: ['t
 export const inputTypography: TextStyle = { ...medium, fontSize: 15, letterSpacing: -0.1 };
 
 export const typography = {
-  display: { ...extraBold, fontSize: 32, lineHeight: 36, letterSpacing: -1 },
-  title: { ...extraBold, fontSize: 24, lineHeight: 28, letterSpacing: -0.6 },
+  display: { ...extraBold, fontSize: 32, lineHeight: 38, letterSpacing: -1 },
+  title: { ...extraBold, fontSize: 24, lineHeight: 30, letterSpacing: -0.6 },
   heading: { ...bold, fontSize: 18, lineHeight: 24, letterSpacing: -0.3 },
   button: { ...bold, fontSize: 16, lineHeight: 22, letterSpacing: -0.1 },
   body: { ...inputTypography, lineHeight: 22 },

@@ -14,7 +14,7 @@ const memberScreens: Screen[] = [
   {
     name: 'picks-articles',
     path: '/picks',
-    getScrollTarget: locateText(() => 'Nothing goes to waste'),
+    getScrollTarget: locateText(({ articles }) => articles.title),
   },
   { name: 'picks-loading', path: '/picks', stalledRequests: /^\/picks/ },
   { name: 'picks-empty', path: '/picks', emptyRequests: /^\/(picks|articles)$/ },

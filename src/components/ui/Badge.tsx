@@ -14,6 +14,7 @@ const TONE_COLORS = {
   success: { fill: 'successMuted', tone: 'success' },
   warning: { fill: 'warningMuted', tone: 'warning' },
   danger: { fill: 'dangerMuted', tone: 'danger' },
+  inverse: { fill: 'surfaceInverse', tone: 'inverse' },
   solid: { fill: 'accent', tone: 'onAccent' },
   photoLight: { fill: 'onPhoto', tone: 'onWhite' },
   photoDark: { fill: 'photoBadge', tone: 'onPhoto' },

@@ -83,7 +83,7 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: 13,
+    paddingHorizontal: 11,
     borderRadius: radii.pill,
     borderWidth: 1,
   },

@@ -35,6 +35,8 @@ const useStyles = createStyles(({ colors }) => ({
     gap: spacing.sm,
     paddingTop: spacing.md,
     paddingHorizontal: spacing.gutter,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
 }));

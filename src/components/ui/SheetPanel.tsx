@@ -112,7 +112,7 @@ export function SheetPanel({
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">
               {header}
               <View style={styles.content}>{children}</View>
-              <View style={{ height: footer ? footerHeight + spacing.sm : bottomOffset }} />
+              <View style={{ height: footer ? footerHeight + spacing.lg : bottomOffset }} />
             </BottomSheetScrollView>
           )}
         </BottomSheet>

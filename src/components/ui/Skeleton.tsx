@@ -20,6 +20,8 @@ interface SkeletonProps {
   height?: DimensionValue;
   aspectRatio?: number;
   radius?: number;
+  /** Uses a color that shows on another Skeleton, for the text on a photo. */
+  isOnSkeleton?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -29,6 +31,7 @@ export function Skeleton({
   height,
   aspectRatio,
   radius = radii.badge,
+  isOnSkeleton = false,
   style,
 }: SkeletonProps): ReactElement {
   const { colors } = useTheme();
@@ -46,7 +49,7 @@ export function Skeleton({
     height: height ?? (aspectRatio === undefined ? TEXT_LINE_HEIGHT : undefined),
     aspectRatio,
     borderRadius: radius,
-    backgroundColor: colors.skeleton,
+    backgroundColor: isOnSkeleton ? colors.surface : colors.skeleton,
   };
   return <Animated.View style={[shape, style, pulseStyle]} />;
 }

@@ -5,7 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import type { IconComponent } from '@/components/ui/Icon';
@@ -21,6 +21,9 @@ const DEFAULT_ICONS = {
   forbidden: Lock,
   unavailable: EyeOff,
 };
+
+/** Below this window height the large illustration would push the action under the tab bar. */
+const MIN_TALL_WINDOW_HEIGHT = 740;
 
 export interface StateViewProps {
   /** Selects the default icon, title and message. */
@@ -49,6 +52,7 @@ export function StateView({
   isCompact = false,
 }: StateViewProps): ReactElement {
   const { t } = useTranslation();
+  const isWindowShort = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
   const description = message ?? (title === undefined ? t(`states.${kind}.message`) : undefined);
   const canRetry = onRetry !== undefined && (kind === 'error' || kind === 'offline');
   const mainAction = canRetry ? { label: t('actions.tryAgain'), onPress: onRetry } : action;
@@ -59,7 +63,7 @@ export function StateView({
         <StateIllustration
           icon={icon ?? DEFAULT_ICONS[kind]}
           palette={kind === 'empty' ? 'accent' : 'neutral'}
-          width={isCompact ? 156 : 248}
+          width={isCompact || isWindowShort ? 156 : 248}
         />
       )}
       <View style={styles.texts}>

@@ -21,7 +21,9 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      lineBreakStrategyIOS="hangul-word"
+      // Keeps Korean words whole, and avoids a last line of one word.
+      lineBreakStrategyIOS="standard"
+      textBreakStrategy={align === 'center' ? 'balanced' : 'highQuality'}
       maxFontSizeMultiplier={maxFontScales.default}
       style={[
         typography[variant],

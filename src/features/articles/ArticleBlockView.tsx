@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Quote from 'lucide-react-native/icons/quote';
 import Shirt from 'lucide-react-native/icons/shirt';
 import type { ReactElement } from 'react';
@@ -111,7 +110,7 @@ function CollabBlock({ collab }: { collab: CollabSummary }): ReactElement {
   const releaseLabel = useReleaseLabel(collab.releaseAt);
   return (
     <Card onPress={() => router.push(`/collabs/${collab.id}`)} style={styles.collab}>
-      <Thumbnail photo={collab.images[0]} size={96} />
+      <Thumbnail photo={collab.images[0]} size={88} />
       <View style={styles.collabLabels}>
         <Text variant="caption" tone="secondary">
           {formatPartnerNames(collab)}
@@ -122,7 +121,6 @@ function CollabBlock({ collab }: { collab: CollabSummary }): ReactElement {
           {releaseLabel}
         </Text>
       </View>
-      <Icon icon={ChevronRight} size={18} tone="secondary" />
     </Card>
   );
 }

@@ -16,7 +16,7 @@ import { useCollabList } from '@/features/collabs/queries';
 import { BrandEventsSection } from '@/features/events/LinkedEventsSection';
 import { useRefreshEntity } from '@/query/useRefreshEntity';
 import { fixedColors } from '@/theme/colors';
-import { spacing } from '@/theme/tokens';
+import { radii, sizes, spacing } from '@/theme/tokens';
 
 const COVER_ASPECT_RATIO = 1.75;
 
@@ -65,14 +65,14 @@ function BrandCover({ brand }: { brand: Brand }): ReactElement {
 function BrandSkeleton(): ReactElement {
   return (
     <HeroScreen heroAspectRatio={COVER_ASPECT_RATIO} gap={spacing.md}>
-      <Skeleton width="56%" height={28} style={styles.nameSkeleton} />
+      <Skeleton width="56%" height={28} />
       <Skeleton width="40%" />
       <Skeleton />
+      <Skeleton height={sizes.button} radius={radii.button} />
     </HeroScreen>
   );
 }
 
 const styles = StyleSheet.create({
   cover: { flex: 1 },
-  nameSkeleton: { marginTop: 48 },
 });

@@ -67,11 +67,28 @@ export function CollabCard({ collab, isPreview = false }: CollabCardProps): Reac
 }
 
 export function CollabCardSkeleton(): ReactElement {
-  return <Skeleton aspectRatio={CARD_ASPECT_RATIO} radius={radii.card} />;
+  return (
+    <View>
+      <Skeleton aspectRatio={CARD_ASPECT_RATIO} radius={radii.card} />
+      <View style={styles.skeletonLines}>
+        <Skeleton width="48%" isOnSkeleton />
+        <Skeleton width="72%" height={26} isOnSkeleton />
+        <Skeleton width="40%" isOnSkeleton />
+      </View>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
   photo: { aspectRatio: CARD_ASPECT_RATIO, borderRadius: radii.card },
+  skeletonLines: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    gap: spacing.sm,
+    padding: spacing.lg,
+  },
   badges: {
     flexDirection: 'row',
     flexWrap: 'wrap',

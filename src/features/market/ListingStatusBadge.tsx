@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ListingStatus } from '@/api/generated/types.gen';
 import { Badge } from '@/components/ui/Badge';
 
-const TONES = { active: 'success', reserved: 'warning', sold: 'photoDark' } as const;
+const TONES = { active: 'success', reserved: 'warning', sold: 'inverse' } as const;
 const PHOTO_TONES = { active: 'photoLight', reserved: 'photoLight', sold: 'photoDark' } as const;
 
 interface ListingStatusBadgeProps {

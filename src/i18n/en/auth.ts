@@ -37,7 +37,7 @@ export const auth = {
   nickname: {
     label: 'Nickname',
     placeholder: 'e.g. seongsu.kicks',
-    hint: '{{minLength}}–{{maxLength}} characters: Korean, English letters, numbers, _ and .',
+    hint: '{{minLength}}–{{maxLength}} Korean or English letters, numbers, underscores or periods',
     available: 'This nickname is available.',
     taken: 'Someone already has this nickname.',
     reserved: 'This name is reserved for a brand or our staff.',

@@ -44,7 +44,7 @@ export const common = {
   photoPosition: 'Photo {{position}} of {{total}}',
   states: {
     empty: { title: 'Nothing here yet', message: 'Check back soon.' },
-    error: { title: 'Something went wrong', message: 'We couldn’t load this. Please try again.' },
+    error: { title: 'Something went wrong', message: 'We couldn’t load this.\nPlease try again.' },
     offline: { title: 'No connection', message: 'Check your network and try again.' },
     forbidden: {
       title: 'You don’t have access',

@@ -17,7 +17,7 @@ export const articles: Translation<'articles'> = {
   featuredIn: '에디토리얼에 소개됐어요',
   showMore: '아티클 더 보기',
   empty: {
-    title: '첫 이야기를 준비하고 있어요',
+    title: '첫 아티클을 준비 중이에요',
     message: '에디터가 전하는 트렌드와 스타일링 팁을 곧 만나 보세요.',
   },
 };

@@ -46,10 +46,10 @@ export const common: Translation<'common'> = {
   photoPosition: '사진 {{total}}장 중 {{position}}번째',
   states: {
     empty: { title: '아직 아무것도 없어요', message: '조금 뒤에 다시 확인해 주세요.' },
-    error: { title: '문제가 생겼어요', message: '내용을 불러오지 못했어요. 다시 시도해 주세요.' },
+    error: { title: '문제가 생겼어요', message: '내용을 불러오지 못했어요.\n다시 시도해 주세요.' },
     offline: {
       title: '인터넷 연결이 끊겼어요',
-      message: 'Wi-Fi나 모바일 데이터를 확인하고 다시 시도해 주세요.',
+      message: 'Wi-Fi나 모바일 데이터를 확인하고\n다시 시도해 주세요.',
     },
     forbidden: {
       title: '접근 권한이 없어요',

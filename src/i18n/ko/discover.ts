@@ -10,8 +10,8 @@ export const discover: Translation<'discover'> = {
   brands: '브랜드와 크리에이터',
   reasons: {
     collab: {
-      single: '같은 아이템: {{name}}',
-      several: '같은 아이템: {{name}} 외 {{otherCount}}개',
+      single: '{{name}} 착용',
+      several: '{{name}} 외 {{otherCount}}개 착용',
     },
     brand: {
       single: '{{name}} 함께 팔로우',

@@ -5,12 +5,12 @@ export const feed: Translation<'feed'> = {
   following: '팔로잉',
   discover: '둘러보기',
   noCollabs: {
-    title: '첫 콜라보를 준비하고 있어요',
+    title: '첫 콜라보를 준비 중이에요',
     message: '브랜드를 미리 팔로우하면 공개되는 순간 알려 드려요.',
   },
   noFollows: {
-    title: '브랜드를 팔로우하고 발매 소식을 받아 보세요',
-    message: '새 콜라보가 공개되는 순간 바로 알려 드려요.',
+    title: '브랜드를 팔로우하고\n발매 소식을 받아 보세요',
+    message: '새 콜라보가 공개되면 바로 알려 드려요.',
   },
   noUpdates: {
     title: '아직 새 소식이 없어요',

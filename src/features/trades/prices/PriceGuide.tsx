@@ -32,7 +32,7 @@ export function PriceGuide({ collabId, onSelect }: PriceGuideProps): ReactElemen
   ] as const;
   return (
     <View style={styles.guide}>
-      <ChipRow>
+      <ChipRow isScrollable>
         {suggestions.map(({ name, priceKrw }) => (
           <Chip
             key={name}

@@ -71,7 +71,7 @@ export const collabs = {
     photos: 'Photos',
     photosHint: 'The first photo is the cover.',
     title: 'Product name',
-    titlePlaceholder: 'Without the partners’ names',
+    titlePlaceholder: 'Leave out the partners’ names',
     partners: 'Partners',
     partnersHint:
       'Each partner’s managers are notified when you save. If one isn’t listed, ask a Twofold admin to add it.',

@@ -110,7 +110,7 @@ export const articles = {
 
 export const picks = {
   title: 'Arrange Picks',
-  summary: 'Banners, recommendations and deals',
+  summary: 'Banners, collabs and deals',
   hint: 'Members see the sections in this order. Changes go live right away.',
   new: 'New section',
   preview: 'Preview Picks',
