@@ -15,7 +15,7 @@ interface InfoRowProps {
 export function InfoRow({ label, value, icon }: InfoRowProps): ReactElement {
   return (
     <View accessible style={styles.row}>
-      {icon && <Icon icon={icon} tone="secondary" />}
+      {icon && <Icon icon={icon} size={18} tone="secondary" />}
       <Text tone="secondary">{label}</Text>
       <Text variant="bodyStrong" align="right" style={styles.value}>
         {value}
@@ -29,7 +29,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.md,
+    columnGap: spacing.sm,
     paddingVertical: 5,
   },
   value: { flexGrow: 1, flexShrink: 1 },

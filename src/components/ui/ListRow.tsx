@@ -45,13 +45,15 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps): ReactElement {
   const hasChevron = onPress !== undefined && trailing === undefined && action === undefined;
+  // A single word, such as a nickname, is truncated instead of being split across lines.
+  const titleLineCount = title.includes(' ') ? 2 : 1;
   const contentStyle = [styles.content, !isCompact && styles.padded];
   const content = (
     <>
       {leading}
       {icon && <Icon icon={icon} tone={tone} />}
       <View style={styles.labels}>
-        <Text variant={leading ? 'bodyStrong' : 'body'} tone={tone} numberOfLines={2}>
+        <Text variant={leading ? 'bodyStrong' : 'body'} tone={tone} numberOfLines={titleLineCount}>
           {title}
         </Text>
         {!!subtitle && (

@@ -13,6 +13,8 @@ import { TrustBadge } from '@/features/reviews/TrustBadge';
 import { formatNumber } from '@/lib/numbers';
 import { radii, sizes, spacing } from '@/theme/tokens';
 
+/** A longer nickname is set smaller, so that it fits one line. */
+const MAX_LARGE_NICKNAME_LENGTH = 12;
 const AVATAR_SIZE = 80;
 
 interface ProfileHeaderProps {
@@ -27,6 +29,7 @@ interface ProfileHeaderProps {
 export function ProfileHeader({ profile, action, children }: ProfileHeaderProps): ReactElement {
   const { t } = useTranslation('profile');
   const { id, nickname, avatar, bio } = profile;
+  const isNicknameLong = (nickname?.length ?? 0) > MAX_LARGE_NICKNAME_LENGTH;
   const postCount = 'postCount' in profile ? profile.postCount : null;
   const stats = [
     {
@@ -50,7 +53,7 @@ export function ProfileHeader({ profile, action, children }: ProfileHeaderProps)
         <Avatar photo={avatar} name={nickname ?? ''} size={AVATAR_SIZE} />
         <View style={styles.details}>
           <View style={styles.nameRow}>
-            <Text variant="title" style={styles.name}>
+            <Text variant={isNicknameLong ? 'heading' : 'title'} style={styles.name}>
               {nickname}
             </Text>
             {!!action && <View style={styles.action}>{action}</View>}

@@ -17,7 +17,7 @@ export const brands = {
 
 export const categories = {
   title: 'Categories',
-  summary: 'Their names, sizes and order',
+  summary: 'Names, sizes and order',
   new: 'New category',
   edit: 'Edit category',
   empty: { title: 'No categories', message: 'Collabs and listings need one. Add it with New.' },
@@ -44,7 +44,7 @@ export const categories = {
 
 export const roles = {
   title: 'Roles',
-  summary: 'Who can use Studio, and for what',
+  summary: 'Who does what in Studio',
   add: 'Add staff',
   edit: 'Edit roles',
   save: 'Save roles',

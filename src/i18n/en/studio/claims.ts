@@ -37,7 +37,7 @@ export const claims = {
   },
   send: {
     label: 'Mark as sent',
-    message: '{{name}} is told that the prize is on its way.',
+    message: 'We’ll tell {{name}} that the prize is on its way.',
     purchaseMessage:
       'Check first that {{name}} has paid: Twofold can’t see your checkout. They’re told that the prize is on its way.',
     submit: 'Confirm and notify',

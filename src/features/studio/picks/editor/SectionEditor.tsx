@@ -126,6 +126,12 @@ function DeleteButton({ id, discardChanges }: DeleteButtonProps): ReactElement {
   }
 
   return (
-    <IconButton icon={Trash} label={t('label')} disabled={!isOnline} onPress={confirmAndDelete} />
+    <IconButton
+      icon={Trash}
+      label={t('label')}
+      tone="danger"
+      disabled={!isOnline}
+      onPress={confirmAndDelete}
+    />
   );
 }
