@@ -21,7 +21,7 @@ export function formatNumber(value: number): string {
 }
 
 /** `₩219,000` or `219,000원` */
-export function formatWon(priceKrw: number, language: Language = 'en'): string {
+export function formatWon(priceKrw: number, language: Language): string {
   const digits = formatNumber(priceKrw);
   return language === 'ko' ? `${digits}원` : `₩${digits}`;
 }

@@ -56,8 +56,8 @@ export const chat: Translation<'chat'> = {
     scrollToLatest: '최근 메시지로 이동',
   },
   events: {
-    priceLowered: '가격이 {{previousPriceKrw, number}}원에서 {{priceKrw, number}}원으로 내렸어요',
-    priceRaised: '가격이 {{previousPriceKrw, number}}원에서 {{priceKrw, number}}원으로 올랐어요',
+    priceLowered: '가격이 {{previousPriceKrw, won}}에서 {{priceKrw, won}}으로 내렸어요',
+    priceRaised: '가격이 {{previousPriceKrw, won}}에서 {{priceKrw, won}}으로 올랐어요',
     reserved: '상품이 예약됐어요',
     back_on_sale: '다시 판매 중이에요',
     sold: '상품이 판매됐어요',
