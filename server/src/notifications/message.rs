@@ -38,6 +38,8 @@ pub(super) enum Parameter {
 pub(super) struct Message {
     pattern: LocalizedText,
     pub parameters: BTreeMap<String, Parameter>,
+    #[serde(default, skip_serializing_if = "std::ops::Not::not")]
+    pub cancels_reminders: bool,
 }
 
 /// A run of the body in one style.
@@ -58,6 +60,7 @@ impl Message {
         Self {
             pattern: LocalizedText::new(template.english, template.korean),
             parameters: BTreeMap::new(),
+            cancels_reminders: false,
         }
     }
 
@@ -129,6 +132,7 @@ mod tests {
         let message = Message {
             pattern: LocalizedText::new(pattern, pattern),
             parameters,
+            cancels_reminders: false,
         };
         message.render(language, Some("mingle"))
     }

@@ -62,7 +62,7 @@ pub struct Notification {
 #[serde(rename_all = "camelCase")]
 pub(super) struct StoredNotification {
     pub reference: NotificationReference,
-    message: Message,
+    pub message: Message,
     actor: Option<UserSummary>,
     logo: Option<Image>,
     thumbnail: Option<Image>,

@@ -88,6 +88,12 @@ impl NewNotification {
         }
     }
 
+    /// Adds a background push, on which a closed app cancels its reminders about the target.
+    pub fn with_reminder_cancellation(mut self) -> Self {
+        self.message.cancels_reminders = true;
+        self
+    }
+
     /// Sets the parameter `name` to `text`, shortened to one line.
     pub fn with_text(self, name: &str, text: impl AsRef<str>) -> Self {
         self.with_parameter(name, Parameter::Text(shorten_text(text.as_ref())))

@@ -9,7 +9,7 @@ use super::models::StoredNotification;
 use super::send::{RecipientKey, WrittenRows, unzip_keys};
 use crate::jobs::{self, Job, JobContext};
 use crate::language::Language;
-use crate::push::{self, PushMessage, PushPlatform};
+use crate::push::{self, PushAlert, PushMessage, PushPlatform};
 use crate::state::AppState;
 
 const MAX_RECIPIENTS_PER_JOB: usize = 500;
@@ -76,7 +76,7 @@ async fn list_push_messages(
     keys: Vec<RecipientKey>,
 ) -> sqlx::Result<Vec<PushMessage>> {
     let (content_ids, user_ids) = unzip_keys(keys);
-    sqlx::query!(
+    let device_groups = sqlx::query!(
         r#"SELECT platform AS "platform: PushPlatform", language AS "language: Language",
                array_agg(token ORDER BY token) AS "tokens!",
                describe_notification((array_agg(notification))[1]) AS "notification!: Json<StoredNotification>"
@@ -90,13 +90,28 @@ async fn list_push_messages(
         &content_ids,
         &user_ids,
     )
-    .map(|row| PushMessage {
-        collapse_id: row.notification.reference.id,
-        platform: row.platform,
-        tokens: row.tokens,
-        body: row.notification.render(row.language).body,
-        data: json!(row.notification.reference),
-    })
     .fetch_all(pool)
-    .await
+    .await?;
+    let mut messages = Vec::new();
+    for group in device_groups {
+        let reference = &group.notification.reference;
+        if group.notification.message.cancels_reminders {
+            messages.push(PushMessage {
+                platform: group.platform,
+                tokens: group.tokens.clone(),
+                alert: None,
+                data: json!({ "cancelledTargetId": reference.target_id }),
+            });
+        }
+        messages.push(PushMessage {
+            platform: group.platform,
+            tokens: group.tokens,
+            alert: Some(PushAlert {
+                collapse_id: reference.id,
+                body: group.notification.render(group.language).body,
+            }),
+            data: json!(reference),
+        });
+    }
+    Ok(messages)
 }

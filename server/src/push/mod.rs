@@ -9,7 +9,7 @@ use utoipa_actix_web::service_config::ServiceConfig;
 
 pub use models::PushPlatform;
 pub use queries::delete_dead_tokens;
-pub use relay::{PushMessage, PushRelay};
+pub use relay::{PushAlert, PushMessage, PushRelay};
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config

@@ -31,15 +31,20 @@ const DEAD_TOKEN_ERRORS: [&str; 8] = [
     "not a valid FCM registration token",
 ];
 
-/// One alert for devices of one platform.
+/// One push for devices of one platform.
 pub struct PushMessage {
-    /// A device replaces an alert with a later one of the same ID, so a retry shows no duplicate.
-    pub collapse_id: Uuid,
     pub platform: PushPlatform,
     pub tokens: Vec<String>,
-    pub body: String,
-    /// The object that the app receives with the alert.
+    /// Without an alert, the push runs the app's background task and shows nothing.
+    pub alert: Option<PushAlert>,
+    /// The object that the app receives.
     pub data: Value,
+}
+
+pub struct PushAlert {
+    /// A device replaces an alert with a later one of the same ID, so a retry shows no duplicate.
+    pub collapse_id: Uuid,
+    pub body: String,
 }
 
 #[derive(Clone)]
@@ -155,24 +160,41 @@ impl RelayFailure {
 
 /// expo-notifications reads custom data from the key `body`: an object on iOS, JSON text on Android.
 fn encode_message(message: &PushMessage, ios_topic: &str) -> impl Iterator<Item = Value> {
-    message.tokens.chunks(MAX_TOKENS_PER_MESSAGE).map(move |tokens| match message.platform {
-        PushPlatform::Ios => json!({
+    let token_chunks = message.tokens.chunks(MAX_TOKENS_PER_MESSAGE);
+    token_chunks.map(move |tokens| match (message.platform, &message.alert) {
+        (PushPlatform::Ios, Some(alert)) => json!({
             "platform": 1,
             "tokens": tokens,
-            "message": message.body,
+            "message": alert.body,
             "topic": ios_topic,
             "sound": "default",
-            "collapse_id": message.collapse_id,
+            "collapse_id": alert.collapse_id,
             "data": { "body": message.data },
         }),
-        PushPlatform::Android => json!({
+        // APNs refuses a background push with high priority.
+        (PushPlatform::Ios, None) => json!({
+            "platform": 1,
+            "tokens": tokens,
+            "topic": ios_topic,
+            "push_type": "background",
+            "priority": "normal",
+            "content_available": true,
+            "data": { "body": message.data },
+        }),
+        (PushPlatform::Android, Some(alert)) => json!({
             "platform": 2,
             "tokens": tokens,
-            "message": message.body,
+            "message": alert.body,
             "android": {
                 "priority": "high",
-                "notification": { "channel_id": ANDROID_CHANNEL_ID, "tag": message.collapse_id },
+                "notification": { "channel_id": ANDROID_CHANNEL_ID, "tag": alert.collapse_id },
             },
+            "data": { "body": message.data.to_string() },
+        }),
+        (PushPlatform::Android, None) => json!({
+            "platform": 2,
+            "tokens": tokens,
+            "android": { "priority": "high" },
             "data": { "body": message.data.to_string() },
         }),
     })

@@ -104,6 +104,7 @@ pub async fn cancel_event(
     let heading = EventHeading::load(connection, id).await?;
     let notification = heading
         .build_notification(&CANCELLATION)
-        .with_text("reason", reason);
+        .with_text("reason", reason)
+        .with_reminder_cancellation();
     Ok(notify_audience(connection, id, &notification, &[Entrants, ReminderHolders]).await?)
 }

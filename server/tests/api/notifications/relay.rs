@@ -67,6 +67,19 @@ impl Fixture {
         self.list_pushes().await
     }
 
+    /// Cancels an event whose entrant has a device of `platform`. Returns the event's ID and the
+    /// pushes without an alert.
+    async fn cancel_entered_event(&self, platform: &str) -> (Uuid, Vec<Value>) {
+        let event = self.app.create_event(json!({})).await;
+        let entrant = self.app.create_entrant(&event).await;
+        register_token(&entrant, "tablet", platform).await;
+        event.cancel().await;
+        self.app.drain_jobs().await;
+        let mut pushes = self.list_pushes().await;
+        pushes.retain(|push| push.get("message").is_none());
+        (event.id, pushes)
+    }
+
     fn get_reminder_path(&self) -> String {
         format!("/me/device-reminders/release/{}", self.member.id)
     }
@@ -114,6 +127,39 @@ async fn an_android_push_carries_its_data_as_json_text() {
     let data: Value = pushes[0]["data"].get_string("body").parse().unwrap();
     assert_eq!(pushes[0]["platform"], 2);
     assert_eq!(data, fixture.get_reference().await);
+}
+
+#[tokio::test]
+async fn a_cancelled_event_sends_a_background_push_to_ios() {
+    let fixture = Fixture::spawn().await;
+
+    let (event_id, background_pushes) = fixture.cancel_entered_event("ios").await;
+
+    let expected = json!({
+        "platform": 1,
+        "tokens": ["tablet"],
+        "topic": "app.twofold.mobile",
+        "push_type": "background",
+        "priority": "normal",
+        "content_available": true,
+        "data": { "body": { "cancelledTargetId": event_id } },
+    });
+    assert_eq!(background_pushes, [expected]);
+}
+
+#[tokio::test]
+async fn a_cancelled_event_sends_a_data_only_push_to_android() {
+    let fixture = Fixture::spawn().await;
+
+    let (event_id, background_pushes) = fixture.cancel_entered_event("android").await;
+
+    let expected = json!({
+        "platform": 2,
+        "tokens": ["tablet"],
+        "android": { "priority": "high" },
+        "data": { "body": json!({ "cancelledTargetId": event_id }).to_string() },
+    });
+    assert_eq!(background_pushes, [expected]);
 }
 
 #[tokio::test]
