@@ -20,6 +20,7 @@ const openPhotoSources = pressButtons(({ photos }) => [matchPrefix(photos.addPho
 const addPhotos = runInOrder(
   openPhotoSources,
   chooseFromLibrary('posts/outfit-01-1.webp', 'posts/outfit-01-2.webp'),
+  ({ page, strings }) => page.getByText(strings.photos.reorderHint).waitFor(),
 );
 const writeCaption = fillField(({ posts }) => posts.form.caption, 'Sunday in Seochon');
 const pressBack = pressButtons(({ common }) => [common.actions.back]);
@@ -84,9 +85,4 @@ export const screens: Screen[] = [
       page.getByRole('button', { name: strings.posts.form.addCollab }).click(),
   },
   { name: 'edit-post', path: getPostPath('cafe-tote', '/edit') },
-  {
-    name: 'discard-changes',
-    path: getPostPath('cafe-tote', '/edit'),
-    steps: runInOrder(writeCaption, pressBack),
-  },
 ];

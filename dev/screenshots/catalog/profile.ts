@@ -1,5 +1,5 @@
 import type { GetId, Screen } from '../screen';
-import { buildPath, goOffline, openMoreMenu } from '../steps';
+import { buildPath, fillField, goOffline, openMoreMenu, pressButtons, runInOrder } from '../steps';
 
 const getProfilePath = (getId: GetId): string => `/users/${getId('user', 'jun')}`;
 
@@ -28,6 +28,14 @@ export const screens: Screen[] = [
   { name: 'my-page-empty', account: 'newcomer', path: '/me' },
   { name: 'my-page-menu', path: '/me', steps: openMoreMenu },
   { name: 'edit', path: '/settings/profile' },
+  {
+    name: 'discard-changes',
+    path: '/settings/profile',
+    steps: runInOrder(
+      fillField(({ profile }) => profile.edit.bio, 'Runners and knits'),
+      pressButtons(({ common }) => [common.actions.back]),
+    ),
+  },
   { name: 'member', path: getProfilePath },
   { name: 'member-long-nickname', path: buildPath('/users', 'user', 'remy') },
   { name: 'member-loading', path: getProfilePath, stalledRequests: /^\/users\// },

@@ -70,9 +70,11 @@ function RecentSearchesSection({ onSelect }: SuggestionsProps): ReactElement {
 
   if (searches.length === 0) {
     return (
-      <Section title={t('recent.title')}>
-        <Text tone="secondary">{t('recent.empty')}</Text>
-      </Section>
+      <View style={styles.emptySection}>
+        <Section title={t('recent.title')}>
+          <Text tone="secondary">{t('recent.empty')}</Text>
+        </Section>
+      </View>
     );
   }
   return (
@@ -106,5 +108,7 @@ function RecentSearchesSection({ onSelect }: SuggestionsProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // Keeps the title where it is beside the taller Clear link.
+  emptySection: { paddingTop: 10 },
   removeButton: { marginRight: -spacing.md },
 });

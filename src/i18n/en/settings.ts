@@ -7,8 +7,8 @@ export const settings = {
     account: 'Account',
   },
   notifications: 'Notifications',
-  language: { title: 'Language', system: 'Device setting', en: 'English', ko: '한국어' },
-  appearance: { title: 'Appearance', system: 'Device setting', light: 'Light', dark: 'Dark' },
+  language: { title: 'Language', system: 'System', en: 'English', ko: '한국어' },
+  appearance: { title: 'Appearance', system: 'System', light: 'Light', dark: 'Dark' },
   version: 'Version',
   email: 'Email',
   signOut: {

@@ -30,9 +30,9 @@ export const chat: Translation<'chat'> = {
     reserve: '이 구매자와 예약하기',
     cancelReservation: '예약 취소하기',
     copy: '복사하기',
-    reportMember: '사용자 신고하기',
+    reportMember: '회원 신고하기',
     reportMessage: '메시지 신고하기',
-    chooseMessage: '신고할 메시지를 선택하세요',
+    chooseMessage: '신고할 메시지를 선택해 주세요',
   },
   composer: { placeholder: '메시지 입력', send: '보내기', addPhotos: '사진 보내기' },
   intro: {
