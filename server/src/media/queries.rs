@@ -45,13 +45,15 @@ pub async fn can_view_private_image(
     viewer_id: Uuid,
     image_id: Uuid,
 ) -> sqlx::Result<bool> {
-    sqlx::query_scalar!(
-        r#"SELECT can_view_private_image($1, $2) AS "can_view!""#,
+    let can_view = sqlx::query_scalar!(
+        r#"SELECT can_view_private_image($1, id) AS "can_view!"
+           FROM images WHERE id = $2 AND purpose = 'chat'"#,
         viewer_id,
         image_id
     )
-    .fetch_one(pool)
-    .await
+    .fetch_optional(pool)
+    .await?;
+    Ok(can_view.unwrap_or(false))
 }
 
 /// Returns the URLs of those `image_ids` that `user_id` may attach to the record `owner_id`, and

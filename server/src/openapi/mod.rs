@@ -1,7 +1,7 @@
 //! Builds the OpenAPI document from the registered routes.
 
+mod empty_inputs;
 mod inline;
-mod optional_bodies;
 mod references;
 mod required;
 
@@ -44,7 +44,8 @@ pub fn build_document(configure_routes: impl FnOnce(&mut ServiceConfig)) -> anyh
     inline::inline_schemas(&mut document);
     references::check_references(&document)?;
     required::require_response_fields(&mut document);
-    optional_bodies::mark_optional_bodies(&mut document);
+    empty_inputs::mark_optional_bodies(&mut document);
+    empty_inputs::allow_empty_parameters(&mut document);
     document.sort_all_objects();
     Ok(document)
 }
@@ -56,18 +57,32 @@ pub fn register_schema<T: ToSchema>(schemas: &mut NamedSchemas) {
 }
 
 fn add_error_responses(document: &mut Value) {
-    document["components"]["responses"]["Error"] = json!({
-        "description": "An error.",
-        "content": {
-            "application/json": { "schema": { "$ref": "#/components/schemas/ErrorBody" } },
+    let json_content = json!({ "schema": { "$ref": "#/components/schemas/ErrorBody" } });
+    document["components"]["responses"] = json!({
+        "Error": { "description": "An error.", "content": { "application/json": json_content } },
+        "PageError": {
+            "description": "A page that explains the error, or JSON if the request is malformed.",
+            "content": {
+                "application/json": json_content,
+                "text/html": { "schema": { "type": "string" } },
+            },
         },
     });
-    let paths = list_children_mut(&mut document["paths"]);
-    for operation in paths.into_iter().flat_map(list_children_mut) {
+    for operation in list_operations_mut(document) {
+        let is_page = list_children(&operation["responses"])
+            .iter()
+            .any(|response| response["content"]["text/html"].is_object());
+        let name = if is_page { "PageError" } else { "Error" };
         for status in ["4XX", "5XX"] {
-            operation["responses"][status] = json!({ "$ref": "#/components/responses/Error" });
+            operation["responses"][status] =
+                json!({ "$ref": format!("#/components/responses/{name}") });
         }
     }
+}
+
+fn list_operations_mut(document: &mut Value) -> impl Iterator<Item = &mut Value> {
+    let paths = list_children_mut(&mut document["paths"]);
+    paths.into_iter().flat_map(list_children_mut)
 }
 
 fn list_children(value: &Value) -> Vec<&Value> {

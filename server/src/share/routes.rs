@@ -12,10 +12,7 @@ use crate::state::AppState;
 #[utoipa::path(
     security(()),
     params(ShareTarget),
-    responses(
-        (status = OK, body = String, content_type = "text/html"),
-        (status = NOT_FOUND, body = String, content_type = "text/html"),
-    ),
+    responses((status = OK, body = String, content_type = "text/html")),
 )]
 #[get("/share/{type}/{id}")]
 pub async fn get_share_page(

@@ -8,7 +8,7 @@ use super::{SocialSettings, queries};
 use crate::auth::errors::SOCIAL_CODE_INVALID;
 use crate::auth::identities::{create_link_token, find_or_create_social_user};
 use crate::auth::sessions::{SignIn, create_session};
-use crate::error::ApiResult;
+use crate::error::{ApiResult, ErrorBody};
 use crate::http::{ClientIp, Json, Query};
 use crate::language::Language;
 use crate::state::AppState;
@@ -39,7 +39,14 @@ pub async fn start_social_sign_in(
 }
 
 /// Receives the provider's response in the query string, and redirects the browser to the app.
-#[utoipa::path(security(()), params(ProviderPath, SocialCallback), responses((status = SEE_OTHER)))]
+#[utoipa::path(
+    security(()),
+    params(ProviderPath, SocialCallback),
+    responses(
+        (status = SEE_OTHER),
+        (status = BAD_REQUEST, content((String = "text/html"), (ErrorBody = "application/json"))),
+    ),
+)]
 #[get("/auth/social/{provider}/callback")]
 pub async fn receive_social_redirect(
     state: Data<AppState>,
@@ -53,7 +60,14 @@ pub async fn receive_social_redirect(
 }
 
 /// Receives Apple's `form_post` response, and redirects the browser to the app.
-#[utoipa::path(security(()), params(ProviderPath), responses((status = SEE_OTHER)))]
+#[utoipa::path(
+    security(()),
+    params(ProviderPath),
+    responses(
+        (status = SEE_OTHER),
+        (status = BAD_REQUEST, content((String = "text/html"), (ErrorBody = "application/json"))),
+    ),
+)]
 #[post("/auth/social/{provider}/callback")]
 pub async fn receive_social_form_post(
     state: Data<AppState>,

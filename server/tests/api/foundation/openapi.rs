@@ -162,3 +162,20 @@ fn a_body_is_required_only_when_it_has_a_required_property() {
     assert_eq!(is_required("/events/{id}/entries"), false);
     assert_eq!(is_required("/posts"), true);
 }
+
+#[test]
+fn an_optional_query_parameter_may_be_empty() {
+    let paths = build_document(configure_routes).unwrap()["paths"].take();
+
+    let parameter = &paths["/blocks"]["get"]["parameters"][0];
+    assert_eq!(parameter["name"], "page");
+    assert_eq!(parameter["allowEmptyValue"], true);
+}
+
+#[test]
+fn the_errors_of_a_page_may_be_html() {
+    let paths = build_document(configure_routes).unwrap()["paths"].take();
+
+    let response = &paths["/account-deletion"]["post"]["responses"]["4XX"];
+    assert_eq!(response["$ref"], "#/components/responses/PageError");
+}

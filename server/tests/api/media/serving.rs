@@ -60,6 +60,19 @@ async fn a_chat_image_is_unreachable_without_a_session() {
 }
 
 #[tokio::test]
+async fn an_attached_public_image_is_not_found_at_the_chat_route() {
+    let (app, member) = spawn_app_with_member().await;
+    let url = member.upload_image().await;
+    let response = member.patch("/me", json!({ "avatarUrl": url })).await;
+    response.expect_status(200);
+    let viewer = app.create_member().await;
+
+    let response = viewer.get(url.replace("/public/", "/chat/")).await;
+
+    response.expect_status(404);
+}
+
+#[tokio::test]
 async fn the_owning_record_decides_who_else_reads_a_chat_image() {
     let (app, sender) = spawn_app_with_member().await;
     let (recipient, stranger) = (app.create_member().await, app.create_member().await);
