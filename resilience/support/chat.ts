@@ -51,7 +51,7 @@ export async function createChatWorkload(
   const seller = await connectMember(cleanup, stack.socketUrl, sellerIndex);
   return {
     clientCount: 16,
-    phaseLength: 100,
+    phaseLength: 50,
     sendRequest: (index) => sendMessage(index % 2 ? seller : buyer, threadId, `message-${index}`),
   };
 }

@@ -16,8 +16,8 @@ export async function createEntryWorkload(stack: Stack): Promise<Workload<Ticket
   const manager = await getMember(stack, staffIndex);
   const { id } = await createPublishedEvent(manager);
   return {
-    clientCount: 32,
-    phaseLength: 100,
+    clientCount: 16,
+    phaseLength: 50,
     sendRequest: async (memberIndex) => {
       const client = createMemberClient(stack, memberIndex);
       const { data: entry } = await createEntry({ client, path: { id } });

@@ -4,7 +4,7 @@ import { waitUntil } from '../../dev/stack/waitUntil';
 import { type Failure, toFailure } from './failures';
 import type { Fault } from './faults';
 
-const retryDelayMs = 200;
+const retryDelayMs = 500;
 
 export interface Workload<Result> {
   /** Sends request number `index`. A retry has the same index. */

@@ -1,4 +1,4 @@
-import { writeFileSync } from 'node:fs';
+import { rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { execa } from 'execa';
@@ -30,7 +30,10 @@ export async function startSeaweedFs(cleanup: CleanupStack): Promise<string> {
     portArguments.push(`-${option}=${await findFreePort()}`);
   }
   for (const component of ['master', 'volume', 'filer', 's3']) {
-    portArguments.push(`-${component}.port.grpc=${await findFreePort()}`);
+    const port = await findFreePort();
+    portArguments.push(`-${component}.port.grpc=${port}`);
+    // SeaweedFS creates this socket file outside its directory, and does not remove it.
+    cleanup.defer(() => rmSync(`/tmp/seaweedfs-${component}-grpc-${port}.sock`, { force: true }));
   }
   const subprocess = execa(
     'weed',
@@ -44,7 +47,6 @@ export async function startSeaweedFs(cleanup: CleanupStack): Promise<string> {
       '-master.volumeSizeLimitMB=64',
       '-volume.max=32',
       '-volume.minFreeSpace=100MiB',
-      '-volume.preStopSeconds=0',
       `-filer.localSocket=${path.join(directory, 'filer.sock')}`,
       '-s3',
       `-s3.config=${configPath}`,
@@ -55,7 +57,7 @@ export async function startSeaweedFs(cleanup: CleanupStack): Promise<string> {
     { cwd: directory, reject: false },
   );
   cleanup.defer(async () => {
-    subprocess.kill();
+    subprocess.kill('SIGKILL');
     await subprocess;
   });
 

@@ -5,10 +5,12 @@ import { parseArgs } from 'node:util';
 import { execa } from 'execa';
 import which from 'which';
 
+import { startOpenIdProvider } from '../../dev/openIdProvider';
 import { prepareSeedTemplate, startSeededStack } from '../../dev/screenshots/seedTemplate';
 import { type CleanupStack, runCommand, SetupError, withCleanup } from '../../dev/stack/command';
 import { selectValues } from '../../dev/stack/commandLine';
 import { createTemporaryDirectory } from '../../dev/stack/files';
+import { loopbackHost } from '../../dev/stack/httpServer';
 import { buildServer } from '../../dev/stack/serverBuild';
 import type { Stack } from '../../dev/stack/stack';
 import { grantRole, signIn, type User } from '../../dev/stack/users';
@@ -63,7 +65,9 @@ runCommand(async () => {
   const failedAccounts: string[] = [];
   for (const account of accounts) {
     const hasPassed = await withCleanup(async (cleanup) => {
-      const stack = await startSeededStack(cleanup, template, {});
+      const openIdProvider = await startOpenIdProvider({ host: loopbackHost });
+      cleanup.defer(openIdProvider.stop);
+      const stack = await startSeededStack(cleanup, template, openIdProvider.serverEnvironment);
       return runSchemathesis(cleanup, stack, await signInByAccount[account](stack), positionals);
     });
     if (!hasPassed) failedAccounts.push(account);
