@@ -17,7 +17,7 @@ pub async fn get_account(executor: impl PgExecutor<'_>, user_id: Uuid) -> sqlx::
                   registered_at IS NOT NULL AS "is_registered!",
                   status AS "status: _", suspension_reason,
                   trust_score, trade_count, created_at,
-                  count_followers(id, users) AS "follower_count!",
+                  (SELECT * FROM count_followers(id, id, follower_count)) AS "follower_count!",
                   count_following(id, users) AS "following_count!"
            FROM users WHERE id = $1"#,
         user_id,

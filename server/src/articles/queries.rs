@@ -15,7 +15,7 @@ pub async fn get_article(
     sqlx::query_as!(
         Article,
         r#"SELECT id, editor_id, title, subtitle, reading_minutes, linked_collab_ids, published_at,
-               like_count, version,
+               (SELECT * FROM count_likes(id, like_count)) AS "like_count!", version,
                describe_visible_user($1, editor_id) AS "editor: _",
                describe_image(cover_id) AS "cover: _",
                describe_article_blocks(blocks) AS "blocks!: _",
@@ -42,7 +42,8 @@ pub async fn load_article_cards(
 ) -> sqlx::Result<Vec<ArticleCard>> {
     sqlx::query_as!(
         ArticleCard,
-        r#"SELECT describe_article(id) AS "summary!: _", like_count, is_liked($1, id) AS "is_liked!"
+        r#"SELECT describe_article(id) AS "summary!: _", (SELECT * FROM count_likes(id, like_count)) AS "like_count!",
+               is_liked($1, id) AS "is_liked!"
            FROM articles
            WHERE id = ANY ($2) AND published_at <= now()
            ORDER BY array_position($2, id)"#,

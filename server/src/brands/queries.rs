@@ -5,6 +5,7 @@ use uuid::Uuid;
 
 use super::models::{Brand, BrandCard, BrandKind, BrandPreview};
 use crate::error::{ApiResult, NOT_FOUND};
+use crate::media::Image;
 use crate::pagination::{Page, PageQuery};
 use crate::search::begin_search;
 
@@ -33,15 +34,14 @@ pub async fn list_brands(
     page: &PageQuery,
 ) -> ApiResult<Page<BrandPreview>> {
     let cursor = page.decode_descending::<i32>()?;
-    let brands = sqlx::query_as!(
-        BrandPreview,
-        r#"SELECT describe_brand_card($1, id) AS "card!: _",
+    let rows = sqlx::query!(
+        r#"SELECT id, follower_count, describe_brand_card($1, id) AS "card!: Json<BrandCard>",
                describe_images(ARRAY(
                    SELECT (SELECT image_ids[1] FROM collabs WHERE id = collab_id)
                    FROM collab_partners
                    WHERE brand_id = brands.id AND published_at <= now()
                    ORDER BY published_at DESC LIMIT 3
-               )) AS "recent_images!: _"
+               )) AS "recent_images!: Json<Vec<Image>>"
            FROM brands
            WHERE (follower_count, id) < ($2, $3)
                AND ($4::brand_kind IS NULL OR kind = $4)
@@ -55,8 +55,10 @@ pub async fn list_brands(
     )
     .fetch_all(&mut *begin_search(pool).await?)
     .await?;
-    Ok(Page::from_rows(brands, |brand| {
-        (brand.card.follower_count, brand.card.summary.id)
+    let page = Page::from_rows(rows, |row| (row.follower_count, row.id));
+    Ok(page.map(|row| BrandPreview {
+        card: row.card,
+        recent_images: row.recent_images,
     }))
 }
 

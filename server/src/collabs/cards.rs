@@ -22,11 +22,9 @@ pub async fn load_collab_cards(
 ) -> sqlx::Result<Vec<CollabCard>> {
     sqlx::query_as!(
         CollabCard,
-        r#"SELECT describe_collab(id) AS "summary!: _", published_at AS "published_at!", like_count,
-               is_liked($1, id) AS "is_liked!", describe_current_event(id) AS "current_event: _"
-           FROM collabs
-           WHERE id = ANY ($2) AND published_at <= now()
-           ORDER BY array_position($2, id)"#,
+        r#"SELECT summary AS "summary!: _", published_at AS "published_at!", like_count AS "like_count!",
+               is_liked AS "is_liked!", current_event AS "current_event: _"
+           FROM describe_collab_cards($1, $2)"#,
         viewer_id,
         collab_ids,
     )

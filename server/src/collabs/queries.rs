@@ -17,7 +17,7 @@ pub async fn get_collab(pool: &PgPool, viewer_id: Uuid, id: Uuid) -> ApiResult<C
                release_at, price_krw, is_limited, shop_url,
                build_share_url('collab', id) AS "share_url!",
                get_collab_status(published_at, unpublished_at) AS "status!: _", published_at,
-               like_count, is_liked($1, id) AS "is_liked!",
+               (SELECT * FROM count_likes(id, like_count)) AS "like_count!", is_liked($1, id) AS "is_liked!",
                EXISTS (SELECT FROM collab_reminders WHERE collab_id = $2 AND user_id = $1)
                    AS "has_reminder!",
                describe_current_event(id) AS "current_event: _",

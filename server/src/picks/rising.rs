@@ -31,10 +31,12 @@ async fn compute_rising(state: Data<AppState>) -> anyhow::Result<()> {
          scores AS (
              SELECT collab_id, count(*) AS score
              FROM activity
-             WHERE occurred_at > now() - interval '72 hours' AND NOT EXISTS (
-                 SELECT FROM partner_managers
-                 WHERE collab_id = activity.collab_id AND user_id = activity.user_id
-             )
+             WHERE occurred_at > now() - interval '72 hours'
+                 AND NOT EXISTS (SELECT FROM users WHERE id = user_id AND status = 'suspended')
+                 AND NOT EXISTS (
+                     SELECT FROM partner_managers
+                     WHERE collab_id = activity.collab_id AND user_id = activity.user_id
+                 )
              GROUP BY collab_id
          )
          INSERT INTO rising_collabs (position, collab_id, score)

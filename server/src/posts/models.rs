@@ -21,7 +21,7 @@ pub struct PostTag {
     pub cover: Option<Image>,
 }
 
-/// A post in a list, with the viewer's state. The SQL function `describe_post_card` returns it.
+/// A post in a list, with the viewer's state. The SQL function `describe_post_cards` returns it.
 #[derive(Clone, Debug, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct PostCard {

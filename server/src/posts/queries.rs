@@ -31,7 +31,7 @@ pub async fn lock_post(
 pub async fn get_post(pool: &PgPool, viewer_id: Uuid, id: Uuid) -> ApiResult<Post> {
     sqlx::query_as!(
         Post,
-        r#"SELECT describe_post_card($1, posts) AS "card!: _",
+        r#"SELECT (SELECT describe_post_cards($1, ARRAY[id])) AS "card!: _",
                to_jsonb(array_remove(ARRAY(SELECT describe_collab(unnest(collab_ids))), NULL))
                    AS "tagged_collabs!: _"
            FROM posts
@@ -51,10 +51,11 @@ pub async fn load_post_cards(
     post_ids: &[Uuid],
 ) -> sqlx::Result<Vec<PostCard>> {
     let rows = sqlx::query_scalar!(
-        r#"SELECT describe_post_card($1, posts) AS "card!: Json<PostCard>"
-           FROM posts
-           WHERE id = ANY ($2) AND can_view_content($1, author_id, hidden_at)
-           ORDER BY array_position($2, id)"#,
+        r#"SELECT describe_post_cards($1, ARRAY(
+               SELECT id FROM posts
+               WHERE id = ANY ($2) AND can_view_content($1, author_id, hidden_at)
+               ORDER BY array_position($2, id)
+           )) AS "card!: Json<PostCard>""#,
         viewer_id,
         post_ids,
     )
@@ -69,10 +70,11 @@ pub async fn list_posts(
     cursor: Cursor,
 ) -> sqlx::Result<Page<PostCard>> {
     sqlx::query_scalar!(
-        r#"SELECT describe_post_card($1, posts) AS "card!: Json<PostCard>"
-           FROM posts
-           WHERE (created_at, id) < ($2, $3) AND can_view_content($1, author_id, hidden_at)
-           ORDER BY created_at DESC, id DESC LIMIT 21"#,
+        r#"SELECT describe_post_cards($1, ARRAY(
+               SELECT id FROM posts
+               WHERE (created_at, id) < ($2, $3) AND can_view_content($1, author_id, hidden_at)
+               ORDER BY created_at DESC, id DESC LIMIT 21
+           )) AS "card!: Json<PostCard>""#,
         viewer_id,
         cursor.key,
         cursor.id,
@@ -89,11 +91,12 @@ pub async fn list_collab_posts(
     cursor: Cursor,
 ) -> sqlx::Result<Page<PostCard>> {
     sqlx::query_scalar!(
-        r#"SELECT describe_post_card($1, posts) AS "card!: Json<PostCard>"
-           FROM post_tags JOIN posts ON id = post_id
-           WHERE collab_id = $2 AND can_view_collab($1, $2) AND (posted_at, post_id) < ($3, $4)
-               AND can_view_content($1, author_id, hidden_at)
-           ORDER BY posted_at DESC, post_id DESC LIMIT 21"#,
+        r#"SELECT describe_post_cards($1, ARRAY(
+               SELECT id FROM post_tags JOIN posts ON id = post_id
+               WHERE collab_id = $2 AND can_view_collab($1, $2) AND (posted_at, post_id) < ($3, $4)
+                   AND can_view_content($1, author_id, hidden_at)
+               ORDER BY posted_at DESC, post_id DESC LIMIT 21
+           )) AS "card!: Json<PostCard>""#,
         viewer_id,
         collab_id,
         cursor.key,
@@ -111,11 +114,12 @@ pub async fn list_author_posts(
     cursor: Cursor,
 ) -> sqlx::Result<Page<PostCard>> {
     sqlx::query_scalar!(
-        r#"SELECT describe_post_card($1, posts) AS "card!: Json<PostCard>"
-           FROM posts
-           WHERE author_id = $2 AND (created_at, id) < ($3, $4)
-               AND can_view_content($1, author_id, hidden_at)
-           ORDER BY created_at DESC, id DESC LIMIT 21"#,
+        r#"SELECT describe_post_cards($1, ARRAY(
+               SELECT id FROM posts
+               WHERE author_id = $2 AND (created_at, id) < ($3, $4)
+                   AND can_view_content($1, author_id, hidden_at)
+               ORDER BY created_at DESC, id DESC LIMIT 21
+           )) AS "card!: Json<PostCard>""#,
         viewer_id,
         author_id,
         cursor.key,

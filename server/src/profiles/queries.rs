@@ -1,4 +1,3 @@
-use chrono::{DateTime, Utc};
 use sqlx::PgPool;
 use sqlx::types::Json;
 use uuid::Uuid;
@@ -7,10 +6,12 @@ use super::models::Profile;
 use crate::error::{ApiResult, NOT_FOUND};
 use crate::pagination::{Cursor, Page};
 use crate::users::models::UserCard;
+use crate::visibility::{TargetType, require_visible};
 
-struct FollowRow {
-    created_at: DateTime<Utc>,
-    card: Json<UserCard>,
+#[derive(Clone, Copy, PartialEq, Eq)]
+pub enum FollowList {
+    Followers,
+    Following,
 }
 
 pub async fn get_profile(pool: &PgPool, viewer_id: Uuid, id: Uuid) -> ApiResult<Profile> {
@@ -18,7 +19,7 @@ pub async fn get_profile(pool: &PgPool, viewer_id: Uuid, id: Uuid) -> ApiResult<
         Profile,
         r#"SELECT describe_trust_profile(id) AS "trust!: _", bio,
                count_user_posts($1, id) AS "post_count!",
-               count_followers($1, users) AS "follower_count!",
+               (SELECT * FROM count_followers($1, id, follower_count)) AS "follower_count!",
                count_following($1, users) AS "following_count!",
                is_following($1, id) AS "is_following!", is_following(id, $1) AS "follows_viewer!",
                hidden_at IS NOT NULL AS "is_hidden!", build_share_url('user', id) AS "share_url!"
@@ -31,52 +32,32 @@ pub async fn get_profile(pool: &PgPool, viewer_id: Uuid, id: Uuid) -> ApiResult<
     .ok_or(NOT_FOUND)
 }
 
-pub async fn list_followers(
+/// Lists the members in `list` of the member `user_id`, latest follow first.
+pub async fn list_follow_cards(
     pool: &PgPool,
     viewer_id: Uuid,
     user_id: Uuid,
+    list: FollowList,
     cursor: Cursor,
-) -> sqlx::Result<Page<UserCard>> {
-    sqlx::query_as!(
-        FollowRow,
-        r#"SELECT created_at, describe_user_card($1, follower_id) AS "card!: _"
-           FROM follows
-           WHERE target_id = $2 AND target_type = 'user' AND (created_at, follower_id) < ($3, $4)
-               AND can_view_user($1, follower_id)
-           ORDER BY created_at DESC, follower_id DESC LIMIT 21"#,
+) -> ApiResult<Page<UserCard>> {
+    require_visible(pool, viewer_id, TargetType::User, user_id).await?;
+    let rows = sqlx::query!(
+        r#"SELECT created_at AS "created_at!", describe_user_card($1, listed_id) AS "card!: Json<UserCard>"
+           FROM (
+               SELECT true, target_id, follower_id, target_type, created_at FROM follows
+               UNION ALL
+               SELECT false, follower_id, target_id, target_type, created_at FROM follows
+           ) AS lists (is_follower, owner_id, listed_id, target_type, created_at)
+           WHERE owner_id = $2 AND is_follower = $3 AND target_type = 'user'
+               AND (created_at, listed_id) < ($4, $5) AND can_view_user($1, listed_id)
+           ORDER BY created_at DESC, listed_id DESC LIMIT 21"#,
         viewer_id,
         user_id,
+        list == FollowList::Followers,
         cursor.key,
         cursor.id,
     )
     .fetch_all(pool)
-    .await
-    .map(build_page)
-}
-
-pub async fn list_followed_users(
-    pool: &PgPool,
-    viewer_id: Uuid,
-    user_id: Uuid,
-    cursor: Cursor,
-) -> sqlx::Result<Page<UserCard>> {
-    sqlx::query_as!(
-        FollowRow,
-        r#"SELECT created_at, describe_user_card($1, target_id) AS "card!: _"
-           FROM follows
-           WHERE follower_id = $2 AND target_type = 'user' AND (created_at, target_id) < ($3, $4)
-               AND can_view_user($1, target_id)
-           ORDER BY created_at DESC, target_id DESC LIMIT 21"#,
-        viewer_id,
-        user_id,
-        cursor.key,
-        cursor.id,
-    )
-    .fetch_all(pool)
-    .await
-    .map(build_page)
-}
-
-fn build_page(rows: Vec<FollowRow>) -> Page<UserCard> {
-    Page::from_rows(rows, |row| (row.created_at, row.card.summary.id)).map(|row| row.card.0)
+    .await?;
+    Ok(Page::from_rows(rows, |row| (row.created_at, row.card.summary.id)).map(|row| row.card.0))
 }

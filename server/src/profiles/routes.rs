@@ -3,14 +3,14 @@ use actix_web::web::{Data, Path};
 use uuid::Uuid;
 
 use super::models::{LikeFilter, LikedItem, Profile, SuggestedUser};
-use super::{liked, queries, suggestions};
+use super::queries::{self, FollowList};
+use super::{liked, suggestions};
 use crate::error::ApiResult;
 use crate::http::{Json, Query};
 use crate::pagination::{Page, PageQuery};
 use crate::session::Member;
 use crate::state::AppState;
 use crate::users::models::UserCard;
-use crate::visibility::{TargetType, require_visible};
 
 /// Returns a member's profile.
 #[utoipa::path(responses((status = OK, body = Profile)))]
@@ -33,9 +33,10 @@ pub async fn list_followers(
     id: Path<Uuid>,
     page: PageQuery,
 ) -> ApiResult<Json<Page<UserCard>>> {
-    require_visible(&state.pool, member.id, TargetType::User, *id).await?;
     let cursor = page.decode_descending()?;
-    let users = queries::list_followers(&state.pool, member.id, *id, cursor).await?;
+    let users =
+        queries::list_follow_cards(&state.pool, member.id, *id, FollowList::Followers, cursor)
+            .await?;
     Ok(Json(users))
 }
 
@@ -48,9 +49,10 @@ pub async fn list_followed_users(
     id: Path<Uuid>,
     page: PageQuery,
 ) -> ApiResult<Json<Page<UserCard>>> {
-    require_visible(&state.pool, member.id, TargetType::User, *id).await?;
     let cursor = page.decode_descending()?;
-    let users = queries::list_followed_users(&state.pool, member.id, *id, cursor).await?;
+    let users =
+        queries::list_follow_cards(&state.pool, member.id, *id, FollowList::Following, cursor)
+            .await?;
     Ok(Json(users))
 }
 

@@ -9,7 +9,7 @@ use crate::media::Image;
 use crate::pagination::{Cursor, Page};
 use crate::users::models::UserCard;
 
-/// Ranks at most 600 candidates, so the cost does not depend on a brand's follower count.
+/// Ranks at most 200 candidates, so the cost does not depend on a brand's follower count.
 /// Members with posts come first. A shared collab weighs twice as much as a shared brand.
 /// The key of `cursor` is the score and the follower count.
 pub async fn list_suggested_users(
@@ -28,16 +28,16 @@ pub async fn list_suggested_users(
                    SELECT unnest(collab_ids) FROM posts WHERE author_id = $1 ORDER BY created_at DESC LIMIT 20
                )
            ), candidates AS (
-               (SELECT author_id AS user_id FROM posts WHERE hidden_at IS NULL ORDER BY created_at DESC LIMIT 200)
+               (SELECT author_id AS user_id FROM posts WHERE hidden_at IS NULL ORDER BY created_at DESC LIMIT 40)
                UNION
                SELECT author_id FROM viewer_collabs, LATERAL (
                    SELECT author_id FROM post_tags JOIN posts ON posts.id = post_id
                    WHERE collab_id = viewer_collabs.id AND hidden_at IS NULL
-                   ORDER BY posted_at DESC LIMIT 10
+                   ORDER BY posted_at DESC LIMIT 4
                ) AS authors
                UNION
                SELECT follower_id FROM viewer_brands, LATERAL (
-                   SELECT follower_id FROM follows WHERE target_id = viewer_brands.id ORDER BY follower_id LIMIT 10
+                   SELECT follower_id FROM follows WHERE target_id = viewer_brands.id ORDER BY follower_id LIMIT 4
                ) AS followers
            ), scored AS MATERIALIZED (
                SELECT user_id, follower_count, brand_names, collab_titles,
@@ -57,11 +57,13 @@ pub async fn list_suggested_users(
                ) AS shared_collabs
                WHERE user_id <> $1
            )
-           SELECT score AS "score!", describe_user_card($1, user_id) AS "card!: Json<UserCard>",
+           SELECT user_id AS "user_id!", score AS "score!", follower_count AS "follower_count!",
+               (SELECT card FROM list_user_cards($1) WHERE id = user_id) AS "card!: Json<UserCard>",
                describe_shared_interest(brand_names) AS "shared_brands: Json<SharedInterest>",
                describe_shared_interest(collab_titles) AS "shared_collabs: Json<SharedInterest>",
-               describe_images(ARRAY(
-                   SELECT image_id FROM (
+               to_json(ARRAY(
+                   SELECT (SELECT description FROM image_descriptions WHERE id = image_id)
+                   FROM (
                        SELECT image_ids, created_at FROM posts WHERE author_id = user_id AND hidden_at IS NULL
                        ORDER BY created_at DESC LIMIT 3
                    ) AS newest, unnest(image_ids) WITH ORDINALITY AS photo (image_id, position)
@@ -81,9 +83,7 @@ pub async fn list_suggested_users(
     )
     .fetch_all(pool)
     .await?;
-    let page = Page::from_rows(rows, |row| {
-        ((row.score, row.card.follower_count), row.card.summary.id)
-    });
+    let page = Page::from_rows(rows, |row| ((row.score, row.follower_count), row.user_id));
     Ok(page.map(|row| SuggestedUser {
         card: row.card,
         shared_brands: row.shared_brands,

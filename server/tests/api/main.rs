@@ -11,6 +11,7 @@ mod brands;
 mod categories;
 mod chat;
 mod collabs;
+mod counts;
 mod editorial;
 mod events;
 mod feed;

@@ -20,7 +20,7 @@ pub async fn list_managed_articles(
 ) -> sqlx::Result<Page<ManagedArticle>> {
     let rows = sqlx::query_as!(
         ManagedArticle,
-        r#"SELECT id, title, published_at, created_at, updated_at, like_count,
+        r#"SELECT id, title, published_at, created_at, updated_at, (SELECT * FROM count_likes(id, like_count)) AS "like_count!",
                describe_image(cover_id) AS "cover: _", get_article_status(published_at) AS "status!: _"
            FROM articles
            WHERE (created_at, id) < ($1, $2)

@@ -57,7 +57,8 @@ pub async fn list_managed_collabs(
         ManagedCollab,
         r#"SELECT id, title, describe_images(image_ids[1:1]) AS "images!: _",
                describe_brands(partner_ids) AS "partners!: _", owner_brand_id, release_at, price_krw,
-               status AS "status!: _", collabs.published_at, collabs.created_at, like_count,
+               status AS "status!: _", collabs.published_at, collabs.created_at,
+               (SELECT * FROM count_likes(id, like_count)) AS "like_count!",
                count_notified_users(id, 'new_collab') AS "notified_count!"
            FROM collab_partners AS partner
            JOIN collabs ON id = collab_id

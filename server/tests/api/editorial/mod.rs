@@ -1,5 +1,6 @@
 mod access;
 mod articles;
+mod likes;
 mod picks;
 mod publishing;
 mod rising;

@@ -104,6 +104,19 @@ async fn only_the_partners_managers_are_omitted() {
 }
 
 #[tokio::test]
+async fn a_suspended_member_is_omitted() {
+    let fixture = Fixture::spawn().await;
+    let id = fixture.create_collab("Runner").await;
+    let suspended_member = fixture.app.create_member().await;
+    view_and_like_collab(&suspended_member, id).await;
+    view_collab(&fixture.member, id).await;
+
+    fixture.app.suspend_user(&suspended_member).await;
+
+    assert_eq!(compute_scores(&fixture).await, json!([["Runner", 1]]));
+}
+
+#[tokio::test]
 async fn an_unpublished_collab_leaves_before_the_next_computation() {
     let fixture = Fixture::spawn().await;
     let id = fixture.create_collab("Runner").await;
