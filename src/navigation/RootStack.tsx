@@ -9,8 +9,8 @@ import { useEffect, type ReactElement } from 'react';
 
 import { useSession } from '@/features/auth/SessionProvider';
 import { useIncomingLinks } from '@/navigation/useIncomingLinks';
+import { useNativeColorScheme } from '@/navigation/useNativeColorScheme';
 import { useTheme } from '@/theme/ThemeProvider';
-import { useNativeColorScheme } from '@/theme/useNativeColorScheme';
 
 /** The route guards. A route that is not listed here is open in every session state. */
 export function RootStack(): ReactElement {
