@@ -26,8 +26,3 @@ pub const MESSAGE_EMPTY: ApiError = define_field_error(
     "Write a message or choose a photo.",
     "메시지를 입력하거나 사진을 선택해 주세요.",
 );
-
-pub const UNKNOWN_THREAD: ApiError = define_field_error(
-    "Choose one of this listing's chats.",
-    "이 상품의 채팅 중에서 선택해 주세요.",
-);

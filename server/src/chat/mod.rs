@@ -9,7 +9,6 @@ mod reading;
 mod routes;
 mod safety;
 mod socket_events;
-mod system_messages;
 mod thread_updates;
 mod threads;
 mod writer;
@@ -17,9 +16,7 @@ mod writer;
 use utoipa_actix_web::service_config::ServiceConfig;
 
 pub use announcements::warn_recent_partners;
-pub use models::SystemEvent;
 pub use socket_events::register_socket_handlers;
-pub use system_messages::{add_system_message, announce_reservation, announce_trade};
 pub use writer::{MESSAGE_IMAGE, MessageWriter};
 
 pub fn configure_routes(config: &mut ServiceConfig) {

@@ -4,7 +4,7 @@ use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
 use super::safety::SafetyNotice;
-use crate::listings::ListingSummary;
+use crate::listings::{ListingSummary, SystemEvent};
 use crate::media::Image;
 use crate::users::models::UserSummary;
 use crate::validation::{Integer, Text};
@@ -70,23 +70,6 @@ pub struct Message {
     /// Hidden by moderation, or sent by a suspended user. Only its sender receives its content.
     pub is_hidden: bool,
     pub created_at: DateTime<Utc>,
-}
-
-/// A change of the thread's listing.
-#[derive(Clone, Copy, Debug, Serialize, Deserialize, ToSchema)]
-#[serde(tag = "type", rename_all = "snake_case")]
-pub enum SystemEvent {
-    #[serde(rename_all = "camelCase")]
-    PriceChanged {
-        previous_price_krw: i32,
-        price_krw: i32,
-    },
-    Reserved,
-    ReservedForBuyer,
-    BackOnSale,
-    Sold,
-    TradeCompleted,
-    ListingDeleted,
 }
 
 #[derive(Deserialize, ToSchema)]

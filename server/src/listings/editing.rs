@@ -10,7 +10,7 @@ use super::models::{ListingChanges, ListingCondition, ListingStatus, NewListing}
 use super::price::ListingPrice;
 use super::prizes::require_matching_prize;
 use super::queries::{LockedListing, lock_own_listing};
-use crate::chat::{SystemEvent, add_system_message};
+use super::system_messages::{SystemEvent, add_system_message};
 use crate::collabs::UNKNOWN_CATEGORY;
 use crate::error::{ApiError, ApiResult, MapConstraint};
 use crate::media::{ImageField, replace_images};

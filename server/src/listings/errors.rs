@@ -77,3 +77,8 @@ pub const PRIZE_OF_OTHER_COLLAB: ApiError = define_field_error(
     "This prize doesn't match the linked collab.",
     "연결한 콜라보와 당첨 상품이 달라요.",
 );
+
+pub const UNKNOWN_THREAD: ApiError = define_field_error(
+    "Choose one of this listing's chats.",
+    "이 상품의 채팅 중에서 선택해 주세요.",
+);

@@ -15,6 +15,7 @@ mod routes;
 mod saves;
 mod sellers;
 mod status;
+mod system_messages;
 
 use utoipa_actix_web::service_config::ServiceConfig;
 
@@ -29,6 +30,7 @@ pub use price::ListingPrice;
 pub use price_history::PriceHistory;
 pub use queries::{LockedListing, get_listing, lock_own_listing};
 pub use status::delete_listing;
+pub use system_messages::{SystemEvent, announce_trade};
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config

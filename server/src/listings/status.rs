@@ -7,7 +7,7 @@ use super::editing::PHOTOS;
 use super::errors::LISTING_SOLD;
 use super::models::{ListingStatus, ListingStatusChange};
 use super::queries::lock_own_listing;
-use crate::chat::{SystemEvent, add_system_message, announce_reservation};
+use super::system_messages::{SystemEvent, add_system_message, announce_reservation};
 use crate::error::ApiResult;
 use crate::media::release_images;
 use crate::notifications::{stop_fan_outs, withdraw_notifications};

@@ -4,9 +4,10 @@ use uuid::Uuid;
 use super::announcements::{announce_completion, schedule_review_reminder};
 use super::errors::{BUYER_MESSAGE_REQUIRED, BUYER_UNAVAILABLE};
 use super::models::TradeCompletion;
-use crate::chat;
 use crate::error::ApiResult;
-use crate::listings::{LISTING_SOLD, ListingPrice, ListingStatus, LockedListing, lock_own_listing};
+use crate::listings::{
+    LISTING_SOLD, ListingPrice, ListingStatus, LockedListing, announce_trade, lock_own_listing,
+};
 use crate::media::attach_images;
 
 /// The `owner_type` under which a trade attaches its cover photo.
@@ -45,7 +46,7 @@ pub async fn complete_trade(
     .fetch_one(&mut *connection)
     .await?;
     attach_images(connection, COVER_OWNER_TYPE, trade.id, &[listing.cover_id]).await?;
-    chat::announce_trade(connection, listing_id, buyer_id).await?;
+    announce_trade(connection, listing_id, buyer_id).await?;
     announce_completion(connection, trade.id, &listing, buyer_id, trade.price_krw).await?;
     Ok(schedule_review_reminder(connection, trade.id, trade.review_deadline).await?)
 }

@@ -1,13 +1,31 @@
 //! Messages that report a listing's changes in its threads. The caller holds the listing's lock.
 //! Sockets receive them when its transaction commits.
 
+use serde::{Deserialize, Serialize};
 use sqlx::PgConnection;
 use sqlx::types::Json;
+use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::errors::UNKNOWN_THREAD;
-use super::models::SystemEvent;
 use crate::error::ApiResult;
+
+/// A change of the thread's listing.
+#[derive(Clone, Copy, Debug, Serialize, Deserialize, ToSchema)]
+#[serde(tag = "type", rename_all = "snake_case")]
+pub enum SystemEvent {
+    #[serde(rename_all = "camelCase")]
+    PriceChanged {
+        previous_price_krw: i32,
+        price_krw: i32,
+    },
+    Reserved,
+    ReservedForBuyer,
+    BackOnSale,
+    Sold,
+    TradeCompleted,
+    ListingDeleted,
+}
 
 /// Adds `event` to every thread of the listing.
 pub async fn add_system_message(
