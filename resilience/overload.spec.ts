@@ -2,7 +2,7 @@ import { connectMember } from '../bench/support/sockets';
 import { setBreakpoint } from './support/breakpoint';
 import { buyerIndex, listStoredMessages, openThread, sendMessage } from './support/chat';
 import { createEntryWorkload, listStoredTickets, sortTickets } from './support/entries';
-import { toFailure } from './support/failures';
+import { busyFailure, toFailure } from './support/failures';
 import { expect, test } from './support/fixtures';
 import { runLoadThroughFault } from './support/load';
 
@@ -20,9 +20,7 @@ test('entries beyond the request limit are refused, and succeed when repeated', 
     { inject: breakpoint.waitUntilReached, recover: breakpoint.release },
   );
 
-  expect(outcome.failures).toEqual([
-    { code: 'server_busy', message: 'Twofold is very busy right now. Try again in a moment.' },
-  ]);
+  expect(outcome.failures).toEqual([busyFailure]);
   expect(await listStoredTickets(stack)).toEqual(sortTickets(outcome.results));
 });
 

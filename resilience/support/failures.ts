@@ -15,6 +15,16 @@ export const unavailableFailure: Failure = {
   message: 'Twofold is unavailable right now. Try again in a moment.',
 };
 
+export const busyFailure: Failure = {
+  code: 'server_busy',
+  message: 'Twofold is very busy right now. Try again in a moment.',
+};
+
+/** Omits `busyFailure`, which a queued request also gets whenever an outage lasts 8 seconds. */
+export function omitBusyFailure(failures: Failure[]): Failure[] {
+  return failures.filter(({ code }) => code !== busyFailure.code);
+}
+
 /** A socket event that was refused, or that got no acknowledgement. */
 export class SocketRequestError extends Error {
   constructor(readonly failure: Failure) {
