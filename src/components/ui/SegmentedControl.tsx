@@ -67,7 +67,7 @@ const useStyles = createStyles(({ colors }) => ({
     height: 34,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 14,
+    paddingHorizontal: 12,
     borderRadius: radii.pill,
     backgroundColor: colors.surfaceMuted,
   },

@@ -1,12 +1,12 @@
 import { router, type Href } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { Image } from '@/api/generated/types.gen';
 import { Card } from '@/components/ui/Card';
 import { Photo } from '@/components/ui/Photo';
 import { Pressable } from '@/components/ui/Pressable';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { createStyles } from '@/theme/createStyles';
 import { radii, sizes, spacing } from '@/theme/tokens';
 
 const IMAGE_INDEXES = [0, 1, 2];
@@ -27,7 +27,6 @@ export function PreviewCard({
   href,
   children,
 }: PreviewCardProps): ReactElement {
-  const styles = useStyles();
   return (
     <Card>
       {children}
@@ -39,9 +38,13 @@ export function PreviewCard({
           onPress={() => router.push(href)}
           style={styles.imageRow}
         >
-          {IMAGE_INDEXES.map((index) => (
-            <Photo key={index} photo={images[index]} style={styles.image} />
-          ))}
+          {IMAGE_INDEXES.map((index) =>
+            images[index] ? (
+              <Photo key={index} photo={images[index]} style={styles.cell} />
+            ) : (
+              <View key={index} style={styles.cell} />
+            ),
+          )}
         </Pressable>
       )}
     </Card>
@@ -57,13 +60,11 @@ export function PreviewCardSkeleton(): ReactElement {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   imageRow: {
     aspectRatio: IMAGE_ROW_ASPECT_RATIO,
     flexDirection: 'row',
-    gap: spacing.xxs,
-    overflow: 'hidden',
-    borderRadius: radii.thumbnail,
+    gap: spacing.xs,
   },
-  image: { flex: 1, backgroundColor: colors.surfaceMuted },
-}));
+  cell: { flex: 1, borderRadius: radii.badge },
+});
