@@ -5,6 +5,7 @@ mod errors;
 mod fixture;
 mod idempotency;
 mod metrics;
+mod migrations;
 mod openapi;
 mod overload;
 mod pagination;
