@@ -50,6 +50,7 @@ function StatCell({ label, value, onPress }: Stat): ReactElement {
 const useStyles = createStyles(({ colors }) => ({
   row: {
     flexDirection: 'row',
+    paddingHorizontal: spacing.sm,
     borderRadius: radii.card,
     backgroundColor: colors.surfaceMuted,
   },

@@ -1,5 +1,5 @@
 export const home = {
-  stats: { followers: 'Followers', entries: 'Entries', delivered: 'Prizes delivered' },
+  stats: { followers: 'Followers', entries: 'Entries', delivered: 'Delivery rate' },
   pendingTasks: 'Needs you',
   create: {
     title: 'Create',
