@@ -70,40 +70,58 @@ use crate::jobs::JobRegistry;
 use crate::realtime::SocketHandlers;
 use crate::state::AppState;
 
-/// Registers every HTTP route, for the server and for the OpenAPI document.
+/// Each function registers the HTTP routes of one feature.
+const FEATURE_ROUTES: &[fn(&mut ServiceConfig)] = &[
+    accounts::configure_routes,
+    account_deletion::configure_routes,
+    blocks::configure_routes,
+    data_export::configure_routes,
+    articles::configure_routes,
+    auth::configure_routes,
+    legal::configure_routes,
+    brands::configure_routes,
+    categories::configure_routes,
+    chat::configure_routes,
+    claims::configure_routes,
+    collabs::configure_routes,
+    comments::configure_routes,
+    draws::configure_routes,
+    entries::configure_routes,
+    events::configure_routes,
+    feed::configure_routes,
+    follows::configure_routes,
+    global_search::configure_routes,
+    likes::configure_routes,
+    listings::configure_routes,
+    moderation::configure_routes,
+    posts::configure_routes,
+    profiles::configure_routes,
+    reviews::configure_routes,
+    trades::configure_routes,
+    picks::configure_routes,
+    service::configure_routes,
+    notifications::configure_routes,
+    push::configure_routes,
+    media::configure_routes,
+    share::configure_routes,
+];
+
+/// Registers every HTTP route, and collects their descriptions for the OpenAPI document.
 pub fn configure_routes(routes: &mut ServiceConfig) {
-    accounts::configure_routes(routes);
-    account_deletion::configure_routes(routes);
-    blocks::configure_routes(routes);
-    data_export::configure_routes(routes);
-    articles::configure_routes(routes);
-    auth::configure_routes(routes);
-    legal::configure_routes(routes);
-    brands::configure_routes(routes);
-    categories::configure_routes(routes);
-    chat::configure_routes(routes);
-    claims::configure_routes(routes);
-    collabs::configure_routes(routes);
-    comments::configure_routes(routes);
-    draws::configure_routes(routes);
-    entries::configure_routes(routes);
-    events::configure_routes(routes);
-    feed::configure_routes(routes);
-    follows::configure_routes(routes);
-    global_search::configure_routes(routes);
-    likes::configure_routes(routes);
-    listings::configure_routes(routes);
-    moderation::configure_routes(routes);
-    posts::configure_routes(routes);
-    profiles::configure_routes(routes);
-    reviews::configure_routes(routes);
-    trades::configure_routes(routes);
-    picks::configure_routes(routes);
-    service::configure_routes(routes);
-    notifications::configure_routes(routes);
-    push::configure_routes(routes);
-    media::configure_routes(routes);
-    share::configure_routes(routes);
+    for configure_feature in FEATURE_ROUTES {
+        configure_feature(routes);
+    }
+}
+
+/// Like [`configure_routes`], but frees the descriptions after each feature. Together they would
+/// grow the heap of every HTTP worker by 17 MB.
+fn configure_served_routes(routes: &mut ServiceConfig) {
+    for configure_feature in FEATURE_ROUTES {
+        routes.map(|actix_routes| {
+            configure_feature(&mut ServiceConfig::new(actix_routes));
+            actix_routes
+        });
+    }
 }
 
 fn build_job_registry() -> JobRegistry {
@@ -169,7 +187,7 @@ pub async fn start_application(
         routes.app_data(entry_writer.clone());
         routes.app_data(message_writer.clone());
         routes.app_data(picks_loader.clone());
-        configure_routes(routes);
+        configure_served_routes(routes);
     })?;
     let metrics_server = listeners
         .metrics

@@ -4,7 +4,7 @@ use std::time::Duration;
 
 use actix_multipart::{Field, Multipart};
 use futures_util::TryStreamExt;
-use thread_priority::ThreadPriority;
+use thread_priority::{ThreadPriority, ThreadPriorityValue};
 use tokio::sync::{OwnedSemaphorePermit, Semaphore};
 use twofold_imaging::{ImagingError, ProcessedImage, process_image};
 use utoipa::ToSchema;
@@ -23,6 +23,8 @@ const MAX_TEXT_FIELD_BYTES: usize = 1024;
 const MAX_BUFFERED_BYTES: usize = 24 * MAX_FILE_BYTES;
 /// About six seconds of work for two threads.
 const MAX_PENDING_IMAGES: NonZeroU32 = NonZeroU32::new(128).expect("128 is not zero");
+/// On a scale of 0 to 99; a niceness of 10 on Linux. The lowest would starve uploads on a busy host.
+const THREAD_PRIORITY: u8 = 22;
 const RECEIVE_TIMEOUT: Duration = Duration::from_mins(2);
 const OVERLOAD_RETRY_DELAY: Duration = Duration::from_secs(2);
 
@@ -48,14 +50,16 @@ pub struct UploadProcessor {
 }
 
 impl UploadProcessor {
-    /// Processes on half of the CPUs, at a priority that yields them to every other request.
+    /// Processes on half of the CPUs, at a lower priority than other requests.
     pub fn new() -> anyhow::Result<Self> {
+        let priority =
+            ThreadPriorityValue::try_from(THREAD_PRIORITY).map_err(anyhow::Error::msg)?;
         Ok(Self {
             buffered_bytes: Arc::new(Semaphore::new(MAX_BUFFERED_BYTES)),
             pool: CpuPool::new(CpuPoolOptions {
                 thread_name: "image-processor",
                 thread_count: count_cpus().div_ceil(2),
-                priority: Some(ThreadPriority::Min),
+                priority: Some(ThreadPriority::Crossplatform(priority)),
                 max_task_count: MAX_PENDING_IMAGES,
             })?,
         })
