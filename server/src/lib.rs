@@ -70,8 +70,11 @@ use crate::jobs::JobRegistry;
 use crate::realtime::SocketHandlers;
 use crate::state::AppState;
 
-/// Each function registers the HTTP routes of one feature.
+/// Each function registers the HTTP routes of one feature. Actix tries the patterns in order, so the
+/// routes of an opening and of an announcement come first.
 const FEATURE_ROUTES: &[fn(&mut ServiceConfig)] = &[
+    entries::configure_routes,
+    collabs::configure_routes,
     accounts::configure_routes,
     account_deletion::configure_routes,
     blocks::configure_routes,
@@ -83,10 +86,8 @@ const FEATURE_ROUTES: &[fn(&mut ServiceConfig)] = &[
     categories::configure_routes,
     chat::configure_routes,
     claims::configure_routes,
-    collabs::configure_routes,
     comments::configure_routes,
     draws::configure_routes,
-    entries::configure_routes,
     events::configure_routes,
     feed::configure_routes,
     follows::configure_routes,
