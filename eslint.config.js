@@ -112,6 +112,16 @@ module.exports = defineConfig([
     },
   },
   {
+    // The tests of features run on one jest preset only.
+    files: ['src/features/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { object: 'Platform', message: 'Put platform branches in a service or a component.' },
+      ],
+    },
+  },
+  {
     // Playwright fixtures take a destructured first parameter and a callback named `use`.
     files: ['e2e/**', 'resilience/**'],
     rules: { 'no-empty-pattern': 'off', 'react-hooks/rules-of-hooks': 'off' },
