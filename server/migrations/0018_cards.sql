@@ -287,7 +287,9 @@ BEGIN
         'authorId', author_id,
         'author', (SELECT card FROM list_user_cards(viewer_id) WHERE id = author_id),
         'photos', ARRAY(
-            SELECT (SELECT description FROM image_descriptions WHERE id = image_id) FROM unnest(image_ids) AS image_id
+            -- OFFSET keeps one lookup for each photo, in order.
+            SELECT description FROM unnest(image_ids) AS image_id,
+                LATERAL (SELECT description FROM image_descriptions WHERE id = image_id OFFSET 0) AS photo
         ),
         'caption', caption,
         'taggedCollabIds', coalesce(tag_ids, '{}'),
