@@ -165,20 +165,14 @@ pub async fn start_application(
     database::migrate(&config.database_url).await?;
     let state = Data::new(AppState::new(config)?);
 
-    let message_writer = Data::new(chat::MessageWriter::spawn(
-        state.background_pool.clone(),
-        state.config.batch_writer_count,
-    ));
+    let message_writer = Data::new(chat::MessageWriter::spawn(state.background_pool.clone()));
     let socket_handlers = build_socket_handlers(&state, message_writer.clone());
     realtime::start_server(listeners.socket, &state, socket_handlers).await?;
     jobs::start_workers(&state, build_job_registry()).await?;
     let first_page_loader = Data::new(collabs::FirstPageLoader::spawn(
         state.background_pool.clone(),
     ));
-    let entry_writer = Data::new(entries::EntryWriter::spawn(
-        state.background_pool.clone(),
-        state.config.batch_writer_count,
-    ));
+    let entry_writer = Data::new(entries::EntryWriter::spawn(state.background_pool.clone()));
     let picks_loader = Data::new(picks::PicksLoader::spawn(state.background_pool.clone()));
     let http_server = http::start_server(listeners.http, state.clone(), move |routes| {
         routes.app_data(sign_in_codes.clone());

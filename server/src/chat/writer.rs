@@ -1,7 +1,6 @@
 //! Writes the messages of concurrent senders, and their notifications, in one transaction.
 
 use std::collections::HashMap;
-use std::num::NonZeroU8;
 
 use anyhow::Context;
 use sqlx::types::Json;
@@ -12,14 +11,14 @@ use super::announcements::notify_recipients;
 use super::errors::{MESSAGE_EMPTY, PARTNER_UNAVAILABLE};
 use super::models::{Message, NewMessage};
 use super::safety::{SafetyNotice, detect_safety_notice};
-use crate::batcher::PartitionedBatcher;
+use crate::batcher::Batcher;
 use crate::error::{ApiResult, NOT_FOUND};
 use crate::media::{ImageField, replace_image};
 use crate::validation::Text;
 
 pub const MESSAGE_IMAGE: ImageField = ImageField::chat("message", "imageUrl");
 
-pub struct MessageWriter(PartitionedBatcher<PendingMessage, ApiResult<Message>>);
+pub struct MessageWriter(Batcher<PendingMessage, ApiResult<Message>>);
 
 /// Two messages with the same key are one message, sent twice.
 #[derive(Clone, PartialEq, Eq, Hash)]
@@ -38,8 +37,8 @@ struct PendingMessage {
 }
 
 impl MessageWriter {
-    pub fn spawn(pool: PgPool, writer_count: NonZeroU8) -> Self {
-        Self(PartitionedBatcher::spawn(writer_count, move |batch| {
+    pub fn spawn(pool: PgPool) -> Self {
+        Self(Batcher::spawn(move |batch| {
             write_batch(pool.clone(), batch)
         }))
     }
@@ -66,7 +65,7 @@ impl MessageWriter {
         };
         match request.image_url {
             Some(url) => write_with_image(pool, message, &url).await,
-            None if text.is_some() => self.0.submit(request.thread_id, message).await?,
+            None if text.is_some() => self.0.submit(message).await?,
             None => Err(MESSAGE_EMPTY.with_field("text")),
         }
     }

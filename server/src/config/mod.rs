@@ -3,7 +3,7 @@
 mod environment;
 mod values;
 
-use std::num::{NonZeroU8, NonZeroU16, NonZeroU32, NonZeroUsize};
+use std::num::{NonZeroU16, NonZeroU32, NonZeroUsize};
 use std::time::Duration;
 
 use lettre::message::Mailbox;
@@ -16,7 +16,6 @@ const DEFAULT_POOL_SIZE: NonZeroU32 = NonZeroU32::new(16).expect("16 is not zero
 const DEFAULT_WRITE_LIMIT: NonZeroU32 = NonZeroU32::new(1200).expect("1200 is not zero");
 const DEFAULT_MAX_REQUESTS: NonZeroU32 = NonZeroU32::new(2048).expect("2048 is not zero");
 const DEFAULT_MAX_SOCKETS: NonZeroU32 = NonZeroU32::new(50_000).expect("50000 is not zero");
-const DEFAULT_WRITER_COUNT: NonZeroU8 = NonZeroU8::new(2).expect("2 is not zero");
 /// A request waits once for its session and once in its handler, within the app's 10 s timeout.
 const DEFAULT_ACQUIRE_SECONDS: NonZeroU16 = NonZeroU16::new(4).expect("4 is not zero");
 
@@ -25,8 +24,6 @@ pub struct Config {
     /// The size of each of the two pools.
     pub database_pool_size: NonZeroU32,
     pub database_acquire_timeout: Duration,
-    /// The concurrent batches of entries, and of messages.
-    pub batch_writer_count: NonZeroU8,
     pub http_address: String,
     pub socket_address: String,
     pub metrics_address: Option<String>,
@@ -58,7 +55,6 @@ impl Config {
             database_url: environment.require("DATABASE_URL")?,
             database_pool_size: environment.get_or("DATABASE_POOL_SIZE", DEFAULT_POOL_SIZE)?,
             database_acquire_timeout: Duration::from_secs(acquire_seconds.get().into()),
-            batch_writer_count: environment.get_or("BATCH_WRITER_COUNT", DEFAULT_WRITER_COUNT)?,
             http_address: environment.require("HTTP_ADDRESS")?,
             socket_address: environment.require("SOCKET_ADDRESS")?,
             metrics_address: environment.get_optional("METRICS_ADDRESS")?,

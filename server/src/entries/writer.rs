@@ -1,7 +1,5 @@
 //! Writes the entries of concurrent requests in one transaction.
 
-use std::num::NonZeroU8;
-
 use sqlx::types::Json;
 use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;
@@ -12,11 +10,11 @@ use super::errors::{
 };
 use super::models::{Entry, EntryRestriction};
 use super::queries::lock_open_events;
-use crate::batcher::PartitionedBatcher;
+use crate::batcher::Batcher;
 use crate::draws::generate_ticket_id;
 use crate::error::{ApiError, ApiResult, NOT_FOUND};
 
-pub struct EntryWriter(PartitionedBatcher<EntryRequest, ApiResult<WrittenEntry>>);
+pub struct EntryWriter(Batcher<EntryRequest, ApiResult<WrittenEntry>>);
 
 pub struct EntryRequest {
     pub event_id: Uuid,
@@ -31,15 +29,15 @@ pub struct WrittenEntry {
 }
 
 impl EntryWriter {
-    pub fn spawn(pool: PgPool, writer_count: NonZeroU8) -> Self {
-        Self(PartitionedBatcher::spawn(writer_count, move |requests| {
+    pub fn spawn(pool: PgPool) -> Self {
+        Self(Batcher::spawn(move |requests| {
             write_batch(pool.clone(), requests)
         }))
     }
 
     /// Returns after the entry is committed.
     pub async fn write_entry(&self, request: EntryRequest) -> ApiResult<WrittenEntry> {
-        self.0.submit(request.user_id, request).await?
+        self.0.submit(request).await?
     }
 }
 
@@ -73,7 +71,7 @@ async fn write_batch(
 }
 
 /// Skips invalid and repeated requests, so that none of them fails the batch. Rows are inserted in
-/// key order, so that concurrent batches cannot deadlock.
+/// key order, so that the batches of two processes cannot deadlock.
 async fn insert_valid_entries(
     connection: &mut PgConnection,
     batch: &Batch,
