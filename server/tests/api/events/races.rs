@@ -1,5 +1,3 @@
-use std::num::NonZeroU8;
-
 use futures_util::future::join_all;
 use sqlx::{AssertSqlSafe, PgTransaction};
 use twofold_server::entries::{EntryRequest, EntryWriter};
@@ -81,7 +79,7 @@ async fn an_invalid_entry_does_not_fail_its_batch() {
     let app = TestApp::spawn().await;
     let event = app.create_event(json!({})).await;
     let (first, second) = (app.create_member().await, app.create_member().await);
-    let writer = EntryWriter::spawn(app.pool.clone(), NonZeroU8::MIN);
+    let writer = EntryWriter::spawn(app.pool.clone());
     let requests = [
         (event.id, first.id, None),
         (Uuid::new_v4(), first.id, None),
