@@ -56,12 +56,9 @@ async fn emit_updates(state: &AppState, updates: &[PendingUpdate]) -> sqlx::Resu
         .map(|update| (update.thread_id, update.user_id))
         .unzip();
     let rows = sqlx::query!(
-        r#"SELECT user_id AS "user_id!", describe_thread(user_id, threads) AS "thread!: Json<Thread>"
-           FROM unnest($1::uuid[], $2::uuid[]) AS pending (thread_id, user_id)
-           JOIN threads ON threads.id = thread_id
-           WHERE can_view_thread(user_id, thread_id)"#,
-        &thread_ids,
+        r#"SELECT user_id AS "user_id!", thread AS "thread!: Json<Thread>" FROM describe_threads($1, $2)"#,
         &user_ids,
+        &thread_ids,
     )
     .fetch_all(&state.background_pool)
     .await?;

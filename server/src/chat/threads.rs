@@ -66,9 +66,7 @@ async fn find_thread_id(
 
 pub async fn get_thread(pool: &PgPool, viewer_id: Uuid, id: Uuid) -> ApiResult<Thread> {
     let thread = sqlx::query_scalar!(
-        r#"SELECT describe_thread($1, threads) AS "thread!: Json<Thread>"
-           FROM threads
-           WHERE id = $2 AND can_view_thread($1, id)"#,
+        r#"SELECT thread AS "thread!: Json<Thread>" FROM describe_threads(ARRAY[$1::uuid], ARRAY[$2::uuid])"#,
         viewer_id,
         id,
     )
@@ -96,19 +94,21 @@ pub async fn list_threads(
 ) -> ApiResult<Page<Thread>> {
     // OFFSET 0 sorts first, so that visibility is checked only until the page is full.
     let rows = sqlx::query_scalar!(
-        r#"SELECT describe_thread($1, thread) AS "thread!: Json<Thread>"
-           FROM (
-               SELECT threads AS thread, id, buyer_id, last_message_at
-               FROM threads
-               WHERE ((buyer_id = $1 AND $2) OR (seller_id = $1 AND $3))
-                   AND ($4::uuid IS NULL OR listing_id = $4)
-                   AND (last_message_at, id) < ($5, $6)
+        r#"WITH page AS (
+               SELECT id FROM (
+                   SELECT id, buyer_id, last_message_at FROM threads
+                   WHERE ((buyer_id = $1 AND $2) OR (seller_id = $1 AND $3))
+                       AND ($4::uuid IS NULL OR listing_id = $4)
+                       AND (last_message_at, id) < ($5, $6)
+                   ORDER BY last_message_at DESC, id DESC
+                   OFFSET 0
+               ) AS sorted
+               WHERE can_view_thread($1, id) AND (buyer_id = $1 OR has_member_message(id))
                ORDER BY last_message_at DESC, id DESC
-               OFFSET 0
-           ) AS sorted
-           WHERE can_view_thread($1, id) AND (buyer_id = $1 OR has_member_message(id))
-           ORDER BY last_message_at DESC, id DESC
-           LIMIT 21"#,
+               LIMIT 21
+           )
+           SELECT thread AS "thread!: Json<Thread>"
+           FROM describe_threads(ARRAY(SELECT $1 FROM page), ARRAY(SELECT id FROM page))"#,
         viewer_id,
         filter.role != Some(ThreadRole::Seller),
         filter.role != Some(ThreadRole::Buyer),

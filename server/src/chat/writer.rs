@@ -183,7 +183,8 @@ async fn lock_threads(
                is_chat_notification_due(buyer_notified_at) AS "buyer_needs_notification!",
                is_chat_notification_due(seller_notified_at) AS "seller_needs_notification!"
            FROM threads
-           WHERE id = ANY ($1) AND NOT is_blocked(buyer_id, seller_id)
+           WHERE id = ANY ($1)
+               AND NOT EXISTS (SELECT FROM blocked_pairs WHERE user_id = buyer_id AND other_id = seller_id)
            ORDER BY id
            FOR NO KEY UPDATE"#,
         &thread_ids,

@@ -62,11 +62,15 @@ pub async fn load_items(
     viewer_id: Uuid,
     ids: &[Uuid],
 ) -> sqlx::Result<Vec<FeedItem>> {
+    let (collabs, posts) = tokio::try_join!(
+        load_collab_cards(pool, viewer_id, ids),
+        load_post_cards(pool, viewer_id, ids),
+    )?;
     let mut contents = HashMap::new();
-    for collab in load_collab_cards(pool, viewer_id, ids).await? {
+    for collab in collabs {
         contents.insert(collab.summary.id, FeedContent::Collab { collab });
     }
-    for post in load_post_cards(pool, viewer_id, ids).await? {
+    for post in posts {
         contents.insert(post.id, FeedContent::Post { post });
     }
     let entries = ids.iter().filter_map(|id| contents.remove_entry(id));

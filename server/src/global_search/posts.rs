@@ -67,7 +67,7 @@ async fn scan_search_index(
     search: &str,
     cursor: Cursor,
 ) -> sqlx::Result<Vec<Position>> {
-    let grams = find_selective_grams(connection, SearchTable::Posts, search).await?;
+    let selection = find_selective_grams(connection, SearchTable::Posts, search).await?;
     sqlx::query_as!(
         Position,
         r#"SELECT id AS "id!", created_at AS "created_at!"
@@ -90,7 +90,7 @@ async fn scan_search_index(
         search,
         cursor.key,
         cursor.id,
-        &grams,
+        &selection.grams,
     )
     .fetch_all(connection)
     .await

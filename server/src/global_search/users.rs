@@ -70,7 +70,7 @@ async fn scan_search_index(
     search: &str,
     cursor: Cursor<i32>,
 ) -> sqlx::Result<Vec<UserMatch>> {
-    let grams = find_selective_grams(connection, SearchTable::Users, search).await?;
+    let selection = find_selective_grams(connection, SearchTable::Users, search).await?;
     sqlx::query_as!(
         UserMatch,
         r#"SELECT length(search_text) AS "nickname_length!", describe_user_card($1, id) AS "card!: _"
@@ -86,7 +86,7 @@ async fn scan_search_index(
         search,
         cursor.key,
         cursor.id,
-        &grams,
+        &selection.grams,
     )
     .fetch_all(connection)
     .await

@@ -110,9 +110,9 @@ async fn find_positions(
     Ok(positions)
 }
 
-/// Runs `$sql` with a `ScanRequest` and `$sizes` as its first 13 parameters, and `$last` as the 14th.
+/// Runs `$sql` with a `ScanRequest` and `$sizes` as its first 13 parameters, followed by each `$extra`.
 macro_rules! fetch_positions {
-    ($connection:ident, $request:ident, $sizes:ident, $last:ident, $sql:literal) => {{
+    ($connection:ident, $request:ident, $sizes:ident, [$($extra:expr),+], $sql:literal) => {{
         let (min_price, max_price) = $request.filter.parse_price_range()?;
         let query = sqlx::query_as!(
             Position,
@@ -130,7 +130,7 @@ macro_rules! fetch_positions {
             $request.cursor.key.1,
             $request.cursor.id,
             $request.row_limit as i64,
-            $last,
+            $($extra),+
         );
         Ok(query.fetch_all($connection).await?)
     }};
@@ -151,7 +151,7 @@ async fn scan_sort_index(
         connection,
         request,
         sizes,
-        scan_limit,
+        [scan_limit],
         r#"SELECT id AS "id!", created_at AS "created_at!", price_krw AS "price_krw!",
                (row_number = $14) IS TRUE AS "is_scan_limit!"
            FROM (SELECT *, row_number() OVER () FROM (
@@ -170,23 +170,26 @@ async fn scan_sort_index(
     )
 }
 
-/// Reads and sorts the keyword's matches one bucket at a time, until the limit is reached.
+/// Reads and sorts the keyword's matches one bucket at a time, until the limit is reached. A filter's
+/// posting list is long, so the index applies the filters only to a common keyword.
 async fn scan_search_index(
     connection: &mut PgConnection,
     request: &ScanRequest<'_>,
     sizes: Option<&[String]>,
     search: &str,
 ) -> ApiResult<Vec<Position>> {
-    let grams = find_selective_grams(connection, SearchTable::Listings, search).await?;
-    let grams = grams.as_slice();
+    let selection = find_selective_grams(connection, SearchTable::Listings, search).await?;
     fetch_positions!(
         connection,
         request,
         sizes,
-        grams,
+        [&selection.grams, selection.is_common],
         r#"SELECT id AS "id!", created_at AS "created_at!", price_krw AS "price_krw!", false AS "is_scan_limit!"
            FROM list_listing_buckets($9, $10, $11, $6, $7) AS bucket, LATERAL (
-               SELECT * FROM search_listing_bucket($14, $9, bucket) AS listing
+               SELECT * FROM search_listing_bucket(
+                   $14, $9, bucket, $15,
+                   build_filter_terms($3, $4, NULL, $8, NULL), build_size_terms($5), build_price_terms($6, $7)
+               ) AS listing
                WHERE matches_listing_filters(listing, $3, $4, $5, $6, $7, $8)
                    AND follows_listing_cursor(listing, $9, $10, $11, $12)
                ORDER BY

@@ -36,7 +36,7 @@ pub enum ListingCondition {
     Worn,
 }
 
-/// A listing as other resources embed it. The SQL function `describe_listing_row` returns it.
+/// A listing as other resources embed it. The SQL function `summarize_listing` returns it.
 #[derive(Clone, Debug, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct ListingSummary {

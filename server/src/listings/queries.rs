@@ -28,7 +28,7 @@ pub struct LockedListing {
 pub async fn get_listing(pool: &PgPool, viewer_id: Uuid, id: Uuid) -> ApiResult<Listing> {
     sqlx::query_as!(
         Listing,
-        r#"SELECT describe_listing_card($1, listings)
+        r#"SELECT (SELECT card::jsonb FROM describe_listing_cards($1, ARRAY[id]) AS card)
                    || jsonb_build_object('photos', describe_images(image_ids)) AS "card!: _",
                description,
                describe_trust_profile(seller_id) AS "seller!: _",
@@ -62,10 +62,7 @@ pub async fn load_listing_cards(
     listing_ids: &[Uuid],
 ) -> sqlx::Result<Vec<ListingCard>> {
     let cards = sqlx::query_scalar!(
-        r#"SELECT describe_listing_card($1, listings) AS "card!: Json<ListingCard>"
-           FROM listings
-           WHERE id = ANY ($2) AND deleted_at IS NULL AND can_view_content($1, seller_id, hidden_at)
-           ORDER BY array_position($2, id)"#,
+        r#"SELECT describe_listing_cards($1, $2) AS "card!: Json<ListingCard>""#,
         viewer_id,
         listing_ids,
     )

@@ -20,12 +20,19 @@ pub enum SearchTable {
     Users,
 }
 
-/// Returns the n-grams of `search` to look up in `table`, rarest first, judged by 500 of its rows.
+pub struct GramSelection {
+    /// Rarest first.
+    pub grams: Vec<String>,
+    /// True if a sampled row has all of `grams`, so the table has many such rows.
+    pub is_common: bool,
+}
+
+/// Returns the n-grams of `search` to look up in `table`, judged by 500 of its rows.
 pub async fn find_selective_grams(
     connection: &mut PgConnection,
     table: SearchTable,
     search: &str,
-) -> sqlx::Result<Vec<String>> {
+) -> sqlx::Result<GramSelection> {
     // User IDs are random, so the lowest ones are a uniform sample.
     let row = sqlx::query!(
         r#"SELECT split_query_words($2) AS "words!",
@@ -43,7 +50,7 @@ pub async fn find_selective_grams(
 }
 
 /// Keeps each n-gram that is rare in `sample` or excludes a text that the rarer ones all match.
-fn select_grams(words: &[String], sample: &[String]) -> Vec<String> {
+fn select_grams(words: &[String], sample: &[String]) -> GramSelection {
     let distinct_grams: BTreeSet<_> = words.iter().flat_map(|word| split_grams(word)).collect();
     let mut counted_grams: Vec<_> = distinct_grams
         .into_iter()
@@ -66,7 +73,10 @@ fn select_grams(words: &[String], sample: &[String]) -> Vec<String> {
             selected_grams.push(gram);
         }
     }
-    selected_grams
+    GramSelection {
+        grams: selected_grams,
+        is_common: !candidates.is_empty(),
+    }
 }
 
 /// Returns every pair of adjacent characters, or the word itself if it has one character.
@@ -81,29 +91,37 @@ fn split_grams(word: &str) -> Vec<String> {
 
 #[cfg(test)]
 mod tests {
-    use super::select_grams;
+    use super::{GramSelection, select_grams};
 
-    fn select_from_sample(query: &str, sample: &str) -> Vec<String> {
+    fn select_from_sample(query: &str, sample: &str) -> GramSelection {
         let split_words = |text: &str| text.split(' ').map(String::from).collect::<Vec<_>>();
         select_grams(&split_words(query), &split_words(sample))
     }
 
     #[test]
     fn omits_common_grams_that_exclude_no_further_text() {
-        assert_eq!(select_from_sample("cran", "crane brand grand"), ["cr"]);
+        let selection = select_from_sample("cran", "crane brand grand");
+
+        assert_eq!(selection.grams, ["cr"]);
     }
 
     #[test]
     fn keeps_a_common_gram_that_excludes_a_candidate() {
-        let grams = select_from_sample("cran", "crane crab plan fan");
+        let selection = select_from_sample("cran", "crane crab plan fan");
 
-        assert_eq!(grams, ["cr", "an"]);
+        assert_eq!(selection.grams, ["cr", "an"]);
     }
 
     #[test]
     fn keeps_every_gram_that_the_sample_lacks() {
-        let grams = select_from_sample("친필본 청", "crane");
+        let selection = select_from_sample("친필본 청", "crane");
 
-        assert_eq!(grams, ["청", "친필", "필본"]);
+        assert_eq!(selection.grams, ["청", "친필", "필본"]);
+    }
+
+    #[test]
+    fn a_query_is_common_only_if_a_sampled_text_has_all_its_grams() {
+        assert!(select_from_sample("cran", "crane fan").is_common);
+        assert!(!select_from_sample("cran", "crab fan").is_common);
     }
 }

@@ -13,16 +13,16 @@ pub async fn list_sections(
         ManagedPicksSection,
         r#"SELECT id, version, kind AS "kind: _", title, title_ko, category_id, position AS "order",
                is_active AS active,
-               to_jsonb(ARRAY(
-                   SELECT jsonb_build_object(
+               to_json(ARRAY(
+                   SELECT json_build_object(
                        'status', status,
                        'collabId', collab_id,
                        'eventId', event_id,
                        'articleId', article_id,
                        'targetTitle', target_title,
-                       'targetImage', describe_image(target_image_id),
+                       'targetImage', (SELECT description FROM image_descriptions WHERE id = target_image_id),
                        'priceKrw', price_krw,
-                       'image', describe_image(image_id),
+                       'image', (SELECT description FROM image_descriptions WHERE id = image_id),
                        'title', coalesce(items.title, ''),
                        'subtitle', subtitle,
                        'discountPct', discount_pct,

@@ -118,6 +118,30 @@ async fn pages_keep_the_sort_order_across_sizes_and_search_buckets() {
 }
 
 #[tokio::test]
+async fn a_common_keyword_finds_the_filtered_matches_beyond_the_ordered_scan() {
+    let market = Market::spawn().await;
+    insert_listings(&market, "Tiger match", 1).await;
+    // Each sort has 500 rows before the match that pass the filters but lack the keyword.
+    insert_listings(&market, "Moon cheap", 500).await;
+    insert_listings(&market, "Moon costly", 500).await;
+    insert_listings(&market, "Tiger of another size", 1).await;
+    let variation = "UPDATE listings
+        SET price_krw = CASE title WHEN 'Moon cheap' THEN 50000 WHEN 'Moon costly' THEN 900000 ELSE 200000 END,
+            size = CASE title WHEN 'Tiger of another size' THEN '280' ELSE size END";
+    market.app.execute_sql(variation).await;
+    let category_id: Uuid = market
+        .app
+        .query_scalar("SELECT category_id FROM listings LIMIT 1")
+        .await;
+    let filters = format!("categoryId={category_id}&size=265,270&status=active&minPrice=50000");
+
+    for sort in ["newest", "price_asc", "price_desc"] {
+        let path = format!("/listings?q=tiger&sort={sort}&{filters}");
+        assert_eq!(market.list_titles(&path).await, ["Tiger match"], "{sort}");
+    }
+}
+
+#[tokio::test]
 async fn invisible_listings_do_not_shorten_a_page() {
     let market = Market::spawn().await;
     insert_listings(&market, "Visible", 20).await;
