@@ -1,17 +1,48 @@
+import { focusManager } from '@tanstack/react-query';
 import { useEffect, useState, useSyncExternalStore } from 'react';
+
+import { parseStoredJson, type UserStorage } from '@/query/userStorage';
+
+const OFFSET_STORAGE_KEY = 'server-clock-offset';
 
 const syncListeners = new Set<() => void>();
 
-// Epoch milliseconds at monotonic time zero. The device clock supplies it until the first sync.
+// The server's time minus the device's, at the last sync.
+let deviceOffsetMs = 0;
+// Epoch milliseconds at monotonic time zero.
 let clockOriginMs = Date.now() - performance.now();
 
-/** Sets the clock from the `serverTime` of a response that just arrived, never from a cached one. */
-export function syncServerClock(serverTime: string): void {
-  clockOriginMs = Date.parse(serverTime) - performance.now();
+function resetClockOrigin(): void {
+  clockOriginMs = Date.now() + deviceOffsetMs - performance.now();
   syncListeners.forEach((listener) => listener());
 }
 
-/** The server's time in epoch milliseconds. Changes of the device clock do not affect it. */
+/** Sets the clock from the `serverTime` of a response that just arrived, never from a cached one. */
+export function syncServerClock(serverTime: string): void {
+  deviceOffsetMs = Date.parse(serverTime) - Date.now();
+  resetClockOrigin();
+}
+
+/**
+ * Keeps the clock's offset in `storage`, and resets the clock from it now and on each foreground,
+ * because the monotonic timer stops while the device sleeps. Returns a function that stops both.
+ */
+export function startServerClock(storage: UserStorage): () => void {
+  const storeOffset = (): void =>
+    storage.setItem(OFFSET_STORAGE_KEY, JSON.stringify(deviceOffsetMs));
+  deviceOffsetMs = parseStoredJson<number>(storage.getItem(OFFSET_STORAGE_KEY)) ?? deviceOffsetMs;
+  resetClockOrigin();
+  syncListeners.add(storeOffset);
+  const unsubscribeFocus = focusManager.subscribe((isFocused) => {
+    if (isFocused) resetClockOrigin();
+  });
+  return () => {
+    syncListeners.delete(storeOffset);
+    unsubscribeFocus();
+  };
+}
+
+/** The server's time in epoch milliseconds. It advances with the monotonic timer. */
 export function getServerTime(): number {
   return Math.round(clockOriginMs + performance.now());
 }

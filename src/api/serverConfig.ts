@@ -5,6 +5,8 @@ import { getConfig } from '@/api/generated/sdk.gen';
 import type { ServerConfig } from '@/api/generated/types.gen';
 import { syncServerClock } from '@/api/serverClock';
 
+const RETRY_INTERVAL_MS = 5000;
+
 /** `GET /config`. Each fetch also synchronizes the server clock. */
 export function useServerConfigQuery(): UseQueryResult<ServerConfig> {
   return useQuery({
@@ -14,7 +16,9 @@ export function useServerConfigQuery(): UseQueryResult<ServerConfig> {
       syncServerClock(config.serverTime);
       return config;
     },
-    // The monotonic timer stops while the device sleeps.
+    // The socket and the clock depend on this query, and no screen offers a retry.
+    refetchInterval: ({ state }) => state.status === 'error' && RETRY_INTERVAL_MS,
+    // The device clock may have changed in the meantime.
     refetchOnWindowFocus: 'always',
     refetchOnReconnect: 'always',
   });

@@ -1,4 +1,4 @@
-import { api } from '@test/api/server';
+import { api, HttpError } from '@test/api/server';
 import { advanceTime, renderApp } from '@test/renderApp';
 import { authRoutes } from '@test/screens/authRoutes';
 import { socketServer } from '@test/socketServer';
@@ -123,4 +123,15 @@ test('the app catches up when the server reports lost events', async () => {
 
   await screen.findByText('Connections: 2');
   expect(socketServer.handshakes).toHaveLength(1);
+});
+
+test('the socket connects after the configuration failed to load at launch', async () => {
+  api.once('getConfig', () => {
+    throw new HttpError(503, 'server_busy', 'Try again shortly.');
+  });
+  await renderApp({ routes: { '(app)/(tabs)/index': SocketScreen } });
+  await advanceTime(1000);
+  expect(screen.getByText('Connections: 0')).toBeOnTheScreen();
+
+  expect(await screen.findByText('Connections: 1')).toBeOnTheScreen();
 });

@@ -4,6 +4,7 @@ import { createCredentials, type Credentials } from '@/api/credentials';
 import { getAccountOptions } from '@/api/generated/@tanstack/react-query.gen';
 import type { Account, SessionTokens } from '@/api/generated/types.gen';
 import { setApiSession } from '@/api/httpClient';
+import { startServerClock } from '@/api/serverClock';
 import { saveStoredSession } from '@/features/auth/tokenStorage';
 import { startCachePersistence } from '@/query/persistence';
 import { parseStoredJson, type UserStorage } from '@/query/userStorage';
@@ -38,10 +39,11 @@ export function storeAccount(storage: UserStorage, account: Account): void {
   storage.setItem(ACCOUNT_KEY, JSON.stringify(account));
 }
 
-/** Restores the user's cache, authenticates requests, and keeps the `GET /me` query active. */
+/** Restores the cache and clock, authenticates requests, and keeps the `GET /me` query active. */
 export async function openUserSession(options: UserSessionOptions): Promise<UserSession> {
   const { user, queryClient, storage, keychain } = options;
   const stopCachePersistence = await startCachePersistence(queryClient, storage);
+  const stopServerClock = startServerClock(storage);
   let isOpen = true;
 
   // A refresh can finish after sign-out, when its result must be ignored.
@@ -80,6 +82,7 @@ export async function openUserSession(options: UserSessionOptions): Promise<User
       setApiSession(null);
       unsubscribeAccount();
       stopCachePersistence();
+      stopServerClock();
       storage.close();
       queryClient.clear();
     },
