@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { catalogState } from '@test/api/handlers/catalog';
 import { eventState } from '@test/api/handlers/events';
 import { addManagedBrand } from '@test/api/handlers/studio';
@@ -8,6 +9,8 @@ import { buildEvent, type TestEvent } from '@test/builders/event';
 import { advanceTime, pressButton, renderApp } from '@test/renderApp';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+
+import { syncServerClock } from '@/api/serverClock';
 
 const SCHEDULE = {
   startsAt: '2027-02-27T01:00:00Z',
@@ -45,6 +48,31 @@ describe('the Events tab', () => {
     expect(screen.getByText('D-Day')).toBeOnTheScreen();
   });
 
+  test('D-day counts the time for which an offline device slept', async () => {
+    const app = await openEvent({ serverTime: '2027-03-01T14:00:00Z' }, '/events');
+    await app.setOnline(false);
+    act(() => focusManager.setFocused(false));
+
+    // As in sleep, the device clock advances and the monotonic timer does not.
+    jest.setSystemTime(Date.now() + 2 * 60 * 60 * 1000);
+    act(() => focusManager.setFocused(true));
+
+    expect(await screen.findByText('D-Day')).toBeOnTheScreen();
+  });
+
+  test('D-day follows the server’s clock after an offline launch', async () => {
+    const app = await openEvent({ serverTime: '2027-03-01T14:00:00Z' }, '/events');
+    await advanceTime(2000);
+    await app.setOnline(false);
+
+    screen.unmount();
+    // A new process starts from the device clock.
+    syncServerClock(new Date().toISOString());
+    await app.restart();
+
+    expect(await screen.findByText('D-1')).toBeOnTheScreen();
+  });
+
   test('an event leaves the Open list when it ends', async () => {
     await openEvent({ serverTime: '2027-03-02T08:59:58Z' }, '/events');
     eventState.events[0]!.state = 'closed';
@@ -62,6 +90,12 @@ describe('the Events tab', () => {
 });
 
 describe('the main button', () => {
+  test('of an entrant still reads Entered after the close', async () => {
+    await openEvent({ state: 'closed', serverTime: '2027-03-02T10:00:00Z', entry: buildEntry() });
+
+    expect(screen.getByRole('button', { name: 'Entered' })).toBeDisabled();
+  });
+
   test.each([
     ['Remind me', 'Enter', 'upcoming', '2027-02-27T00:59:58Z'],
     ['Enter', 'Entry closed', 'open', '2027-03-02T08:59:58Z'],

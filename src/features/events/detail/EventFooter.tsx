@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -28,7 +29,9 @@ export function EventFooter({
     case 'closed':
       return (
         <FooterAction
-          label={t('entry.closed')}
+          label={t(event.entry ? 'statuses.entered' : 'entry.closed')}
+          icon={event.entry ? Check : undefined}
+          variant={event.entry ? 'secondary' : 'primary'}
           caption={t('entry.resultsAt', { date: formatDateTime(event.announceAt) })}
         />
       );
