@@ -3,7 +3,6 @@ import {
   createContext,
   use,
   useEffect,
-  useEffectEvent,
   useState,
   useSyncExternalStore,
   type ReactElement,
@@ -78,11 +77,4 @@ export function useCurrentUser(): Account {
   const currentUser = user ?? userAtMount;
   if (!currentUser) throw new Error('useCurrentUser requires a signed-in user');
   return currentUser;
-}
-
-/** Calls `onSignOut` when the user signs out or the server revokes the session. */
-export function useSignOutListener(onSignOut: () => void): void {
-  const store = useSessionStore();
-  const handleSignOut = useEffectEvent(onSignOut);
-  useEffect(() => store.subscribeToSignOut(() => handleSignOut()), [store]);
 }

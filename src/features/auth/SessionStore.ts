@@ -30,7 +30,6 @@ const SIGNED_OUT_STATE: SessionState = { isRestored: true, user: null, session: 
 export class SessionStore {
   private state: SessionState = { ...SIGNED_OUT_STATE, isRestored: false };
   private readonly stateListeners = new Set<() => void>();
-  private readonly signOutListeners = new Set<() => void>();
   private pendingErasure: Promise<unknown> = Promise.resolve();
 
   constructor(
@@ -43,11 +42,6 @@ export class SessionStore {
   subscribe = (listener: () => void): (() => void) => {
     this.stateListeners.add(listener);
     return () => this.stateListeners.delete(listener);
-  };
-
-  subscribeToSignOut = (listener: () => void): (() => void) => {
-    this.signOutListeners.add(listener);
-    return () => this.signOutListeners.delete(listener);
   };
 
   /** Connects the API client and restores the stored session. Returns a function that undoes both. */
@@ -83,8 +77,8 @@ export class SessionStore {
   signOut = async (): Promise<void> => {
     const { session } = this.state;
     if (session) {
-      const { keychain } = this.services;
-      this.signOutListeners.forEach((listener) => listener());
+      const { keychain, push } = this.services;
+      void push.unregister();
       session.close();
       this.setState(SIGNED_OUT_STATE);
       this.pendingErasure = Promise.allSettled([

@@ -1,24 +1,16 @@
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 
 import {
   listNotificationPreferencesOptions,
   listNotificationsInfiniteOptions,
 } from '@/api/generated/@tanstack/react-query.gen';
 import { setNotificationPreference } from '@/api/generated/sdk.gen';
-import type {
-  ListNotificationPreferencesResponse,
-  Notification,
-  NotificationPreference,
-} from '@/api/generated/types.gen';
+import type { Notification, NotificationPreference } from '@/api/generated/types.gen';
 import { useCursorList, type CursorList } from '@/query/useCursorList';
 import { useWriteMutation, type WriteMutation } from '@/query/useWriteMutation';
 
 export function useNotificationList(): CursorList<Notification> {
   return useCursorList({ ...listNotificationsInfiniteOptions(), meta: { persist: true } });
-}
-
-export function usePreferencesQuery(): UseQueryResult<ListNotificationPreferencesResponse> {
-  return useQuery({ ...listNotificationPreferencesOptions(), meta: { persist: true } });
 }
 
 /** Applies a toggle at once, and reverts it if the request fails. */

@@ -4,7 +4,6 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { AppState } from 'react-native';
 
 import type { NotificationReference } from '@/api/generated/types.gen';
-import { useSignOutListener } from '@/features/auth/SessionProvider';
 import { PushPermissionSheet } from '@/features/push/PushPermissionSheet';
 import { refreshNotifications, useUnreadNotificationCount } from '@/features/push/queries';
 import { getTargetPath, useOpenNotification } from '@/features/push/useOpenNotification';
@@ -15,7 +14,7 @@ import { useSocketConnect, useSocketEvent } from '@/realtime/hooks';
 import type { DeviceToken } from '@/services/pushGateway';
 import { useServices } from '@/services/ServicesContext';
 
-/** Registers the device while alerts are permitted, and unregisters it at sign-out. */
+/** Registers the device while alerts are permitted. `SessionStore.signOut` unregisters it. */
 function useTokenRegistration(): void {
   const { push } = useServices();
   const isGranted = usePushPermission().permission === 'granted';
@@ -31,7 +30,6 @@ function useTokenRegistration(): void {
     staleTime: Infinity,
     gcTime: 0,
   });
-  useSignOutListener(() => void push.unregister());
 }
 
 /** Raises incoming notifications and refreshes the queries that they affect. */

@@ -3,14 +3,21 @@ import {
   useQueryClient,
   type InfiniteData,
   type QueryClient,
+  type UseQueryResult,
 } from '@tanstack/react-query';
 
 import {
   getUnreadNotificationCountOptions,
+  listNotificationPreferencesOptions,
   listNotificationsInfiniteQueryKey,
 } from '@/api/generated/@tanstack/react-query.gen';
 import { markNotificationsRead } from '@/api/generated/sdk.gen';
-import type { ListNotificationsResponse, NotificationSelection } from '@/api/generated/types.gen';
+import type {
+  ListNotificationPreferencesResponse,
+  ListNotificationsResponse,
+  NotificationKind,
+  NotificationSelection,
+} from '@/api/generated/types.gen';
 import { useWriteMutation, type WriteMutation } from '@/query/useWriteMutation';
 
 const MARK_READ_MUTATION_KEY = ['markNotificationsRead'];
@@ -18,6 +25,16 @@ const MARK_READ_MUTATION_KEY = ['markNotificationsRead'];
 export function useUnreadNotificationCount(): number {
   const { data } = useQuery({ ...getUnreadNotificationCountOptions(), meta: { persist: true } });
   return data?.count ?? 0;
+}
+
+export function usePreferencesQuery(): UseQueryResult<ListNotificationPreferencesResponse> {
+  return useQuery({ ...listNotificationPreferencesOptions(), meta: { persist: true } });
+}
+
+/** Reads the cached preferences. No kind is muted until they have loaded. */
+export function isKindMuted(queryClient: QueryClient, kind: NotificationKind): boolean {
+  const preferences = queryClient.getQueryData(listNotificationPreferencesOptions().queryKey);
+  return preferences?.items.find((item) => item.kind === kind)?.enabled === false;
 }
 
 function invalidateNotifications(queryClient: QueryClient): void {

@@ -6,8 +6,8 @@ import {
   type DeviceReminder,
 } from '@/features/push/deviceReminders';
 import { usePushPermission } from '@/features/push/usePushPermission';
+import { useReminderContext } from '@/features/push/useReminderContext';
 import { useIsOnline } from '@/query/online';
-import { useServices } from '@/services/ServicesContext';
 
 /**
  * Keeps an alert scheduled on the device while `isEnabled`, so that it fires when the app is
@@ -21,13 +21,13 @@ export function useDeviceReminder({
   firesAt,
   title,
 }: DeviceReminder): void {
-  const { push } = useServices();
+  const context = useReminderContext();
   const { permission } = usePushPermission();
   const isOnline = useIsOnline();
 
   useEffect(() => {
     if (permission !== 'granted' || !isOnline) return;
     const reminder = { isEnabled, kind, targetType, targetId, firesAt, title };
-    applyReminder(push, reminder).catch(logReminderFailure);
-  }, [push, permission, isOnline, isEnabled, kind, targetType, targetId, firesAt, title]);
+    applyReminder(context, reminder).catch(logReminderFailure);
+  }, [context, permission, isOnline, isEnabled, kind, targetType, targetId, firesAt, title]);
 }

@@ -6,20 +6,21 @@ import { useServerConfigQuery } from '@/api/serverConfig';
 import {
   applyReminder,
   cancelReminder,
-  isReminderScheduled,
-  listScheduledReminders,
+  hasReminder,
+  listReminders,
   logReminderFailure,
   type DeviceReminder,
+  type ReminderContext,
   type ReminderKey,
 } from '@/features/push/deviceReminders';
+import { usePreferencesQuery } from '@/features/push/queries';
 import {
   buildOpeningReminder,
   buildReleaseReminder,
   buildResultReminder,
 } from '@/features/push/reminderBuilders';
+import { useReminderContext } from '@/features/push/useReminderContext';
 import { useSocketEvent } from '@/realtime/hooks';
-import type { PushGateway } from '@/services/pushGateway';
-import { useServices } from '@/services/ServicesContext';
 
 async function fetchReminder({ kind, targetId }: ReminderKey): Promise<DeviceReminder> {
   const path = { id: targetId };
@@ -28,34 +29,39 @@ async function fetchReminder({ kind, targetId }: ReminderKey): Promise<DeviceRem
   return kind === 'event_open' ? buildOpeningReminder(event) : buildResultReminder(event);
 }
 
-async function syncReminder(push: PushGateway, key: ReminderKey): Promise<void> {
+async function syncReminder(context: ReminderContext, key: ReminderKey): Promise<void> {
   try {
     const reminder = await fetchReminder(key);
     // The user may have removed the reminder or signed out during the request.
-    if (await isReminderScheduled(push, key)) await applyReminder(push, reminder);
+    if (await hasReminder(context, key)) await applyReminder(context, reminder);
   } catch (error) {
     if (toApiError(error).status !== 404) throw error;
-    await cancelReminder(push, key);
+    await cancelReminder(context, key);
   }
 }
 
 /** Synchronizes the reminders of `targetId`, or all of them when it is omitted. */
-function syncReminders(push: PushGateway, targetId?: string): void {
-  listScheduledReminders(push)
+function syncReminders(context: ReminderContext, targetId?: string): void {
+  listReminders(context)
     .then((keys) => keys.filter((key) => targetId === undefined || key.targetId === targetId))
-    .then((keys) => Promise.all(keys.map((key) => syncReminder(push, key))))
+    .then((keys) => Promise.all(keys.map((key) => syncReminder(context, key))))
     .catch(logReminderFailure);
 }
 
-/** Reschedules or cancels the device's reminders after their collab or event has changed. */
+/** Reschedules or cancels the device's reminders after their target or a preference has changed. */
 export function useReminderSync(): void {
-  const { push } = useServices();
+  const context = useReminderContext();
   // Scheduling needs the server clock, which this query sets at start, foreground and reconnection.
   const clockSyncedAt = useServerConfigQuery().dataUpdatedAt;
+  const preferences = usePreferencesQuery().data?.items ?? [];
+  const mutedKinds = preferences.flatMap(({ kind, enabled }) => (enabled ? [] : kind)).join();
 
   useEffect(() => {
-    if (clockSyncedAt > 0) syncReminders(push);
-  }, [push, clockSyncedAt]);
-  useSocketEvent('notification:new', ({ targetId }) => syncReminders(push, targetId));
-  useEffect(() => push.onReceive(({ targetId }) => syncReminders(push, targetId)), [push]);
+    if (clockSyncedAt > 0) syncReminders(context);
+  }, [context, clockSyncedAt, mutedKinds]);
+  useSocketEvent('notification:new', ({ targetId }) => syncReminders(context, targetId));
+  useEffect(
+    () => context.push.onReceive(({ targetId }) => syncReminders(context, targetId)),
+    [context],
+  );
 }
