@@ -17,7 +17,8 @@ export async function sendWithIdempotencyKey(
 ): Promise<AxiosResponse> {
   const requestHash = bytesToHex(sha256(utf8ToBytes(`${request.url}\n${request.data}`)));
   const storageKey = `idempotency:${requestHash}`;
-  const idempotencyKey = storage.getItem(storageKey) ?? randomUUID();
+  const reusedKey = storage.getItem(storageKey);
+  const idempotencyKey = reusedKey ?? randomUUID();
   storage.setItem(storageKey, idempotencyKey);
   request.headers.set('Idempotency-Key', idempotencyKey);
   try {
@@ -25,8 +26,11 @@ export async function sendWithIdempotencyKey(
     storage.removeItem(storageKey);
     return response;
   } catch (error) {
+    const { status } = toApiError(error);
     // Any other failure leaves open whether this attempt or an earlier one was saved.
-    if (toApiError(error).status === 422) storage.removeItem(storageKey);
+    if (status === 404 || status === 422) storage.removeItem(storageKey);
+    // The server answers 404 to a key whose record has been deleted, so a new key can succeed.
+    if (status === 404 && reusedKey) return sendWithIdempotencyKey(request, storage, send);
     throw error;
   }
 }

@@ -214,6 +214,39 @@ describe('the form', () => {
     expect(secondKey).toBe(firstKey);
   });
 
+  test('a retry publishes again when the post of the lost response was deleted', async () => {
+    api.once('createPost', () => {
+      throw new LostResponseError();
+    });
+    await renderFilledForm();
+    await pressButton('Publish');
+    await advanceTime(15_000);
+    const firstKey = api.getRequests('createPost')[0]?.headers['Idempotency-Key'];
+    const post = buildPost();
+    postState.posts = [post];
+    api.on('createPost', ({ headers }) => {
+      if (headers['Idempotency-Key'] === firstKey) throw new HttpError(404, 'not_found', 'Gone');
+      return post;
+    });
+
+    await pressButton('Publish');
+
+    expect(screen.queryByRole('button', { name: 'Publish' })).toBeNull();
+  });
+
+  test('an edit omits unchanged tags, which keeps those of unpublished collabs', async () => {
+    await renderPost({ authorId: user.id, taggedCollabs: [buildCollab()] });
+    await pressButton('Post options');
+    await pressButton('Edit post');
+
+    await typeText('Caption', 'Coat season');
+    await pressButton('Save');
+
+    expect(api.getRequests('updatePost').map(({ body }) => body)).toEqual([
+      { caption: 'Coat season', photoUrls: expect.any(Array) },
+    ]);
+  });
+
   test('the post shows its new caption after an edit', async () => {
     await renderPost({ authorId: user.id });
     await pressButton('Post options');

@@ -1,5 +1,5 @@
 import { paginate } from '@test/api/paginate';
-import { api, HttpError } from '@test/api/server';
+import { api, HttpError, LostResponseError } from '@test/api/server';
 import { buildAccount } from '@test/builders/account';
 import { buildArticle, buildManagedItem, buildManagedSection } from '@test/builders/editorial';
 import { advanceTime, pressButton, renderApp } from '@test/renderApp';
@@ -47,6 +47,33 @@ describe('the article editor', () => {
     expect(api.getRequests('updateArticle')).toMatchObject([
       { body: { title: 'Seoul motifs', version: 1 } },
     ]);
+  });
+
+  test('repeats a create whose response was lost, then saves the later text', async () => {
+    const draft = buildArticle({ status: 'draft', publishedAt: null });
+    api.on('createArticle', () => draft);
+    api.on('updateArticle', () => ({ ...draft, version: 2 }));
+    api.once('createArticle', () => Promise.reject(new LostResponseError()));
+    await renderApp({ user, url: '/studio/articles/new' });
+
+    await typeAndWait('Title', 'Seoul');
+    await typeAndWait('Title', 'Seoul motifs');
+    await screen.findByText('Draft saved');
+
+    const [firstRequest, ...retries] = api.getRequests('createArticle');
+    expect(retries).toEqual([firstRequest]);
+    expect(api.getRequests('updateArticle')).toMatchObject([{ body: { title: 'Seoul motifs' } }]);
+  });
+
+  test('does not repeat a create that was refused', async () => {
+    api.on('createArticle', () => buildArticle({ status: 'draft', publishedAt: null }));
+    api.once('createArticle', () => Promise.reject(new HttpError(422, 'invalid', 'Check it.')));
+    await renderApp({ user, url: '/studio/articles/new' });
+
+    await typeAndWait('Title', 'Seoul');
+    await typeAndWait('Title', 'Seoul motifs');
+
+    expect(api.getRequests('createArticle').at(-1)?.body.title).toBe('Seoul motifs');
   });
 
   test('saves text that was typed during a save', async () => {

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Post } from '@/api/generated/types.gen';
+import type { NewPost, Post } from '@/api/generated/types.gen';
 import { QueryScreen } from '@/components/QueryView';
 import { goBack } from '@/components/ui/goBack';
 import { Screen } from '@/components/ui/Screen';
@@ -28,6 +28,15 @@ function EditPostForm({ post }: { post: Post }): ReactElement {
   const isAuthor = useCurrentUser().id === post.authorId;
   const { id, photos, caption, taggedCollabs } = post;
 
+  function saveChanges({ taggedCollabIds, ...changes }: NewPost): Promise<Post> {
+    // `post` lacks the tags of unpublished collabs. Omitting the IDs keeps those tags.
+    const areTagsChanged = taggedCollabIds?.join() !== post.taggedCollabIds.join();
+    return update.mutateAsync({
+      path: { id },
+      body: areTagsChanged ? { ...changes, taggedCollabIds } : changes,
+    });
+  }
+
   function closeForm(): void {
     showToast({ message: t('form.updated'), tone: 'success' });
     goBack();
@@ -50,7 +59,7 @@ function EditPostForm({ post }: { post: Post }): ReactElement {
       submitLabel={t('common:actions.save')}
       defaultValues={{ photoUrls: photos, caption, taggedCollabIds: taggedCollabs }}
       draftName={`edit-post-${id}`}
-      onSubmit={(body) => update.mutateAsync({ path: { id }, body })}
+      onSubmit={saveChanges}
       onSuccess={closeForm}
     />
   );

@@ -1,9 +1,10 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 
+import { toApiError } from '@/api/errors';
 import { createArticle, updateArticle } from '@/api/generated/sdk.gen';
-import type { Article } from '@/api/generated/types.gen';
+import type { Article, NewArticle } from '@/api/generated/types.gen';
 import { createResolver } from '@/components/form/createResolver';
 import { useDiscardWarning } from '@/components/form/useDiscardWarning';
 import { useFormDraft } from '@/components/form/useFormDraft';
@@ -60,8 +61,33 @@ export function useArticleForm(article: Article | null): ArticleFormState {
   return { form, saveMutation, hasAutosave };
 }
 
+async function saveChanges({ id, version }: Article, body: NewArticle): Promise<Article> {
+  return (await updateArticle({ path: { id }, body: { ...body, version } })).data;
+}
+
+function isBodyRefused(error: unknown): boolean {
+  const { status } = toApiError(error);
+  return status === 413 || status === 422;
+}
+
 function useSaveMutation(form: ArticleForm): WriteMutation<Article> {
   const { uploadPhoto } = usePhotoUploader();
+  const firstBodyRef = useRef<NewArticle>(null);
+
+  /** Another body would get a new idempotency key, so a retry repeats the first and then updates. */
+  async function createDraft(body: NewArticle): Promise<Article> {
+    const firstBody = firstBodyRef.current ?? body;
+    firstBodyRef.current = firstBody;
+    const { data: draft } = await createArticle({ body: firstBody }).catch((error: unknown) => {
+      if (isBodyRefused(error)) firstBodyRef.current = null;
+      throw error;
+    });
+    firstBodyRef.current = null;
+    if (firstBody === body) return draft;
+    form.setValue('base', draft);
+    return saveChanges(draft, body);
+  }
+
   return useWriteMutation({
     ...useArticleEffects(),
     showsError: false,
@@ -71,9 +97,7 @@ function useSaveMutation(form: ArticleForm): WriteMutation<Article> {
       const values = structuredClone(form.getValues());
       const { base } = values;
       const body = await buildArticleBody(values, uploadPhoto);
-      const { data: article } = base
-        ? await updateArticle({ path: { id: base.id }, body: { ...body, version: base.version } })
-        : await createArticle({ body });
+      const article = base ? await saveChanges(base, body) : await createDraft(body);
       form.setValue('base', article);
       // Text typed during the request differs from these defaults, so it keeps the form dirty.
       form.resetDefaultValues({ ...values, base: article });
