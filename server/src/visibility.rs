@@ -23,6 +23,23 @@ pub enum TargetType {
     Message,
     Trade,
     Article,
+    HiddenContent,
+}
+
+pub async fn can_view_target(
+    executor: impl PgExecutor<'_>,
+    viewer_id: Uuid,
+    target_type: TargetType,
+    target_id: Uuid,
+) -> sqlx::Result<bool> {
+    sqlx::query_scalar!(
+        r#"SELECT can_view_target($1, $2, $3) AS "is_visible!""#,
+        viewer_id,
+        target_type as TargetType,
+        target_id,
+    )
+    .fetch_one(executor)
+    .await
 }
 
 /// Returns `NOT_FOUND` unless the target exists and `viewer_id` can view it.
@@ -32,13 +49,6 @@ pub async fn require_visible(
     target_type: TargetType,
     target_id: Uuid,
 ) -> ApiResult<()> {
-    let is_visible = sqlx::query_scalar!(
-        r#"SELECT can_view_target($1, $2, $3) AS "is_visible!""#,
-        viewer_id,
-        target_type as TargetType,
-        target_id,
-    )
-    .fetch_one(executor)
-    .await?;
+    let is_visible = can_view_target(executor, viewer_id, target_type, target_id).await?;
     is_visible.then_some(()).ok_or(NOT_FOUND)
 }

@@ -35,7 +35,8 @@ pub async fn delete_listings(connection: &mut PgConnection, user_id: Uuid) -> Ap
     Ok(ids.len())
 }
 
-/// Keeps the images of a report's copy, and those that staff uploaded for a brand or an article.
+/// Keeps the images of a report's copy, for moderators only, and those that staff uploaded for a
+/// brand or an article.
 pub async fn delete_images(connection: &mut PgConnection, user_id: Uuid) -> sqlx::Result<usize> {
     let owner_types = [
         AVATAR.owner_type,

@@ -54,7 +54,8 @@ pub async fn warn_recent_partners(
     suspended_user_id: Uuid,
 ) -> sqlx::Result<()> {
     let notifications = sqlx::query!(
-        r#"SELECT threads.id, title, last_sequence, get_partner_id($1, threads) AS "partner_id!"
+        r#"SELECT threads.id, title, last_sequence, get_partner_id($1, threads) AS "partner_id!",
+               is_blocked(threads.buyer_id, threads.seller_id) AS "is_blocked!"
            FROM threads
            JOIN listings ON listings.id = listing_id
            WHERE (threads.buyer_id = $1 OR threads.seller_id = $1) AND EXISTS (
@@ -65,10 +66,18 @@ pub async fn warn_recent_partners(
         suspended_user_id,
     )
     .map(|thread| {
-        let notification = NewNotification::new(&PARTNER_SUSPENDED, TargetType::Thread, thread.id)
-            .with_text("title", thread.title)
-            .with_key(thread.last_sequence);
-        (notification, thread.partner_id)
+        // A block hides the thread, and with it every notification that targets it.
+        let notification = if thread.is_blocked {
+            NewNotification::new(&PARTNER_SUSPENDED, TargetType::User, thread.partner_id)
+                .with_key(format!("{}:{}", thread.id, thread.last_sequence))
+        } else {
+            NewNotification::new(&PARTNER_SUSPENDED, TargetType::Thread, thread.id)
+                .with_key(thread.last_sequence)
+        };
+        (
+            notification.with_text("title", thread.title),
+            thread.partner_id,
+        )
     })
     .fetch_all(&mut *connection)
     .await?;

@@ -29,7 +29,7 @@ pub struct Thread {
     pub is_reserved_for_buyer: bool,
     /// The trade that the seller completed with this buyer.
     pub trade_id: Option<Uuid>,
-    /// The other participant. Null unless `partnerStatus` is `active`.
+    /// The other participant. Null while their profile is hidden, and unless `partnerStatus` is `active`.
     pub partner: Option<UserSummary>,
     pub partner_status: PartnerStatus,
     pub last_message: Option<Message>,

@@ -107,6 +107,9 @@ pub async fn synchronize_announcements(
     }
     let release_at = collab.release_at;
     if release_at > collab.now {
+        // A release that is postponed after its announcement is announced again.
+        let notification = collab.build_notification(&COLLAB_RELEASED);
+        notifications::reset_fan_out(connection, &notification).await?;
         let job = AnnounceRelease {
             collab_id,
             release_at,

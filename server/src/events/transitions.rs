@@ -10,7 +10,8 @@ use super::locks::{LockedEvent, lock_event};
 use super::models::EventState;
 use crate::draws::close_ticket_list;
 use crate::jobs::{self, Job, JobContext};
-use crate::notifications::{self, NotificationKind, Template};
+use crate::notifications::{self, NewNotification, NotificationKind, Template};
+use crate::visibility::TargetType;
 
 const EVENT_OPENED: Template = Template {
     name: "event_opened",
@@ -57,6 +58,11 @@ pub async fn schedule_transitions(
     connection: &mut PgConnection,
     event: &LockedEvent,
 ) -> sqlx::Result<()> {
+    // An opening that is postponed after its announcement is announced again.
+    if event.state == EventState::Upcoming {
+        let notification = NewNotification::new(&EVENT_OPENED, TargetType::Event, event.id);
+        notifications::reset_fan_out(connection, &notification).await?;
+    }
     let job = AdvanceEvent { event_id: event.id };
     let transitions = [
         ("open", event.starts_at),

@@ -1,4 +1,5 @@
-//! Rewrites the `search_text` of listings and posts after a brand, collab or category is renamed.
+//! Rewrites the `search_text` of listings and posts after a brand, collab or category is renamed,
+//! and after a collab is unpublished or published again.
 
 use chrono::{DateTime, Utc};
 use serde::{Deserialize, Serialize};
@@ -10,7 +11,7 @@ use crate::jobs::{Job, JobContext};
 /// Bounds the time for which a batch blocks other writes to its rows.
 const BATCH_SIZE: i64 = 100;
 
-/// The SQL function `enqueue_search_text_refresh` enqueues this job.
+/// The SQL functions `enqueue_search_text_refresh` and `schedule_collab_search_refresh` enqueue it.
 #[derive(Serialize, Deserialize)]
 pub struct RefreshSearchText {
     scope: Scope,

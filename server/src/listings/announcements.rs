@@ -5,7 +5,9 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::queries::LockedListing;
-use crate::notifications::{Audience, NewNotification, NotificationKind, Template, start_fan_out};
+use crate::notifications::{
+    Audience, NewNotification, NotificationKind, Template, repeat_fan_out, start_fan_out,
+};
 use crate::visibility::TargetType;
 
 const LISTING_MATCHED: Template = Template {
@@ -58,7 +60,7 @@ pub async fn announce_listing(
             .with_price("previous_price", previous.price_krw)
             .with_key(listing.price_krw);
         let audience = ListingAudience::new(listing, Some(previous.price_krw));
-        start_fan_out(connection, &notification, audience).await?;
+        repeat_fan_out(connection, &notification, audience).await?;
     }
     Ok(())
 }

@@ -15,6 +15,7 @@ const BATCH_SIZE: i64 = 200;
 
 pub fn register_jobs(registry: &mut JobRegistry) {
     registry.add_job::<DeleteImageFiles>();
+    registry.add_job::<MakeImageFilesPrivate>();
     registry.add_periodic_task(
         "delete_expired_images",
         CLEANUP_INTERVAL,
@@ -38,6 +39,24 @@ impl Job for DeleteImageFiles {
     }
 }
 
+/// The SQL function `restrict_reported_images` enqueues this job.
+#[derive(Serialize, Deserialize)]
+struct MakeImageFilesPrivate {
+    image_id: Uuid,
+}
+
+impl Job for MakeImageFilesPrivate {
+    const KIND: &'static str = "make_image_files_private";
+
+    async fn run(self, context: &JobContext) -> anyhow::Result<()> {
+        Ok(context
+            .state
+            .media
+            .make_files_private(self.image_id)
+            .await?)
+    }
+}
+
 /// Deletes the images that have had no attachment for 24 hours.
 async fn delete_expired_images(state: Data<AppState>) -> anyhow::Result<()> {
     loop {
@@ -54,7 +73,8 @@ async fn delete_expired_images(state: Data<AppState>) -> anyhow::Result<()> {
 }
 
 /// Detaches up to `limit` uploads of `uploader_id` from the records of `owner_types`, and deletes
-/// them. An image that another record uses stays, without its uploader. Returns the number handled.
+/// them. An image that another record uses stays, without its uploader; one that only reports use
+/// becomes private. Returns the number handled.
 pub async fn delete_uploads(
     transaction: &mut PgConnection,
     uploader_id: Uuid,
@@ -63,6 +83,7 @@ pub async fn delete_uploads(
 ) -> sqlx::Result<usize> {
     let image_ids = queries::unlink_uploads(transaction, uploader_id, owner_types, limit).await?;
     delete_unattached_images(transaction, &image_ids).await?;
+    queries::restrict_reported_images(transaction, &image_ids).await?;
     Ok(image_ids.len())
 }
 

@@ -192,3 +192,13 @@ pub async fn unlink_uploads(
     .fetch_all(transaction)
     .await
 }
+
+pub async fn restrict_reported_images(
+    transaction: &mut PgConnection,
+    image_ids: &[Uuid],
+) -> sqlx::Result<()> {
+    sqlx::query!("SELECT FROM restrict_reported_images($1)", image_ids)
+        .execute(transaction)
+        .await?;
+    Ok(())
+}

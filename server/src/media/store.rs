@@ -2,6 +2,7 @@ use bytes::Bytes;
 use object_store::path::Path;
 use object_store::{ObjectStore, ObjectStoreExt};
 use twofold_imaging::ProcessedImage;
+use uuid::Uuid;
 
 use super::errors::MEDIA_UNAVAILABLE;
 use super::models::{ImageFile, ImageKey, ImagePurpose};
@@ -32,6 +33,19 @@ impl MediaStore {
             object_store::Error::NotFound { .. } => NOT_FOUND,
             error => MEDIA_UNAVAILABLE.with_cause(error),
         })
+    }
+
+    /// Moves the files of a public image out of the public route. Succeeds when they have moved.
+    pub(super) async fn make_files_private(&self, id: Uuid) -> object_store::Result<()> {
+        for file in [ImageFile::Full, ImageFile::Thumbnail] {
+            let [public_path, private_path] = [ImagePurpose::Public, ImagePurpose::Chat]
+                .map(|purpose| build_path(ImageKey { id, purpose }, file));
+            match self.0.rename(&public_path, &private_path).await {
+                Ok(()) | Err(object_store::Error::NotFound { .. }) => {}
+                Err(error) => return Err(error),
+            }
+        }
+        Ok(())
     }
 
     /// Succeeds when the files do not exist.

@@ -6,7 +6,7 @@ use uuid::Uuid;
 use super::audit_log::{ModerationAction, NewAuditEntry};
 use super::targets::{ReportTargetType, Target};
 use crate::notifications::{NewNotification, NotificationKind, Template, notify};
-use crate::visibility::TargetType;
+use crate::visibility::{TargetType, can_view_target};
 
 const AUTO_HIDDEN: Template = Template {
     name: "moderation_auto_hidden",
@@ -83,8 +83,7 @@ pub async fn announce_action(
             ModerationAction::Dismiss | ModerationAction::Void
         );
     let template = select_template(entry, decides_dispute);
-    let (link_type, link_id) =
-        select_link(target, entry.action).unwrap_or((TargetType::User, target.owner_id));
+    let (link_type, link_id) = select_visible_link(connection, target, entry.action).await?;
     let (english_noun, korean_noun) = get_nouns(target.target_type);
     let notification = NewNotification::new(template, link_type, link_id)
         .with_text("english", english_noun)
@@ -110,6 +109,20 @@ fn select_template(entry: &NewAuditEntry<'_>, decides_dispute: bool) -> &'static
     }
 }
 
+/// Falls back to the owner's profile, because a notification is invisible while its link is.
+async fn select_visible_link(
+    connection: &mut PgConnection,
+    target: &Target,
+    action: ModerationAction,
+) -> sqlx::Result<(TargetType, Uuid)> {
+    if let Some((link_type, link_id)) = select_link(target, action)
+        && can_view_target(connection, target.owner_id, link_type, link_id).await?
+    {
+        return Ok((link_type, link_id));
+    }
+    Ok((TargetType::User, target.owner_id))
+}
+
 /// Returns the record that the notification opens, or `None` for the owner's profile.
 fn select_link(target: &Target, action: ModerationAction) -> Option<(TargetType, Uuid)> {
     match (target.target_type, action) {
@@ -120,6 +133,11 @@ fn select_link(target: &Target, action: ModerationAction) -> Option<(TargetType,
         (ReportTargetType::Post, _) => Some((TargetType::Post, target.id)),
         (ReportTargetType::Listing, _) => Some((TargetType::Listing, target.id)),
         (ReportTargetType::Trade, _) => Some((TargetType::Trade, target.id)),
+        // A block, also a later one, hides the post or thread that offers the appeal.
+        (
+            ReportTargetType::Comment | ReportTargetType::Message,
+            ModerationAction::Hide | ModerationAction::RejectAppeal,
+        ) => Some((TargetType::HiddenContent, target.id)),
         (ReportTargetType::Comment, _) => Some((TargetType::Post, target.parent_id?)),
         (ReportTargetType::Message, _) => Some((TargetType::Thread, target.parent_id?)),
         (ReportTargetType::Review | ReportTargetType::Reply, _) => {

@@ -64,6 +64,35 @@ pub async fn start_fan_out(
     .await
 }
 
+/// Like [`start_fan_out`], but each call notifies those of `audience` who lack the notification.
+pub async fn repeat_fan_out(
+    connection: &mut PgConnection,
+    notification: &NewNotification,
+    audience: impl Audience,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "DELETE FROM notification_fan_outs WHERE deduplication_key = $1",
+        notification.build_deduplication_key(),
+    )
+    .execute(&mut *connection)
+    .await?;
+    start_fan_out(connection, notification, audience).await
+}
+
+/// Ends the fan-out of `notification`, so that the next [`start_fan_out`] notifies everyone again.
+pub async fn reset_fan_out(
+    connection: &mut PgConnection,
+    notification: &NewNotification,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "SELECT FROM reset_fan_out($1)",
+        notification.build_deduplication_key(),
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
 /// Stops the running fan-outs about `target_id`, after the batch in progress.
 pub async fn stop_fan_outs(connection: &mut PgConnection, target_id: Uuid) -> sqlx::Result<()> {
     sqlx::query!(

@@ -101,6 +101,9 @@ impl Message {
         match (self.parameters.get(name), actor_nickname) {
             (Some(parameter), _) => parameter.format(language),
             (None, Some(nickname)) if name == "actor" => nickname.to_owned(),
+            (None, None) if name == "actor" => language
+                .select("Unavailable member", "볼 수 없는 회원")
+                .to_owned(),
             (None, _) => format!("{{{name}}}"),
         }
     }

@@ -18,7 +18,9 @@ use std::time::Duration;
 
 use utoipa_actix_web::service_config::ServiceConfig;
 
-pub use fan_out::{Audience, FanOutJob, start_fan_out, stop_fan_outs};
+pub use fan_out::{
+    Audience, FanOutJob, repeat_fan_out, reset_fan_out, start_fan_out, stop_fan_outs,
+};
 pub use inbox::mark_target_read;
 pub use message::{Template, format_korea_time};
 pub use models::NotificationKind;

@@ -49,7 +49,7 @@ impl NewNotification {
     }
 
     /// Sets the member who caused the notification. Neither they nor anyone who cannot view them
-    /// receives it.
+    /// receives it, except that a hidden member's `Chat` and `Trade` arrive without their name.
     pub fn with_actor(self, user_id: Uuid) -> Self {
         Self {
             actor_id: Some(user_id),

@@ -120,7 +120,7 @@ pub(super) async fn insert_recipients(
                JOIN notification_contents AS content ON content.id = recipient.content_id
                WHERE (content.actor_id IS NULL OR (
                        content.actor_id <> recipient.user_id
-                       AND can_view_user(recipient.user_id, content.actor_id)
+                       AND can_receive_from_actor(recipient.user_id, content.actor_id, content.kind)
                    ))
                    AND NOT EXISTS (
                        SELECT FROM disabled_notification_kinds AS disabled

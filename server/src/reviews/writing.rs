@@ -134,6 +134,8 @@ pub async fn insert_reply(
     .execute(&mut *connection)
     .await?;
     let notification = NewNotification::new(&REPLY_RECEIVED, TargetType::Trade, review.trade_id)
-        .with_actor(user_id);
+        .with_actor(user_id)
+        // The reply of a hidden member is invisible.
+        .with_source(TargetType::User, user_id);
     Ok(notify(connection, &notification, &[review.from_user_id]).await?)
 }

@@ -2,7 +2,7 @@ use sqlx::types::Json;
 use sqlx::{PgConnection, PgExecutor};
 use uuid::Uuid;
 
-use super::models::Restriction;
+use super::models::{HiddenContent, Restriction};
 use crate::error::{ApiResult, NOT_FOUND};
 use crate::moderation::errors::ALREADY_APPEALED;
 
@@ -24,6 +24,23 @@ pub async fn get_active_restriction(
     .fetch_optional(executor)
     .await?
     .ok_or(NOT_FOUND)
+}
+
+pub async fn find_hidden_content(
+    executor: impl PgExecutor<'_>,
+    owner_id: Uuid,
+    target_id: Uuid,
+) -> sqlx::Result<Option<HiddenContent>> {
+    sqlx::query_as!(
+        HiddenContent,
+        r#"SELECT cases.target_type AS "target_type: _", nullif(target.text, '') AS text
+           FROM moderation_cases AS cases, find_report_target(cases.target_type, target_id) AS target
+           WHERE cases.owner_id = $1 AND target_id = $2 AND target.hidden_at IS NOT NULL"#,
+        owner_id,
+        target_id,
+    )
+    .fetch_optional(executor)
+    .await
 }
 
 pub async fn insert_appeal(

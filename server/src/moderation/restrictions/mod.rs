@@ -14,5 +14,6 @@ pub use models::Restriction;
 pub fn configure_routes(config: &mut ServiceConfig) {
     config
         .service(routes::get_restriction)
+        .service(routes::get_hidden_content)
         .service(routes::create_appeal);
 }

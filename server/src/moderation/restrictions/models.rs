@@ -4,6 +4,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use crate::moderation::reports::ReportReason;
+use crate::moderation::targets::ReportTargetType;
 use crate::validation::Text;
 
 #[derive(Clone, Copy, Debug, Serialize, Deserialize, ToSchema, sqlx::Type)]
@@ -51,6 +52,14 @@ pub struct Appeal {
     /// The moderator's reason for rejecting the appeal.
     pub response: Option<String>,
     pub created_at: DateTime<Utc>,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct HiddenContent {
+    pub target_type: ReportTargetType,
+    /// Null for content without text, such as a photo message.
+    pub text: Option<String>,
 }
 
 #[derive(Deserialize, ToSchema)]

@@ -2,12 +2,12 @@ use actix_web::web::{Data, Path};
 use actix_web::{get, post};
 use uuid::Uuid;
 
-use super::appeals::{get_active_restriction, insert_appeal};
-use super::models::{NewAppeal, Restriction};
-use crate::error::ApiResult;
+use super::appeals::{find_hidden_content, get_active_restriction, insert_appeal};
+use super::models::{HiddenContent, NewAppeal, Restriction};
+use crate::error::{ApiResult, NOT_FOUND};
 use crate::http::{Created, Json};
 use crate::idempotency::IdempotencyKey;
-use crate::session::Session;
+use crate::session::{Member, Session};
 use crate::state::AppState;
 
 /// Returns why the caller's content or account with this ID is hidden or suspended.
@@ -22,6 +22,18 @@ pub async fn get_restriction(
     get_active_restriction(&state.pool, session.user_id, *id)
         .await
         .map(Json)
+}
+
+/// Returns the caller's hidden content with this ID, also when its post or thread is invisible.
+#[utoipa::path(responses((status = OK, body = HiddenContent)))]
+#[get("/me/hidden-content/{id}")]
+pub async fn get_hidden_content(
+    member: Member,
+    state: Data<AppState>,
+    id: Path<Uuid>,
+) -> ApiResult<Json<HiddenContent>> {
+    let content = find_hidden_content(&state.pool, member.id, *id).await?;
+    content.map(Json).ok_or(NOT_FOUND)
 }
 
 /// Appeals the restriction on the caller's content or account with this ID, once.

@@ -130,3 +130,39 @@ async fn refuses_a_reminder_after_the_release() {
 
     response.expect_error(409, "collab_already_released");
 }
+
+/// Returns the catalog, the ID of a collab whose release has been announced, and a recipient.
+async fn create_released_collab(app: &TestApp) -> (TestCatalog, Uuid, TestUser) {
+    let (catalog, id) = create_upcoming_collab(app).await;
+    let follower = app.create_follower(catalog.brand_id).await;
+    run_jobs_due_at(app, RELEASE_TIME).await;
+    app.execute_sql("UPDATE collabs SET release_at = now()")
+        .await;
+    (catalog, id, follower)
+}
+
+#[tokio::test]
+async fn a_release_that_is_postponed_after_its_announcement_notifies_again() {
+    let app = TestApp::spawn().await;
+    let (catalog, id, follower) = create_released_collab(&app).await;
+
+    catalog
+        .update_collab(id, json!({ "releaseAt": "2099-02-01T02:00:00Z" }))
+        .await;
+    app.run_scheduled_jobs().await;
+
+    assert_eq!(follower.list_notification_bodies().await, [RELEASE_BODY; 2]);
+}
+
+#[tokio::test]
+async fn a_corrected_past_release_time_does_not_notify_again() {
+    let app = TestApp::spawn().await;
+    let (catalog, id, follower) = create_released_collab(&app).await;
+
+    catalog
+        .update_collab(id, json!({ "releaseAt": "2020-01-01T00:00:00Z" }))
+        .await;
+    app.run_scheduled_jobs().await;
+
+    assert_eq!(follower.list_notification_bodies().await, [RELEASE_BODY]);
+}

@@ -145,3 +145,34 @@ async fn managers_are_reminded_only_of_a_draw_that_is_still_due() {
         ["Results of Ink High raffle are due. Run the draw in Studio."]
     );
 }
+
+/// Opens an event, moves its start to `start_hour_count` hours from now, and lets 3 hours pass.
+/// Returns the notifications of a follower.
+async fn move_announced_opening(start_hour_count: i64) -> Vec<String> {
+    let app = TestApp::spawn().await;
+    let catalog = app.create_catalog().await;
+    let follower = app.create_follower(catalog.brand_id).await;
+    let event = catalog.manager.create_published_event(json!({})).await;
+    app.drain_jobs().await;
+
+    let changes = json!({ "startsAt": format_time_in_hours(start_hour_count) });
+    event
+        .manager
+        .patch(event.get_path(), changes)
+        .await
+        .expect_status(200);
+    app.advance_event_clock(&event, 3).await;
+    app.run_scheduled_jobs().await;
+
+    follower.list_notification_bodies().await
+}
+
+#[tokio::test]
+async fn an_opening_that_is_postponed_after_its_announcement_notifies_again() {
+    assert_eq!(move_announced_opening(2).await, [OPENED; 2]);
+}
+
+#[tokio::test]
+async fn an_edit_that_leaves_the_event_open_does_not_notify_again() {
+    assert_eq!(move_announced_opening(-2).await, [OPENED]);
+}

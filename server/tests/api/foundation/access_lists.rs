@@ -35,6 +35,7 @@ pub const MEMBER_OPERATIONS: &[&str] = &[
     "get_collab",
     "get_draw_proof",
     "get_event",
+    "get_hidden_content",
     "get_listing",
     "get_nickname_availability",
     "get_picks",

@@ -14,3 +14,4 @@ mod search;
 mod service;
 mod sessions;
 mod visibility;
+mod visibility_migration;

@@ -102,3 +102,28 @@ async fn an_equal_or_higher_price_notifies_nobody() {
 
     assert_eq!(market.list_buyer_notifications().await.len(), 0);
 }
+
+#[tokio::test]
+async fn a_repeated_price_drop_notifies_only_the_new_savers() {
+    let market = Market::spawn().await;
+    let new_saver = market.app.create_member().await;
+    let listing = market.seller.create_listing().await;
+    let set_price = async |price_krw: i32| {
+        let changes = json!({ "priceKrw": price_krw });
+        market.seller.update_listing(&listing, changes).await;
+        market.app.drain_jobs().await;
+    };
+    market.buyer.save_listing(&listing).await;
+    set_price(230_000).await;
+    set_price(248_000).await;
+    new_saver.save_listing(&listing).await;
+
+    set_price(230_000).await;
+
+    for saver in [&market.buyer, &new_saver] {
+        assert_eq!(
+            saver.list_notification_bodies().await,
+            ["Tiger High dropped from ₩248,000 to ₩230,000"]
+        );
+    }
+}

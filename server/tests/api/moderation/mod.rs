@@ -1,9 +1,11 @@
 mod actions;
 mod appeals;
 mod auto_hide;
+mod blocks;
 mod copies;
 mod disputes;
 mod fixture;
+mod hidden_members;
 mod messages;
 mod queue;
 mod replies;
