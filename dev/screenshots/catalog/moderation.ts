@@ -27,6 +27,15 @@ export const screens: Screen[] = [
     steps: pressButtons(({ moderation }) => [moderation.appeal.action]),
   },
   {
+    name: 'hidden-content',
+    account: 'promoter',
+    path: buildPath('/hidden-content', 'post', 'hidden'),
+  },
+  {
+    name: 'hidden-content-lifted',
+    path: buildPath('/hidden-content', 'post', 'han-river-dusk'),
+  },
+  {
     name: 'hidden-listing',
     account: 'reseller',
     path: (getId) => `/listings/${getId('listing', 'auto-hidden')}`,

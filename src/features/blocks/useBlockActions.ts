@@ -9,7 +9,10 @@ import { useBlockMutation } from '@/features/blocks/queries';
 import { useIsOnline } from '@/query/online';
 
 /** The Block action of a menu. There is none for the current user or an anonymized one. */
-export function useBlockActions(user: UserSummary | null, onBlocked?: () => void): MenuAction[] {
+export function useBlockActions(
+  user: Pick<UserSummary, 'id' | 'nickname'> | null,
+  onBlocked?: () => void,
+): MenuAction[] {
   const { t } = useTranslation('blocks');
   const isOnline = useIsOnline();
   const currentUser = useCurrentUser();

@@ -63,12 +63,12 @@ function BuyerOptions({ listingId, onSelect }: BuyerOptionsProps): ReactElement 
   const { items, query, loadNextPage } = useThreadList({ listingId });
 
   function renderOption(thread: Thread): ReactElement | null {
-    if (!thread.partner) return null;
-    const { avatar, nickname } = thread.partner;
+    if (thread.partnerStatus !== 'active') return null;
+    const nickname = thread.partner?.nickname ?? t('partner.hidden');
     return (
       <ListRow
         key={thread.id}
-        leading={<Avatar photo={avatar} name={nickname} />}
+        leading={<Avatar photo={thread.partner?.avatar} name={nickname} />}
         title={nickname}
         subtitle={joinDetails(
           thread.isReservedForBuyer && t('reservation.forBuyer'),

@@ -29,7 +29,7 @@ export function useThreadLabels({ partner, partnerStatus, buyerId }: Thread): Th
   return {
     partnerName:
       partner?.nickname ??
-      t(partnerStatus === 'suspended' ? 'partner.suspended' : 'partner.deleted'),
+      t(partnerStatus === 'active' ? 'partner.hidden' : `partner.${partnerStatus}`),
     reservationLabel,
     formatMessage: ({ systemEvent, text, image }) => {
       if (systemEvent) return formatEvent(systemEvent);

@@ -4,13 +4,16 @@ import { tradeState } from '@test/api/handlers/trades';
 import { paginate } from '@test/api/paginate';
 import { api, HttpError } from '@test/api/server';
 import { buildAccount } from '@test/builders/account';
+import { buildImage } from '@test/builders/image';
 import { buildCase, buildRestriction } from '@test/builders/moderation';
+import { buildNotification } from '@test/builders/notification';
 import { buildPost } from '@test/builders/post';
 import { buildTrade } from '@test/builders/trade';
 import { pressButton, renderApp, typeText } from '@test/renderApp';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { ModerationCase, Post } from '@/api/generated/types.gen';
+import { Photo } from '@/components/ui/Photo';
 
 const user = buildAccount();
 const moderator = buildAccount({ roles: ['moderator'] });
@@ -95,6 +98,44 @@ test('a suspended user reaches only the suspension screen', async () => {
   expect(app.getPathname()).toBe('/suspended');
 });
 
+test('signing out while suspended removes the device’s alerts', async () => {
+  const { services } = await renderApp({ user: buildAccount({ status: 'suspended' }) });
+  await services.push.scheduleAlert(buildNotification(), new Date(Date.now() + 60_000));
+
+  await pressButton('Sign out');
+  await pressButton('Sign out');
+
+  expect(await services.push.listScheduledAlertIds()).toEqual([]);
+});
+
+describe('the notice of a hidden message', () => {
+  async function openNotice() {
+    const { services } = await renderApp({ user });
+    const notice = buildNotification({ targetType: 'hidden_content', targetId: 'message-1' });
+    await act(async () => services.push.tapAlert(notice));
+  }
+
+  test('opens its text and its appeal', async () => {
+    api.on('getHiddenContent', () => ({ targetType: 'message', text: 'Pay first' }));
+    await openNotice();
+    await screen.findByText('Pay first');
+
+    await pressButton('Appeal');
+    await typeText(/^Why is this a mistake/, 'We had agreed on it.');
+    await pressButton('Send appeal');
+
+    expect(api.getRequests('createAppeal')).toMatchObject([{ path: { id: 'message-1' } }]);
+  });
+
+  test('offers no appeal once the message is restored', async () => {
+    api.on('getHiddenContent', () => Promise.reject(new HttpError(404, 'not_found', 'Gone')));
+
+    await openNotice();
+
+    expect(await screen.findByText('Nothing to appeal')).toBeOnTheScreen();
+  });
+});
+
 describe('Studio', () => {
   async function openCase(overrides: Partial<ModerationCase> = {}) {
     const moderationCase = buildCase(overrides);
@@ -105,6 +146,14 @@ describe('Studio', () => {
     await screen.findByText('Reported post');
     return moderationCase;
   }
+
+  test('the photo of a deleted account is requested with the access token', async () => {
+    await openCase({ owner: null, content: { ...buildCase().content!, images: [buildImage()] } });
+
+    const photo = screen.getByRole('button', { name: 'Photo 1 of 1' });
+
+    expect(photo.findByType(Photo).props.headers).toEqual({ Authorization: 'Bearer access-1' });
+  });
 
   test('hiding suggests a reason from the reports', async () => {
     const { targetId } = await openCase();

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   createAppealMutation,
   createReportMutation,
+  getHiddenContentOptions,
   getRestrictionOptions,
   getRestrictionQueryKey,
   getTradeDisputeOptions,
@@ -13,6 +14,7 @@ import type { Options } from '@/api/generated/sdk.gen';
 import type {
   CreateAppealData,
   CreateReportData,
+  HiddenContent,
   Report,
   Restriction,
   TradeDispute,
@@ -41,6 +43,10 @@ export function useDisputeMutation(tradeId: string): ReportMutation {
 
 export function useRestrictionQuery(targetId: string): UseQueryResult<Restriction> {
   return useQuery({ ...getRestrictionOptions({ path: { id: targetId } }), staleTime: 0 });
+}
+
+export function useHiddenContentQuery(targetId: string): UseQueryResult<HiddenContent> {
+  return useQuery({ ...getHiddenContentOptions({ path: { id: targetId } }), staleTime: 0 });
 }
 
 export function useAppealMutation(): WriteMutation<Restriction, Options<CreateAppealData>> {

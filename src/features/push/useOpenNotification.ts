@@ -15,6 +15,7 @@ const TARGET_ROUTES: Record<TargetType, string> = {
   thread: '/threads/[id]',
   article: '/articles/[id]',
   trade: '/trades/[id]',
+  hidden_content: '/hidden-content/[id]',
   // A comment has no screen; notifications about one target its post.
   comment: '/notifications',
   // Notifications about a message target its thread.

@@ -9,7 +9,11 @@ export const chat = {
     seller: 'When a buyer sends you a message, it shows up here.',
     browse: 'Browse Market',
   },
-  partner: { suspended: 'Suspended member', deleted: 'Former member' },
+  partner: {
+    hidden: 'Unavailable member',
+    suspended: 'Suspended member',
+    deleted: 'Former member',
+  },
   closed: {
     suspended: 'This member was suspended. Don’t send them money or goods.',
     deleted: 'This member left Twofold, so you can’t send any more messages.',

@@ -41,6 +41,15 @@ export const moderation = {
     automaticReason: 'Several members reported it ({{reason}}). A moderator will review it.',
     moderatorReason: 'Reason: {{reason}}',
   },
+  hiddenContent: {
+    title: 'Hidden content',
+    label: 'What you sent',
+    photo: 'A photo',
+    lifted: {
+      title: 'Nothing to appeal',
+      message: 'This is visible again, or it was deleted.',
+    },
+  },
   appeal: {
     action: 'Appeal',
     title: 'Appeal this decision',

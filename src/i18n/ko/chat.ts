@@ -11,7 +11,7 @@ export const chat: Translation<'chat'> = {
     seller: '구매자가 메시지를 보내면 여기에서 볼 수 있어요.',
     browse: '마켓 둘러보기',
   },
-  partner: { suspended: '이용 정지된 회원', deleted: '탈퇴한 회원' },
+  partner: { hidden: '볼 수 없는 회원', suspended: '이용 정지된 회원', deleted: '탈퇴한 회원' },
   closed: {
     suspended: '이용 정지된 회원이에요. 돈이나 물건을 보내지 마세요.',
     deleted: '탈퇴한 회원이라 메시지를 보낼 수 없어요.',

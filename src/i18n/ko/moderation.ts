@@ -43,6 +43,15 @@ export const moderation: Translation<'moderation'> = {
     automaticReason: '신고가 여러 건 접수됐어요({{reason}}). 운영자가 곧 검토할게요.',
     moderatorReason: '사유: {{reason}}',
   },
+  hiddenContent: {
+    title: '숨김 처리된 내용',
+    label: '내가 작성한 내용',
+    photo: '사진',
+    lifted: {
+      title: '이의 신청할 내용이 없어요',
+      message: '다시 공개됐거나 삭제된 내용이에요.',
+    },
+  },
   appeal: {
     action: '이의 신청',
     title: '이의 신청하기',

@@ -302,6 +302,18 @@ describe('presentation', () => {
     expect(await screen.findByText(/^This member was suspended/)).toBeOnTheScreen();
   });
 
+  test('a hidden partner has no name or profile, and can be reported and blocked', async () => {
+    thread.partner = null;
+    await renderThread();
+    expect(screen.getByText('Unavailable member')).toBeOnTheScreen();
+
+    await pressButton('More');
+
+    expect(screen.queryByRole('button', { name: 'View profile' })).toBeNull();
+    expect(screen.getByRole('button', { name: 'Report this member' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Block' })).toBeOnTheScreen();
+  });
+
   test('a warning replaces the composer when the partner is suspended', async () => {
     Object.assign(thread, { partner: null, partnerStatus: 'suspended' });
 

@@ -11,6 +11,7 @@ import type { MenuAction } from '@/components/ui/ActionMenu';
 import { goBack } from '@/components/ui/goBack';
 import { useCurrentUser } from '@/features/auth/SessionProvider';
 import { useBlockActions } from '@/features/blocks/useBlockActions';
+import { useThreadLabels } from '@/features/chat/labels';
 import { useReportedMessagePicker } from '@/features/chat/thread/useReportedMessagePicker';
 import { useListingStatusMutation } from '@/features/market/queries';
 import { useReportActions } from '@/features/moderation/useReportActions';
@@ -31,7 +32,11 @@ export function useThreadMenu(thread: Thread, messages: Message[]): MenuAction[]
     targetId: partnerId,
     ownerId: partnerId,
   });
-  const blockActions = useBlockActions(partner, goBack);
+  const { partnerName } = useThreadLabels(thread);
+  // A hidden partner has no profile but can still write, so Report and Block stay.
+  const isPartnerActive = thread.partnerStatus === 'active';
+  const blockTarget = isPartnerActive ? { id: partnerId, nickname: partnerName } : null;
+  const blockActions = useBlockActions(blockTarget, goBack);
   const setStatus = (body: ListingStatusChange): void =>
     statusChange.mutate({ path: { id: listingId }, body });
 
@@ -67,7 +72,7 @@ export function useThreadMenu(thread: Thread, messages: Message[]): MenuAction[]
       disabled: !isOnline,
       onPress: showMessagePicker,
     },
-    ...(partner ? reportActions : []).map((action) => ({
+    ...(isPartnerActive ? reportActions : []).map((action) => ({
       ...action,
       label: t('menu.reportMember'),
     })),

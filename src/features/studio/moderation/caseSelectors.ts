@@ -17,3 +17,8 @@ export function hasTermMatch({ reports }: CaseSummary): boolean {
 export function findAppealedRestriction({ restrictions }: CaseSummary): Restriction | undefined {
   return restrictions.find(({ appeal }) => appeal?.state === 'pending');
 }
+
+/** True for a chat photo and for the photos of a deleted account, which need the access token. */
+export function hasPrivateImages({ targetType, owner }: CaseSummary): boolean {
+  return targetType === 'message' || owner === null;
+}

@@ -8,6 +8,7 @@ import { Section } from '@/components/ui/Section';
 import { ContentCard } from '@/features/studio/moderation/case/ContentCard';
 import { ContextSection } from '@/features/studio/moderation/case/ContextSection';
 import { CaseBadges } from '@/features/studio/moderation/CaseBadges';
+import { hasPrivateImages } from '@/features/studio/moderation/caseSelectors';
 import { spacing } from '@/theme/tokens';
 
 /** The reported copy, its context and its other versions. */
@@ -18,13 +19,13 @@ export function ContentSections({
 }): ReactElement {
   const { t } = useTranslation('moderator', { keyPrefix: 'case' });
   const { content, editedContent, earlierContents } = moderationCase;
-  const hasPrivateImages = moderationCase.targetType === 'message';
+  const isPrivate = hasPrivateImages(moderationCase);
   return (
     <>
       <View style={styles.overview}>
         <CaseBadges summary={moderationCase} />
         {content ? (
-          <ContentCard content={content} hasPrivateImages={hasPrivateImages} />
+          <ContentCard content={content} hasPrivateImages={isPrivate} />
         ) : (
           <Notice message={t('noCopy')} />
         )}
@@ -32,13 +33,13 @@ export function ContentSections({
       <ContextSection summary={moderationCase} />
       {editedContent && (
         <Section title={t('editedContent')}>
-          <ContentCard content={editedContent} hasPrivateImages={hasPrivateImages} />
+          <ContentCard content={editedContent} hasPrivateImages={isPrivate} />
         </Section>
       )}
       {earlierContents.length > 0 && (
         <Section title={t('earlierContents')}>
           {earlierContents.map((earlierContent, index) => (
-            <ContentCard key={index} content={earlierContent} hasPrivateImages={hasPrivateImages} />
+            <ContentCard key={index} content={earlierContent} hasPrivateImages={isPrivate} />
           ))}
         </Section>
       )}

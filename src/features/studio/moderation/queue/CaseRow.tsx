@@ -17,6 +17,7 @@ import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { Thumbnail } from '@/components/ui/Thumbnail';
 import { CaseBadges } from '@/features/studio/moderation/CaseBadges';
+import { hasPrivateImages } from '@/features/studio/moderation/caseSelectors';
 import { openCase } from '@/features/studio/moderation/openCase';
 import { useFormat } from '@/i18n/useFormat';
 import { joinDetails } from '@/lib/text';
@@ -40,8 +41,8 @@ export function CaseRow({ summary }: { summary: CaseSummary }): ReactElement {
   const { formatRelativeTime } = useFormat();
   const { targetType, content, owner, openedAt } = summary;
   const typeName = t(`types.${targetType}`);
-  // A chat photo is private, so it is shown only inside its case.
-  const cover = targetType === 'message' ? undefined : content?.images[0];
+  // A private photo is shown only inside its case.
+  const cover = hasPrivateImages(summary) ? undefined : content?.images[0];
   return (
     <Pressable feedback="fade" onPress={() => openCase(summary.targetId)} style={styles.row}>
       {cover ? (

@@ -1,0 +1,1 @@
+export { HiddenContentScreen as default } from '@/features/moderation/HiddenContentScreen';
