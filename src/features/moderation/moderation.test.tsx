@@ -116,7 +116,7 @@ describe('the notice of a hidden message', () => {
   }
 
   test('opens its text and its appeal', async () => {
-    api.on('getHiddenContent', () => ({ targetType: 'message', text: 'Pay first' }));
+    api.on('getHiddenContent', () => ({ targetType: 'message' as const, text: 'Pay first' }));
     await openNotice();
     await screen.findByText('Pay first');
 
