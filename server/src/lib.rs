@@ -58,6 +58,7 @@ pub mod profiles;
 pub mod reviews;
 pub mod service;
 pub mod share;
+pub mod target_likes;
 pub mod trades;
 pub mod users;
 

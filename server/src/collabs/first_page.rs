@@ -12,8 +12,8 @@ use super::cards::list_collab_cards;
 use super::models::{CollabCard, CollabFilter};
 use crate::batcher::Batcher;
 use crate::error::ApiResult;
-use crate::likes::list_liked_ids;
 use crate::pagination::{Page, PageQuery};
+use crate::target_likes::list_liked_ids;
 
 /// Loads and serializes the page once for all concurrent viewers, then reads their likes in one
 /// statement.

@@ -7,7 +7,6 @@ mod routes;
 use utoipa_actix_web::service_config::ServiceConfig;
 
 pub use models::LikeTargetType;
-pub use queries::{delete_target_likes, list_liked_ids};
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config

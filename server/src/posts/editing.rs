@@ -5,9 +5,9 @@ use super::errors::{NOT_POST_AUTHOR, TAGGED_COLLAB_UNAVAILABLE};
 use super::models::{NewPost, PostChanges};
 use super::queries::{LockedPost, lock_post};
 use crate::error::{ApiResult, NOT_FOUND};
-use crate::likes::delete_target_likes;
 use crate::media::{ImageField, release_images, replace_images};
 use crate::notifications::withdraw_notifications;
+use crate::target_likes::delete_target_likes;
 use crate::visibility::{TargetType, require_visible};
 
 const PHOTOS: ImageField = ImageField::public("post", "photoUrls");

@@ -7,9 +7,9 @@ use super::queries::{PUBLICATION_CONSTRAINTS, lock_article, require_known_collab
 use crate::articles::errors::{ARTICLE_NOT_DRAFT, DUPLICATE_COLLAB};
 use crate::articles::models::ArticleStatus;
 use crate::error::{ApiResult, MapConstraint};
-use crate::likes::delete_target_likes;
 use crate::media::{ImageField, release_images, replace_image};
 use crate::session::Editor;
+use crate::target_likes::delete_target_likes;
 use crate::validation::Patch;
 use crate::visibility::TargetType;
 

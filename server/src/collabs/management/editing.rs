@@ -11,10 +11,10 @@ use crate::collabs::errors::{
 };
 use crate::collabs::models::CollabStatus;
 use crate::error::{ApiResult, MapConstraint};
-use crate::likes::delete_target_likes;
 use crate::media::{ImageField, release_images, replace_images};
 use crate::notifications::withdraw_notifications;
 use crate::session::BrandManager;
+use crate::target_likes::delete_target_likes;
 use crate::visibility::TargetType;
 
 const IMAGES: ImageField = ImageField::public("collab", "imageUrls");
