@@ -44,6 +44,8 @@ pub mod comments;
 pub mod data_export;
 pub mod draws;
 pub mod entries;
+pub mod event_browsing;
+pub mod event_management;
 pub mod events;
 pub mod feed;
 pub mod follows;
@@ -89,7 +91,8 @@ const FEATURE_ROUTES: &[fn(&mut ServiceConfig)] = &[
     claims::configure_routes,
     comments::configure_routes,
     draws::configure_routes,
-    events::configure_routes,
+    event_browsing::configure_routes,
+    event_management::configure_routes,
     feed::configure_routes,
     follows::configure_routes,
     global_search::configure_routes,
@@ -132,6 +135,7 @@ fn build_job_registry() -> JobRegistry {
     account_deletion::register_jobs(&mut registry);
     claims::register_jobs(&mut registry);
     collabs::register_jobs(&mut registry);
+    event_management::register_jobs(&mut registry);
     events::register_jobs(&mut registry);
     global_search::register_jobs(&mut registry);
     idempotency::register_jobs(&mut registry);

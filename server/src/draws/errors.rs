@@ -13,3 +13,10 @@ pub const DRAW_NOT_RUN: ApiError = ApiError::new(
     "The draw hasn't taken place.",
     "아직 추첨 전이에요.",
 );
+
+pub const EVENT_CANCELLED: ApiError = ApiError::new(
+    StatusCode::CONFLICT,
+    "event_cancelled",
+    "This event was cancelled.",
+    "취소된 이벤트예요.",
+);

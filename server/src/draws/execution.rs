@@ -6,14 +6,12 @@ use tokio::task::spawn_blocking;
 use uuid::Uuid;
 
 use super::algorithm::{ScoredTicket, rank_tickets};
-use super::errors::DRAW_TOO_EARLY;
+use super::errors::{DRAW_TOO_EARLY, EVENT_CANCELLED};
 use super::ticket_list::{close_ticket_list, list_ticket_ids};
 use crate::claims::{Award, award_vacant_prizes};
 use crate::error::ApiResult;
 use crate::events::AudienceGroup::UnselectedEntrants;
-use crate::events::{
-    EVENT_CANCELLED, EventHeading, EventState, LockedEvent, lock_owned_event, notify_audience,
-};
+use crate::events::{EventHeading, EventState, LockedEvent, lock_owned_event, notify_audience};
 use crate::notifications::{NotificationKind, Template};
 use crate::session::BrandManager;
 

@@ -6,7 +6,7 @@ use uuid::Uuid;
 
 use crate::categories::DUPLICATE_SIZE;
 use crate::claims::ClaimCounts;
-use crate::events::models::{EventState, EventSummary, FulfillmentMethod, PrizeKind};
+use crate::events::{EventState, EventSummary, FulfillmentMethod, PrizeKind};
 use crate::validation::{HttpsUrl, Integer, InvalidValue, List, Patch, Text, Timestamp};
 
 type Title = Text<1, 80>;

@@ -3,16 +3,16 @@
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use crate::draws::{commit_to_seed, generate_seed};
-use crate::error::ApiResult;
-use crate::events::announcements::{EventHeading, notify_audience};
-use crate::events::audience::AudienceGroup::{Entrants, ReminderHolders};
-use crate::events::errors::{
+use super::errors::{
     COLLAB_NOT_OWN, COLLAB_NOT_PUBLISHED, END_TIME_PASSED, EVENT_ALREADY_DRAWN, EVENT_NOT_PUBLISHED,
 };
-use crate::events::locks::{LockedEvent, lock_event, lock_owned_event};
-use crate::events::models::EventState;
-use crate::events::transitions::schedule_transitions;
+use super::transitions::schedule_transitions;
+use crate::draws::{commit_to_seed, generate_seed};
+use crate::error::ApiResult;
+use crate::events::AudienceGroup::{Entrants, ReminderHolders};
+use crate::events::{
+    EventHeading, EventState, LockedEvent, lock_event, lock_owned_event, notify_audience,
+};
 use crate::notifications::{self, NotificationKind, Template};
 use crate::session::BrandManager;
 

@@ -1,13 +1,18 @@
-//! What a brand's managers do with its events in Studio.
+//! What a brand's managers do with its events in Studio, and the transitions that this schedules.
+//! See docs/events.md.
 
 mod editing;
+mod errors;
 mod lifecycle;
 mod models;
 mod notices;
 mod queries;
 mod routes;
+mod transitions;
 
 use utoipa_actix_web::service_config::ServiceConfig;
+
+use crate::jobs::JobRegistry;
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config
@@ -20,4 +25,8 @@ pub fn configure_routes(config: &mut ServiceConfig) {
         .service(routes::publish_event)
         .service(routes::cancel_event)
         .service(routes::create_event_notice);
+}
+
+pub fn register_jobs(registry: &mut JobRegistry) {
+    registry.add_job::<transitions::AdvanceEvent>();
 }

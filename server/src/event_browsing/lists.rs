@@ -5,8 +5,9 @@ use sqlx::PgPool;
 use sqlx::types::Json;
 use uuid::Uuid;
 
-use super::models::{EventCard, EventCounts, EventFilter, EventPage, EventState};
+use super::models::{EventCard, EventCounts, EventFilter, EventPage};
 use crate::error::ApiResult;
+use crate::events::EventState;
 use crate::pagination::{Cursor, Page, PageQuery};
 
 struct CardRow {

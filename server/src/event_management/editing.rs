@@ -2,15 +2,16 @@ use sqlx::PgConnection;
 use sqlx::postgres::PgQueryResult;
 use uuid::Uuid;
 
-use super::lifecycle::apply_terms;
-use super::models::{EventChanges, NewEvent};
-use crate::error::{ApiError, ApiResult, MapConstraint};
-use crate::events::errors::{
+use super::errors::{
     ANNOUNCEMENT_BEFORE_END, COLLAB_NOT_OWN, END_BEFORE_START, EVENT_ENDED, EVENT_NOT_DRAFT,
     EVENT_TERMS_FROZEN, GIFT_HAS_PAYMENT,
 };
-use crate::events::locks::{lock_owned_event, require_owned_event};
-use crate::events::models::{EventState, FulfillmentMethod, PrizeKind};
+use super::lifecycle::apply_terms;
+use super::models::{EventChanges, NewEvent};
+use crate::error::{ApiError, ApiResult, MapConstraint};
+use crate::events::{
+    EventState, FulfillmentMethod, PrizeKind, lock_owned_event, require_owned_event,
+};
 use crate::media::{ImageField, attach_images, release_images, replace_image};
 use crate::session::BrandManager;
 use crate::validation::{Integer, REQUIRED, Timestamp};

@@ -2,8 +2,9 @@ use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::errors::EVENT_NOT_UPCOMING;
-use super::models::{EventDetail, EventState};
+use super::models::EventDetail;
 use crate::error::{ApiResult, NOT_FOUND};
+use crate::events::EventState;
 use crate::legal::Operator;
 
 pub async fn get_event(

@@ -3,12 +3,11 @@
 use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;
 
+use super::errors::{EVENT_NOT_PUBLISHED, TOO_MANY_NOTICES};
 use crate::error::ApiResult;
-use crate::events::announcements::{EventHeading, notify_audience};
-use crate::events::audience::AudienceGroup::Entrants;
-use crate::events::errors::{EVENT_NOT_PUBLISHED, TOO_MANY_NOTICES};
-use crate::events::locks::lock_owned_event;
-use crate::events::models::{EventNotice, EventState};
+use crate::event_browsing::EventNotice;
+use crate::events::AudienceGroup::Entrants;
+use crate::events::{EventHeading, EventState, lock_owned_event, notify_audience};
 use crate::notifications::{NotificationKind, Template};
 use crate::session::BrandManager;
 

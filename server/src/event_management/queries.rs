@@ -6,7 +6,7 @@ use uuid::Uuid;
 
 use super::models::{EventStatistics, ManagedEvent, StudioEventSummary};
 use crate::error::{ApiResult, NOT_FOUND};
-use crate::events::models::EventState;
+use crate::events::EventState;
 use crate::pagination::{Page, PageQuery};
 
 pub async fn list_managed_events(

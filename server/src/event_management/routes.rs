@@ -8,9 +8,8 @@ use super::models::{
 };
 use super::{editing, lifecycle, notices, queries};
 use crate::error::ApiResult;
-use crate::events::locks::require_owned_event;
-use crate::events::models::{EventDetail, EventNotice};
-use crate::events::queries::get_event;
+use crate::event_browsing::{EventDetail, EventNotice, get_event};
+use crate::events::require_owned_event;
 use crate::http::{Created, Json, NoContent, Query};
 use crate::idempotency::IdempotencyKey;
 use crate::legal::Operator;

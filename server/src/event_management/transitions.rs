@@ -4,11 +4,9 @@ use serde::{Deserialize, Serialize};
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::announcements::{EventHeading, notify_audience};
-use super::audience::AudienceGroup::{BrandFollowers, ReminderHolders};
-use super::locks::{LockedEvent, lock_event};
-use super::models::EventState;
 use crate::draws::close_ticket_list;
+use crate::events::AudienceGroup::{BrandFollowers, ReminderHolders};
+use crate::events::{EventHeading, EventState, LockedEvent, lock_event, notify_audience};
 use crate::jobs::{self, Job, JobContext};
 use crate::notifications::{self, NotificationKind, Template};
 
