@@ -5,8 +5,8 @@ use uuid::Uuid;
 use super::models::{Entry, EntryWithEvent, NewEntry};
 use super::queries;
 use super::writer::{EntryRequest, EntryWriter};
-use crate::error::{ApiResult, StatusCode};
-use crate::http::{Json, NoContent};
+use crate::error::ApiResult;
+use crate::http::{CreatedOrExisting, Json, NoContent};
 use crate::pagination::{Page, PageQuery};
 use crate::session::Member;
 use crate::state::AppState;
@@ -20,19 +20,17 @@ pub async fn create_entry(
     writer: Data<EntryWriter>,
     id: Path<Uuid>,
     Json(new_entry): Json<NewEntry>,
-) -> ApiResult<(Json<Entry>, StatusCode)> {
+) -> ApiResult<CreatedOrExisting<Entry>> {
     let request = EntryRequest {
         event_id: *id,
         user_id: member.id,
         size: new_entry.size.map(Text::into_string),
     };
     let written = writer.write_entry(request).await?;
-    let status = if written.is_new {
-        StatusCode::CREATED
-    } else {
-        StatusCode::OK
-    };
-    Ok((Json(written.entry), status))
+    Ok(CreatedOrExisting {
+        body: written.entry,
+        is_new: written.is_new,
+    })
 }
 
 /// Withdraws the caller's entry while the event is open.

@@ -10,5 +10,5 @@ mod server;
 pub use client_ip::ClientIp;
 pub use extractors::{Json, Query};
 pub use html::render_page;
-pub use responses::{Created, NoContent};
+pub use responses::{Created, CreatedOrExisting, NoContent};
 pub use server::start_server;

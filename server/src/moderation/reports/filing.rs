@@ -19,9 +19,10 @@ use crate::validation::Text;
 const DAILY_REPORT_LIMIT: i64 = 20;
 const AUTO_HIDE_REPORTER_COUNT: i64 = 3;
 
-pub enum FiledReport {
-    Created(Report),
-    Existing(Report),
+pub struct FiledReport {
+    pub report: Report,
+    /// False when the member had already reported the target.
+    pub is_new: bool,
 }
 
 pub async fn file_report(
@@ -34,7 +35,10 @@ pub async fn file_report(
     acquire_advisory_lock(&mut transaction, &format!("reports:{reporter_id}")).await?;
     lock_target(&mut transaction, request.target_type, request.target_id).await?;
     if let Some(report) = find_report(&mut transaction, reporter_id, request).await? {
-        return Ok(FiledReport::Existing(report));
+        return Ok(FiledReport {
+            report,
+            is_new: false,
+        });
     }
     require_reportable(&mut transaction, reporter_id, request).await?;
     if request.target_type == ReportTargetType::Trade {
@@ -48,7 +52,10 @@ pub async fn file_report(
     }
     let report = find_report(&mut transaction, reporter_id, request).await?;
     transaction.commit().await?;
-    report.map(FiledReport::Created).ok_or(NOT_FOUND)
+    Ok(FiledReport {
+        report: report.ok_or(NOT_FOUND)?,
+        is_new: true,
+    })
 }
 
 async fn require_reportable(

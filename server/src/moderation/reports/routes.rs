@@ -1,12 +1,12 @@
 use actix_web::web::{Data, Path};
-use actix_web::{Either, get, post};
+use actix_web::{get, post};
 use uuid::Uuid;
 
-use super::filing::{FiledReport, file_report};
+use super::filing::file_report;
 use super::models::{NewReport, Report, TradeDispute};
 use super::queries;
 use crate::error::ApiResult;
-use crate::http::{Created, Json};
+use crate::http::{CreatedOrExisting, Json};
 use crate::session::Member;
 use crate::state::AppState;
 
@@ -17,10 +17,11 @@ pub async fn create_report(
     member: Member,
     state: Data<AppState>,
     Json(request): Json<NewReport>,
-) -> ApiResult<Either<Created<Report>, Json<Report>>> {
-    Ok(match file_report(&state.pool, member.id, &request).await? {
-        FiledReport::Created(report) => Either::Left(Created(report)),
-        FiledReport::Existing(report) => Either::Right(Json(report)),
+) -> ApiResult<CreatedOrExisting<Report>> {
+    let filed = file_report(&state.pool, member.id, &request).await?;
+    Ok(CreatedOrExisting {
+        body: filed.report,
+        is_new: filed.is_new,
     })
 }
 
