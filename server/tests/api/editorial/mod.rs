@@ -1,4 +1,3 @@
-mod access;
 mod articles;
 mod likes;
 mod picks;
