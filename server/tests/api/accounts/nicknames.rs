@@ -90,9 +90,7 @@ async fn one_of_two_concurrent_registrations_gets_the_nickname() {
 
     let responses = send_concurrently(users.iter().map(|user| register_user(user, "mina"))).await;
 
-    let mut statuses = [responses[0].status, responses[1].status];
-    statuses.sort();
-    assert_eq!(statuses, [200, 409]);
+    assert_eq!(sort_statuses(&responses), [200, 409]);
 }
 
 #[tokio::test]

@@ -7,9 +7,7 @@ async fn update_account(member: &TestUser, update: Value) -> Value {
 #[tokio::test]
 async fn the_account_of_a_manager_names_their_brand() {
     let app = TestApp::spawn().await;
-    let manager = app
-        .create_brand_manager(app.create_brand("Hanul Athletic").await)
-        .await;
+    let manager = app.create_manager_of("Hanul Athletic").await;
 
     let account = manager.get("/me").await.expect_status(200);
 

@@ -1,10 +1,6 @@
 use super::fixture::*;
 use crate::support::*;
 
-fn choose_incorrect_code(code: &str) -> &'static str {
-    if code == "000000" { "111111" } else { "000000" }
-}
-
 async fn make_incorrect_attempts(
     app: &TestApp,
     code: &str,

@@ -33,3 +33,7 @@ pub async fn backdate_codes(app: &TestApp, interval: &str) {
     let sql = format!("UPDATE sign_in_codes SET created_at = created_at - interval '{interval}'");
     app.execute_sql(sql).await;
 }
+
+pub fn choose_incorrect_code(code: &str) -> &'static str {
+    if code == "000000" { "111111" } else { "000000" }
+}

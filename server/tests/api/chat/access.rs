@@ -78,9 +78,7 @@ async fn a_blocked_member_cannot_start_a_thread() {
     let blocked = chat.app.create_member().await;
     chat.app.insert_block(&chat.seller, &blocked).await;
 
-    let response = blocked
-        .post("/threads", json!({ "listingId": chat.listing["id"] }))
-        .await;
+    let response = blocked.post_thread(&chat.listing).await;
 
     response.expect_error(404, "not_found");
 }

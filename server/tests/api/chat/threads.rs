@@ -1,10 +1,6 @@
 use super::fixture::TestChat;
 use crate::support::*;
 
-fn request_thread(user: &TestUser, listing: &Value) -> TestRequest {
-    user.post("/threads", json!({ "listingId": listing.get_id() }))
-}
-
 #[tokio::test]
 async fn a_new_thread_describes_its_listing_and_partner() {
     let TestChat { thread, .. } = TestChat::spawn().await;
@@ -20,11 +16,9 @@ async fn concurrent_requests_create_one_thread() {
     let chat = TestChat::spawn().await;
     let buyer = chat.app.create_member().await;
 
-    let responses = send_concurrently((0..4).map(|_| request_thread(&buyer, &chat.listing))).await;
+    let responses = send_concurrently((0..4).map(|_| buyer.post_thread(&chat.listing))).await;
 
-    let mut statuses: Vec<_> = responses.iter().map(|response| response.status).collect();
-    statuses.sort_unstable();
-    assert_eq!(statuses, [200, 200, 200, 201]);
+    assert_eq!(sort_statuses(&responses), [200, 200, 200, 201]);
     assert_eq!(buyer.list_all_items("/threads").await.len(), 1);
 }
 
@@ -32,7 +26,8 @@ async fn concurrent_requests_create_one_thread() {
 async fn a_seller_cannot_chat_on_their_own_listing() {
     let chat = TestChat::spawn().await;
 
-    request_thread(&chat.seller, &chat.listing)
+    chat.seller
+        .post_thread(&chat.listing)
         .await
         .expect_error(403, "own_listing_chat");
 }
@@ -45,7 +40,8 @@ async fn only_an_active_listing_accepts_a_new_thread() {
     for status in ["reserved", "sold"] {
         chat.seller.set_listing_status(&chat.listing, status).await;
 
-        request_thread(&other_buyer, &chat.listing)
+        other_buyer
+            .post_thread(&chat.listing)
             .await
             .expect_error(409, "listing_not_active");
     }
@@ -58,7 +54,9 @@ async fn an_existing_thread_continues_in_every_status() {
     for status in ["reserved", "sold"] {
         chat.seller.set_listing_status(&chat.listing, status).await;
 
-        let thread = request_thread(&chat.buyer, &chat.listing)
+        let thread = chat
+            .buyer
+            .post_thread(&chat.listing)
             .await
             .expect_status(200);
         assert_eq!(thread["id"], chat.thread["id"]);

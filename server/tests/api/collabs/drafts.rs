@@ -104,9 +104,7 @@ async fn refuses_another_users_image() {
 async fn a_draft_is_invisible_outside_its_partners() {
     let app = TestApp::spawn().await;
     let id = app.create_catalog().await.create_draft(json!({})).await;
-    let other_manager = app
-        .create_brand_manager(app.create_brand("Ridge Unit").await)
-        .await;
+    let other_manager = app.create_manager_of("Ridge Unit").await;
 
     for viewer in [app.create_member().await, other_manager] {
         viewer

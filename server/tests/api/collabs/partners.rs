@@ -145,9 +145,7 @@ async fn the_owner_cannot_detach() {
 async fn an_unrelated_manager_cannot_detach() {
     let app = TestApp::spawn().await;
     let (_, _, id) = create_partnership(&app).await;
-    let other_manager = app
-        .create_brand_manager(app.create_brand("Ridge Unit").await)
-        .await;
+    let other_manager = app.create_manager_of("Ridge Unit").await;
 
     let response = detach_brand(&other_manager, id).await;
 

@@ -160,9 +160,7 @@ async fn one_of_five_simultaneous_saves_succeeds() {
 
     let responses = send_concurrently(saves).await;
 
-    let mut statuses = Vec::from_iter(responses.iter().map(|response| response.status));
-    statuses.sort();
-    assert_eq!(statuses, [200, 409, 409, 409, 409]);
+    assert_eq!(sort_statuses(&responses), [200, 409, 409, 409, 409]);
 }
 
 #[tokio::test]

@@ -42,9 +42,7 @@ async fn simultaneous_taps_create_one_entry() {
 
     let responses = send_concurrently((0..4).map(|_| event.enter(&member))).await;
 
-    let mut statuses: Vec<_> = responses.iter().map(|response| response.status).collect();
-    statuses.sort();
-    assert_eq!(statuses, [200, 200, 200, 201]);
+    assert_eq!(sort_statuses(&responses), [200, 200, 200, 201]);
     assert!(
         responses
             .iter()

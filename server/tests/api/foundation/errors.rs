@@ -95,7 +95,7 @@ async fn an_internal_error_hides_its_cause() {
 async fn a_session_check_without_a_database_is_503_and_not_401() {
     let app = spawn_notes_app(&[]).await;
     let member = app.create_member().await;
-    execute_on_server(format!("DROP DATABASE {} WITH (FORCE)", app.database.name)).await;
+    app.database.drop_now().await;
 
     let response = member.get("/notes").await;
 

@@ -92,7 +92,7 @@ async fn the_job_age_is_that_of_the_oldest_due_job() {
 async fn a_scrape_reports_a_missing_database() {
     let app = TestApp::spawn().await;
 
-    execute_on_server(format!("DROP DATABASE {} WITH (FORCE)", app.database.name)).await;
+    app.database.drop_now().await;
 
     assert_eq!(scrape_sample(&app, "twofold_database_up").await, 0.0);
 }

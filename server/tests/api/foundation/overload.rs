@@ -28,10 +28,6 @@ async fn spawn_saturated_app() -> SaturatedApp {
     }
 }
 
-async fn connect_member_socket(app: &TestApp, member: &TestUser) -> Result<TestSocket, String> {
-    TestSocket::connect(&app.socket_url, json!({ "token": member.access_token })).await
-}
-
 #[tokio::test]
 async fn a_request_past_the_limit_is_503_with_retry_after() {
     let saturated = spawn_saturated_app().await;
@@ -65,7 +61,7 @@ async fn the_health_check_is_exempt_from_the_limit() {
 async fn a_socket_connects_while_http_is_at_its_limit() {
     let saturated = spawn_saturated_app().await;
 
-    let connection = connect_member_socket(&saturated.app, &saturated.member).await;
+    let connection = saturated.app.try_connect_socket(&saturated.member).await;
 
     assert_eq!(connection.err(), None);
 }
@@ -88,7 +84,7 @@ async fn a_socket_past_the_limit_is_refused() {
     let member = app.create_member().await;
     let _socket = app.connect_socket(&member).await;
 
-    let connection = connect_member_socket(&app, &member).await;
+    let connection = app.try_connect_socket(&member).await;
 
     assert_eq!(connection.unwrap_err(), "server_busy");
 }
@@ -101,7 +97,7 @@ async fn a_closed_socket_stops_counting_against_the_limit() {
     drop(app.connect_socket(&member).await);
 
     wait_until("another socket connects", async || {
-        connect_member_socket(&app, &member).await.is_ok()
+        app.try_connect_socket(&member).await.is_ok()
     })
     .await;
 }

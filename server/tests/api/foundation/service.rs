@@ -23,7 +23,7 @@ async fn health_is_503_without_a_database() {
     let app = TestApp::spawn().await;
     app.anonymous.get("/health").await.expect_status(200);
 
-    execute_on_server(format!("DROP DATABASE {} WITH (FORCE)", app.database.name)).await;
+    app.database.drop_now().await;
 
     app.anonymous
         .get("/health")

@@ -140,8 +140,7 @@ async fn the_admin_role_implies_no_other() {
 #[tokio::test]
 async fn a_brand_manager_acts_for_their_brand() {
     let app = spawn_notes_app(&[]).await;
-    let sql = "INSERT INTO brands (name, kind) VALUES ('Hanul', 'brand') RETURNING id";
-    let brand_id: Uuid = app.query_scalar(sql).await;
+    let brand_id = app.create_brand("Hanul").await;
     let manager = app.create_brand_manager(brand_id).await;
 
     assert_eq!(

@@ -53,9 +53,7 @@ async fn concurrent_repeats_leave_one_report() {
         send_concurrently((0..4).map(|_| fixture.member.post_report("post", fixture.post_id)))
             .await;
 
-    let mut statuses: Vec<_> = responses.iter().map(|response| response.status).collect();
-    statuses.sort_unstable();
-    assert_eq!(statuses, [200, 200, 200, 201]);
+    assert_eq!(sort_statuses(&responses), [200, 200, 200, 201]);
     assert_eq!(fixture.app.count_rows("reports").await, 1);
 }
 

@@ -108,7 +108,7 @@ async fn invisible_targets_are_filtered_before_the_limit() {
 
     app.suspend_user(&target).await;
 
-    assert_eq!(list_bodies(&member).await, ["Visible"]);
+    assert_eq!(member.list_notification_bodies().await, ["Visible"]);
     assert_eq!(count_unread(&member).await, 1);
 }
 
@@ -135,8 +135,8 @@ async fn a_block_hides_existing_notifications_both_ways() {
 
     app.insert_block(&blocker, &blocked).await;
 
-    assert!(list_bodies(&blocker).await.is_empty());
-    assert!(list_bodies(&blocked).await.is_empty());
+    assert!(blocker.list_notification_bodies().await.is_empty());
+    assert!(blocked.list_notification_bodies().await.is_empty());
 }
 
 #[tokio::test]
@@ -213,7 +213,7 @@ async fn the_list_omits_notifications_older_than_90_days() {
 
     send_around_expiry(&app, &member).await;
 
-    assert_eq!(list_bodies(&member).await, ["89 days old"]);
+    assert_eq!(member.list_notification_bodies().await, ["89 days old"]);
 }
 
 #[tokio::test]

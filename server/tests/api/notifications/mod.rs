@@ -58,10 +58,6 @@ async fn send_text(app: &TestApp, template: &Template, recipient: &TestUser, tex
     .await;
 }
 
-async fn list_bodies(user: &TestUser) -> Vec<String> {
-    collect_strings(&user.get("/notifications").await.expect_items(), "body")
-}
-
 async fn count_unread(user: &TestUser) -> Value {
     user.get("/notifications/unread-count")
         .await

@@ -273,7 +273,10 @@ async fn retries_end_after_a_day() {
         fixture.app.count_rows("jobs").await == 0
     })
     .await;
-    assert_eq!(list_bodies(&fixture.member).await, ["Ink High"]);
+    assert_eq!(
+        fixture.member.list_notification_bodies().await,
+        ["Ink High"]
+    );
 }
 
 #[tokio::test]

@@ -34,7 +34,7 @@ async fn concurrent_equal_notifications_write_one_row() {
 
     join_all((0..5).map(|_| send_text(&app, &TRADE, &member, "Sold"))).await;
 
-    assert_eq!(list_bodies(&member).await, ["Sold"]);
+    assert_eq!(member.list_notification_bodies().await, ["Sold"]);
 }
 
 #[tokio::test]
@@ -59,7 +59,7 @@ async fn a_suspended_user_receives_only_moderation_notifications() {
     send_text(&app, &suspension, &member, "Suspended").await;
 
     app.update_user(&member, "status = 'active'").await;
-    assert_eq!(list_bodies(&member).await, ["Suspended"]);
+    assert_eq!(member.list_notification_bodies().await, ["Suspended"]);
 }
 
 #[tokio::test]
@@ -70,7 +70,10 @@ async fn a_thread_keeps_only_its_latest_chat_notification() {
     send_text(&app, &MESSAGE, &member, "Hello").await;
     send_text(&app, &MESSAGE, &member, "Still available?").await;
 
-    assert_eq!(list_bodies(&member).await, ["Still available?"]);
+    assert_eq!(
+        member.list_notification_bodies().await,
+        ["Still available?"]
+    );
 }
 
 #[tokio::test]
@@ -108,8 +111,8 @@ async fn one_call_sends_each_user_their_latest_message() {
         .await
         .unwrap();
 
-    assert_eq!(list_bodies(&seller).await, ["Size 265?"]);
-    assert_eq!(list_bodies(&buyer).await, ["Hi"]);
+    assert_eq!(seller.list_notification_bodies().await, ["Size 265?"]);
+    assert_eq!(buyer.list_notification_bodies().await, ["Hi"]);
 }
 
 #[tokio::test]
@@ -130,7 +133,7 @@ async fn withdrawal_deletes_the_notifications_of_a_target_source_or_actor() {
         .await
         .unwrap();
 
-    assert_eq!(list_bodies(&member).await, ["Unrelated"]);
+    assert_eq!(member.list_notification_bodies().await, ["Unrelated"]);
     assert_eq!(app.count_rows("notifications").await, 1);
 }
 
@@ -157,7 +160,7 @@ async fn new_collab_writes_no_row_while_it_is_disabled() {
     set_preference(&member, "new_collab", true).await;
     send_text(&app, &NEW_COLLAB, &member, "While enabled").await;
 
-    assert_eq!(list_bodies(&member).await, ["While enabled"]);
+    assert_eq!(member.list_notification_bodies().await, ["While enabled"]);
 }
 
 #[tokio::test]
@@ -168,5 +171,5 @@ async fn another_disabled_kind_still_writes_the_row() {
 
     send_text(&app, &TRADE, &member, "Sold").await;
 
-    assert_eq!(list_bodies(&member).await, ["Sold"]);
+    assert_eq!(member.list_notification_bodies().await, ["Sold"]);
 }

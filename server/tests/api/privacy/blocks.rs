@@ -45,7 +45,7 @@ async fn a_block_in_either_direction_refuses_every_interaction() {
             buyer.put(format!("/follows/user/{}", seller.id), json!({})),
             buyer.put(format!("/likes/post/{}", post.get_id()), json!({})),
             buyer.post(format_comments_path(&post), json!({ "body": "Hello?" })),
-            buyer.post("/threads", json!({ "listingId": listing.get_id() })),
+            buyer.post_thread(&listing),
             buyer.post(
                 "/messages",
                 build_message(&thread, json!({ "text": "Hello?" })),

@@ -1,5 +1,5 @@
 use super::fixture::spawn_app_with_members;
-use crate::auth::fixture::extract_code;
+use crate::auth::fixture::{choose_incorrect_code, extract_code};
 use crate::support::*;
 
 fn submit_form(app: &TestApp, fields: &[(&str, &str)]) -> TestRequest {
@@ -66,12 +66,12 @@ async fn the_correct_code_deletes_the_account() {
 }
 
 #[tokio::test]
-async fn a_wrong_code_deletes_nothing() {
+async fn an_incorrect_code_deletes_nothing() {
     let (app, member, _) = spawn_app_with_members().await;
     let code = extract_code(&receive_code_mail(&app, &member.email).await);
-    let wrong_code = if code == "000000" { "000001" } else { "000000" };
+    let incorrect_code = choose_incorrect_code(&code);
 
-    let response = submit_form(&app, &[("email", &member.email), ("code", wrong_code)]).await;
+    let response = submit_form(&app, &[("email", &member.email), ("code", incorrect_code)]).await;
 
     assert_page(&response, 400, "Tries left: 4");
     member.get("/me").await.expect_status(200);

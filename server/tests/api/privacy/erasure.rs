@@ -227,8 +227,7 @@ async fn a_report_keeps_its_copy_without_the_nickname() {
         ..
     } = &Scenario::create().await;
     for (target_type, target_id) in [("post", social.post.get_id()), ("user", subject.id)] {
-        let report = json!({ "targetType": target_type, "targetId": target_id, "reason": "spam" });
-        viewer.post("/reports", report).await.expect_status(201);
+        viewer.create_report(target_type, target_id).await;
     }
 
     app.delete_account(subject).await;

@@ -3,12 +3,6 @@ use chrono::TimeDelta;
 use super::fixture::Cluster;
 use crate::support::*;
 
-async fn expect_refusal(app: &TestApp, auth: Value) -> String {
-    TestSocket::connect(&app.socket_url, auth)
-        .await
-        .unwrap_err()
-}
-
 #[tokio::test]
 async fn the_handshake_needs_a_valid_token() {
     let app = TestApp::spawn().await;
@@ -23,10 +17,9 @@ async fn the_handshake_needs_a_valid_token() {
         json!("invalid"),
         json!(expired_token),
     ] {
-        assert_eq!(
-            expect_refusal(&app, json!({ "token": token })).await,
-            "unauthenticated"
-        );
+        let connection = TestSocket::connect(&app.socket_url, json!({ "token": token })).await;
+
+        assert_eq!(connection.unwrap_err(), "unauthenticated");
     }
 }
 
@@ -36,7 +29,7 @@ async fn the_handshake_refuses_a_suspended_user() {
     let member = app.create_member().await;
     app.suspend_user(&member).await;
 
-    let code = expect_refusal(&app, json!({ "token": member.access_token })).await;
+    let code = app.try_connect_socket(&member).await.unwrap_err();
 
     assert_eq!(code, "account_suspended");
 }
@@ -46,7 +39,7 @@ async fn the_handshake_refuses_an_unregistered_user() {
     let app = TestApp::spawn().await;
     let user = app.create_unregistered_user().await;
 
-    let code = expect_refusal(&app, json!({ "token": user.access_token })).await;
+    let code = app.try_connect_socket(&user).await.unwrap_err();
 
     assert_eq!(code, "registration_required");
 }

@@ -1,11 +1,14 @@
 //! Builders of threads and messages.
 
-use super::{JsonFields, TestUser, Uuid, Value, json, merge_fields};
+use super::{JsonFields, TestRequest, TestUser, Uuid, Value, json, merge_fields};
 
 impl TestUser {
+    pub fn post_thread(&self, listing: &Value) -> TestRequest {
+        self.post("/threads", json!({ "listingId": listing.get_id() }))
+    }
+
     pub async fn open_thread(&self, listing: &Value) -> Value {
-        let request = self.post("/threads", json!({ "listingId": listing.get_id() }));
-        request.await.expect_status(201)
+        self.post_thread(listing).await.expect_status(201)
     }
 
     pub async fn get_thread(&self, thread: &Value) -> Value {

@@ -34,6 +34,11 @@ impl TestDatabase {
             name,
         }
     }
+
+    /// Drops the database while the server is still running.
+    pub async fn drop_now(&self) {
+        execute_on_server(format!("DROP DATABASE {} WITH (FORCE)", self.name)).await;
+    }
 }
 
 impl Drop for TestDatabase {

@@ -92,3 +92,10 @@ pub fn collect_strings(items: &[Value], field: &str) -> Vec<String> {
 pub fn collect_ids(items: &[Value]) -> Vec<Uuid> {
     items.iter().map(Value::get_id).collect()
 }
+
+/// Returns the statuses in ascending order, for concurrent requests that may finish in any order.
+pub fn sort_statuses(responses: &[TestResponse]) -> Vec<u16> {
+    let mut statuses: Vec<_> = responses.iter().map(|response| response.status).collect();
+    statuses.sort_unstable();
+    statuses
+}

@@ -20,8 +20,12 @@ const CONNECT_ERROR: &str = "44";
 
 impl TestApp {
     pub async fn connect_socket(&self, user: &TestUser) -> TestSocket {
-        let auth = json!({ "token": user.access_token });
-        TestSocket::connect(&self.socket_url, auth).await.unwrap()
+        self.try_connect_socket(user).await.unwrap()
+    }
+
+    /// The error is the code with which the server refused the handshake.
+    pub async fn try_connect_socket(&self, user: &TestUser) -> Result<TestSocket, String> {
+        TestSocket::connect(&self.socket_url, json!({ "token": user.access_token })).await
     }
 
     pub async fn connect_socket_in(&self, user: &TestUser, language: &str) -> TestSocket {

@@ -1,4 +1,4 @@
-use super::{Parties, list_trade_notifications, sort_statuses};
+use super::{Parties, list_trade_notifications};
 use crate::support::*;
 
 fn post_agreed_price(parties: &Parties, listing: &Value, price_krw: i32) -> TestRequest {

@@ -70,12 +70,6 @@ impl Parties {
     }
 }
 
-fn sort_statuses(responses: &[TestResponse]) -> Vec<u16> {
-    let mut statuses: Vec<_> = responses.iter().map(|response| response.status).collect();
-    statuses.sort_unstable();
-    statuses
-}
-
 /// Returns the bodies of the user's notifications of the kind `trade`, newest first.
 async fn list_trade_notifications(user: &TestUser) -> Vec<String> {
     let mut notifications = user.list_all_items("/notifications").await;

@@ -1,4 +1,4 @@
-use super::{Parties, list_trade_notifications, sort_statuses};
+use super::{Parties, list_trade_notifications};
 use crate::support::*;
 
 #[tokio::test]
