@@ -107,6 +107,10 @@ async fn naming_another_thread_moves_the_reservation() {
         other_buyer.get_thread(&other_thread).await["isReservedForBuyer"],
         true
     );
+    assert_eq!(
+        chat.buyer.get_thread(&chat.thread).await["isReservedForBuyer"],
+        false
+    );
 }
 
 #[tokio::test]

@@ -121,7 +121,7 @@ async fn an_unpublished_collab_leaves_before_the_next_computation() {
     let fixture = Fixture::spawn().await;
     let id = fixture.create_collab("Runner").await;
     view_collab(&fixture.member, id).await;
-    compute_scores(&fixture).await;
+    assert_eq!(compute_scores(&fixture).await, json!([["Runner", 1]]));
 
     fixture.catalog.unpublish_collab(id).await;
 

@@ -127,14 +127,13 @@ async fn the_admin_role_implies_no_other() {
     let admin = app.create_admin().await;
 
     admin.get("/admin").await.expect_status(204);
-    admin
-        .get("/moderator")
-        .await
-        .expect_error(403, "role_required");
-    admin
-        .get("/brand-manager")
-        .await
-        .expect_error(403, "role_required");
+    for request in [
+        admin.get("/moderator"),
+        admin.get("/brand-manager"),
+        admin.post("/editor", json!({})),
+    ] {
+        request.await.expect_error(403, "role_required");
+    }
 }
 
 #[tokio::test]

@@ -88,12 +88,12 @@ async fn an_invalid_field_is_named_and_creates_nothing() {
 async fn every_category_accepts_the_size_other() {
     let market = Market::spawn().await;
 
-    let listing = market
-        .seller
-        .create_listing_with(json!({ "size": "Other" }))
-        .await;
+    for category in market.seller.get("/categories").await.expect_items() {
+        let fields = json!({ "categoryId": category["id"], "size": "Other" });
+        let listing = market.seller.create_listing_with(fields).await;
 
-    assert_eq!(listing["size"], "Other");
+        assert_eq!(listing["size"], "Other");
+    }
 }
 
 #[tokio::test]

@@ -116,10 +116,14 @@ async fn deleting_an_unsold_listing_releases_its_prize() {
 #[tokio::test]
 async fn a_sold_prize_cannot_be_listed_again() {
     let (market, prize) = spawn_with_prize().await;
-    let listing = market.seller.create_listing_with(prize).await;
+    let listing = market.seller.create_listing_with(prize.clone()).await;
 
     market.seller.set_listing_status(&listing, "sold").await;
     market.seller.delete_listing(&listing).await;
 
     assert_eq!(list_prize_titles(&market).await.len(), 0);
+    market
+        .post_listing(prize)
+        .await
+        .expect_error(409, "prize_already_listed");
 }

@@ -192,7 +192,9 @@ async fn marking_a_target_leaves_other_targets_unread() {
         .await
         .unwrap();
 
-    assert_eq!(count_unread(&member).await, 1);
+    let mut items = member.get("/notifications").await.expect_items();
+    items.retain(|item| item["readAt"].is_null());
+    assert_eq!(collect_strings(&items, "body"), ["Unread"]);
 }
 
 async fn send_around_expiry(app: &TestApp, member: &TestUser) {

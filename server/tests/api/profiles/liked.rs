@@ -13,7 +13,7 @@ async fn create_member_with_likes(app: &TestApp, catalog: &TestCatalog) -> TestU
 }
 
 #[tokio::test]
-async fn likes_of_every_type_are_listed_latest_first() {
+async fn likes_of_different_types_are_listed_latest_first() {
     let app = TestApp::spawn().await;
     let member = create_member_with_likes(&app, &app.create_catalog().await).await;
 

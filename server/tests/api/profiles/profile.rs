@@ -91,5 +91,6 @@ async fn the_share_page_omits_a_suspended_member() {
         .get(format!("/share/user/{}", member.id))
         .await;
 
+    response.expect_status(404);
     assert!(!response.get_text().contains("jun.archive"));
 }

@@ -69,7 +69,8 @@ async fn keeps_the_30_latest_prices_and_counts_every_trade() {
 
     let history = get_history(&parties, collab_id).await.expect_status(200);
 
-    assert_eq!(collect_prices(&history)[0], 2_000);
+    let expected_prices: Vec<i64> = (2..=31).map(|index| index * 1_000).collect();
+    assert_eq!(collect_prices(&history), expected_prices);
     assert_eq!(history["tradeCount"], 31);
 }
 
