@@ -84,7 +84,7 @@ async fn a_collab_with_two_remaining_partners_stays_published() {
 }
 
 #[tokio::test]
-async fn a_collab_left_with_one_partner_is_unpublished_until_it_has_two() {
+async fn a_collab_left_with_one_partner_is_unpublished() {
     let app = TestApp::spawn().await;
     let (catalog, partner_manager, id) = create_partnership(&app).await;
 
@@ -94,6 +94,15 @@ async fn a_collab_left_with_one_partner_is_unpublished_until_it_has_two() {
         catalog.manager.get_collab(id).await["status"],
         "unpublished"
     );
+}
+
+#[tokio::test]
+async fn a_collab_left_with_one_partner_cannot_be_published() {
+    let app = TestApp::spawn().await;
+    let (catalog, partner_manager, id) = create_partnership(&app).await;
+
+    detach_brand(&partner_manager, id).await.expect_status(204);
+
     let request = catalog
         .manager
         .post(format!("/collabs/{id}/publish"), json!({}));

@@ -128,18 +128,28 @@ async fn each_entrant_is_notified_of_their_own_result() {
 }
 
 #[tokio::test]
-async fn only_a_win_is_emailed_in_the_winners_language() {
+async fn a_win_is_emailed_in_the_winners_language() {
     let app = TestApp::spawn().await;
     let event = app.create_event(json!({})).await;
     app.execute_sql("ALTER TABLE users ALTER language SET DEFAULT 'ko'")
         .await;
 
-    let [winner, loser] = app.draw_entrants(&event).await;
-    app.drain_jobs().await;
+    let [winner] = app.draw_entrants(&event).await;
 
     let mail = app.mailbox.wait_for_mail(&winner.email).await;
     assert_eq!(mail.subject, "[Twofold] 당첨을 축하해요: Ink High raffle");
     assert!(mail.text.contains(&format!("/share/event/{}", event.id)));
+}
+
+#[tokio::test]
+async fn only_a_winner_is_emailed() {
+    let app = TestApp::spawn().await;
+    let event = app.create_event(json!({})).await;
+
+    let [winner, loser] = app.draw_entrants(&event).await;
+    app.drain_jobs().await;
+
+    assert_eq!(app.mailbox.count_mails(&winner.email), 1);
     assert_eq!(app.mailbox.count_mails(&loser.email), 0);
 }
 

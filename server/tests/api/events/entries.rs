@@ -80,23 +80,26 @@ async fn an_event_with_sizes_requires_one_of_them() {
 }
 
 #[tokio::test]
-async fn only_the_managers_of_other_brands_can_enter() {
+async fn a_manager_cannot_enter_an_event_of_their_brand() {
     let app = TestApp::spawn().await;
     let event = app.create_event(json!({})).await;
 
-    event
-        .enter(&event.manager)
-        .await
-        .expect_error(403, "own_brand_event");
-    event
-        .enter(&app.create_manager_of("Ridge Unit").await)
-        .await
-        .expect_status(201);
+    let response = event.enter(&event.manager).await;
 
+    response.expect_error(403, "own_brand_event");
     assert_eq!(
         event.get_detail(&event.manager).await["entryRestriction"],
         "own_brand"
     );
+}
+
+#[tokio::test]
+async fn a_manager_can_enter_an_event_of_another_brand() {
+    let app = TestApp::spawn().await;
+    let event = app.create_event(json!({})).await;
+    let ridge_manager = app.create_manager_of("Ridge Unit").await;
+
+    event.enter(&ridge_manager).await.expect_status(201);
 }
 
 #[tokio::test]

@@ -42,7 +42,7 @@ async fn promotions_are_listed_apart_from_the_original_draw() {
 }
 
 #[tokio::test]
-async fn a_promotion_is_notified_and_emailed() {
+async fn a_promotion_is_notified() {
     let app = TestApp::spawn().await;
     let event = app.create_event(json!({})).await;
     let [winner, promoted] = app.draw_entrants(&event).await;
@@ -52,6 +52,17 @@ async fn a_promotion_is_notified_and_emailed() {
 
     let bodies = promoted.list_notification_bodies().await;
     assert!(bodies[0].starts_with("You won Ink High raffle from the waitlist."));
+}
+
+#[tokio::test]
+async fn a_promotion_is_emailed() {
+    let app = TestApp::spawn().await;
+    let event = app.create_event(json!({})).await;
+    let [winner, promoted] = app.draw_entrants(&event).await;
+    app.drain_jobs().await;
+
+    event.decline_prize(&winner).await.expect_status(200);
+
     let mail = app.mailbox.wait_for_mail(&promoted.email).await;
     assert_eq!(mail.subject, "You won from the waitlist: Ink High raffle");
 }

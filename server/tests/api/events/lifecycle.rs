@@ -49,7 +49,26 @@ async fn an_ended_event_cannot_be_reopened() {
 }
 
 #[tokio::test]
-async fn notices_are_shown_and_sent_to_entrants() {
+async fn notices_are_listed_newest_first() {
+    let app = TestApp::spawn().await;
+    let event = app.create_event(json!({})).await;
+
+    for body in ["Runs narrow.", "Ships in May."] {
+        event
+            .manage("notices", json!({ "body": body }))
+            .await
+            .expect_status(201);
+    }
+
+    let detail = event.get_detail(&event.manager).await;
+    assert_eq!(
+        collect_strings(detail["notices"].as_array().unwrap(), "body"),
+        ["Ships in May.", "Runs narrow."]
+    );
+}
+
+#[tokio::test]
+async fn each_notice_is_sent_to_entrants() {
     let app = TestApp::spawn().await;
     let event = app.create_event(json!({})).await;
     let entrant = app.create_entrant(&event).await;
@@ -62,11 +81,6 @@ async fn notices_are_shown_and_sent_to_entrants() {
         app.drain_jobs().await;
     }
 
-    let detail = event.get_detail(&entrant).await;
-    assert_eq!(
-        collect_strings(detail["notices"].as_array().unwrap(), "body"),
-        ["Ships in May.", "Runs narrow."]
-    );
     assert_eq!(
         entrant.list_notification_bodies().await,
         [
@@ -89,7 +103,7 @@ async fn an_event_has_at_most_20_notices() {
 }
 
 #[tokio::test]
-async fn a_cancelled_event_is_closed_and_has_no_draw() {
+async fn a_cancelled_event_is_closed() {
     let app = TestApp::spawn().await;
     let event = app.create_event(json!({})).await;
 
@@ -98,15 +112,29 @@ async fn a_cancelled_event_is_closed_and_has_no_draw() {
     assert_eq!(cancelled["state"], "closed");
     assert_eq!(cancelled["dday"], "Ended");
     assert!(cancelled["cancelledAt"].is_string());
-    event
-        .enter(&app.create_member().await)
-        .await
-        .expect_error(409, "entry_closed");
+}
+
+#[tokio::test]
+async fn a_cancelled_event_refuses_an_entry() {
+    let app = TestApp::spawn().await;
+    let event = app.create_event(json!({})).await;
+    event.cancel().await;
+
+    let response = event.enter(&app.create_member().await).await;
+
+    response.expect_error(409, "entry_closed");
+}
+
+#[tokio::test]
+async fn a_cancelled_event_has_no_draw() {
+    let app = TestApp::spawn().await;
+    let event = app.create_event(json!({})).await;
+    event.cancel().await;
     app.advance_event_clock(&event, 49).await;
-    event
-        .manage("draw", json!({}))
-        .await
-        .expect_error(409, "event_cancelled");
+
+    let response = event.manage("draw", json!({})).await;
+
+    response.expect_error(409, "event_cancelled");
 }
 
 #[tokio::test]

@@ -115,7 +115,7 @@ async fn a_pickup_cannot_be_expired_before_its_deadline() {
 }
 
 #[tokio::test]
-async fn an_expired_pickup_passes_on_and_its_code_is_void() {
+async fn expiring_a_pickup_promotes_the_next_rank() {
     let app = TestApp::spawn().await;
     let pickup = create_pickup(&app).await;
     app.advance_event_clock(&pickup.event, 168).await;
@@ -126,10 +126,30 @@ async fn an_expired_pickup_passes_on_and_its_code_is_void() {
         pickup.event.get_entry(&pickup.next_entrant).await["result"],
         "won"
     );
+}
+
+#[tokio::test]
+async fn expiring_a_pickup_notifies_the_winner_of_the_reason() {
+    let app = TestApp::spawn().await;
+    let pickup = create_pickup(&app).await;
+    app.advance_event_clock(&pickup.event, 168).await;
+
+    expire_pickup(&pickup).await.expect_status(200);
+
     assert_eq!(
         pickup.winner.list_notification_bodies().await[0],
         "Your prize from Ink High raffle has expired: Not collected."
     );
+}
+
+#[tokio::test]
+async fn expiring_a_pickup_invalidates_its_code() {
+    let app = TestApp::spawn().await;
+    let pickup = create_pickup(&app).await;
+    app.advance_event_clock(&pickup.event, 168).await;
+
+    expire_pickup(&pickup).await.expect_status(200);
+
     redeem_code(&pickup.event.manager, &pickup.code)
         .await
         .expect_error(409, "claim_closed");

@@ -52,11 +52,13 @@ async fn a_notification_describes_its_logo_and_thumbnail() {
 }
 
 #[tokio::test]
-async fn the_body_uses_the_language_of_the_request_and_the_current_nickname() {
+async fn the_body_uses_the_language_of_the_request() {
     let app = TestApp::spawn().await;
-    let (actor, member) = (app.create_member().await, app.create_member().await);
+    let (actor, member) = (
+        app.create_named_member("서촌산책").await,
+        app.create_member().await,
+    );
     send_notification(&app, &build_like(&actor, &member), &member).await;
-    app.update_user(&actor, "nickname = '서촌산책'").await;
 
     let items = member
         .get("/notifications")
@@ -65,6 +67,20 @@ async fn the_body_uses_the_language_of_the_request_and_the_current_nickname() {
         .expect_items();
 
     assert_eq!(items[0]["body"], "서촌산책님이 게시물을 좋아해요");
+}
+
+#[tokio::test]
+async fn the_body_uses_the_current_nickname() {
+    let app = TestApp::spawn().await;
+    let (actor, member) = (app.create_member().await, app.create_member().await);
+    send_notification(&app, &build_like(&actor, &member), &member).await;
+
+    app.update_user(&actor, "nickname = 'mingle'").await;
+
+    assert_eq!(
+        member.list_notification_bodies().await,
+        ["mingle liked your post"]
+    );
 }
 
 #[tokio::test]

@@ -28,12 +28,20 @@ async fn a_new_comment_is_not_marked_deleted() {
 }
 
 #[tokio::test]
-async fn a_comment_is_counted_and_notifies_the_author() {
+async fn a_comment_is_counted() {
     let (_app, author, member, post) = spawn_app_with_post().await;
 
     member.create_comment(&post, "That coat!").await;
 
     assert_eq!(author.get_post(&post).await["commentCount"], 1);
+}
+
+#[tokio::test]
+async fn a_comment_notifies_the_author() {
+    let (_app, author, member, post) = spawn_app_with_post().await;
+
+    member.create_comment(&post, "That coat!").await;
+
     assert_eq!(
         author.list_notification_bodies().await,
         ["mingle commented: “That coat!”"]

@@ -2,19 +2,30 @@ use super::spawn_app_with_post;
 use crate::support::*;
 
 #[tokio::test]
-async fn keeps_the_order_of_photos_and_trims_the_caption() {
+async fn keeps_the_order_of_photos() {
     let app = TestApp::spawn().await;
     let author = app.create_member().await;
     let (first, second) = (author.upload_image().await, author.upload_image().await);
 
     let post = author
-        .create_post_with(json!({ "photoUrls": [second, first], "caption": " 출근룩\n" }))
+        .create_post_with(json!({ "photoUrls": [second, first] }))
         .await;
 
     assert_eq!(
         collect_strings(post["photos"].as_array().unwrap(), "url"),
         [second, first]
     );
+}
+
+#[tokio::test]
+async fn trims_the_caption() {
+    let app = TestApp::spawn().await;
+    let author = app.create_member().await;
+
+    let post = author
+        .create_post_with(json!({ "caption": " 출근룩\n" }))
+        .await;
+
     assert_eq!(post["caption"], "출근룩");
 }
 

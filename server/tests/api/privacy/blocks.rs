@@ -126,14 +126,25 @@ async fn the_list_is_paginated_newest_first() {
 }
 
 #[tokio::test]
-async fn blocking_oneself_or_an_unknown_user_is_refused() {
+async fn blocking_oneself_is_refused() {
     let (_app, member, _) = spawn_app_with_members().await;
-    let put_block = |id| member.put(format!("/blocks/{id}"), json!({}));
 
-    put_block(member.id)
-        .await
-        .expect_error(422, "cannot_block_self");
-    put_block(Uuid::nil()).await.expect_error(404, "not_found");
+    let response = member
+        .put(format!("/blocks/{}", member.id), json!({}))
+        .await;
+
+    response.expect_error(422, "cannot_block_self");
+}
+
+#[tokio::test]
+async fn blocking_an_unknown_user_is_404() {
+    let (_app, member, _) = spawn_app_with_members().await;
+
+    let response = member
+        .put(format!("/blocks/{}", Uuid::nil()), json!({}))
+        .await;
+
+    response.expect_error(404, "not_found");
 }
 
 #[tokio::test]
