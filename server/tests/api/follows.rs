@@ -5,7 +5,7 @@ fn follow_user(follower: &TestUser, target: &TestUser) -> TestRequest {
 }
 
 /// Returns the user's follower count and following count.
-async fn get_counts(app: &TestApp, user: &TestUser) -> Vec<i32> {
+async fn get_follow_counts(app: &TestApp, user: &TestUser) -> Vec<i32> {
     let id = user.id;
     let sql = format!("SELECT ARRAY[follower_count, following_count] FROM users WHERE id = '{id}'");
     app.query_scalar(sql).await
@@ -24,7 +24,7 @@ async fn concurrent_repeats_of_a_follow_count_once() {
     let brand = member.get_brand(id).await;
     assert_eq!(brand["isFollowing"], true);
     assert_eq!(brand["followerCount"], 1);
-    assert_eq!(get_counts(&app, &member).await, [0, 1]);
+    assert_eq!(get_follow_counts(&app, &member).await, [0, 1]);
 }
 
 #[tokio::test]
@@ -47,7 +47,7 @@ async fn a_repeated_unfollow_counts_once() {
 }
 
 #[tokio::test]
-async fn two_members_follow_each_other_simultaneously() {
+async fn two_members_follow_each_other_concurrently() {
     let app = TestApp::spawn().await;
     let (first, second) = (app.create_member().await, app.create_member().await);
 
@@ -57,8 +57,8 @@ async fn two_members_follow_each_other_simultaneously() {
         response.expect_status(204);
     }
 
-    assert_eq!(get_counts(&app, &first).await, [1, 1]);
-    assert_eq!(get_counts(&app, &second).await, [1, 1]);
+    assert_eq!(get_follow_counts(&app, &first).await, [1, 1]);
+    assert_eq!(get_follow_counts(&app, &second).await, [1, 1]);
 }
 
 #[tokio::test]

@@ -114,7 +114,7 @@ async fn the_sixth_attempt_fails_with_the_correct_code() {
 }
 
 #[tokio::test]
-async fn fifty_concurrent_guesses_get_five_comparisons() {
+async fn fifty_concurrent_attempts_get_five_comparisons() {
     let app = TestApp::spawn().await;
     let code = receive_code(&app, EMAIL).await;
 

@@ -152,7 +152,7 @@ async fn a_save_over_a_newer_version_is_refused_and_changes_nothing() {
 }
 
 #[tokio::test]
-async fn one_of_five_simultaneous_saves_succeeds() {
+async fn one_of_five_concurrent_saves_succeeds() {
     let fixture = Fixture::spawn().await;
     let id = fixture.create_draft(json!({})).await;
     let saves =

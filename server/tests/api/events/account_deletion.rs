@@ -33,7 +33,7 @@ async fn the_ticket_stays_without_its_user_and_is_excluded() {
 }
 
 #[tokio::test]
-async fn a_pending_claim_passes_on_and_the_proof_stays_valid() {
+async fn a_pending_claim_promotes_the_next_rank_and_the_proof_stays_valid() {
     let app = TestApp::spawn().await;
     let event = app.create_event(json!({})).await;
     let [winner, next_entrant] = app.draw_entrants(&event).await;

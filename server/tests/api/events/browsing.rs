@@ -1,7 +1,7 @@
 use crate::support::*;
 
 /// Creates events in every state. Within a state, creation order differs from list order.
-async fn create_event_mix(app: &TestApp) -> TestUser {
+async fn create_events_in_every_state(app: &TestApp) -> TestUser {
     let manager = app.create_manager_of("Hanul Athletic").await;
     let create = async |title: &str, start_hour: i64, end_hour: i64| {
         let [starts_at, ends_at] = [start_hour, end_hour].map(format_time_in_hours);
@@ -32,7 +32,7 @@ async fn list_titles(viewer: &TestUser, query: &str) -> Vec<String> {
 #[tokio::test]
 async fn each_state_has_its_own_order() {
     let app = TestApp::spawn().await;
-    let viewer = create_event_mix(&app).await;
+    let viewer = create_events_in_every_state(&app).await;
 
     assert_eq!(
         list_titles(&viewer, "state=open").await,
@@ -53,7 +53,7 @@ async fn each_state_has_its_own_order() {
 #[tokio::test]
 async fn the_brand_filter_applies_to_the_items_and_the_counts() {
     let app = TestApp::spawn().await;
-    let viewer = create_event_mix(&app).await;
+    let viewer = create_events_in_every_state(&app).await;
     let ridge_manager = app.create_manager_of("Ridge Unit").await;
     let event = ridge_manager.create_published_event(json!({})).await;
 

@@ -128,7 +128,7 @@ async fn a_late_claim_is_refused_while_the_scheduler_is_stopped() {
 }
 
 #[tokio::test]
-async fn only_an_unclaimed_prize_passes_on_when_the_claim_period_ends() {
+async fn only_an_unclaimed_prize_is_forfeited_when_the_claim_period_ends() {
     let app = TestApp::spawn().await;
     let event = app.create_event(json!({ "winnerCount": 2 })).await;
     let [first, second, ..] = app.draw_entrants::<4>(&event).await;

@@ -81,7 +81,7 @@ async fn a_code_typed_with_spaces_fulfills_the_claim() {
 }
 
 #[tokio::test]
-async fn of_two_simultaneous_redemptions_one_succeeds() {
+async fn one_of_two_concurrent_redemptions_succeeds() {
     let app = TestApp::spawn().await;
     let Pickup { event, code, .. } = create_pickup(&app).await;
 

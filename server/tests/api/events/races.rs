@@ -5,7 +5,7 @@ use twofold_server::entries::{EntryRequest, EntryWriter};
 use crate::support::*;
 
 /// Runs `sql` in a transaction that stays open, and so keeps its locks.
-async fn begin_with(app: &TestApp, sql: &str) -> PgTransaction<'static> {
+async fn begin_transaction_with(app: &TestApp, sql: &str) -> PgTransaction<'static> {
     app.drain_jobs().await;
     let mut transaction = app.pool.begin().await.unwrap();
     sqlx::raw_sql(AssertSqlSafe(sql))
@@ -35,7 +35,7 @@ async fn send_until_blocked(
 const DELAY_ENTRIES: &str = "LOCK entry_counts IN SHARE MODE";
 
 #[tokio::test]
-async fn simultaneous_taps_create_one_entry() {
+async fn concurrent_requests_create_one_entry() {
     let app = TestApp::spawn().await;
     let event = app.create_event(json!({})).await;
     let member = app.create_member().await;
@@ -61,7 +61,7 @@ async fn a_duplicate_of_an_uncommitted_entry_returns_that_entry() {
         "INSERT INTO entries (event_id, user_id, ticket_id) VALUES ('{}', '{}', '{ticket_id}')",
         event.id, member.id
     );
-    let other_process = begin_with(&app, &insertion).await;
+    let other_process = begin_transaction_with(&app, &insertion).await;
 
     let duplicate = send_until_blocked(&app, event.enter(&member), 1).await;
     other_process.commit().await.unwrap();
@@ -122,8 +122,8 @@ async fn an_entry_in_flight_at_the_close_takes_part_in_the_draw() {
     let app = TestApp::spawn().await;
     let event = app.create_event(json!({})).await;
     let member = app.create_member().await;
-    let delay = begin_with(&app, DELAY_ENTRIES).await;
-    let mut clock_change = begin_with(&app, "SELECT FROM events FOR UPDATE").await;
+    let delay = begin_transaction_with(&app, DELAY_ENTRIES).await;
+    let mut clock_change = begin_transaction_with(&app, "SELECT FROM events FOR UPDATE").await;
     let entry = send_until_blocked(&app, event.enter(&member), 1).await;
 
     // The event ends just after the entry's transaction began.
@@ -153,7 +153,7 @@ async fn an_entry_that_waited_for_the_close_is_refused() {
     let app = TestApp::spawn().await;
     let event = app.create_event(json!({})).await;
     let member = app.create_member().await;
-    let close = begin_with(&app, "UPDATE events SET ticket_list_hash = ''").await;
+    let close = begin_transaction_with(&app, "UPDATE events SET ticket_list_hash = ''").await;
 
     let entry = send_until_blocked(&app, event.enter(&member), 1).await;
     close.commit().await.unwrap();
@@ -167,7 +167,7 @@ async fn an_entry_in_flight_freezes_the_terms() {
     let app = TestApp::spawn().await;
     let event = app.create_event(json!({})).await;
     let request = event.enter(&app.create_member().await);
-    let delay = begin_with(&app, DELAY_ENTRIES).await;
+    let delay = begin_transaction_with(&app, DELAY_ENTRIES).await;
     let entry = send_until_blocked(&app, request, 1).await;
 
     let request = event
@@ -181,7 +181,7 @@ async fn an_entry_in_flight_freezes_the_terms() {
 }
 
 #[tokio::test]
-async fn two_simultaneous_draws_give_one_result_and_one_notification_each() {
+async fn two_concurrent_draws_give_one_result_and_one_notification_each() {
     let app = TestApp::spawn().await;
     let event = app.create_event(json!({ "winnerCount": 2 })).await;
     let entrants = app.create_entrants(&event, 5).await;
@@ -203,7 +203,7 @@ async fn two_simultaneous_draws_give_one_result_and_one_notification_each() {
 }
 
 #[tokio::test]
-async fn simultaneous_declines_promote_different_entrants() {
+async fn concurrent_declines_promote_different_entrants() {
     let app = TestApp::spawn().await;
     let event = app.create_event(json!({ "winnerCount": 2 })).await;
     let [first, second, third, fourth, fifth] = app.draw_entrants(&event).await;

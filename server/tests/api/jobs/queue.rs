@@ -174,7 +174,7 @@ async fn a_slow_job_keeps_its_lease() {
 }
 
 #[tokio::test]
-async fn a_small_job_overtakes_large_jobs_of_its_kind() {
+async fn a_small_job_finishes_before_large_jobs_of_its_kind() {
     let (app, _workers) = spawn_app_with_workers().await;
     for _ in 0..8 {
         enqueue_numbers(&app, 2, i32::MAX).await;

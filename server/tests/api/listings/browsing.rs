@@ -2,7 +2,7 @@ use super::Market;
 use crate::support::*;
 
 /// Five listings, created in alphabetical order. A, B and C link the collab "Tiger High".
-async fn spawn_stocked_market() -> (Market, Uuid) {
+async fn spawn_market_with_listings() -> (Market, Uuid) {
     let market = Market::spawn().await;
     let collab_id = market.create_collab("Tiger High").await;
     let tops_id = market.app.get_category_id("Tops").await;
@@ -30,7 +30,7 @@ async fn list_initials(market: &Market, query: &str) -> String {
 
 #[tokio::test]
 async fn sorts_by_recency_or_price() {
-    let (market, _) = spawn_stocked_market().await;
+    let (market, _) = spawn_market_with_listings().await;
 
     assert_eq!(list_initials(&market, "").await, "EDCBA");
     assert_eq!(list_initials(&market, "sort=price_asc").await, "EBCAD");
@@ -39,7 +39,7 @@ async fn sorts_by_recency_or_price() {
 
 #[tokio::test]
 async fn applies_each_filter() {
-    let (market, collab_id) = spawn_stocked_market().await;
+    let (market, collab_id) = spawn_market_with_listings().await;
     let tops_id = market.app.get_category_id("Tops").await;
 
     assert_eq!(
@@ -61,7 +61,7 @@ async fn applies_each_filter() {
 
 #[tokio::test]
 async fn a_price_range_includes_both_bounds_in_each_price_sort() {
-    let (market, _) = spawn_stocked_market().await;
+    let (market, _) = spawn_market_with_listings().await;
 
     for (sort, expected) in [("price_asc", "BCA"), ("price_desc", "ACB")] {
         let query = format!("minPrice=100000&maxPrice=250000&sort={sort}");
@@ -71,7 +71,7 @@ async fn a_price_range_includes_both_bounds_in_each_price_sort() {
 
 #[tokio::test]
 async fn blank_parameters_filter_nothing() {
-    let (market, _) = spawn_stocked_market().await;
+    let (market, _) = spawn_market_with_listings().await;
     let query = "q=&collabId=&categoryId=&size=&minPrice=&maxPrice=&status=&sort=";
 
     assert_eq!(list_initials(&market, query).await, "EDCBA");
@@ -79,7 +79,7 @@ async fn blank_parameters_filter_nothing() {
 
 #[tokio::test]
 async fn combines_a_keyword_with_filters_and_a_sort() {
-    let (market, _) = spawn_stocked_market().await;
+    let (market, _) = spawn_market_with_listings().await;
     let query = "q=high+TIGER&size=265&status=active&sort=price_asc";
 
     assert_eq!(list_initials(&market, query).await, "CA");
@@ -87,7 +87,7 @@ async fn combines_a_keyword_with_filters_and_a_sort() {
 
 #[tokio::test]
 async fn a_keyword_matches_the_title_the_category_and_the_brands() {
-    let (market, _) = spawn_stocked_market().await;
+    let (market, _) = spawn_market_with_listings().await;
 
     assert_eq!(list_initials(&market, "q=호랑이티").await, "D");
     assert_eq!(list_initials(&market, "q=스니커즈").await, "ECBA");
@@ -96,14 +96,14 @@ async fn a_keyword_matches_the_title_the_category_and_the_brands() {
 
 #[tokio::test]
 async fn a_keyword_is_not_a_pattern() {
-    let (market, _) = spawn_stocked_market().await;
+    let (market, _) = spawn_market_with_listings().await;
 
     assert_eq!(list_initials(&market, "q=%25").await, "");
 }
 
 #[tokio::test]
 async fn a_keyword_of_invisible_characters_lists_each_listing_once() {
-    let (market, _) = spawn_stocked_market().await;
+    let (market, _) = spawn_market_with_listings().await;
 
     assert_eq!(
         list_initials(&market, "q=%E2%80%8B&sort=price_asc").await,
@@ -113,7 +113,7 @@ async fn a_keyword_of_invisible_characters_lists_each_listing_once() {
 
 #[tokio::test]
 async fn a_new_brand_alias_finds_existing_listings() {
-    let (market, _) = spawn_stocked_market().await;
+    let (market, _) = spawn_market_with_listings().await;
 
     market
         .app
@@ -126,7 +126,7 @@ async fn a_new_brand_alias_finds_existing_listings() {
 
 #[tokio::test]
 async fn a_quoted_size_can_have_a_comma() {
-    let (market, _) = spawn_stocked_market().await;
+    let (market, _) = spawn_market_with_listings().await;
     market
         .app
         .execute_sql("UPDATE listings SET size = '265,5' WHERE title = 'A'")
@@ -152,7 +152,7 @@ async fn refuses_a_maximum_price_below_the_minimum() {
 
 #[tokio::test]
 async fn counts_the_matches_of_a_keyword_and_filters() {
-    let (market, _) = spawn_stocked_market().await;
+    let (market, _) = spawn_market_with_listings().await;
 
     let response = market.buyer.get("/listings/count?q=tiger&size=265").await;
 

@@ -75,7 +75,7 @@ async fn an_attached_public_image_is_not_found_at_the_chat_route() {
 #[tokio::test]
 async fn the_owning_record_decides_who_else_reads_a_chat_image() {
     let (app, sender) = spawn_app_with_member().await;
-    let (recipient, stranger) = (app.create_member().await, app.create_member().await);
+    let (recipient, outsider) = (app.create_member().await, app.create_member().await);
     let url = sender.upload_chat_image().await;
     app.execute_sql(
         "CREATE FUNCTION can_view_inbox_images(viewer_id uuid, owner_id uuid) RETURNS boolean
@@ -91,5 +91,5 @@ async fn the_owning_record_decides_who_else_reads_a_chat_image() {
         .unwrap();
 
     recipient.get(&url).await.expect_status(200);
-    stranger.get(&url).await.expect_status(404);
+    outsider.get(&url).await.expect_status(404);
 }

@@ -22,7 +22,7 @@ async fn three_reports_hide_a_post_from_everyone_but_its_owner() {
 }
 
 #[tokio::test]
-async fn three_simultaneous_reports_hide_each_target_once() {
+async fn three_concurrent_reports_hide_each_target_once() {
     let fixture = Fixture::spawn().await;
     let mut requests = Vec::new();
     for _ in 0..8 {

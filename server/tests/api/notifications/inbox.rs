@@ -125,7 +125,7 @@ async fn invisible_targets_are_filtered_before_the_limit() {
     app.suspend_user(&target).await;
 
     assert_eq!(member.list_notification_bodies().await, ["Visible"]);
-    assert_eq!(count_unread(&member).await, 1);
+    assert_eq!(count_unread_notifications(&member).await, 1);
 }
 
 #[tokio::test]
@@ -135,11 +135,11 @@ async fn an_invisible_source_hides_the_notification() {
     let notification =
         build_notification(&TRADE, &member, "Sold").with_source(TargetType::User, source.id);
     send_notification(&app, &notification, &member).await;
-    assert_eq!(count_unread(&member).await, 1);
+    assert_eq!(count_unread_notifications(&member).await, 1);
 
     app.suspend_user(&source).await;
 
-    assert_eq!(count_unread(&member).await, 0);
+    assert_eq!(count_unread_notifications(&member).await, 0);
 }
 
 #[tokio::test]
@@ -189,8 +189,8 @@ async fn marking_all_affects_only_the_caller() {
 
     assert_eq!(
         [
-            count_unread(&member).await,
-            count_unread(&other_member).await
+            count_unread_notifications(&member).await,
+            count_unread_notifications(&other_member).await
         ],
         [0, 1]
     );
@@ -213,7 +213,7 @@ async fn marking_a_target_leaves_other_targets_unread() {
     assert_eq!(collect_strings(&items, "body"), ["Unread"]);
 }
 
-async fn send_around_expiry(app: &TestApp, member: &TestUser) {
+async fn send_expired_and_current_notifications(app: &TestApp, member: &TestUser) {
     for (text, days) in [("91 days old", 2), ("89 days old", 89)] {
         send_text(app, &TRADE, member, text).await;
         app.execute_sql(format!(
@@ -229,7 +229,7 @@ async fn the_list_omits_notifications_older_than_90_days() {
     let app = TestApp::spawn().await;
     let member = app.create_member().await;
 
-    send_around_expiry(&app, &member).await;
+    send_expired_and_current_notifications(&app, &member).await;
 
     assert_eq!(member.list_notification_bodies().await, ["89 days old"]);
 }
@@ -237,7 +237,7 @@ async fn the_list_omits_notifications_older_than_90_days() {
 #[tokio::test]
 async fn the_periodic_task_deletes_expired_rows_and_contents() {
     let app = TestApp::spawn().await;
-    send_around_expiry(&app, &app.create_member().await).await;
+    send_expired_and_current_notifications(&app, &app.create_member().await).await;
 
     app.run_periodic_task("delete_expired_notifications").await;
 

@@ -58,7 +58,7 @@ async fn send_text(app: &TestApp, template: &Template, recipient: &TestUser, tex
     .await;
 }
 
-async fn count_unread(user: &TestUser) -> Value {
+async fn count_unread_notifications(user: &TestUser) -> Value {
     user.get("/notifications/unread-count")
         .await
         .expect_status(200)["count"]

@@ -24,7 +24,7 @@ async fn a_repeated_notification_stays_read() {
 
     send_notification(&app, &build_like(&actor, &member), &member).await;
 
-    assert_eq!(count_unread(&member).await, 0);
+    assert_eq!(count_unread_notifications(&member).await, 0);
 }
 
 #[tokio::test]
@@ -89,7 +89,7 @@ async fn a_message_after_a_read_one_is_unread_under_a_new_id() {
 
     send_text(&app, &MESSAGE, &member, "Hello").await;
 
-    assert_eq!(count_unread(&member).await, 1);
+    assert_eq!(count_unread_notifications(&member).await, 1);
     assert_ne!(
         member.get("/notifications").await.expect_items()[0].get_id(),
         first_id

@@ -1,7 +1,7 @@
 use super::spawn_app_with_post;
 use crate::support::*;
 
-async fn assert_invisible(viewer: &TestUser, post: &Value) {
+async fn assert_post_is_invisible(viewer: &TestUser, post: &Value) {
     assert!(viewer.list_all_items("/posts").await.is_empty());
     for request in [
         viewer.get(format_post_path(post)),
@@ -20,7 +20,7 @@ async fn a_hidden_post_is_invisible_to_members_and_visitors() {
 
     app.execute_sql("UPDATE posts SET hidden_at = now()").await;
 
-    assert_invisible(&member, &post).await;
+    assert_post_is_invisible(&member, &post).await;
     app.anonymous
         .get(post.get_string("shareUrl"))
         .await
@@ -45,7 +45,7 @@ async fn a_suspended_members_post_is_invisible() {
 
     app.suspend_user(&author).await;
 
-    assert_invisible(&member, &post).await;
+    assert_post_is_invisible(&member, &post).await;
 }
 
 #[tokio::test]
@@ -57,7 +57,7 @@ async fn a_block_hides_posts_in_both_directions() {
     app.insert_block(&blocker, &author).await;
 
     for viewer in [blocked_member, blocker] {
-        assert_invisible(&viewer, &post).await;
+        assert_post_is_invisible(&viewer, &post).await;
         viewer
             .get(format!("/users/{}/posts", author.id))
             .await

@@ -22,7 +22,7 @@ async fn every_session_and_socket_ends() {
 }
 
 #[tokio::test]
-async fn the_email_and_the_nickname_are_free_again() {
+async fn the_email_and_the_nickname_are_available_again() {
     let (app, member, other_member) = spawn_app_with_members().await;
 
     member.delete("/me").await.expect_status(204);
@@ -71,7 +71,7 @@ async fn queued_mail_to_the_account_is_deleted() {
 }
 
 #[tokio::test]
-async fn of_two_admins_who_leave_at_once_one_is_refused() {
+async fn concurrent_deletions_keep_the_last_admin() {
     let app = TestApp::spawn().await;
     let admins = [app.create_admin().await, app.create_admin().await];
 

@@ -5,15 +5,15 @@ use crate::support::*;
 #[tokio::test]
 async fn followers_are_listed_latest_first_with_the_viewers_follow_state() {
     let app = TestApp::spawn().await;
-    let (member, stranger) = (app.create_member().await, app.create_member().await);
+    let (member, other_follower) = (app.create_member().await, app.create_member().await);
     let mutual_follower = app.create_mutual_follower(&member).await;
-    stranger.follow_target("user", member.id).await;
+    other_follower.follow_target("user", member.id).await;
 
     let items = member
         .list_all_items(&format!("/users/{}/followers", member.id))
         .await;
 
-    assert_eq!(collect_ids(&items), [stranger.id, mutual_follower.id]);
+    assert_eq!(collect_ids(&items), [other_follower.id, mutual_follower.id]);
     assert_eq!(items[0]["isFollowing"], false);
     assert_eq!(items[1]["isFollowing"], true);
 }

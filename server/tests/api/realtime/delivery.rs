@@ -73,7 +73,7 @@ async fn delivery_resumes_after_a_database_outage() {
 }
 
 #[tokio::test]
-async fn a_socket_is_told_to_catch_up_after_a_database_outage() {
+async fn a_socket_receives_sync_required_after_a_database_outage() {
     let cluster = Cluster::spawn().await;
     let mut socket = cluster.connect_to_peer(&cluster.member, None).await;
 

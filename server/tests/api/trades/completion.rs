@@ -131,7 +131,7 @@ async fn refuses_a_suspended_buyer() {
 }
 
 #[tokio::test]
-async fn one_of_two_concurrent_completions_wins() {
+async fn one_of_two_concurrent_completions_succeeds() {
     let parties = Parties::spawn().await;
     let listing = parties.start_trade().await;
     parties.outsider.contact_seller(&listing).await;
