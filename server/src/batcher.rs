@@ -91,6 +91,7 @@ async fn run_batch<Output: Send + 'static>(
 mod tests {
     use futures_util::FutureExt;
     use futures_util::future::try_join_all;
+    use tokio::time::{Instant, sleep};
 
     use super::*;
     use crate::error::NOT_FOUND;
@@ -114,6 +115,35 @@ mod tests {
         }
 
         assert_eq!(batcher.submit(0).await.unwrap_err().code, "server_busy");
+    }
+
+    #[tokio::test(start_paused = true)]
+    async fn the_caller_of_a_stalled_batch_is_refused_after_the_reply_timeout() {
+        let batcher = Batcher::<u8, u8>::spawn(|_| std::future::pending());
+        let started_at = Instant::now();
+
+        let error = batcher.submit(1).await.unwrap_err();
+
+        assert_eq!(error.code, "server_busy");
+        assert_eq!(started_at.elapsed(), REPLY_TIMEOUT);
+    }
+
+    #[tokio::test(start_paused = true)]
+    async fn a_started_batch_completes_after_the_reply_timeout() {
+        let (sender, mut completed_batches) = mpsc::unbounded_channel();
+        let batcher = Batcher::spawn(move |inputs: Vec<char>| {
+            let sender = sender.clone();
+            async move {
+                sleep(REPLY_TIMEOUT * 2).await;
+                sender.send(inputs.clone()).unwrap();
+                Ok(inputs)
+            }
+        });
+
+        batcher.submit('a').await.unwrap_err();
+        sleep(REPLY_TIMEOUT * 2).await;
+
+        assert_eq!(completed_batches.try_recv().unwrap(), ['a']);
     }
 
     #[tokio::test]

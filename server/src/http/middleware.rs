@@ -6,6 +6,7 @@ use actix_web::dev::{ServiceRequest, ServiceResponse};
 use actix_web::middleware::Next;
 use actix_web::web::Data;
 
+use crate::capacity::Permit;
 use crate::error::{
     ApiError, BODY_TOO_LARGE, INTERNAL_ERROR, MALFORMED_REQUEST, NOT_FOUND, StatusCode,
 };
@@ -41,7 +42,15 @@ pub async fn limit_concurrency(
         Ok(permit) => permit,
         Err(error) => return Ok(request.error_response(error)),
     };
-    let mut response = pin!(next.call(request));
+    await_with_permit(next.call(request), permit).await
+}
+
+/// Holds `permit` until `response` is ready, but for at most `PERMIT_LIFETIME`.
+async fn await_with_permit<Response: Future>(
+    response: Response,
+    permit: Permit,
+) -> Response::Output {
+    let mut response = pin!(response);
     match tokio::time::timeout(PERMIT_LIFETIME, &mut response).await {
         Ok(result) => result,
         Err(_) => {
@@ -90,5 +99,45 @@ fn to_api_error(error: &actix_web::Error) -> ApiError {
         StatusCode::PAYLOAD_TOO_LARGE => BODY_TOO_LARGE,
         status if status.is_client_error() => MALFORMED_REQUEST,
         _ => INTERNAL_ERROR,
+    }
+}
+
+#[cfg(test)]
+mod tests {
+    use std::future::pending;
+    use std::num::NonZeroU32;
+
+    use tokio::time::sleep;
+
+    use super::*;
+    use crate::capacity::Capacity;
+
+    const MARGIN: Duration = Duration::from_millis(10);
+
+    #[tokio::test(start_paused = true)]
+    async fn a_pending_request_holds_its_permit_for_the_permit_lifetime() {
+        let capacity = Capacity::new(NonZeroU32::MIN);
+        let permit = capacity.take_permit().unwrap();
+        tokio::spawn(await_with_permit(pending::<()>(), permit));
+
+        sleep(PERMIT_LIFETIME - MARGIN).await;
+        assert_eq!(capacity.count_taken_permits(), 1);
+
+        sleep(MARGIN * 2).await;
+        assert_eq!(capacity.count_taken_permits(), 0);
+    }
+
+    #[tokio::test(start_paused = true)]
+    async fn a_request_completes_after_the_permit_lifetime() {
+        let permit = Capacity::new(NonZeroU32::MIN).take_permit().unwrap();
+        let slow_response = async {
+            sleep(PERMIT_LIFETIME * 2).await;
+            StatusCode::OK
+        };
+
+        assert_eq!(
+            await_with_permit(slow_response, permit).await,
+            StatusCode::OK
+        );
     }
 }
