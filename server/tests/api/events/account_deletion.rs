@@ -37,12 +37,12 @@ async fn a_pending_claim_promotes_the_next_rank_and_the_proof_stays_valid() {
     let app = TestApp::spawn().await;
     let event = app.create_event(json!({})).await;
     let [winner, next_entrant] = app.draw_entrants(&event).await;
-    let mut expected_proof = event.read("draw").await;
+    let mut expected_proof = event.get_as_manager("draw").await;
 
     anonymize_account(&app, &winner).await;
 
     expected_proof["promotedTicketIds"] = json!([event.get_entry(&next_entrant).await["ticketId"]]);
-    assert_eq!(event.read("draw").await, expected_proof);
+    assert_eq!(event.get_as_manager("draw").await, expected_proof);
 }
 
 #[tokio::test]
@@ -52,7 +52,7 @@ async fn a_fulfilled_claim_stays_without_personal_details() {
     let [winner, _] = app.draw_entrants(&event).await;
     let claim = event.claim_prize(&winner).await;
     event
-        .manage_claim(&claim, "fulfill", json!({ "trackingNumber": "6800" }))
+        .post_claim_action(&claim, "fulfill", json!({ "trackingNumber": "6800" }))
         .await
         .expect_status(200);
 

@@ -11,7 +11,7 @@ async fn create_win(app: &TestApp) -> (TestEvent, TestUser) {
 async fn ship_prize(event: &TestEvent, claim: &Value, tracking_number: &str) {
     let fulfillment = json!({ "trackingNumber": tracking_number });
     event
-        .manage_claim(claim, "fulfill", fulfillment)
+        .post_claim_action(claim, "fulfill", fulfillment)
         .await
         .expect_status(200);
 }
@@ -40,7 +40,7 @@ async fn the_manager_sees_the_latest_delivery_details() {
         .await
         .expect_status(200);
 
-    let claims = event.read("claims?status=claimed").await;
+    let claims = event.get_as_manager("claims?status=claimed").await;
     assert_eq!(claims["items"][0]["winner"]["nickname"], winner.nickname);
     assert_eq!(
         claims["items"][0]["delivery"],
@@ -107,7 +107,7 @@ async fn an_unclaimed_prize_cannot_be_fulfilled() {
     let entry = event.get_entry(&winner).await;
 
     event
-        .manage_claim(&entry["claim"], "fulfill", json!({}))
+        .post_claim_action(&entry["claim"], "fulfill", json!({}))
         .await
         .expect_error(409, "claim_pending");
 }
@@ -191,7 +191,7 @@ async fn a_delivered_gift_has_no_deadline_to_expire_it_by() {
     app.advance_event_clock(&event, 9000).await;
 
     let response = event
-        .manage_claim(&claim, "expire", json!({ "reason": "Late" }))
+        .post_claim_action(&claim, "expire", json!({ "reason": "Late" }))
         .await;
 
     response.expect_error(409, "claim_not_overdue");

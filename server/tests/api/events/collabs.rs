@@ -69,7 +69,7 @@ async fn an_event_cannot_be_published_before_its_collab() {
         .await;
 
     event
-        .manage("publish", json!({}))
+        .post_as_manager("publish", json!({}))
         .await
         .expect_error(409, "collab_not_published");
 }

@@ -152,7 +152,7 @@ async fn a_draft_whose_end_has_passed_cannot_be_published() {
     let draft = manager.create_draft_event(json!({})).await;
     app.advance_event_clock(&draft, 25).await;
 
-    let response = draft.manage("publish", json!({})).await;
+    let response = draft.post_as_manager("publish", json!({})).await;
 
     assert_eq!(
         response.expect_field_error("endsAt"),

@@ -8,7 +8,7 @@ async fn a_draw_before_the_announcement_time_is_refused() {
     for hour_count in [0, 47] {
         app.advance_event_clock(&event, hour_count).await;
         event
-            .manage("draw", json!({}))
+            .post_as_manager("draw", json!({}))
             .await
             .expect_error(409, "draw_too_early");
     }
@@ -179,7 +179,10 @@ async fn a_draw_that_cannot_enqueue_its_notifications_stores_nothing() {
     app.execute_sql("ALTER TABLE notification_fan_outs ADD CHECK (template_name <> 'event_lost')")
         .await;
 
-    event.manage("draw", json!({})).await.expect_status(500);
+    event
+        .post_as_manager("draw", json!({}))
+        .await
+        .expect_status(500);
 
     assert_eq!(event.get_entry(&entrant).await["result"], "pending");
     assert_eq!(app.count_rows("claims").await, 0);

@@ -12,7 +12,7 @@ async fn export_claim(delivery_overrides: Value, tracking_number: &str) -> TestR
     let claim = request.await.expect_status(200);
     let fulfillment = json!({ "trackingNumber": tracking_number });
     event
-        .manage_claim(&claim, "fulfill", fulfillment)
+        .post_claim_action(&claim, "fulfill", fulfillment)
         .await
         .expect_status(200);
     event

@@ -23,7 +23,7 @@ async fn promotions_are_listed_apart_from_the_original_draw() {
 
     event.decline_prize(&first).await.expect_status(200);
 
-    let proof = event.read("draw").await;
+    let proof = event.get_as_manager("draw").await;
     let lists = [
         (first, "winningTicketIds", false),
         (second, "promotedTicketIds", true),
@@ -79,7 +79,7 @@ async fn a_promotion_excludes_an_entrant_who_was_suspended_after_the_draw() {
 
     assert_eq!(event.get_entry(&eligible).await["result"], "won");
     assert_eq!(
-        event.read("draw").await["excludedTicketIds"],
+        event.get_as_manager("draw").await["excludedTicketIds"],
         json!([suspended_entry["ticketId"]])
     );
 }

@@ -9,7 +9,10 @@ async fn publishing_again_keeps_the_commitment() {
         .await
         .get_string("seedCommitment");
 
-    let republished = event.manage("publish", json!({})).await.expect_status(200);
+    let republished = event
+        .post_as_manager("publish", json!({}))
+        .await
+        .expect_status(200);
 
     assert_eq!(republished["seedCommitment"], commitment);
 }
@@ -55,7 +58,7 @@ async fn notices_are_listed_newest_first() {
 
     for body in ["Runs narrow.", "Ships in May."] {
         event
-            .manage("notices", json!({ "body": body }))
+            .post_as_manager("notices", json!({ "body": body }))
             .await
             .expect_status(201);
     }
@@ -75,7 +78,7 @@ async fn each_notice_is_sent_to_entrants() {
 
     for body in ["Runs narrow.", "Ships in May."] {
         event
-            .manage("notices", json!({ "body": body }))
+            .post_as_manager("notices", json!({ "body": body }))
             .await
             .expect_status(201);
         app.drain_jobs().await;
@@ -94,7 +97,7 @@ async fn each_notice_is_sent_to_entrants() {
 async fn an_event_has_at_most_20_notices() {
     let app = TestApp::spawn().await;
     let event = app.create_event(json!({})).await;
-    let add_notice = || event.manage("notices", json!({ "body": "Runs narrow." }));
+    let add_notice = || event.post_as_manager("notices", json!({ "body": "Runs narrow." }));
     send_concurrently((0..20).map(|_| add_notice())).await;
 
     add_notice().await.expect_error(409, "too_many_notices");
@@ -132,7 +135,7 @@ async fn a_cancelled_event_has_no_draw() {
     event.cancel().await;
     app.advance_event_clock(&event, 49).await;
 
-    let response = event.manage("draw", json!({})).await;
+    let response = event.post_as_manager("draw", json!({})).await;
 
     response.expect_error(409, "event_cancelled");
 }
@@ -160,7 +163,7 @@ async fn a_drawn_event_cannot_be_cancelled() {
     app.draw_event(&event).await;
 
     let response = event
-        .manage("cancel", json!({ "reason": "Wrong winner." }))
+        .post_as_manager("cancel", json!({ "reason": "Wrong winner." }))
         .await;
 
     response.expect_error(409, "event_already_drawn");

@@ -34,7 +34,7 @@ fn redeem_code(manager: &TestUser, code: &str) -> TestRequest {
 }
 
 fn expire_pickup(pickup: &Pickup) -> TestRequest {
-    pickup.event.manage_claim(
+    pickup.event.post_claim_action(
         &pickup.claim,
         "expire",
         json!({ "reason": "Not collected." }),
@@ -59,7 +59,13 @@ async fn the_manager_cannot_read_the_code() {
     let app = TestApp::spawn().await;
     let Pickup { event, code, .. } = create_pickup(&app).await;
 
-    assert!(!event.read("claims").await.to_string().contains(&code));
+    assert!(
+        !event
+            .get_as_manager("claims")
+            .await
+            .to_string()
+            .contains(&code)
+    );
 }
 
 #[tokio::test]

@@ -138,7 +138,7 @@ async fn an_entry_in_flight_at_the_close_takes_part_in_the_draw() {
         "pg_stat_activity WHERE datname = current_database() AND wait_event = 'relation'",
     )
     .await;
-    let draw = send_until_blocked(&app, event.manage("draw", json!({})), 2).await;
+    let draw = send_until_blocked(&app, event.post_as_manager("draw", json!({})), 2).await;
     delay.commit().await.unwrap();
 
     let entry = entry.await.unwrap().expect_status(201);
@@ -188,7 +188,7 @@ async fn two_concurrent_draws_give_one_result_and_one_notification_each() {
     app.drain_jobs().await;
     app.advance_event_clock(&event, 49).await;
 
-    let draws = send_concurrently([0, 1].map(|_| event.manage("draw", json!({})))).await;
+    let draws = send_concurrently([0, 1].map(|_| event.post_as_manager("draw", json!({})))).await;
     app.drain_jobs().await;
 
     assert_eq!(draws[0].expect_status(200), draws[1].expect_status(200));

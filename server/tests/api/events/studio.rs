@@ -36,7 +36,7 @@ async fn statistics_count_entries_and_current_winners_by_size() {
     event.decline_prize(&entrants[0]).await.expect_status(200);
 
     assert_eq!(
-        event.read("statistics").await["sizes"],
+        event.get_as_manager("statistics").await["sizes"],
         json!([
             { "size": "S", "entryCount": 1, "winnerCount": 1 },
             { "size": "M", "entryCount": 0, "winnerCount": 0 },
@@ -69,7 +69,7 @@ async fn the_summary_lists_due_draws_and_prizes_to_send() {
     let [first, second, third, _] = app.draw_entrants(&drawn).await;
     let claim = drawn.claim_prize(&first).await;
     drawn
-        .manage_claim(&claim, "fulfill", json!({}))
+        .post_claim_action(&claim, "fulfill", json!({}))
         .await
         .expect_status(200);
     drawn.claim_prize(&second).await;

@@ -96,7 +96,7 @@ async fn ranks_and_winners_follow_from_the_proof_across_ranking_chunks() {
     let event = app.create_event(json!({ "winnerCount": 7 })).await;
     insert_anonymous_tickets(&app, 2500).await;
     let entrants: [_; 8] = app.draw_entrants(&event).await;
-    let proof = event.read("draw").await;
+    let proof = event.get_as_manager("draw").await;
 
     let ranking = recompute_ranking(&event, &proof).await;
 
@@ -147,7 +147,7 @@ async fn the_documented_script_detects_a_replaced_winner() {
     let app = TestApp::spawn().await;
     let event = app.create_event(json!({})).await;
     let [_, loser] = app.draw_entrants(&event).await;
-    let mut proof = event.read("draw").await;
+    let mut proof = event.get_as_manager("draw").await;
     let ticket_list = download_ticket_list(&event).await.get_text();
     assert!(run_documented_check(&proof, &ticket_list).ends_with("winningTicketIds matches\n"));
 

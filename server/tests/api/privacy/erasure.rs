@@ -178,11 +178,14 @@ async fn the_proof_of_a_past_draw_is_unchanged() {
         ..
     } = &Scenario::create().await;
     let read_tickets = async || viewer.get(event.build_path("tickets")).await.get_text();
-    let expected = (event.read("draw").await, read_tickets().await);
+    let expected = (event.get_as_manager("draw").await, read_tickets().await);
 
     app.delete_account(subject).await;
 
-    assert_eq!((event.read("draw").await, read_tickets().await), expected);
+    assert_eq!(
+        (event.get_as_manager("draw").await, read_tickets().await),
+        expected
+    );
 }
 
 #[tokio::test]

@@ -152,7 +152,7 @@ async fn create_won_event(app: &TestApp, catalog: &TestCatalog, winner: &TestUse
     app.draw_event(&event).await;
     let claim = event.claim_prize(winner).await;
     event
-        .manage_claim(&claim, "fulfill", json!({}))
+        .post_claim_action(&claim, "fulfill", json!({}))
         .await
         .expect_status(200);
     event

@@ -54,7 +54,10 @@ impl TestUser {
 
     pub async fn create_published_event(&self, overrides: Value) -> TestEvent {
         let event = self.create_draft_event(overrides).await;
-        event.manage("publish", json!({})).await.expect_status(200);
+        event
+            .post_as_manager("publish", json!({}))
+            .await
+            .expect_status(200);
         event
     }
 }
@@ -102,7 +105,10 @@ impl TestApp {
     pub async fn draw_event(&self, event: &TestEvent) -> Value {
         self.drain_jobs().await;
         self.advance_event_clock(event, 49).await;
-        event.manage("draw", json!({})).await.expect_status(200)
+        event
+            .post_as_manager("draw", json!({}))
+            .await
+            .expect_status(200)
     }
 
     /// Enters `COUNT` new members, runs the draw and returns them in rank order.
@@ -131,12 +137,12 @@ impl TestEvent {
     }
 
     /// Posts to a route of the event as its manager.
-    pub fn manage(&self, suffix: &str, body: Value) -> TestRequest {
+    pub fn post_as_manager(&self, suffix: &str, body: Value) -> TestRequest {
         self.manager.post(self.build_path(suffix), body)
     }
 
     /// Gets a route of the event as its manager, and asserts a 200.
-    pub async fn read(&self, suffix: &str) -> Value {
+    pub async fn get_as_manager(&self, suffix: &str) -> Value {
         self.manager
             .get(self.build_path(suffix))
             .await
@@ -149,7 +155,9 @@ impl TestEvent {
 
     pub async fn cancel(&self) -> Value {
         let cancellation = json!({ "reason": "The shipment was lost." });
-        self.manage("cancel", cancellation).await.expect_status(200)
+        self.post_as_manager("cancel", cancellation)
+            .await
+            .expect_status(200)
     }
 
     /// Claims with valid delivery details, which a pickup ignores, and returns the claim.
@@ -163,7 +171,7 @@ impl TestEvent {
     }
 
     /// Posts to a route of `claim` as the event's manager.
-    pub fn manage_claim(&self, claim: &Value, suffix: &str, body: Value) -> TestRequest {
+    pub fn post_claim_action(&self, claim: &Value, suffix: &str, body: Value) -> TestRequest {
         self.manager
             .post(format!("/claims/{}/{suffix}", claim.get_id()), body)
     }
