@@ -84,7 +84,7 @@ async fn a_collab_with_two_remaining_partners_stays_published() {
 }
 
 #[tokio::test]
-async fn a_collab_left_with_one_partner_is_unpublished_until_it_has_two() {
+async fn a_collab_left_with_one_partner_is_unpublished() {
     let app = TestApp::spawn().await;
     let (catalog, partner_manager, id) = create_partnership(&app).await;
 
@@ -94,6 +94,15 @@ async fn a_collab_left_with_one_partner_is_unpublished_until_it_has_two() {
         catalog.manager.get_collab(id).await["status"],
         "unpublished"
     );
+}
+
+#[tokio::test]
+async fn a_collab_left_with_one_partner_cannot_be_published() {
+    let app = TestApp::spawn().await;
+    let (catalog, partner_manager, id) = create_partnership(&app).await;
+
+    detach_brand(&partner_manager, id).await.expect_status(204);
+
     let request = catalog
         .manager
         .post(format!("/collabs/{id}/publish"), json!({}));
@@ -145,9 +154,7 @@ async fn the_owner_cannot_detach() {
 async fn an_unrelated_manager_cannot_detach() {
     let app = TestApp::spawn().await;
     let (_, _, id) = create_partnership(&app).await;
-    let other_manager = app
-        .create_brand_manager(app.create_brand("Ridge Unit").await)
-        .await;
+    let other_manager = app.create_manager_of("Ridge Unit").await;
 
     let response = detach_brand(&other_manager, id).await;
 

@@ -152,7 +152,7 @@ async fn a_save_over_a_newer_version_is_refused_and_changes_nothing() {
 }
 
 #[tokio::test]
-async fn one_of_five_simultaneous_saves_succeeds() {
+async fn one_of_five_concurrent_saves_succeeds() {
     let fixture = Fixture::spawn().await;
     let id = fixture.create_draft(json!({})).await;
     let saves =
@@ -160,9 +160,7 @@ async fn one_of_five_simultaneous_saves_succeeds() {
 
     let responses = send_concurrently(saves).await;
 
-    let mut statuses = Vec::from_iter(responses.iter().map(|response| response.status));
-    statuses.sort();
-    assert_eq!(statuses, [200, 409, 409, 409, 409]);
+    assert_eq!(sort_statuses(&responses), [200, 409, 409, 409, 409]);
 }
 
 #[tokio::test]

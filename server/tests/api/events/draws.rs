@@ -8,7 +8,7 @@ async fn a_draw_before_the_announcement_time_is_refused() {
     for hour_count in [0, 47] {
         app.advance_event_clock(&event, hour_count).await;
         event
-            .manage("draw", json!({}))
+            .post_as_manager("draw", json!({}))
             .await
             .expect_error(409, "draw_too_early");
     }
@@ -128,18 +128,28 @@ async fn each_entrant_is_notified_of_their_own_result() {
 }
 
 #[tokio::test]
-async fn only_a_win_is_emailed_in_the_winners_language() {
+async fn a_win_is_emailed_in_the_winners_language() {
     let app = TestApp::spawn().await;
     let event = app.create_event(json!({})).await;
     app.execute_sql("ALTER TABLE users ALTER language SET DEFAULT 'ko'")
         .await;
 
-    let [winner, loser] = app.draw_entrants(&event).await;
-    app.drain_jobs().await;
+    let [winner] = app.draw_entrants(&event).await;
 
     let mail = app.mailbox.wait_for_mail(&winner.email).await;
     assert_eq!(mail.subject, "[Twofold] 당첨을 축하해요: Ink High raffle");
     assert!(mail.text.contains(&format!("/share/event/{}", event.id)));
+}
+
+#[tokio::test]
+async fn only_a_winner_is_emailed() {
+    let app = TestApp::spawn().await;
+    let event = app.create_event(json!({})).await;
+
+    let [winner, loser] = app.draw_entrants(&event).await;
+    app.drain_jobs().await;
+
+    assert_eq!(app.mailbox.count_mails(&winner.email), 1);
     assert_eq!(app.mailbox.count_mails(&loser.email), 0);
 }
 
@@ -169,7 +179,10 @@ async fn a_draw_that_cannot_enqueue_its_notifications_stores_nothing() {
     app.execute_sql("ALTER TABLE notification_fan_outs ADD CHECK (template_name <> 'event_lost')")
         .await;
 
-    event.manage("draw", json!({})).await.expect_status(500);
+    event
+        .post_as_manager("draw", json!({}))
+        .await
+        .expect_status(500);
 
     assert_eq!(event.get_entry(&entrant).await["result"], "pending");
     assert_eq!(app.count_rows("claims").await, 0);

@@ -23,7 +23,7 @@ async fn promotions_are_listed_apart_from_the_original_draw() {
 
     event.decline_prize(&first).await.expect_status(200);
 
-    let proof = event.read("draw").await;
+    let proof = event.get_as_manager("draw").await;
     let lists = [
         (first, "winningTicketIds", false),
         (second, "promotedTicketIds", true),
@@ -42,7 +42,7 @@ async fn promotions_are_listed_apart_from_the_original_draw() {
 }
 
 #[tokio::test]
-async fn a_promotion_is_notified_and_emailed() {
+async fn a_promotion_is_notified() {
     let app = TestApp::spawn().await;
     let event = app.create_event(json!({})).await;
     let [winner, promoted] = app.draw_entrants(&event).await;
@@ -52,6 +52,17 @@ async fn a_promotion_is_notified_and_emailed() {
 
     let bodies = promoted.list_notification_bodies().await;
     assert!(bodies[0].starts_with("You won Ink High raffle from the waitlist."));
+}
+
+#[tokio::test]
+async fn a_promotion_is_emailed() {
+    let app = TestApp::spawn().await;
+    let event = app.create_event(json!({})).await;
+    let [winner, promoted] = app.draw_entrants(&event).await;
+    app.drain_jobs().await;
+
+    event.decline_prize(&winner).await.expect_status(200);
+
     let mail = app.mailbox.wait_for_mail(&promoted.email).await;
     assert_eq!(mail.subject, "You won from the waitlist: Ink High raffle");
 }
@@ -68,7 +79,7 @@ async fn a_promotion_excludes_an_entrant_who_was_suspended_after_the_draw() {
 
     assert_eq!(event.get_entry(&eligible).await["result"], "won");
     assert_eq!(
-        event.read("draw").await["excludedTicketIds"],
+        event.get_as_manager("draw").await["excludedTicketIds"],
         json!([suspended_entry["ticketId"]])
     );
 }
@@ -117,7 +128,7 @@ async fn a_late_claim_is_refused_while_the_scheduler_is_stopped() {
 }
 
 #[tokio::test]
-async fn only_an_unclaimed_prize_passes_on_when_the_claim_period_ends() {
+async fn only_an_unclaimed_prize_is_forfeited_when_the_claim_period_ends() {
     let app = TestApp::spawn().await;
     let event = app.create_event(json!({ "winnerCount": 2 })).await;
     let [first, second, ..] = app.draw_entrants::<4>(&event).await;

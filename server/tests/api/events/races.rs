@@ -5,7 +5,7 @@ use twofold_server::entries::{EntryRequest, EntryWriter};
 use crate::support::*;
 
 /// Runs `sql` in a transaction that stays open, and so keeps its locks.
-async fn begin_with(app: &TestApp, sql: &str) -> PgTransaction<'static> {
+async fn begin_transaction_with(app: &TestApp, sql: &str) -> PgTransaction<'static> {
     app.drain_jobs().await;
     let mut transaction = app.pool.begin().await.unwrap();
     sqlx::raw_sql(AssertSqlSafe(sql))
@@ -35,16 +35,14 @@ async fn send_until_blocked(
 const DELAY_ENTRIES: &str = "LOCK entry_counts IN SHARE MODE";
 
 #[tokio::test]
-async fn simultaneous_taps_create_one_entry() {
+async fn concurrent_requests_create_one_entry() {
     let app = TestApp::spawn().await;
     let event = app.create_event(json!({})).await;
     let member = app.create_member().await;
 
     let responses = send_concurrently((0..4).map(|_| event.enter(&member))).await;
 
-    let mut statuses: Vec<_> = responses.iter().map(|response| response.status).collect();
-    statuses.sort();
-    assert_eq!(statuses, [200, 200, 200, 201]);
+    assert_eq!(sort_statuses(&responses), [200, 200, 200, 201]);
     assert!(
         responses
             .iter()
@@ -63,7 +61,7 @@ async fn a_duplicate_of_an_uncommitted_entry_returns_that_entry() {
         "INSERT INTO entries (event_id, user_id, ticket_id) VALUES ('{}', '{}', '{ticket_id}')",
         event.id, member.id
     );
-    let other_process = begin_with(&app, &insertion).await;
+    let other_process = begin_transaction_with(&app, &insertion).await;
 
     let duplicate = send_until_blocked(&app, event.enter(&member), 1).await;
     other_process.commit().await.unwrap();
@@ -124,8 +122,8 @@ async fn an_entry_in_flight_at_the_close_takes_part_in_the_draw() {
     let app = TestApp::spawn().await;
     let event = app.create_event(json!({})).await;
     let member = app.create_member().await;
-    let delay = begin_with(&app, DELAY_ENTRIES).await;
-    let mut clock_change = begin_with(&app, "SELECT FROM events FOR UPDATE").await;
+    let delay = begin_transaction_with(&app, DELAY_ENTRIES).await;
+    let mut clock_change = begin_transaction_with(&app, "SELECT FROM events FOR UPDATE").await;
     let entry = send_until_blocked(&app, event.enter(&member), 1).await;
 
     // The event ends just after the entry's transaction began.
@@ -140,7 +138,7 @@ async fn an_entry_in_flight_at_the_close_takes_part_in_the_draw() {
         "pg_stat_activity WHERE datname = current_database() AND wait_event = 'relation'",
     )
     .await;
-    let draw = send_until_blocked(&app, event.manage("draw", json!({})), 2).await;
+    let draw = send_until_blocked(&app, event.post_as_manager("draw", json!({})), 2).await;
     delay.commit().await.unwrap();
 
     let entry = entry.await.unwrap().expect_status(201);
@@ -155,7 +153,7 @@ async fn an_entry_that_waited_for_the_close_is_refused() {
     let app = TestApp::spawn().await;
     let event = app.create_event(json!({})).await;
     let member = app.create_member().await;
-    let close = begin_with(&app, "UPDATE events SET ticket_list_hash = ''").await;
+    let close = begin_transaction_with(&app, "UPDATE events SET ticket_list_hash = ''").await;
 
     let entry = send_until_blocked(&app, event.enter(&member), 1).await;
     close.commit().await.unwrap();
@@ -169,7 +167,7 @@ async fn an_entry_in_flight_freezes_the_terms() {
     let app = TestApp::spawn().await;
     let event = app.create_event(json!({})).await;
     let request = event.enter(&app.create_member().await);
-    let delay = begin_with(&app, DELAY_ENTRIES).await;
+    let delay = begin_transaction_with(&app, DELAY_ENTRIES).await;
     let entry = send_until_blocked(&app, request, 1).await;
 
     let request = event
@@ -183,14 +181,14 @@ async fn an_entry_in_flight_freezes_the_terms() {
 }
 
 #[tokio::test]
-async fn two_simultaneous_draws_give_one_result_and_one_notification_each() {
+async fn two_concurrent_draws_give_one_result_and_one_notification_each() {
     let app = TestApp::spawn().await;
     let event = app.create_event(json!({ "winnerCount": 2 })).await;
     let entrants = app.create_entrants(&event, 5).await;
     app.drain_jobs().await;
     app.advance_event_clock(&event, 49).await;
 
-    let draws = send_concurrently([0, 1].map(|_| event.manage("draw", json!({})))).await;
+    let draws = send_concurrently([0, 1].map(|_| event.post_as_manager("draw", json!({})))).await;
     app.drain_jobs().await;
 
     assert_eq!(draws[0].expect_status(200), draws[1].expect_status(200));
@@ -205,7 +203,7 @@ async fn two_simultaneous_draws_give_one_result_and_one_notification_each() {
 }
 
 #[tokio::test]
-async fn simultaneous_declines_promote_different_entrants() {
+async fn concurrent_declines_promote_different_entrants() {
     let app = TestApp::spawn().await;
     let event = app.create_event(json!({ "winnerCount": 2 })).await;
     let [first, second, third, fourth, fifth] = app.draw_entrants(&event).await;

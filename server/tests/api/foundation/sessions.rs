@@ -127,21 +127,19 @@ async fn the_admin_role_implies_no_other() {
     let admin = app.create_admin().await;
 
     admin.get("/admin").await.expect_status(204);
-    admin
-        .get("/moderator")
-        .await
-        .expect_error(403, "role_required");
-    admin
-        .get("/brand-manager")
-        .await
-        .expect_error(403, "role_required");
+    for request in [
+        admin.get("/moderator"),
+        admin.get("/brand-manager"),
+        admin.post("/editor", json!({})),
+    ] {
+        request.await.expect_error(403, "role_required");
+    }
 }
 
 #[tokio::test]
 async fn a_brand_manager_acts_for_their_brand() {
     let app = spawn_notes_app(&[]).await;
-    let sql = "INSERT INTO brands (name, kind) VALUES ('Hanul', 'brand') RETURNING id";
-    let brand_id: Uuid = app.query_scalar(sql).await;
+    let brand_id = app.create_brand("Hanul").await;
     let manager = app.create_brand_manager(brand_id).await;
 
     assert_eq!(

@@ -52,11 +52,13 @@ async fn a_notification_describes_its_logo_and_thumbnail() {
 }
 
 #[tokio::test]
-async fn the_body_uses_the_language_of_the_request_and_the_current_nickname() {
+async fn the_body_uses_the_language_of_the_request() {
     let app = TestApp::spawn().await;
-    let (actor, member) = (app.create_member().await, app.create_member().await);
+    let (actor, member) = (
+        app.create_named_member("서촌산책").await,
+        app.create_member().await,
+    );
     send_notification(&app, &build_like(&actor, &member), &member).await;
-    app.update_user(&actor, "nickname = '서촌산책'").await;
 
     let items = member
         .get("/notifications")
@@ -65,6 +67,20 @@ async fn the_body_uses_the_language_of_the_request_and_the_current_nickname() {
         .expect_items();
 
     assert_eq!(items[0]["body"], "서촌산책님이 게시물을 좋아해요");
+}
+
+#[tokio::test]
+async fn the_body_uses_the_current_nickname() {
+    let app = TestApp::spawn().await;
+    let (actor, member) = (app.create_member().await, app.create_member().await);
+    send_notification(&app, &build_like(&actor, &member), &member).await;
+
+    app.update_user(&actor, "nickname = 'mingle'").await;
+
+    assert_eq!(
+        member.list_notification_bodies().await,
+        ["mingle liked your post"]
+    );
 }
 
 #[tokio::test]
@@ -108,8 +124,8 @@ async fn invisible_targets_are_filtered_before_the_limit() {
 
     app.suspend_user(&target).await;
 
-    assert_eq!(list_bodies(&member).await, ["Visible"]);
-    assert_eq!(count_unread(&member).await, 1);
+    assert_eq!(member.list_notification_bodies().await, ["Visible"]);
+    assert_eq!(count_unread_notifications(&member).await, 1);
 }
 
 #[tokio::test]
@@ -119,11 +135,11 @@ async fn an_invisible_source_hides_the_notification() {
     let notification =
         build_notification(&TRADE, &member, "Sold").with_source(TargetType::User, source.id);
     send_notification(&app, &notification, &member).await;
-    assert_eq!(count_unread(&member).await, 1);
+    assert_eq!(count_unread_notifications(&member).await, 1);
 
     app.suspend_user(&source).await;
 
-    assert_eq!(count_unread(&member).await, 0);
+    assert_eq!(count_unread_notifications(&member).await, 0);
 }
 
 #[tokio::test]
@@ -135,8 +151,8 @@ async fn a_block_hides_existing_notifications_both_ways() {
 
     app.insert_block(&blocker, &blocked).await;
 
-    assert!(list_bodies(&blocker).await.is_empty());
-    assert!(list_bodies(&blocked).await.is_empty());
+    assert!(blocker.list_notification_bodies().await.is_empty());
+    assert!(blocked.list_notification_bodies().await.is_empty());
 }
 
 #[tokio::test]
@@ -173,8 +189,8 @@ async fn marking_all_affects_only_the_caller() {
 
     assert_eq!(
         [
-            count_unread(&member).await,
-            count_unread(&other_member).await
+            count_unread_notifications(&member).await,
+            count_unread_notifications(&other_member).await
         ],
         [0, 1]
     );
@@ -192,10 +208,12 @@ async fn marking_a_target_leaves_other_targets_unread() {
         .await
         .unwrap();
 
-    assert_eq!(count_unread(&member).await, 1);
+    let mut items = member.get("/notifications").await.expect_items();
+    items.retain(|item| item["readAt"].is_null());
+    assert_eq!(collect_strings(&items, "body"), ["Unread"]);
 }
 
-async fn send_around_expiry(app: &TestApp, member: &TestUser) {
+async fn send_expired_and_current_notifications(app: &TestApp, member: &TestUser) {
     for (text, days) in [("91 days old", 2), ("89 days old", 89)] {
         send_text(app, &TRADE, member, text).await;
         app.execute_sql(format!(
@@ -211,15 +229,15 @@ async fn the_list_omits_notifications_older_than_90_days() {
     let app = TestApp::spawn().await;
     let member = app.create_member().await;
 
-    send_around_expiry(&app, &member).await;
+    send_expired_and_current_notifications(&app, &member).await;
 
-    assert_eq!(list_bodies(&member).await, ["89 days old"]);
+    assert_eq!(member.list_notification_bodies().await, ["89 days old"]);
 }
 
 #[tokio::test]
 async fn the_periodic_task_deletes_expired_rows_and_contents() {
     let app = TestApp::spawn().await;
-    send_around_expiry(&app, &app.create_member().await).await;
+    send_expired_and_current_notifications(&app, &app.create_member().await).await;
 
     app.run_periodic_task("delete_expired_notifications").await;
 
