@@ -13,7 +13,13 @@ const TRANSPILED_PACKAGES = [
 ];
 
 function createProject(platform) {
-  const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
+  const caller = {
+    name: 'metro',
+    bundler: 'jest',
+    engine: 'hermes',
+    platform,
+    supportsReactCompiler: true,
+  };
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -22,12 +28,18 @@ function createProject(platform) {
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
     // The app's source goes through React Compiler, as it does in a build.
     transform: {
-      '/node_modules/.+\\.[jt]sx?$': ['babel-jest', { caller: { ...caller, isNodeModule: true } }],
+      '/node_modules/.+\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { ...caller, isNodeModule: true }, inputSourceMap: false },
+      ],
       '\\.[jt]sx?$': ['babel-jest', { caller }],
     },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`,
+      // These are already CommonJS, and slow to compile.
       '/node_modules/expo-router/build/',
+      '/node_modules/expo/virtual/streams.js',
+      '/node_modules/react-native/Libraries/Renderer/implementations/',
     ],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',
@@ -48,6 +60,7 @@ module.exports = {
     // Features have no platform branches: those are in services, components and the theme.
     { ...createProject('android'), testPathIgnorePatterns: ['<rootDir>/src/features/'] },
   ],
+  testSequencer: '<rootDir>/test/sequencer.js',
   // The first test of a run also compiles the modules that React Native loads lazily.
   testTimeout: 240_000,
   // The default leaves one core idle, which halves the speed on two cores.

@@ -25,6 +25,9 @@ Object.assign(globalThis, { WebSocket: FakeWebSocket });
 // React captures a stack trace for each element, which is slow at jest's limit of 100 frames.
 Error.stackTraceLimit = 10;
 
+// React reads this clock for each component, and the preset's mock of it records every call.
+performance.now = Date.now;
+
 // Screen tests run under fake timers, so this timeout does not depend on the machine's speed.
 configure({ asyncUtilTimeout: 10_000 });
 

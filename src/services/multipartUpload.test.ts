@@ -6,12 +6,12 @@ import { photoFiles } from '@/services/photoFiles';
 
 /** Loads the API client over React Native's XMLHttpRequest and FormData, as on a phone. */
 function loadPhoneClient() {
+  // axios selects its adapter when it loads, and the test set-up has loaded it already.
+  jest.resetModules();
   Object.assign(globalThis, {
     XMLHttpRequest: jest.requireActual('react-native/Libraries/Network/XMLHttpRequest').default,
     FormData: jest.requireActual('react-native/Libraries/Network/FormData').default,
   });
-  // axios selects its adapter when it loads, and the test set-up has loaded it already.
-  jest.resetModules();
   jest.requireActual<typeof HttpClientModule>('@/api/httpClient').configureApi('https://api.test');
   return jest.requireActual<typeof UploadModule>('@/api/uploadImage');
 }
@@ -26,10 +26,11 @@ function captureNativeRequest() {
 }
 
 test('an upload reaches the native module as form parts that name the file', async () => {
+  const { uploadImage } = loadPhoneClient();
   const nativeRequest = captureNativeRequest();
   const uri = await photoFiles.getFileUri('a.jpg');
 
-  void loadPhoneClient().uploadImage(photoFiles, 'a.jpg', { purpose: 'chat' });
+  void uploadImage(photoFiles, 'a.jpg', { purpose: 'chat' });
 
   expect(await nativeRequest).toMatchObject({
     url: 'https://api.test/media',
