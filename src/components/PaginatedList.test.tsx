@@ -34,7 +34,7 @@ function serveUsers(userCount: number) {
 }
 
 function failNextRequest(status: number) {
-  api.once('listUsers', () => Promise.reject(new HttpError(status, 'failure', 'Failure')));
+  api.failOnce('listUsers', new HttpError(status, 'failure', 'Failure'));
 }
 
 function renderList() {

@@ -70,6 +70,11 @@ class ApiServer {
     });
   }
 
+  /** Makes the next request of an operation fail with `error`. */
+  failOnce(name: OperationName, error: HttpError | LostResponseError) {
+    this.once(name, () => Promise.reject(error));
+  }
+
   getRequests<Name extends OperationName>(name: Name) {
     const entries = this.requests.filter((entry) => entry.name === name);
     return entries.map((entry) => entry.request as OperationRequest<Name>);

@@ -43,7 +43,7 @@ function getUploadedUris() {
 
 function failNextUpload() {
   const error = new HttpError(422, 'unsupported_image', 'Use a JPEG, PNG or WebP image.');
-  api.once('uploadImage', () => Promise.reject(error));
+  api.failOnce('uploadImage', error);
 }
 
 describe('submission', () => {

@@ -80,7 +80,7 @@ describe('token refresh', () => {
   test('a refresh without a response keeps the session and is repeated with the same token', async () => {
     const app = await renderAsFirstUser();
     api.validAccessTokens.clear();
-    api.once('refreshSession', () => Promise.reject(new LostResponseError()));
+    api.failOnce('refreshSession', new LostResponseError());
 
     await act(() => Promise.allSettled([getAccount()]));
     await act(() => getAccount());
@@ -106,7 +106,7 @@ describe('idempotency keys', () => {
 
   test('a retry after a lost response and a restart reuses the key', async () => {
     const app = await renderAsFirstUser();
-    api.once('completeRegistration', () => Promise.reject(new LostResponseError()));
+    api.failOnce('completeRegistration', new LostResponseError());
 
     await sendCreate('same');
     await app.restart();
@@ -126,7 +126,7 @@ describe('idempotency keys', () => {
 
   test('a changed body gets a new key', async () => {
     await renderAsFirstUser();
-    api.once('completeRegistration', () => Promise.reject(new LostResponseError()));
+    api.failOnce('completeRegistration', new LostResponseError());
 
     await sendCreate('before');
     await sendCreate('after');

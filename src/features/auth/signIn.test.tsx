@@ -1,16 +1,11 @@
 import { sessionState } from '@test/api/handlers/session';
 import { api, HttpError } from '@test/api/server';
 import { buildAccount } from '@test/builders/account';
-import { advanceTime, pressButton, renderApp } from '@test/renderApp';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { advanceTime, pressButton, renderApp, typeText } from '@test/renderApp';
+import { screen } from '@testing-library/react-native';
 import { createHash } from 'node:crypto';
 
 import type { SocialProvider } from '@/api/generated/types.gen';
-
-async function enterText(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-  await advanceTime(0);
-}
 
 function renderSignIn(socialProviders: SocialProvider[] = [], url = '/sign-in') {
   sessionState.account = buildAccount({ nickname: null, isRegistered: false });
@@ -24,15 +19,9 @@ function renderSignIn(socialProviders: SocialProvider[] = [], url = '/sign-in') 
 
 async function submitEmail(email = 'mina@example.com') {
   const app = await renderSignIn();
-  await enterText('Email address', email);
+  await typeText('Email address', email);
   await pressButton('Send me a code');
   return app;
-}
-
-function failOnce(operation: 'requestCode' | 'verifyCode', error: HttpError) {
-  api.once(operation, () => {
-    throw error;
-  });
 }
 
 test('Back from a deep-linked legal document opens sign-in', async () => {
@@ -55,7 +44,7 @@ describe('the email step', () => {
     new HttpError(422, 'validation_failed', 'Not an address.', { email: 'Not an address.' }),
     new HttpError(503, 'mail_unavailable', 'No mail was sent.'),
   ])('shows the message of $code and keeps the address', async (error) => {
-    failOnce('requestCode', error);
+    api.failOnce('requestCode', error);
 
     await submitEmail('mina@example');
 
@@ -64,7 +53,10 @@ describe('the email step', () => {
   });
 
   test('continues when a code was sent moments ago', async () => {
-    failOnce('requestCode', new HttpError(429, 'code_already_sent', 'We just sent you a code.'));
+    api.failOnce(
+      'requestCode',
+      new HttpError(429, 'code_already_sent', 'We just sent you a code.'),
+    );
 
     const app = await submitEmail();
 
@@ -86,7 +78,7 @@ describe('the code step', () => {
     async (text) => {
       const app = await submitEmail();
 
-      await enterText('6-digit code', text);
+      await typeText('6-digit code', text);
 
       expect(api.getRequests('verifyCode')).toMatchObject([{ body: { code: '482913' } }]);
       expect(app.getPathname()).toBe('/register');
@@ -95,9 +87,9 @@ describe('the code step', () => {
 
   test('clears a refused code and shows the reason', async () => {
     await submitEmail();
-    failOnce('verifyCode', new HttpError(400, 'code_incorrect', 'Tries left: 4'));
+    api.failOnce('verifyCode', new HttpError(400, 'code_incorrect', 'Tries left: 4'));
 
-    await enterText('6-digit code', '000000');
+    await typeText('6-digit code', '000000');
 
     expect(await screen.findByText('Tries left: 4')).toBeOnTheScreen();
     expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
@@ -105,8 +97,8 @@ describe('the code step', () => {
 
   test('keeps the code for a retry after a server failure', async () => {
     const app = await submitEmail();
-    failOnce('verifyCode', new HttpError(500, 'internal_error', 'Something went wrong.'));
-    await enterText('6-digit code', '482913');
+    api.failOnce('verifyCode', new HttpError(500, 'internal_error', 'Something went wrong.'));
+    await typeText('6-digit code', '482913');
 
     await pressButton('Continue');
 
@@ -194,7 +186,7 @@ describe('social sign-in', () => {
     api.on('exchangeSocialCode', () => ({ email: 'mina@example.com', linkToken: 'link-1' }));
 
     await pressButton('Continue with Google');
-    await enterText('6-digit code', '482913');
+    await typeText('6-digit code', '482913');
 
     expect(api.getRequests('verifyCode')).toMatchObject([
       { body: { email: 'mina@example.com', code: '482913', linkToken: 'link-1' } },

@@ -201,9 +201,7 @@ describe('Check this draw', () => {
   });
 
   test('retries a failed download, which is not a failed check', async () => {
-    api.once('getTicketList', () => {
-      throw new HttpError(500, 'internal', 'Something went wrong');
-    });
+    api.failOnce('getTicketList', new HttpError(500, 'internal', 'Something went wrong'));
     await openResult({}, '/check');
     await screen.findByText('The check didn’t finish');
 

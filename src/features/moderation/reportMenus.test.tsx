@@ -16,11 +16,6 @@ import type { Review } from '@/api/generated/types.gen';
 
 const user = buildAccount();
 
-async function openMenu(name: string) {
-  await screen.findByRole('button', { name });
-  await pressButton(name);
-}
-
 /** Reports from the open menu, and returns the request bodies. */
 async function submitReport(actionName = 'Report') {
   await pressButton(actionName);
@@ -43,7 +38,7 @@ test('a comment is reported from its menu', async () => {
   postState.comments.push(comment);
   await renderApp({ user, url: `/posts/${post.id}` });
 
-  await openMenu('Options for mingle’s comment');
+  await pressButton('Options for mingle’s comment');
 
   expect(await submitReport()).toMatchObject([{ targetType: 'comment', targetId: comment.id }]);
 });
@@ -69,7 +64,7 @@ test('a message is reported from its thread’s menu', async () => {
   await renderApp({ user, url: `/threads/${thread.id}` });
   await screen.findByText('Pay first');
 
-  await openMenu('More');
+  await pressButton('More');
   await pressButton('Report a message');
 
   expect(await submitReport('Pay first')).toMatchObject([
@@ -82,7 +77,7 @@ test('a profile is reported from its menu', async () => {
   profileState.profiles.push(profile);
   await renderApp({ user, url: `/users/${profile.id}` });
 
-  await openMenu('More');
+  await pressButton('More');
 
   expect(await submitReport()).toMatchObject([{ targetType: 'user', targetId: profile.id }]);
 });
@@ -90,7 +85,7 @@ test('a profile is reported from its menu', async () => {
 test('a review is reported from its menu', async () => {
   const review = await renderReview();
 
-  await openMenu('Review options');
+  await pressButton('Review options');
 
   expect(await submitReport()).toMatchObject([{ targetType: 'review', targetId: review.id }]);
 });
@@ -99,7 +94,7 @@ test('the author of a review reports its reply', async () => {
   const reply = buildReviewReply();
   await renderReview({ fromUserId: user.id, reply });
 
-  await openMenu('Reply options');
+  await pressButton('Reply options');
 
   expect(await submitReport()).toMatchObject([{ targetType: 'reply', targetId: reply.id }]);
 });

@@ -124,9 +124,7 @@ describe('comments', () => {
   });
 
   test('a refused comment returns to the input', async () => {
-    api.once('createComment', () => {
-      throw new HttpError(429, 'rate_limited', 'Try again in a minute.');
-    });
+    api.failOnce('createComment', new HttpError(429, 'rate_limited', 'Try again in a minute.'));
     await renderPost();
 
     await typeText('Add a comment', '멋져요');
@@ -198,9 +196,7 @@ describe('the form', () => {
   });
 
   test('a retry after a lost response repeats the idempotency key', async () => {
-    api.once('createPost', () => {
-      throw new LostResponseError();
-    });
+    api.failOnce('createPost', new LostResponseError());
     await renderFilledForm();
 
     await pressButton('Publish');
