@@ -1,4 +1,5 @@
 import { uploadArtwork } from '../dev/stack/users';
+import { clickButton, getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 test('acceptance check 1: a new member’s Following is empty and leads to Discover', async ({
@@ -40,13 +41,12 @@ test('a like stays on its own card through 40 recycled rows', async ({ factory, 
     await factory.createPublishedCollab(brand, { title: `Runner ${rowNumber}`, imageUrls });
   }
   const page = await openApp(await factory.createMember());
-  const getButton = (name: string) => page.getByRole('button', { name, exact: true });
 
-  await getButton('Like Runner 1').click();
+  await clickButton(page, 'Like Runner 1');
   for (let rowNumber = 2; rowNumber <= 41; rowNumber++) {
-    await getButton(`Like Runner ${rowNumber}`).evaluate((button) => button.scrollIntoView());
+    await getButton(page, `Like Runner ${rowNumber}`).evaluate((button) => button.scrollIntoView());
   }
 
   await page.getByRole('tab', { name: 'Home' }).click();
-  await expect(getButton('Unlike Runner 1')).toBeInViewport();
+  await expect(getButton(page, 'Unlike Runner 1')).toBeInViewport();
 });

@@ -1,21 +1,13 @@
 import type { Page } from '@playwright/test';
 
-import { createThread, listMessages, sendMessage, updateListing } from '@/api/generated/sdk.gen';
+import { listMessages, sendMessage, updateListing } from '@/api/generated/sdk.gen';
 
-import type { Factory } from '../dev/stack/factory';
+import { clickButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { chooseFromLibrary } from './support/photos';
+import { createEmptyThread } from './support/threads';
 
-async function createChat(factory: Factory) {
-  const seller = await factory.createMember('jun.archive');
-  const buyer = await factory.createMember('yuna.k');
-  const { id: listingId } = await factory.createListing(seller);
-  const { data: thread } = await createThread({ client: buyer.client, body: { listingId } });
-  return { seller, buyer, thread };
-}
-
-const getInput = (page: Page) => page.getByRole('textbox', { name: 'Message' });
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+const getMessageInput = (page: Page) => page.getByRole('textbox', { name: 'Message' });
 
 test('two members chat live with text and a photo', async ({ factory, openApp }) => {
   const seller = await factory.createMember('jun.archive');
@@ -23,21 +15,21 @@ test('two members chat live with text and a photo', async ({ factory, openApp })
   const sellerPage = await openApp(seller, '/market');
   const buyerPage = await openApp(await factory.createMember('yuna.k'), `/listings/${id}`);
 
-  await getButton(buyerPage, 'Chat').click();
-  await getInput(buyerPage).fill('Could I see the laces?');
-  await getButton(buyerPage, 'Send').click();
+  await clickButton(buyerPage, 'Chat');
+  await getMessageInput(buyerPage).fill('Could I see the laces?');
+  await clickButton(buyerPage, 'Send');
   await expect(buyerPage.getByText(/^Sent · /)).toBeVisible();
 
-  await getButton(sellerPage, 'Chats, 1 unread').click();
+  await clickButton(sellerPage, 'Chats, 1 unread');
   await sellerPage.getByRole('button', { name: /^yuna\.k.*Could I see the laces\?/ }).click();
   await expect(buyerPage.getByText(/^Read · /)).toBeVisible();
 
-  await getButton(sellerPage, 'Send photos').click();
+  await clickButton(sellerPage, 'Send photos');
   await chooseFromLibrary(sellerPage, 'collabs/tiger-high-2.webp');
   await updateListing({ client: seller.client, path: { id }, body: { priceKrw: 230_000 } });
   await expect(buyerPage.getByText('Price lowered from ₩248,000 to ₩230,000')).toBeVisible();
 
-  await getButton(buyerPage, 'Photo from jun.archive').click();
+  await clickButton(buyerPage, 'Photo from jun.archive');
   const viewer = buyerPage.getByRole('dialog', { name: 'Photo 1 of 1' });
   await expect(viewer.locator('img[src^="blob:"]').first()).not.toHaveJSProperty('naturalWidth', 0);
 });
@@ -46,9 +38,9 @@ test('Send during Hangul composition sends the whole text and empties the input'
   factory,
   openApp,
 }) => {
-  const { buyer, thread } = await createChat(factory);
+  const { buyer, thread } = await createEmptyThread(factory);
   const page = await openApp(buyer, `/threads/${thread.id}`);
-  await getInput(page).fill('안녕하세');
+  await getMessageInput(page).fill('안녕하세');
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Input.imeSetComposition', {
     text: '요',
@@ -56,10 +48,10 @@ test('Send during Hangul composition sends the whole text and empties the input'
     selectionEnd: 1,
   });
 
-  await getButton(page, 'Send').click();
+  await clickButton(page, 'Send');
 
   await expect(page.getByText(/^Sent · /)).toBeVisible();
-  await expect(getInput(page)).toHaveValue('');
+  await expect(getMessageInput(page)).toHaveValue('');
   const { data } = await listMessages({ client: buyer.client, path: { id: thread.id } });
   expect(data.items.map(({ text }) => text)).toEqual(['안녕하세요']);
 });
@@ -68,7 +60,7 @@ test('a long thread opens at its latest message and pages back to its first', as
   factory,
   openApp,
 }) => {
-  const { seller, buyer, thread } = await createChat(factory);
+  const { seller, buyer, thread } = await createEmptyThread(factory);
   for (let sequence = 1; sequence <= 65; sequence++) {
     const body = {
       threadId: thread.id,
@@ -85,6 +77,6 @@ test('a long thread opens at its latest message and pages back to its first', as
     await expect(page.getByText('Line 1', { exact: true })).toBeInViewport({ timeout: 500 });
   }).toPass();
 
-  await getButton(page, 'Go to the latest message').click();
+  await clickButton(page, 'Go to the latest message');
   await expect(page.getByText('Line 65')).toBeInViewport();
 });

@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import {
   createArticle,
   createPicksSection,
@@ -9,17 +7,13 @@ import {
 } from '@/api/generated/sdk.gen';
 
 import type { Factory } from '../dev/stack/factory';
-import { clickButton, fillField } from './support/controls';
+import { clickButton, clickDialogButton, fillField } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { chooseFromLibrary } from './support/photos';
 
 async function createEditorAndCollab(factory: Factory) {
   const collab = await factory.createPublishedCollab(await factory.createBrand('Hanul Athletic'));
   return { editor: await factory.createStaff('editor'), collabId: collab.id };
-}
-
-function clickInDialog(page: Page, name: string | RegExp) {
-  return clickButton(page.getByRole('dialog'), name);
 }
 
 test('an editor writes and publishes an article, and a member reads it', async ({
@@ -40,10 +34,10 @@ test('an editor writes and publishes an article, and a member reads it', async (
   await clickButton(page, 'Move block 2 up');
   await clickButton(page, 'Add Collab card');
   await clickButton(page, 'Choose a collab');
-  await clickInDialog(page, /^Patchwork Runner/);
+  await clickDialogButton(page, /^Patchwork Runner/);
   await clickButton(page, 'Preview');
   await clickButton(page, 'Publish now');
-  await clickInDialog(page, 'Publish now');
+  await clickDialogButton(page, 'Publish now');
   await page.getByText(/^Live since/).waitFor();
 
   const memberPage = await openApp(await factory.createMember());
@@ -70,9 +64,9 @@ test('an editor adds a deal and rearranges Picks, and a member sees both', async
   const page = await openApp(editor, '/studio/picks');
 
   await clickButton(page, 'New section');
-  await clickInDialog(page, /^Discount deals/);
+  await clickDialogButton(page, /^Discount deals/);
   await clickButton(page, 'Add a collab');
-  await clickInDialog(page, /^Patchwork Runner/);
+  await clickDialogButton(page, /^Patchwork Runner/);
   await fillField(page, 'Discount', '30%');
   await clickButton(page, 'Save');
   await clickButton(page, 'Move Discount deals up');

@@ -1,6 +1,7 @@
 import { getEvent, listClaims, runDraw } from '@/api/generated/sdk.gen';
 
 import { createPublishedEvent, makeDrawDue } from '../dev/stack/events';
+import { clickButton, getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 test('acceptance check 3: an event open until tomorrow in Korea shows D-1', async ({
@@ -26,7 +27,7 @@ test('acceptance check 4: a double tap on Enter creates one entry', async ({
   const { id } = await createPublishedEvent(manager);
   const page = await openApp(await factory.createMember(), `/events/${id}`);
 
-  await page.getByRole('button', { name: 'Enter', exact: true }).dblclick();
+  await getButton(page, 'Enter').dblclick();
 
   await expect(page.getByRole('button', { name: 'Entered', includeHidden: true })).toBeVisible();
   const { data: event } = await getEvent({ client: manager.client, path: { id } });
@@ -42,14 +43,13 @@ test('a member enters, wins, checks the draw and claims the prize', async ({
   const { id } = await createPublishedEvent(manager, { sizes: ['260', '265'] });
   const managerRequest = { client: manager.client, path: { id } };
   const page = await openApp(await factory.createMember(), '/events');
-  const getButton = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
 
   await test.step('enter', async () => {
     await page.getByRole('link', { name: 'Patchwork Runner raffle' }).click();
     await page.getByRole('radio', { name: '265' }).click();
-    await getButton('Enter with size 265').click();
-    await getButton('Turn on notifications').click();
-    await expect(getButton('Entered')).toBeVisible();
+    await clickButton(page, 'Enter with size 265');
+    await clickButton(page, 'Turn on notifications');
+    await expect(getButton(page, 'Entered')).toBeVisible();
   });
 
   await test.step('receive the result without a reload', async () => {
@@ -59,20 +59,20 @@ test('a member enters, wins, checks the draw and claims the prize', async ({
   });
 
   await test.step('check the draw', async () => {
-    await getButton(/^Check this draw/).click();
+    await clickButton(page, /^Check this draw/);
     await expect(page.getByRole('heading', { name: 'Draw checked on this phone' })).toBeVisible();
     await page.goBack();
-    await expect(getButton(/You ranked #1 of 1\./)).toBeVisible();
+    await expect(getButton(page, /You ranked #1 of 1\./)).toBeVisible();
   });
 
   await test.step('claim', async () => {
-    await getButton('Claim my prize').click();
+    await clickButton(page, 'Claim my prize');
     await page.getByRole('textbox', { name: 'Recipient' }).fill('김하늘');
     await page.getByRole('textbox', { name: 'Phone number' }).fill('+82 10 1234 5678');
     await page.getByRole('textbox', { name: 'Address' }).fill('서울 마포구 와우산로 1');
     await page.getByRole('checkbox', { name: /^I agree/ }).click();
-    await getButton('Confirm delivery details').click();
-    await expect(getButton('Change address')).toBeVisible();
+    await clickButton(page, 'Confirm delivery details');
+    await expect(getButton(page, 'Change address')).toBeVisible();
   });
 
   const { data: claims } = await listClaims(managerRequest);

@@ -1,13 +1,12 @@
 import type { Page } from '@playwright/test';
 
-import { getArtworkPath } from '../dev/stack/users';
+import { clickButton } from './support/controls';
 import { expect, test } from './support/fixtures';
+import { chooseFromLibrary } from './support/photos';
 
-async function fillItem(page: Page, price: string): Promise<void> {
+async function fillListingForm(page: Page, price: string): Promise<void> {
   await page.getByRole('button', { name: 'Add photos' }).click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose from library' }).click();
-  await (await fileChooser).setFiles(getArtworkPath('listings/tiger-high.webp'));
+  await chooseFromLibrary(page, 'listings/tiger-high.webp');
   await expect(page.getByRole('button', { name: 'Photo 1 of 1' })).toBeVisible();
   await page.getByRole('radio', { name: '265' }).click();
   await page.getByRole('radio', { name: 'Like new' }).click();
@@ -22,7 +21,7 @@ test('acceptance check 6: a price of 500 KRW blocks saving with the price range'
   const page = await openApp(await factory.createMember(), '/listings/new');
   await page.getByRole('textbox', { name: 'Title' }).fill('Tiger High');
   await page.getByRole('radio', { name: 'Sneakers' }).click();
-  await fillItem(page, '500');
+  await fillListingForm(page, '500');
 
   await page.getByRole('button', { name: 'List item' }).click();
 
@@ -46,11 +45,11 @@ test('a listed item reaches a buyer by alert, and its price drop reaches them by
     permissions: ['geolocation'],
     geolocation: { latitude: 37.556, longitude: 126.91 },
   });
-  await seller.getByRole('button', { name: 'Sell', exact: true }).click();
-  await seller.getByRole('button', { name: 'Collab', exact: true }).click();
+  await clickButton(seller, 'Sell');
+  await clickButton(seller, 'Collab');
   await seller.getByRole('searchbox').fill('tiger');
   await seller.getByRole('button', { name: /^Tiger High/ }).click();
-  await fillItem(seller, '260000원');
+  await fillListingForm(seller, '260000원');
   await seller.getByRole('button', { name: 'Use my location' }).click();
   await expect(seller.getByRole('textbox', { name: 'Area' })).toHaveValue('Mapo-gu');
   await seller.getByRole('button', { name: 'List item' }).click();
@@ -63,7 +62,7 @@ test('a listed item reaches a buyer by alert, and its price drop reaches them by
 
   await seller.getByRole('button', { name: 'Change price: Tiger High' }).click();
   await seller.getByRole('textbox', { name: 'New price' }).fill('248,000');
-  await seller.getByRole('button', { name: 'Save', exact: true }).click();
+  await clickButton(seller, 'Save');
   await expect(seller.getByText('Price updated')).toBeVisible();
 
   await buyer.goto('/notifications');

@@ -3,17 +3,14 @@ import type { Page } from '@playwright/test';
 import { createModerationAction, createPost } from '@/api/generated/sdk.gen';
 
 import { uploadArtwork } from '../dev/stack/users';
+import { clickButton, clickDialogButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-const getSheetButton = (page: Page, name: string) =>
-  page.getByRole('dialog').getByRole('button', { name, exact: true });
-
 async function reportPost(page: Page) {
-  await getButton(page, 'Post options').click();
-  await getButton(page, 'Report').click();
+  await clickButton(page, 'Post options');
+  await clickButton(page, 'Report');
   await page.getByRole('radio', { name: /^Spam/ }).click();
-  await getButton(page, 'Send report').click();
+  await clickButton(page, 'Send report');
   await expect(page.getByText('Thanks. A moderator will review your report.')).toBeVisible();
 }
 
@@ -61,18 +58,18 @@ test('a suspended member appeals and is reinstated', async ({ factory, openApp }
     },
   });
   await expect(memberPage.getByText('Selling replicas', { exact: true })).toBeVisible();
-  await getButton(memberPage, 'Appeal this decision').click();
+  await clickButton(memberPage, 'Appeal this decision');
   await memberPage.getByRole('textbox').fill('I have the receipts.');
-  await getButton(memberPage, 'Send appeal').click();
+  await clickButton(memberPage, 'Send appeal');
   await expect(memberPage.getByText('Your appeal is being reviewed.')).toBeVisible();
 
   const page = await openApp(moderator, '/studio/moderation');
   await page.getByRole('tab', { name: 'Appeals 1' }).click();
   await page.getByRole('button', { name: /^jun\.archive/ }).click();
   await expect(page.getByText('I have the receipts.')).toBeVisible();
-  await getButton(page, 'Reinstate').click();
+  await clickButton(page, 'Reinstate');
   await page.getByRole('textbox').fill('The receipts are genuine.');
-  await getSheetButton(page, 'Reinstate').click();
+  await clickDialogButton(page, 'Reinstate');
   await expect(page.getByText('Closed', { exact: true })).toBeVisible();
 
   await memberPage.reload();

@@ -1,5 +1,6 @@
-import { getArtworkPath } from '../dev/stack/users';
+import { clickButton, getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
+import { chooseFromLibrary } from './support/photos';
 
 test('acceptance check 8: a post with 3 photos appears in My posts and the Style grid', async ({
   factory,
@@ -8,13 +9,14 @@ test('acceptance check 8: a post with 3 photos appears in My posts and the Style
   const page = await openApp(await factory.createMember('hyun_fit'), '/me');
   const cover = page.getByRole('link', { name: 'hyun_fit’s post: 성수동 산책' });
   await page.getByRole('tab', { name: 'Style' }).click();
-  await page.getByRole('button', { name: 'Post', exact: true }).click();
+  await clickButton(page, 'Post');
   await page.getByRole('button', { name: 'Add photos' }).click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose from library' }).click();
-  await (
-    await fileChooser
-  ).setFiles(['01-1', '01-2', '02-1'].map((name) => getArtworkPath(`posts/outfit-${name}.webp`)));
+  await chooseFromLibrary(
+    page,
+    'posts/outfit-01-1.webp',
+    'posts/outfit-01-2.webp',
+    'posts/outfit-02-1.webp',
+  );
   await expect(page.getByRole('button', { name: 'Photo 3 of 3' })).toBeVisible();
   await page.getByRole('textbox', { name: 'Caption' }).fill('성수동 산책');
 
@@ -47,5 +49,5 @@ test('acceptance check 9: a like and a comment raise the author’s counts and n
   await expect(authorPage.getByText('mingle liked your post').first()).toBeVisible();
   await authorPage.getByText('mingle commented: “That coat!”').first().click();
   await expect(authorPage.getByRole('button', { name: 'Like hyun_fit’s post' })).toHaveText('1');
-  await expect(authorPage.getByRole('button', { name: 'Comments', exact: true })).toHaveText('1');
+  await expect(getButton(authorPage, 'Comments')).toHaveText('1');
 });

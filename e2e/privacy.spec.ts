@@ -1,17 +1,12 @@
-import type { Page } from '@playwright/test';
-
-import { createThread, sendMessage } from '@/api/generated/sdk.gen';
+import { sendMessage } from '@/api/generated/sdk.gen';
 
 import type { Factory } from '../dev/stack/factory';
+import { clickButton, getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
+import { createEmptyThread } from './support/threads';
 
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-
-async function createConversation(factory: Factory) {
-  const seller = await factory.createMember('jun.archive');
-  const buyer = await factory.createMember('yuna.k');
-  const { id: listingId } = await factory.createListing(seller);
-  const { data: thread } = await createThread({ client: buyer.client, body: { listingId } });
+async function createThreadWithMessage(factory: Factory) {
+  const { seller, buyer, thread } = await createEmptyThread(factory);
   await sendMessage({
     client: seller.client,
     body: { threadId: thread.id, clientMessageId: 'first', text: 'Still interested?' },
@@ -23,23 +18,23 @@ test('a member blocks a chat partner, and unblocks them in Settings', async ({
   factory,
   openApp,
 }) => {
-  const { buyer } = await createConversation(factory);
+  const { buyer } = await createThreadWithMessage(factory);
   const page = await openApp(buyer, '/threads');
   const threadRow = page.getByRole('button', { name: /^jun\.archive.*Still interested\?/ });
 
   await threadRow.click();
-  await getButton(page, 'More').click();
-  await getButton(page, 'Block').click();
+  await clickButton(page, 'More');
+  await clickButton(page, 'Block');
   await expect(page.getByText('Block jun.archive?')).toBeVisible();
   await expect(getButton(page, 'Report this member')).toBeHidden();
-  await getButton(page, 'Block').click();
+  await clickButton(page, 'Block');
   await expect(page).toHaveURL('/threads');
   await expect(threadRow).toBeHidden();
 
   await page.goto('/settings');
-  await getButton(page, 'Block and report').click();
-  await getButton(page, 'Unblock jun.archive').click();
-  await getButton(page, 'Unblock').click();
+  await clickButton(page, 'Block and report');
+  await clickButton(page, 'Unblock jun.archive');
+  await clickButton(page, 'Unblock');
   await expect(page.getByText('You haven’t blocked anyone')).toBeVisible();
   await page.goto('/threads');
   await expect(threadRow).toBeVisible();
@@ -49,13 +44,13 @@ test('a member deletes their account, and their chat partner keeps the text', as
   factory,
   openApp,
 }) => {
-  const { seller, buyer, thread } = await createConversation(factory);
+  const { seller, buyer, thread } = await createThreadWithMessage(factory);
   const page = await openApp(seller, '/settings');
 
-  await getButton(page, 'Delete account').click();
+  await clickButton(page, 'Delete account');
   await page.getByRole('checkbox').click();
-  await getButton(page, 'Delete my account').click();
-  await getButton(page, 'Delete').click();
+  await clickButton(page, 'Delete my account');
+  await clickButton(page, 'Delete');
 
   await expect(page.getByText('Your account is deleted', { exact: true })).toBeVisible();
   await expect(page).toHaveURL('/sign-in');

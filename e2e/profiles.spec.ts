@@ -1,5 +1,6 @@
 import { followTarget } from '@/api/generated/sdk.gen';
 
+import { clickButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 test('a member follows a suggested member from their profile and finds them on My page', async ({
@@ -33,7 +34,7 @@ test('an edited profile is shown to other members', async ({ factory, openApp })
   await page.getByRole('button', { name: 'Edit profile' }).click();
   await page.getByRole('textbox', { name: 'Nickname' }).fill('서촌산책');
   await page.getByRole('textbox', { name: 'Bio' }).fill('Collects runners');
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await clickButton(page, 'Save');
   await expect(page.getByText('Profile saved')).toBeVisible();
 
   const visitorPage = await openApp(await factory.createMember(), `/users/${member.id}`);

@@ -1,3 +1,4 @@
+import { clickButton, getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 test('acceptance check 12: cleared recent searches stay empty after a restart', async ({
@@ -8,8 +9,8 @@ test('acceptance check 12: cleared recent searches stay empty after a restart', 
     title: 'Moon Sneaker',
   });
   const page = await openApp(await factory.createMember());
-  const recentSearch = page.getByRole('button', { name: 'sneaker', exact: true });
-  await page.getByRole('button', { name: 'Search', exact: true }).click();
+  const recentSearch = getButton(page, 'sneaker');
+  await clickButton(page, 'Search');
   await page.getByRole('searchbox').fill('sneaker');
   await page.getByRole('searchbox').press('Enter');
   await expect(page.getByRole('tab', { name: 'Members' })).toBeVisible();

@@ -13,7 +13,7 @@ import {
 
 import { createPublishedEvent, makeDrawDue } from '../dev/stack/events';
 import { waitForJobs } from '../dev/stack/jobs';
-import { clickButton, fillField } from './support/controls';
+import { clickButton, clickDialogButton, fillField } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { chooseFromLibrary } from './support/photos';
 
@@ -29,7 +29,7 @@ async function grantManagerRole(page: Page, nickname: string, brandName: string)
   await clickButton(page, /^Roles/);
   await clickButton(page, 'Add staff');
   await page.getByRole('searchbox').fill(nickname);
-  await clickButton(page.getByRole('dialog'), new RegExp(nickname));
+  await clickDialogButton(page, new RegExp(nickname));
   await page.getByRole('switch', { name: 'Brand manager' }).click();
   await clickButton(page, 'Brand to manage');
   await clickButton(page, new RegExp(`^${brandName}`));
@@ -62,7 +62,7 @@ test('an operator gets from an empty database to a published collab', async ({
   await fillField(page, 'Retail price', '219000원');
   await clickButton(page, 'Save and preview');
   await clickButton(page, 'Publish now');
-  await clickButton(page.getByRole('dialog'), 'Publish now');
+  await clickDialogButton(page, 'Publish now');
 
   await expect(page.getByText('Followers notified')).toBeVisible();
   const { data: feed } = await listCollabs({ client: (await factory.createMember()).client });
@@ -91,7 +91,7 @@ test('a manager takes a raffle from creation to a fulfilled prize', async ({
     await clickButton(page, /^New event/);
     await fillField(page, 'Event name', 'Patchwork Runner raffle');
     await clickButton(page, 'Collab');
-    await clickButton(page.getByRole('dialog'), /^Patchwork Runner/);
+    await clickDialogButton(page, /^Patchwork Runner/);
     await clickButton(page, /^Entry opens/);
     await fillField(page, 'Entry opens', '2026-01-01T10:00');
     await fillField(page, 'Number of winners', '1');

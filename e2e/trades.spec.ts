@@ -1,10 +1,11 @@
 import type { Page } from '@playwright/test';
 
+import { clickButton, getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 async function sendMessage(page: Page, text: string): Promise<void> {
   await page.getByRole('textbox', { name: 'Message' }).fill(text);
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await clickButton(page, 'Send');
 }
 
 async function sendReview(page: Page, rating: string, comment: string): Promise<void> {
@@ -23,7 +24,7 @@ test('acceptance check 7: a completed trade sells the listing and allows one rev
   const buyer = await openApp(await factory.createMember('yuna.k'), listingPath);
 
   await test.step('the buyer and the seller chat live', async () => {
-    await buyer.getByRole('button', { name: 'Chat', exact: true }).click();
+    await clickButton(buyer, 'Chat');
     await sendMessage(buyer, 'Would you take 240,000?');
     await seller.getByRole('button', { name: /yuna\.k/ }).click();
     await sendMessage(seller, 'Deal. Hapjeong at 7?');
@@ -33,7 +34,7 @@ test('acceptance check 7: a completed trade sells the listing and allows one rev
   await test.step('the seller completes the trade', async () => {
     await seller.getByRole('button', { name: 'Complete trade with this buyer' }).click();
     await seller.getByRole('textbox', { name: 'Agreed price' }).fill('240000');
-    await seller.getByRole('button', { name: 'Complete trade', exact: true }).click();
+    await clickButton(seller, 'Complete trade');
     await expect(buyer.getByText('Trade completed')).toBeVisible();
   });
 
@@ -56,7 +57,7 @@ test('acceptance check 7: a completed trade sells the listing and allows one rev
   await test.step('a third member sees Sold, no Chat button, and the review', async () => {
     const visitor = await openApp(await factory.createMember(), listingPath);
     await expect(visitor.getByText('Sold', { exact: true }).first()).toBeVisible();
-    await expect(visitor.getByRole('button', { name: 'Chat', exact: true })).toHaveCount(0);
+    await expect(getButton(visitor, 'Chat')).toHaveCount(0);
     await visitor.getByRole('button', { name: /1 trade · 1 person/ }).click();
     await expect(visitor.getByText('Easy to talk to.')).toBeVisible();
   });
