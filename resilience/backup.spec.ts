@@ -29,7 +29,7 @@ async function runDocumentedSteps(heading: string, variables: Record<string, str
 }
 
 /** Returns the row count and a checksum of the rows of every table. */
-async function checksumTables(databaseUrl: string): Promise<Record<string, unknown>> {
+async function computeTableChecksums(databaseUrl: string): Promise<Record<string, unknown>> {
   const client = new Client(databaseUrl);
   await client.connect();
   const checksums: Record<string, unknown> = {};
@@ -73,7 +73,9 @@ test('the documented backup and restore lose nothing', async ({ cleanup, startSe
     MEDIA_DIRECTORY: restored.mediaDirectory,
   });
 
-  expect(await checksumTables(restored.databaseUrl)).toEqual(await checksumTables(databaseUrl));
+  expect(await computeTableChecksums(restored.databaseUrl)).toEqual(
+    await computeTableChecksums(databaseUrl),
+  );
   expect(haveSameFiles(restored.mediaDirectory, mediaDirectory)).toBe(true);
 
   // The session from before the backup searches, loads a photo and reads its thread.

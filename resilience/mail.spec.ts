@@ -4,7 +4,7 @@ import { waitForJobs } from '../dev/stack/jobs';
 import { startMailCatcher } from '../dev/stack/mailCatcher';
 import type { Stack } from '../dev/stack/stack';
 import { createApiClient } from '../dev/stack/users';
-import { listWinnerMails, prepareDraw, winnerEmails } from './support/draws';
+import { listWinnerMailRecipients, prepareDraw, winnerEmails } from './support/draws';
 import { FaultProxy } from './support/faultProxy';
 import { serviceFaults } from './support/faults';
 import { expect, test as baseTest } from './support/fixtures';
@@ -56,7 +56,7 @@ test('each winner gets one mail after SMTP was down', async ({ setup: { stack, s
   await smtp.restore();
   await waitForJobsAndRetries(stack);
 
-  await expect.poll(() => listWinnerMails(stack)).toEqual(winnerEmails);
+  await expect.poll(() => listWinnerMailRecipients(stack)).toEqual(winnerEmails);
 });
 
 test('each winner gets one mail from a slow SMTP server', async ({ setup: { stack, smtp } }) => {
@@ -67,5 +67,5 @@ test('each winner gets one mail from a slow SMTP server', async ({ setup: { stac
   await requestDraw();
   await waitForJobs(stack);
 
-  await expect.poll(() => listWinnerMails(stack)).toEqual(winnerEmails);
+  await expect.poll(() => listWinnerMailRecipients(stack)).toEqual(winnerEmails);
 });

@@ -106,10 +106,10 @@ test('both processes work on the queue, and each job runs once', async ({ first,
   await waitForJobs(first);
 
   // Each process sends to a mail catcher of its own.
-  const listShares = (): string[][] =>
+  const listRecipientsByProcess = (): string[][] =>
     [first, second].map(({ mailCatcher }) => mailCatcher.listRecipients());
-  await expect.poll(() => listShares().flat().sort()).toEqual(addresses.sort());
-  expect(listShares()).not.toContainEqual([]);
+  await expect.poll(() => listRecipientsByProcess().flat().sort()).toEqual(addresses.sort());
+  expect(listRecipientsByProcess()).not.toContainEqual([]);
 });
 
 test('two schedulers run each periodic task once', async ({ startServer }) => {

@@ -13,7 +13,7 @@ import {
   sellerIndex,
   sendMessage,
 } from './support/chat';
-import { listWinnerMails, prepareDraw, winnerCount, winnerEmails } from './support/draws';
+import { listWinnerMailRecipients, prepareDraw, winnerCount, winnerEmails } from './support/draws';
 import { createEntryWorkload, listStoredTickets, sortTickets } from './support/entries';
 import { omitBusyFailure, toFailure, unavailableFailure } from './support/failures';
 import { listRecipientIds, pauseSecondBatch, publishToFollowers } from './support/fanOut';
@@ -82,7 +82,7 @@ for (const { name, createFault, expectedFailure } of processFaults) {
       expect(await interruptedDraw).toEqual(expectedFailure);
       expect(await listRecipientIds(stack, 'event_won')).toEqual(winnerIds.sort());
       expect(await listRecipientIds(stack, 'event_lost')).toEqual(entrantIds.sort());
-      await expect.poll(() => listWinnerMails(stack)).toEqual(winnerEmails);
+      await expect.poll(() => listWinnerMailRecipients(stack)).toEqual(winnerEmails);
     });
   });
 }

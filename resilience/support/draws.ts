@@ -29,7 +29,7 @@ export async function prepareDraw(
 }
 
 /** Returns the sorted addresses of the mails to winners, once for each mail. */
-export function listWinnerMails({ mailCatcher }: Stack): string[] {
+export function listWinnerMailRecipients({ mailCatcher }: Stack): string[] {
   return mailCatcher
     .listRecipients()
     .filter((address) => winnerEmails.includes(address))
