@@ -8,9 +8,12 @@ export const screens: Screen[] = [
     path: '/events',
     allowsPageErrors: true,
     async steps({ page, strings, stack }) {
-      // A trade without fields makes its row throw during rendering.
+      // React cannot render an object as a title, so the row throws.
       await page.route(`${stack.apiUrl}/me/trades*`, async (route) =>
-        route.fulfill({ response: await route.fetch(), json: { items: [{}], nextCursor: null } }),
+        route.fulfill({
+          response: await route.fetch(),
+          json: { items: [{ title: {} }], nextCursor: null },
+        }),
       );
       await page.goto('/trades');
       await page.getByText(strings.shell.recovery.message).waitFor();
