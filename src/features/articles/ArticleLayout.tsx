@@ -78,7 +78,7 @@ function ArticleCover({ article: { cover, title } }: { article: Article }): Reac
   return (
     <Photo photo={cover} size="full" style={styles.cover}>
       <Scrim>
-        <Text variant="overline" tone="onPhoto">
+        <Text variant="overline" tone="onPhoto" style={styles.masthead}>
           {t('masthead')}
         </Text>
         <Text
@@ -129,6 +129,8 @@ export function ArticleSkeleton(): ReactElement {
 
 const useStyles = createStyles(({ colors }) => ({
   cover: { flex: 1 },
+  // Extends the Scrim, so that the masthead is on the dark part of its gradient.
+  masthead: { marginTop: spacing.xxl },
   // The sheet of the HeroScreen overlaps the cover's bottom edge.
   title: { marginBottom: radii.sheet },
   header: { gap: spacing.md, paddingTop: spacing.sm },

@@ -24,12 +24,6 @@ export function BrandCollabs({
   onLoadMore,
 }: BrandCollabsProps): ReactElement {
   const { t } = useTranslation('brands');
-  const skeleton = (
-    <TileGrid>
-      <CollabTileSkeleton isInGrid />
-      <CollabTileSkeleton isInGrid />
-    </TileGrid>
-  );
   return (
     <Section
       title={t('page.collabs')}
@@ -41,7 +35,7 @@ export function BrandCollabs({
         )
       }
     >
-      <QueryView query={query} skeleton={skeleton} isCompact>
+      <QueryView query={query} skeleton={<BrandCollabsSkeleton />} isCompact>
         {() =>
           items.length === 0 ? (
             <StateView
@@ -63,5 +57,14 @@ export function BrandCollabs({
         <NextPageStatus hasFailed={query.isError && !query.isFetching} onRetry={onLoadMore} />
       )}
     </Section>
+  );
+}
+
+export function BrandCollabsSkeleton(): ReactElement {
+  return (
+    <TileGrid>
+      <CollabTileSkeleton isInGrid />
+      <CollabTileSkeleton isInGrid />
+    </TileGrid>
   );
 }

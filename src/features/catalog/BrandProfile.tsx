@@ -3,11 +3,12 @@ import { View } from 'react-native';
 
 import type { Brand } from '@/api/generated/types.gen';
 import { Avatar } from '@/components/ui/Avatar';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useBrandSubtitle } from '@/features/brands/useBrandSubtitle';
 import { FollowButton } from '@/features/follows/FollowButton';
 import { createStyles } from '@/theme/createStyles';
-import { AVATAR_RADIUS_RATIO, spacing } from '@/theme/tokens';
+import { AVATAR_RADIUS_RATIO, radii, sizes, spacing } from '@/theme/tokens';
 
 const LOGO_SIZE = 84;
 const LOGO_OUTLINE_WIDTH = 4;
@@ -34,6 +35,22 @@ export function BrandProfile({ brand }: { brand: Brand }): ReactElement {
         size="regular"
         style={styles.followButton}
       />
+    </View>
+  );
+}
+
+export function BrandProfileSkeleton(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.profile}>
+      <View style={styles.logoOutline}>
+        <Skeleton width={LOGO_SIZE} height={LOGO_SIZE} radius={LOGO_SIZE * AVATAR_RADIUS_RATIO} />
+      </View>
+      <Skeleton width="56%" height={28} />
+      <Skeleton width="40%" />
+      <Skeleton />
+      <Skeleton width="72%" />
+      <Skeleton height={sizes.button} radius={radii.button} style={styles.followButton} />
     </View>
   );
 }

@@ -10,13 +10,12 @@ import { HeroScreen } from '@/components/ui/HeroScreen';
 import { Photo } from '@/components/ui/Photo';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useBrandQuery } from '@/features/brands/queries';
-import { BrandCollabs } from '@/features/catalog/BrandCollabs';
-import { BrandProfile } from '@/features/catalog/BrandProfile';
+import { BrandCollabs, BrandCollabsSkeleton } from '@/features/catalog/BrandCollabs';
+import { BrandProfile, BrandProfileSkeleton } from '@/features/catalog/BrandProfile';
 import { useCollabList } from '@/features/collabs/queries';
 import { BrandEventsSection } from '@/features/events/LinkedEventsSection';
 import { useRefreshEntity } from '@/query/useRefreshEntity';
 import { fixedColors } from '@/theme/colors';
-import { radii, sizes, spacing } from '@/theme/tokens';
 
 const COVER_ASPECT_RATIO = 1.75;
 
@@ -64,11 +63,10 @@ function BrandCover({ brand }: { brand: Brand }): ReactElement {
 
 function BrandSkeleton(): ReactElement {
   return (
-    <HeroScreen heroAspectRatio={COVER_ASPECT_RATIO} gap={spacing.md}>
-      <Skeleton width="56%" height={28} />
-      <Skeleton width="40%" />
-      <Skeleton />
-      <Skeleton height={sizes.button} radius={radii.button} />
+    <HeroScreen heroAspectRatio={COVER_ASPECT_RATIO}>
+      <BrandProfileSkeleton />
+      <Skeleton width="28%" height={20} />
+      <BrandCollabsSkeleton />
     </HeroScreen>
   );
 }

@@ -9,7 +9,7 @@ import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { Screen } from '@/components/ui/Screen';
 import { StateView } from '@/components/ui/StateView';
 import { useThreadList } from '@/features/chat/queries';
-import { ThreadRow } from '@/features/chat/ThreadRow';
+import { ThreadRow, ThreadRowSkeleton } from '@/features/chat/ThreadRow';
 import { spacing } from '@/theme/tokens';
 
 const ROLES = ['all', 'buyer', 'seller'] as const;
@@ -42,6 +42,7 @@ export function ThreadListScreen(): ReactElement {
         key={role}
         list={list}
         renderItem={(thread) => <ThreadRow thread={thread} showsListing={!listingId} />}
+        skeleton={listingId ? undefined : <ThreadRowSkeleton />}
         empty={
           <StateView
             kind="empty"

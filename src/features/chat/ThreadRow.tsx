@@ -8,6 +8,7 @@ import type { Thread } from '@/api/generated/types.gen';
 import { Avatar } from '@/components/ui/Avatar';
 import { CountBadge } from '@/components/ui/CountBadge';
 import { Pressable } from '@/components/ui/Pressable';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { Thumbnail } from '@/components/ui/Thumbnail';
 import { useCurrentUser } from '@/features/auth/SessionProvider';
@@ -16,8 +17,9 @@ import { cacheThread } from '@/features/chat/queries';
 import { useFormat } from '@/i18n/useFormat';
 import { joinDetails } from '@/lib/text';
 import { createStyles } from '@/theme/createStyles';
-import { AVATAR_RADIUS_RATIO, spacing } from '@/theme/tokens';
+import { AVATAR_RADIUS_RATIO, radii, spacing } from '@/theme/tokens';
 
+const THUMBNAIL_SIZE = 56;
 const CORNER_AVATAR_SIZE = 28;
 
 interface ThreadRowProps {
@@ -53,7 +55,7 @@ export function ThreadRow({ thread, showsListing = true }: ThreadRowProps): Reac
     >
       {showsListing ? (
         <View style={styles.pictures}>
-          <Thumbnail photo={listing?.photos[0]} />
+          <Thumbnail photo={listing?.photos[0]} size={THUMBNAIL_SIZE} />
           <View style={styles.cornerAvatar}>
             <Avatar photo={partner?.avatar} name={partnerName} size={CORNER_AVATAR_SIZE} />
           </View>
@@ -87,6 +89,22 @@ export function ThreadRow({ thread, showsListing = true }: ThreadRowProps): Reac
         )}
       </View>
     </Pressable>
+  );
+}
+
+export function ThreadRowSkeleton(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      <View style={styles.pictures}>
+        <Skeleton width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} radius={radii.thumbnail} />
+      </View>
+      <View style={styles.skeletonTexts}>
+        <Skeleton width="36%" />
+        <Skeleton width="80%" />
+        <Skeleton width="56%" height={12} />
+      </View>
+    </View>
   );
 }
 
@@ -125,4 +143,5 @@ const useStyles = createStyles(({ colors }) => ({
   fill: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   listing: { marginTop: spacing.xxs },
+  skeletonTexts: { flex: 1, gap: spacing.sm },
 }));

@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Photo } from '@/components/ui/Photo';
 import { Pressable } from '@/components/ui/Pressable';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { radii, sizes, spacing } from '@/theme/tokens';
+import { AVATAR_RADIUS_RATIO, radii, sizes, spacing } from '@/theme/tokens';
 
 const IMAGE_INDEXES = [0, 1, 2];
 const IMAGE_ROW_ASPECT_RATIO = 2.7;
@@ -54,8 +54,22 @@ export function PreviewCard({
 export function PreviewCardSkeleton(): ReactElement {
   return (
     <Card>
-      <Skeleton width="60%" height={sizes.touchTarget} radius={radii.thumbnail} />
-      <Skeleton aspectRatio={IMAGE_ROW_ASPECT_RATIO} radius={radii.thumbnail} />
+      <View style={styles.skeletonRow}>
+        <Skeleton
+          width={sizes.touchTarget}
+          height={sizes.touchTarget}
+          radius={sizes.touchTarget * AVATAR_RADIUS_RATIO}
+        />
+        <View style={styles.skeletonTexts}>
+          <Skeleton width="48%" />
+          <Skeleton width="64%" height={12} />
+        </View>
+      </View>
+      <View style={styles.imageRow}>
+        {IMAGE_INDEXES.map((index) => (
+          <Skeleton key={index} height="100%" style={styles.cell} />
+        ))}
+      </View>
     </Card>
   );
 }
@@ -67,4 +81,6 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   cell: { flex: 1, borderRadius: radii.badge },
+  skeletonRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  skeletonTexts: { flex: 1, gap: spacing.sm },
 });

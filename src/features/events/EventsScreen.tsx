@@ -11,7 +11,10 @@ import { StateView } from '@/components/ui/StateView';
 import { Tabs } from '@/components/ui/Tabs';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { EventRow, EventRowSkeleton } from '@/features/events/cards/EventRow';
-import { FeaturedEventCard } from '@/features/events/cards/FeaturedEventCard';
+import {
+  FeaturedEventCard,
+  FeaturedEventCardSkeleton,
+} from '@/features/events/cards/FeaturedEventCard';
 import { useEventList } from '@/features/events/queries';
 import { formatNumber } from '@/lib/numbers';
 import { spacing } from '@/theme/tokens';
@@ -27,6 +30,7 @@ export function EventsScreen(): ReactElement {
   const openList = useEventList({ state: 'open' });
   // Every page has the counts. Those of the open list stay visible while another list loads.
   const counts = (list.query.data ?? openList.query.data)?.pages[0]?.counts;
+  const hasFeaturedCard = state !== 'closed';
 
   function formatTabLabel(tabState: ListState): string {
     const label = t(`tabs.${tabState}`);
@@ -35,7 +39,7 @@ export function EventsScreen(): ReactElement {
   }
 
   function getItemType(_event: EventCard, index: number): 'featured' | 'row' {
-    return index === 0 && state !== 'closed' ? 'featured' : 'row';
+    return index === 0 && hasFeaturedCard ? 'featured' : 'row';
   }
 
   return (
@@ -59,7 +63,15 @@ export function EventsScreen(): ReactElement {
       <PaginatedList
         key={state}
         list={list}
-        header={<View style={styles.listTop} />}
+        header={
+          <View style={styles.listTop}>
+            {hasFeaturedCard && list.query.isLoading && (
+              <View style={styles.featured}>
+                <FeaturedEventCardSkeleton />
+              </View>
+            )}
+          </View>
+        }
         getItemType={getItemType}
         renderItem={(event, index) =>
           getItemType(event, index) === 'featured' ? (
@@ -86,6 +98,6 @@ export function EventsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  listTop: { height: spacing.sm },
+  listTop: { paddingTop: spacing.sm },
   featured: { paddingVertical: spacing.sm },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { FeedItem } from '@/api/generated/types.gen';
 import { PaginatedList } from '@/components/PaginatedList';
+import { useQueryFailure } from '@/components/QueryView';
 import { useCurrentUser } from '@/features/auth/SessionProvider';
 import { CollabCard, CollabCardSkeleton } from '@/features/collabs/CollabCard';
 import { EmptyFeedView } from '@/features/feed/EmptyFeedView';
@@ -20,12 +21,13 @@ function renderFeedItem(item: FeedItem): ReactElement {
 
 export function FollowingFeed(): ReactElement {
   const list = useFollowingFeed();
+  const failure = useQueryFailure(list.query);
   const hasFollows = useCurrentUser().followingCount > 0 || list.items.length > 0;
   return (
     <PaginatedList
       list={list}
       layout="cards"
-      header={hasFollows && <FollowedBrandsRail />}
+      header={hasFollows && !failure && <FollowedBrandsRail />}
       renderItem={renderFeedItem}
       getItemType={(item) => item.type}
       skeleton={<CollabCardSkeleton />}

@@ -32,6 +32,7 @@ export const auth = {
       title: 'Leave sign-up?',
       message: 'You can sign in again and finish at any time.',
       confirm: 'Leave',
+      cancel: 'Keep going',
     },
   },
   nickname: {

@@ -138,6 +138,12 @@ export const events = {
     postalCode: 'Postal code',
     address: 'Address',
     addressDetail: 'Apartment, floor or unit',
+    placeholders: {
+      recipientName: 'Full name',
+      address: 'City, street and building number',
+      addressDetail: 'e.g. Building 101, unit 1203',
+      postalCode: '5 digits',
+    },
     consent: 'I agree to share my name, phone number and address with {{brand}} for this delivery',
     consentHint:
       'They are erased 30 days after the prize is sent. Without them it can’t be delivered.',

@@ -34,6 +34,7 @@ export const auth: Translation<'auth'> = {
       title: '가입을 그만둘까요?',
       message: '언제든 다시 로그인해서 가입을 마칠 수 있어요.',
       confirm: '그만두기',
+      cancel: '계속 가입하기',
     },
   },
   nickname: {

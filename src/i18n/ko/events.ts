@@ -3,7 +3,7 @@ import type { Translation } from '@/i18n/types';
 export const events: Translation<'events'> = {
   title: '이벤트',
   event: '이벤트',
-  tabs: { open: '응모 중', upcoming: '오픈 예정', closed: '마감·발표' },
+  tabs: { open: '진행 중', upcoming: '오픈 예정', closed: '마감·발표' },
   empty: {
     open: {
       title: '지금은 응모할 이벤트가 없어요',
@@ -141,6 +141,12 @@ export const events: Translation<'events'> = {
     postalCode: '우편번호',
     address: '주소',
     addressDetail: '상세 주소',
+    placeholders: {
+      recipientName: '이름',
+      address: '도로명 주소',
+      addressDetail: '예: 101동 1203호',
+      postalCode: '숫자 5자리',
+    },
     consent: '경품 배송을 위해 이름, 연락처, 주소를 {{brand}}에 제공하는 데 동의해요',
     consentHint: '발송 30일 뒤에 삭제돼요. 동의하지 않으면 경품을 보내 드릴 수 없어요.',
     consentRequired: '경품을 받으려면 정보 제공에 동의해 주세요.',
@@ -155,7 +161,7 @@ export const events: Translation<'events'> = {
     viewEvent: '이벤트 보기',
     decline: '당첨 포기하기',
     declineTitle: '당첨을 포기할까요?',
-    declineMessage: '경품이 바로 다음 순번에게 넘어가고, 되돌릴 수 없어요.',
+    declineMessage: '경품이 바로 다음 순번에게 넘어가요.\n포기하면 되돌릴 수 없어요.',
     declineConfirm: '포기하기',
     declineCancel: '당첨 유지하기',
     declinedMessage: '당첨을 포기해서 경품을 받을 수 없어요.',
@@ -181,7 +187,7 @@ export const events: Translation<'events'> = {
   entries: {
     title: '응모 내역',
     needsAction: '확인이 필요해요',
-    history: '전체 내역',
+    history: '응모한 이벤트',
     enteredOn: '{{date}} 응모',
     emptyTitle: '아직 응모한 이벤트가 없어요',
     emptyMessage: '응모는 무료예요. 응모권과 결과를 여기에 모아 드려요.',

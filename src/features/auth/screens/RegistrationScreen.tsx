@@ -52,6 +52,7 @@ export function RegistrationScreen(): ReactElement {
       title: t('registration.leave.title'),
       message: t('registration.leave.message'),
       confirmLabel: t('registration.leave.confirm'),
+      cancelLabel: t('registration.leave.cancel'),
     });
     if (isConfirmed) await signOut();
   }

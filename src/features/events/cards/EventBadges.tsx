@@ -31,18 +31,17 @@ const STATUS_APPEARANCES = {
 
 type MemberStatus = keyof typeof STATUS_APPEARANCES;
 
-function listStatuses(
+function getMemberStatus(
   { entry, hasReminder }: EventCard,
   phase: EventPhase,
   claimStatus: ClaimStatus | undefined,
-): MemberStatus[] {
-  if (phase === 'cancelled') return ['cancelled'];
-  if (phase === 'upcoming') return hasReminder ? ['reminderOn'] : [];
-  if (isForfeited(claimStatus)) return [claimStatus];
-  if (entry && entry.result !== 'pending') return [entry.result];
-  if (phase === 'announced') return ['announced'];
-  if (phase === 'drawDue') return entry ? ['entered', 'drawDue'] : ['drawDue'];
-  return entry ? ['entered'] : [];
+): MemberStatus | null {
+  if (phase === 'cancelled') return 'cancelled';
+  if (phase === 'upcoming') return hasReminder ? 'reminderOn' : null;
+  if (isForfeited(claimStatus)) return claimStatus;
+  if (entry && entry.result !== 'pending') return entry.result;
+  if (phase === 'announced' || phase === 'drawDue') return phase;
+  return entry ? 'entered' : null;
 }
 
 interface EventBadgesProps {
@@ -55,12 +54,11 @@ export function EventBadges({ event, isOnPhoto = false }: EventBadgesProps): Rea
   const { t } = useTranslation('events');
   const phase = useEventPhase(event);
   const claimStatus = useClaimStatus(event.entry?.claim);
+  const status = getMemberStatus(event, phase, claimStatus);
   return (
     <View style={styles.badges}>
       <DdayBadge event={event} activeTone={isOnPhoto ? 'solid' : 'accent'} />
-      {listStatuses(event, phase, claimStatus).map((status) => (
-        <Badge key={status} label={t(`statuses.${status}`)} {...STATUS_APPEARANCES[status]} />
-      ))}
+      {status && <Badge label={t(`statuses.${status}`)} {...STATUS_APPEARANCES[status]} />}
     </View>
   );
 }

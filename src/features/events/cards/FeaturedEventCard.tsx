@@ -8,6 +8,7 @@ import { useServerTimeSelector } from '@/api/serverClock';
 import { Photo } from '@/components/ui/Photo';
 import { Pressable } from '@/components/ui/Pressable';
 import { Scrim } from '@/components/ui/Scrim';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { formatPartnerNames } from '@/features/collabs/labels';
 import { EventBadges } from '@/features/events/cards/EventBadges';
@@ -55,6 +56,10 @@ export function FeaturedEventCard({ event }: { event: EventCard }): ReactElement
       </Photo>
     </Pressable>
   );
+}
+
+export function FeaturedEventCardSkeleton(): ReactElement {
+  return <Skeleton aspectRatio={CARD_ASPECT_RATIO} radius={radii.hero} />;
 }
 
 function FinalCountdown({ deadline }: { deadline: string }): ReactElement | null {

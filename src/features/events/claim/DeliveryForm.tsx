@@ -102,6 +102,7 @@ export function DeliveryForm({ event, claim }: ClaimProps): ReactElement {
           control={control}
           name="recipientName"
           label={t('recipientName')}
+          placeholder={t('placeholders.recipientName')}
           autoComplete="name"
           returnKeyType="next"
           submitBehavior="submit"
@@ -119,6 +120,7 @@ export function DeliveryForm({ event, claim }: ClaimProps): ReactElement {
           control={control}
           name="address"
           label={t('address')}
+          placeholder={t('placeholders.address')}
           autoComplete="address-line1"
           returnKeyType="next"
           submitBehavior="submit"
@@ -128,6 +130,7 @@ export function DeliveryForm({ event, claim }: ClaimProps): ReactElement {
           control={control}
           name="addressDetail"
           label={t('addressDetail')}
+          placeholder={t('placeholders.addressDetail')}
           isOptional
           autoComplete="address-line2"
         />
@@ -135,6 +138,7 @@ export function DeliveryForm({ event, claim }: ClaimProps): ReactElement {
           control={control}
           name="postalCode"
           label={t('postalCode')}
+          placeholder={t('placeholders.postalCode')}
           isOptional
           autoComplete="postal-code"
           inputMode="numeric"

@@ -27,7 +27,7 @@ import { ResultHero } from '@/features/events/result/ResultHero';
 import { ResultSections } from '@/features/events/result/ResultSections';
 import { useRefreshEntity } from '@/query/useRefreshEntity';
 import { fixedColors } from '@/theme/colors';
-import { radii, spacing } from '@/theme/tokens';
+import { radii, sizes, spacing } from '@/theme/tokens';
 
 const COVER_ASPECT_RATIO = 1.2;
 const RESULT_ASPECT_RATIO = 0.94;
@@ -131,12 +131,18 @@ function EventCover({ cover }: Pick<EventDetail, 'cover'>): ReactElement {
 
 function EventSkeleton(): ReactElement {
   return (
-    <HeroScreen heroAspectRatio={COVER_ASPECT_RATIO} gap={spacing.md}>
+    <HeroScreen
+      heroAspectRatio={COVER_ASPECT_RATIO}
+      gap={spacing.md}
+      footer={<Skeleton height={sizes.button} radius={radii.button} />}
+    >
       <Skeleton width="36%" height={22} />
       <Skeleton width="68%" height={28} />
+      <Skeleton width="28%" />
       <Skeleton height={66} radius={radii.card} />
-      <Skeleton />
-      <Skeleton />
+      <Skeleton height={20} />
+      <Skeleton height={20} />
+      <Skeleton height={20} />
     </HeroScreen>
   );
 }

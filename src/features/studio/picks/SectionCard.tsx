@@ -50,6 +50,6 @@ export function SectionCard({ section, moveButtons }: SectionCardProps): ReactEl
 
 function SectionImage({ section }: { section: ManagedPicksSection }): ReactElement {
   const [firstItem] = section.items;
-  if (firstItem) return <Thumbnail photo={firstItem.targetImage} size={48} />;
+  if (firstItem) return <Thumbnail photo={firstItem.image ?? firstItem.targetImage} size={48} />;
   return <IconTile icon={SECTION_ICONS[section.kind]} size={48} iconSize={24} />;
 }

@@ -141,7 +141,7 @@ export const picks = {
     addCollab: 'Add a collab',
     emptyHint: 'Members don’t see a section while it’s empty.',
     remove: 'Remove {{name}}',
-    opens: 'Opens {{title}}',
+    opens: 'Links to “{{title}}”',
     noPrice: 'No price yet',
     discountSummary: '{{discount}}% off · {{price}}',
     image: 'Banner photo',

@@ -24,7 +24,7 @@ export const articles: Translation<'studio'>['articles'] = {
     publish: {
       label: '지금 발행',
       title: '아티클을 발행할까요?',
-      message: '추천 화면과 연결된 콜라보 페이지에 바로 소개돼요.',
+      message: '연결된 콜라보 페이지와 추천 화면에 바로 소개돼요.',
     },
     unpublish: {
       label: '발행 취소',
@@ -62,7 +62,7 @@ export const articles: Translation<'studio'>['articles'] = {
   },
   saveStatuses: {
     offline: '다시 연결될 때까지 휴대폰에 보관해요',
-    untitled: '제목을 쓰면 저장할 수 있어요',
+    untitled: '제목을 입력해 주세요',
     invalid: '저장하지 못했어요. 표시된 내용을 확인해 주세요.',
     failed: '저장하지 못했어요. {{reason}}',
     manual: '수정을 완료해야 반영돼요',
