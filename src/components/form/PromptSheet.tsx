@@ -15,7 +15,7 @@ export interface Prompt {
   title: string;
   /** The consequence of submitting. */
   message: string;
-  field: Pick<TextFieldProps, 'label' | 'multiline' | 'isOptional' | 'autoCorrect'>;
+  field: Pick<TextFieldProps, 'label' | 'placeholder' | 'multiline' | 'isOptional' | 'autoCorrect'>;
   textLimits: { minLength: number; maxLength: number };
   initialText?: string;
   submitLabel: string;

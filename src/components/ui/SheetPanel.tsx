@@ -88,7 +88,7 @@ export function SheetPanel({
           accessibilityLabel={null}
           animatedIndex={animatedIndex}
           animationConfigs={ANIMATION}
-          topInset={top + spacing.md}
+          topInset={top + spacing.sm}
           snapPoints={isFull ? FULL_SNAP_POINTS : undefined}
           enableDynamicSizing={!isFull}
           enableContentPanningGesture={!isFull}

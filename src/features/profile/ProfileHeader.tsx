@@ -9,6 +9,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { StatRow } from '@/components/ui/StatRow';
 import { Text } from '@/components/ui/Text';
+import { DEFAULT_FRAME_RATIO } from '@/features/posts/frameRatio';
 import { TrustBadge } from '@/features/reviews/TrustBadge';
 import { formatNumber } from '@/lib/numbers';
 import { radii, sizes, spacing } from '@/theme/tokens';
@@ -16,6 +17,7 @@ import { radii, sizes, spacing } from '@/theme/tokens';
 /** A longer nickname is set smaller, so that it fits one line. */
 const MAX_LARGE_NICKNAME_LENGTH = 12;
 const AVATAR_SIZE = 80;
+const SKELETON_COLUMNS = [0, 1, 2];
 
 interface ProfileHeaderProps {
   /** An account, which has no post count, serves while the user's own profile loads. */
@@ -96,7 +98,21 @@ export function ProfileSkeleton(): ReactElement {
       </View>
       <Skeleton height={64} radius={radii.card} />
       <Skeleton height={sizes.button} radius={radii.card} />
-      <Skeleton aspectRatio={1} radius={radii.card} />
+      <View style={styles.skeletonTabs}>
+        {SKELETON_COLUMNS.map((column) => (
+          <Skeleton key={column} width={48} />
+        ))}
+      </View>
+      <View style={styles.skeletonCovers}>
+        {SKELETON_COLUMNS.map((column) => (
+          <Skeleton
+            key={column}
+            aspectRatio={DEFAULT_FRAME_RATIO}
+            radius={radii.thumbnail}
+            style={styles.skeletonCover}
+          />
+        ))}
+      </View>
     </View>
   );
 }
@@ -104,11 +120,19 @@ export function ProfileSkeleton(): ReactElement {
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.md },
   skeleton: { paddingHorizontal: spacing.gutter },
+  skeletonTabs: {
+    height: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-around',
+  },
+  skeletonCovers: { flexDirection: 'row', gap: spacing.xs },
+  skeletonCover: { flex: 1 },
   summary: { flexDirection: 'row', gap: spacing.lg, marginBottom: spacing.xs },
   details: { flex: 1, justifyContent: 'center', gap: spacing.xs },
   nameRow: { flexDirection: 'row', alignItems: 'flex-start' },
   name: { flex: 1, minWidth: 0 },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
   // The touch target overflows the row, so that it adds no height.
   action: { marginVertical: -spacing.sm, marginRight: -6 },
 });

@@ -18,7 +18,7 @@ export function ReplySheet({ review, onClose }: ReplySheetProps): ReactElement {
   const prompt: Prompt | null = review && {
     title: t('reply.title'),
     message: t('reply.notice'),
-    field: { label: t('reply.label'), multiline: true },
+    field: { label: t('reply.label'), placeholder: t('reply.placeholder'), multiline: true },
     textLimits: limits.NewReviewReply.body,
     submitLabel: t('reply.submit'),
     onSubmit: (body) => reply.mutateAsync({ path: { id: review.id }, body: { body } }),

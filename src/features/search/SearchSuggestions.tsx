@@ -82,7 +82,7 @@ function RecentSearchesSection({ onSelect }: SuggestionsProps): ReactElement {
       title={t('recent.title')}
       trailing={<TextLink label={t('recent.clear')} onPress={clearSearches} />}
     >
-      <View>
+      <View style={styles.searches}>
         {searches.map(({ query }) => (
           <ListRow
             key={query}
@@ -110,5 +110,7 @@ function RecentSearchesSection({ onSelect }: SuggestionsProps): ReactElement {
 const styles = StyleSheet.create({
   // Keeps the title where it is beside the taller Clear link.
   emptySection: { paddingTop: 10 },
+  // The touch targets of the Clear link and of the first row already separate them.
+  searches: { marginTop: -spacing.cardGap },
   removeButton: { marginRight: -spacing.md },
 });

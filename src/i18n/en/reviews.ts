@@ -64,6 +64,7 @@ export const reviews = {
     title: 'Reply to this review',
     notice: 'You can reply once. Your reply is public and can’t be edited.',
     label: 'Your reply',
+    placeholder: 'Say thanks, or give your side',
     submit: 'Send reply',
     sent: 'Reply sent',
     options: 'Reply options',

@@ -21,9 +21,9 @@ export const blocks: Translation<'blocks'> = {
   },
   blocked: {
     tab: '차단한 회원',
-    hint: '차단한 회원과는 서로 활동을 보거나 팔로우, 채팅을 할 수 없어요.',
+    hint: '차단한 회원과는 서로의 활동이 보이지 않고, 팔로우와 채팅도 할 수 없어요.',
     emptyTitle: '차단한 회원이 없어요',
-    emptyMessage: '프로필, 게시물, 판매글, 채팅의 ⋯ 메뉴에서 차단할 수 있어요.',
+    emptyMessage: '프로필, 게시물, 판매글, 채팅의 더보기 메뉴에서 차단할 수 있어요.',
   },
   partners: {
     tab: '최근 채팅 상대',

@@ -9,7 +9,8 @@ export const privacy: Translation<'privacy'> = {
   deletion: {
     title: '회원 탈퇴',
     heading: '탈퇴 전에 확인해 주세요',
-    introduction: '탈퇴하면 모든 기기에서 계정이 바로 삭제되고, 복구할 수 없어요.',
+    introduction:
+      '탈퇴하면 계정이 바로 삭제되고 모든 기기에서 로그아웃돼요. 삭제된 계정은 복구할 수 없어요.',
     suspensionWarning:
       '이용 정지 중에 탈퇴하면 다시 가입할 수 없어요. 이를 위해 이메일 주소를 단방향으로 암호화한 값을 보관해요.',
     deleted: {
@@ -20,7 +21,7 @@ export const privacy: Translation<'privacy'> = {
       activity: '좋아요, 팔로우, 저장한 상품, 알림',
     },
     retained: {
-      title: '이름 없이 남는 정보',
+      title: '익명으로 남는 정보',
       reviews: '거래 후기, 완료된 거래의 상품명과 가격',
       messages: '상대방 채팅방에 있는 메시지 내용',
       tickets: '추첨 검증에 필요한 응모권 번호',

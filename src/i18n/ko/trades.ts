@@ -8,7 +8,7 @@ export const trades: Translation<'trades'> = {
   viewTrade: '거래 내역 보기',
   tabs: { all: '전체', buyer: '구매', seller: '판매' },
   completedOn: { buyer: '{{date}} 구매', seller: '{{date}} 판매' },
-  reviewState: { submitted: '후기 완료', expired: '후기 마감', voided: '무효' },
+  reviewState: { submitted: '후기 작성 완료', expired: '후기 기한 만료', voided: '무효' },
   empty: {
     all: {
       title: '아직 거래 내역이 없어요',

@@ -77,6 +77,7 @@ export function BrandEditor({ title, brand, saveBrand }: BrandEditorProps): Reac
         control={control}
         name="name"
         label={t('brands.form.name')}
+        placeholder={t('brands.form.namePlaceholder')}
         maxCharacters={limits.NewBrand.name.maxLength}
       />
       <FormChips
@@ -96,6 +97,7 @@ export function BrandEditor({ title, brand, saveBrand }: BrandEditorProps): Reac
         control={control}
         name="bio"
         label={t('brands.form.bio')}
+        placeholder={t('brands.form.bioPlaceholder')}
         maxCharacters={limits.NewBrand.bio.maxLength}
         multiline
         isOptional

@@ -81,12 +81,14 @@ export function CategoryEditor({
         control={form.control}
         name="name"
         label={t('categories.form.name')}
+        placeholder={t('categories.form.namePlaceholder')}
         maxCharacters={limits.NewCategory.name.maxLength}
       />
       <FormTextField
         control={form.control}
         name="nameKo"
         label={t('categories.form.nameKo')}
+        placeholder={t('categories.form.nameKoPlaceholder')}
         maxCharacters={limits.NewCategory.nameKo.maxLength}
       />
       <FormListField

@@ -50,7 +50,12 @@ export function useClaimActions(
         message: t(claim.fulfillBy ? 'send.purchaseMessage' : 'send.message', {
           name: getWinnerName(claim),
         }),
-        field: { label: t('tracking.number'), autoCorrect: false, isOptional: true },
+        field: {
+          label: t('tracking.number'),
+          placeholder: t('tracking.placeholder'),
+          autoCorrect: false,
+          isOptional: true,
+        },
         textLimits: trackingLimits,
         submitLabel: t('send.submit'),
         onSubmit: (trackingNumber) => saveTracking(claim, trackingNumber),
@@ -59,7 +64,11 @@ export function useClaimActions(
       showPrompt({
         title: t('tracking.edit'),
         message: t('tracking.message', { name: getWinnerName(claim) }),
-        field: { label: t('tracking.number'), autoCorrect: false },
+        field: {
+          label: t('tracking.number'),
+          placeholder: t('tracking.placeholder'),
+          autoCorrect: false,
+        },
         // The server keeps the stored number when the new one is blank.
         textLimits: { ...trackingLimits, minLength: 1 },
         initialText: claim.trackingNumber ?? '',

@@ -10,14 +10,16 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { Field } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
+import { IconTile } from '@/components/ui/IconTile';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { BrandPickerSheet } from '@/features/brands/BrandPickerSheet';
 import type { CollabFormControl } from '@/features/studio/collabs/collabForm';
 import { useManagedBrand } from '@/features/studio/shared/useManagedBrand';
-import { spacing } from '@/theme/tokens';
+import { AVATAR_RADIUS_RATIO, spacing } from '@/theme/tokens';
 
 const MAX_PARTNER_COUNT = limits.NewCollab.partnerIds.maxItems;
+const LOGO_SIZE = 32;
 
 /** The partners in display order. The manager's own brand cannot be removed. */
 export function PartnersField({ control }: { control: CollabFormControl }): ReactElement {
@@ -39,7 +41,7 @@ export function PartnersField({ control }: { control: CollabFormControl }): Reac
           <ListRow
             key={id}
             title={name}
-            leading={<Avatar photo={logo} name={name} size={32} />}
+            leading={<Avatar photo={logo} name={name} size={LOGO_SIZE} />}
             trailing={id === ownBrand.id && <Badge label={t('ownBrand')} />}
             action={
               id !== ownBrand.id && (
@@ -58,7 +60,14 @@ export function PartnersField({ control }: { control: CollabFormControl }): Reac
         {partners.length < MAX_PARTNER_COUNT && (
           <ListRow
             title={t('addPartner')}
-            icon={Plus}
+            leading={
+              <IconTile
+                icon={Plus}
+                size={LOGO_SIZE}
+                iconSize={18}
+                radius={LOGO_SIZE * AVATAR_RADIUS_RATIO}
+              />
+            }
             tone="accent"
             trailing={null}
             onPress={() => setIsPickerOpen(true)}

@@ -94,7 +94,7 @@ function CancellationSheet({ eventId, isOpen, onClose }: CancellationSheetProps)
   const prompt: Prompt = {
     title: t('title'),
     message: t('message'),
-    field: { label: t('reason'), multiline: true },
+    field: { label: t('reason'), placeholder: t('reasonPlaceholder'), multiline: true },
     textLimits: limits.EventCancellation.reason,
     submitLabel: t('label'),
     isDestructive: true,

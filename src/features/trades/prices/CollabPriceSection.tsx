@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { Collab } from '@/api/generated/types.gen';
 import { Divider } from '@/components/ui/Divider';
-import { InfoRow } from '@/components/ui/InfoRow';
+import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
 import { useListingLabels } from '@/features/market/labels';
 import { PriceChart } from '@/features/trades/prices/PriceChart';
 import { usePriceHistoryQuery } from '@/features/trades/queries';
@@ -28,19 +28,15 @@ export function CollabPriceSection({ collab }: { collab: Collab }): ReactElement
     >
       <PriceChart history={history} />
       <Divider />
-      <View>
-        {latestPoints.map(({ completedAt, size, condition, priceKrw }, index) => (
-          <InfoRow
-            key={index}
-            label={joinDetails(
-              formatDate(completedAt),
-              formatSize(size),
-              formatCondition(condition),
-            )}
-            value={formatWon(priceKrw)}
-          />
-        ))}
-      </View>
+      {latestPoints.map(({ completedAt, size, condition, priceKrw }, index) => (
+        <ListRow
+          key={index}
+          title={joinDetails(formatSize(size), formatCondition(condition))}
+          subtitle={formatDate(completedAt)}
+          trailing={<Text variant="bodyStrong">{formatWon(priceKrw)}</Text>}
+          isCompact
+        />
+      ))}
     </Section>
   );
 }

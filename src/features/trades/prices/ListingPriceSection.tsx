@@ -3,15 +3,13 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import type { Listing } from '@/api/generated/types.gen';
 import { Badge } from '@/components/ui/Badge';
 import { Notice } from '@/components/ui/Notice';
-import { Text } from '@/components/ui/Text';
+import { Section } from '@/components/ui/Section';
 import { PriceChart } from '@/features/trades/prices/PriceChart';
 import { compareWithMedian, type PriceComparison } from '@/features/trades/prices/priceComparison';
-import { spacing } from '@/theme/tokens';
 
 const BADGE_APPEARANCES = {
   below: { icon: ArrowDown, tone: 'success' },
@@ -26,18 +24,13 @@ export function ListingPriceSection({ listing }: { listing: Listing }): ReactEle
   if (!history?.medianPriceKrw) return null;
   const comparison = listing.status !== 'sold' && compareWithMedian(listing.priceKrw, history);
   return (
-    <View style={styles.section}>
-      <View style={styles.header}>
-        <Text role="heading" variant="bodyStrong">
-          {t('prices.title')}
-        </Text>
-        <Text variant="label" tone="secondary">
-          {t('prices.summary', { count: history.tradeCount, median: history.medianPriceKrw })}
-        </Text>
-      </View>
+    <Section
+      title={t('prices.title')}
+      subtitle={t('prices.summary', { count: history.tradeCount, median: history.medianPriceKrw })}
+    >
       <PriceChart history={history} />
       {comparison && <ComparisonResult comparison={comparison} />}
-    </View>
+    </Section>
   );
 }
 
@@ -49,14 +42,3 @@ function ComparisonResult({ comparison }: { comparison: PriceComparison }): Reac
     return <Notice tone="warning" title={label} message={t('prices.lowPriceWarning')} />;
   return <Badge label={label} {...BADGE_APPEARANCES[direction]} />;
 }
-
-const styles = StyleSheet.create({
-  section: { gap: spacing.sm },
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-  },
-});

@@ -115,6 +115,12 @@ function ChartLegend({ history, selectedIndex }: ChartLegendProps): ReactElement
 const styles = StyleSheet.create({
   // `locationX` is relative to the touched view, so the shapes must not receive touches.
   canvas: { height: CHART_HEIGHT, pointerEvents: 'box-only' },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.xs,
+    marginTop: spacing.xs,
+  },
   selectedPoint: { flexGrow: 1 },
 });

@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { limits } from '@/api/generated/limits.gen';
-import { Chip } from '@/components/ui/Chip';
-import { ChipRow } from '@/components/ui/ChipRow';
+import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { usePriceHistoryQuery } from '@/features/trades/queries';
 import { useFormat } from '@/i18n/useFormat';
-import { spacing } from '@/theme/tokens';
+import { radii, spacing } from '@/theme/tokens';
 
 const PRICE_STEP = limits.NewListing.priceKrw.multipleOf;
 
@@ -32,16 +31,28 @@ export function PriceGuide({ collabId, onSelect }: PriceGuideProps): ReactElemen
   ] as const;
   return (
     <View style={styles.guide}>
-      <ChipRow isScrollable>
+      <View style={styles.suggestions}>
         {suggestions.map(({ name, priceKrw }) => (
-          <Chip
+          <Card
             key={name}
-            label={`${t(`prices.guide.${name}`)} ${formatWon(priceKrw)}`}
-            variant={name === 'median' ? 'tonal' : 'outline'}
+            variant={name === 'median' ? 'accent' : 'outline'}
             onPress={() => onSelect(priceKrw)}
-          />
+            style={styles.suggestion}
+          >
+            <Text variant="caption" tone="secondary" numberOfLines={1}>
+              {t(`prices.guide.${name}`)}
+            </Text>
+            <Text
+              variant="labelStrong"
+              tone={name === 'median' ? 'accent' : 'default'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
+              {formatWon(priceKrw)}
+            </Text>
+          </Card>
         ))}
-      </ChipRow>
+      </View>
       <Text variant="caption" tone="secondary">
         {t('prices.guide.hint', { count: prices.length })}
       </Text>
@@ -50,5 +61,15 @@ export function PriceGuide({ collabId, onSelect }: PriceGuideProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  guide: { gap: spacing.xs, paddingTop: spacing.sm },
+  guide: { gap: spacing.sm, paddingTop: spacing.md },
+  suggestions: { flexDirection: 'row', gap: spacing.sm },
+  suggestion: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xxs,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.thumbnail,
+  },
 });

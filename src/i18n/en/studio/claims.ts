@@ -45,6 +45,7 @@ export const claims = {
   },
   tracking: {
     number: 'Tracking number',
+    placeholder: 'Carrier and number',
     add: 'Add tracking',
     edit: 'Edit tracking',
     message: '{{name}} sees this number on the event page.',

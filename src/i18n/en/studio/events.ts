@@ -56,6 +56,7 @@ export const events = {
     title: 'Cancel this event?',
     message: 'There will be no draw, and every entrant is sent your reason. This can’t be undone.',
     reason: 'Reason',
+    reasonPlaceholder: 'Tell entrants what happened',
     success: 'Event cancelled',
   },
   notices: {

@@ -43,6 +43,7 @@ export const claims: Translation<'studio'>['claims'] = {
   },
   tracking: {
     number: '운송장 번호',
+    placeholder: '택배사와 운송장 번호',
     add: '운송장 입력',
     edit: '운송장 수정',
     message: '{{name}}님의 이벤트 화면에 표시돼요.',

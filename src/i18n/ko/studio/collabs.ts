@@ -18,7 +18,7 @@ export const collabs: Translation<'studio'>['collabs'] = {
     published: '{{date}}에 공개했어요.',
     unpublished: '다시 공개할 때까지 회원에게 보이지 않아요.',
   },
-  notifiedCount: '{{total, number}}명에게 알림',
+  notifiedCount: '{{total, number}}명에게 알림 발송',
   publishesAt: '{{date}} 공개',
   stats: { notified: '알림 받은 팔로워', likes: '좋아요' },
   partnerNotice:
@@ -78,7 +78,7 @@ export const collabs: Translation<'studio'>['collabs'] = {
     releaseAt: '발매 일시',
     price: '발매가',
     limited: '한정판',
-    limitedHint: '발매 시각에 팔로워에게 한 번 더 알려요.',
+    limitedHint: '발매할 때 팔로워에게 알림을 한 번 더 보내요.',
     description: '소개',
     shopUrl: '구매 링크',
   },

@@ -62,6 +62,7 @@ export const events: Translation<'studio'>['events'] = {
     title: '이벤트를 취소할까요?',
     message: '추첨 없이 종료되고 모든 응모자에게 사유가 전달돼요. 되돌릴 수 없어요.',
     reason: '취소 사유',
+    reasonPlaceholder: '응모자에게 전할 내용을 적어 주세요',
     success: '이벤트를 취소했어요',
   },
   notices: {
@@ -86,7 +87,7 @@ export const events: Translation<'studio'>['events'] = {
   },
   form: {
     title: '이벤트 이름',
-    titlePlaceholder: '경품이 드러나게 적어 주세요',
+    titlePlaceholder: '예: 한정판 스니커즈 래플',
     suggestedTitle: '{{title}} 래플',
     collab: '콜라보',
     collabSelected: '연결된 콜라보',
