@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { Role } from '@/api/generated/types.gen';
+import { goBack } from '@/components/ui/goBack';
 import { Screen } from '@/components/ui/Screen';
 import { StateView } from '@/components/ui/StateView';
 import { isStaff } from '@/features/auth/roles';
@@ -25,12 +27,13 @@ interface ScreenLayoutArguments {
 }
 
 function StudioGuard({ area, children }: { area: string; children: ReactElement }): ReactElement {
+  const { t } = useTranslation();
   const user = useCurrentUser();
   const requiredRole = AREA_ROLES[area];
   if (requiredRole ? user.roles.includes(requiredRole) : isStaff(user)) return children;
   return (
     <Screen>
-      <StateView kind="forbidden" />
+      <StateView kind="forbidden" action={{ label: t('actions.goBack'), onPress: goBack }} />
     </Screen>
   );
 }

@@ -65,7 +65,7 @@ export const screens: Screen[] = [
     name: 'term-new',
     account,
     path: '/studio/moderation/terms',
-    steps: pressButtons(({ common }) => [common.actions.new]),
+    steps: pressButtons(({ moderator }) => [moderator.terms.new]),
   },
   { name: 'audit-log', account, path: '/studio/moderation/log' },
 ];

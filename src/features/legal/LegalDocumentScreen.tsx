@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getLegalDocumentOptions } from '@/api/generated/@tanstack/react-query.gen';
@@ -18,6 +19,7 @@ import { spacing } from '@/theme/tokens';
 const SKELETON_SECTION_COUNT = 5;
 
 export function LegalDocumentScreen(): ReactElement {
+  const { t } = useTranslation('legal');
   const params = useLocalSearchParams<{ document: LegalDocumentName }>();
   const query = useQuery(getLegalDocumentOptions({ path: { document: params.document } }));
   const goBack = useGoBack();
@@ -25,7 +27,7 @@ export function LegalDocumentScreen(): ReactElement {
 
   return (
     <Screen
-      title={query.data?.title}
+      title={query.data?.title ?? t(params.document, { defaultValue: '' })}
       onBack={goBack}
       footer={contactEmail && <EmailButton email={contactEmail} />}
     >
@@ -39,9 +41,11 @@ export function LegalDocumentScreen(): ReactElement {
 function DocumentView({ document }: { document: LegalDocument }): ReactElement {
   return (
     <ScreenScroll gap={spacing.md}>
-      <Text variant="label" tone="secondary">
-        {document.subtitle}
-      </Text>
+      {document.name !== 'contact' && (
+        <Text variant="label" tone="secondary">
+          {document.subtitle}
+        </Text>
+      )}
       <View style={styles.sections}>
         {document.sections.map((section) => (
           <SectionView key={section.heading} section={section} />

@@ -157,7 +157,7 @@ describe('the form', () => {
     await openAsSeller('/listings/tiger/edit', { status: 'reserved' });
 
     expect(
-      await screen.findByText('It’s reserved. Set it back to active to edit it.'),
+      await screen.findByText('It’s reserved. To make changes, set it back to active first.'),
     ).toBeOnTheScreen();
   });
 });
@@ -201,7 +201,7 @@ describe('My listings', () => {
 
     await pressButton('Delete');
 
-    expect(await screen.findByText('Nothing on sale')).toBeOnTheScreen();
+    expect(await screen.findByText('Nothing for sale')).toBeOnTheScreen();
   });
 });
 

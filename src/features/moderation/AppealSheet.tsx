@@ -17,7 +17,7 @@ export function AppealSheet({ targetId, isOpen, onClose }: AppealSheetProps): Re
   const prompt: Prompt = {
     title: t('title'),
     message: t('message'),
-    field: { label: t('text'), multiline: true },
+    field: { label: t('text'), placeholder: t('placeholder'), multiline: true },
     textLimits: limits.NewAppeal.text,
     submitLabel: t('submit'),
     onSubmit: (text) => appeal.mutateAsync({ path: { id: targetId }, body: { text } }),

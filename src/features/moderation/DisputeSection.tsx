@@ -22,7 +22,12 @@ export function DisputeSection({ tradeId }: { tradeId: string }): ReactElement {
   const prompt: Prompt = {
     title: t('title'),
     message: t('message'),
-    field: { label: t('details'), multiline: true, isOptional: true },
+    field: {
+      label: t('details'),
+      placeholder: t('placeholder'),
+      multiline: true,
+      isOptional: true,
+    },
     textLimits: limits.NewReport.details,
     submitLabel: t('submit'),
     onSubmit: (details) =>

@@ -47,7 +47,7 @@ export function SuspendedScreen(): ReactElement {
       >
         <View style={styles.hero}>
           <StateIllustration icon={ShieldBan} palette="neutral" width={200} />
-          <Text role="heading" variant="title" align="center">
+          <Text role="heading" variant="title" align="center" style={styles.title}>
             {t('suspension.title')}
           </Text>
           <Text tone="secondary" align="center">
@@ -110,4 +110,5 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xxl,
     paddingBottom: spacing.sm,
   },
+  title: { marginTop: spacing.md },
 });

@@ -153,8 +153,8 @@ export const market = {
     },
     empty: {
       active: {
-        title: 'Nothing on sale',
-        message: 'List a collab you no longer wear. It takes a minute.',
+        title: 'Nothing for sale',
+        message: 'List a collab you no longer wear.\nIt only takes a minute.',
       },
       reserved: {
         title: 'Nothing reserved',
@@ -193,7 +193,7 @@ export const market = {
     updated: 'Listing updated',
     locked: {
       title: 'This listing can’t be edited',
-      reserved: 'It’s reserved. Set it back to active to edit it.',
+      reserved: 'It’s reserved. To make changes, set it back to active first.',
       sold: 'It’s already sold.',
       notSeller: 'Only its seller can edit it.',
     },

@@ -47,6 +47,7 @@ export const moderation = {
     message:
       'A moderator will take another look. You can appeal once, so include everything that matters.',
     text: 'Why is this a mistake?',
+    placeholder: 'Tell us what we may have missed',
     submit: 'Send appeal',
     sent: 'Appeal sent',
     own: 'Your appeal',
@@ -64,6 +65,7 @@ export const moderation = {
     message:
       'A moderator will read the last 10 messages of your chat. If the trade didn’t happen, it’s voided and its reviews are removed.',
     details: 'What happened?',
+    placeholder: 'e.g. We chatted, but I never bought it',
     submit: 'Send dispute',
     sent: 'Dispute sent',
     states: {

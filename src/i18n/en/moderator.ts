@@ -139,8 +139,10 @@ export const moderator = {
       'New content with one of these terms goes to the queue. It stays visible until a moderator decides.',
     matching:
       'Matching ignores case, spacing and accents, and also finds a term inside a longer word.',
+    new: 'New',
     add: 'Add a term',
     text: 'Word or phrase',
+    placeholder: 'e.g. pay first',
     submit: 'Add',
     added: 'Added {{date}}',
     empty: 'No terms yet',

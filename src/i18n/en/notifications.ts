@@ -16,7 +16,7 @@ export const notifications = {
       reminder: 'Get your reminder on time',
       listingAlert: 'Hear as soon as it’s listed',
     },
-    message: 'Here’s what we’ll send. You can turn each kind off in Settings.',
+    message: 'Here’s what we’ll send.\nYou can turn any of it off in Settings.',
     deniedMessage: 'Notifications for Twofold are off. Turn them on in your phone’s settings.',
     collabs: {
       title: 'New collabs and releases',
@@ -49,7 +49,7 @@ export const notifications = {
       market: 'Market',
       account: 'Account',
     },
-    hint: 'Turning a kind off stops its alerts. Except for new collabs, it still appears in your list.',
+    hint: 'Anything you turn off still appears in Notifications, except new collabs.',
     kinds: {
       new_collab: { title: 'New collabs', subtitle: 'From brands and creators you follow' },
       release: { title: 'Releases', subtitle: 'When a limited collab drops' },

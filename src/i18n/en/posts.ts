@@ -25,7 +25,7 @@ export const posts = {
     caption: 'Caption',
     captionPlaceholder: 'How did you style it? Notes on size and fit help others.',
     collabs: 'Collabs you’re wearing',
-    collabsHint: 'Your post also appears on each tagged collab’s page.',
+    collabsHint: 'Your post also appears on each collab’s page.',
     addCollab: 'Tag a collab',
     removeCollab: 'Remove tag: {{title}}',
     publish: 'Publish',

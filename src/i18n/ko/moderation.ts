@@ -19,14 +19,14 @@ export const moderation: Translation<'moderation'> = {
       review: '후기 신고',
       reply: '답글 신고',
     },
-    anonymity: '누가 신고했는지는 알리지 않아요.',
+    anonymity: '신고자는 상대방에게 공개되지 않아요.',
     chatDisclosure:
-      '누가 신고했는지는 알리지 않아요. 운영자가 이 메시지와 직전 메시지 10개를 확인해요.',
+      '신고자는 상대방에게 공개되지 않아요. 운영자가 이 메시지와 직전 메시지 10개를 확인해요.',
     reason: '신고 사유',
     details: '상세 내용',
     detailsPlaceholder: '검토에 도움이 될 내용을 적어 주세요',
     submit: '신고 접수',
-    sent: '신고가 접수됐어요. 운영자가 확인할게요.',
+    sent: '신고가 접수됐어요. 운영자가 곧 확인해요.',
     alreadyReviewed: '이미 검토가 끝난 신고예요.',
   },
   hidden: {
@@ -40,7 +40,7 @@ export const moderation: Translation<'moderation'> = {
       reply: '숨김 처리되어 나에게만 보이는 답글이에요',
     },
     unknownReason: '운영정책에 어긋날 수 있어요.',
-    automaticReason: '신고가 여러 건 접수됐어요({{reason}}). 운영자가 곧 검토할게요.',
+    automaticReason: '‘{{reason}}’ 등의 사유로 신고가 여러 건 접수돼 운영자가 검토할 예정이에요.',
     moderatorReason: '사유: {{reason}}',
   },
   appeal: {
@@ -48,6 +48,7 @@ export const moderation: Translation<'moderation'> = {
     title: '이의 신청하기',
     message: '운영자가 다시 검토해요. 한 번만 신청할 수 있으니 필요한 내용을 모두 적어 주세요.',
     text: '잘못된 조치라고 생각하는 이유',
+    placeholder: '다시 확인해야 할 내용을 적어 주세요',
     submit: '신청하기',
     sent: '이의 신청이 접수됐어요',
     own: '내 이의 신청',
@@ -65,6 +66,7 @@ export const moderation: Translation<'moderation'> = {
     message:
       '운영자가 채팅의 최근 메시지 10개를 확인해요. 실제 거래가 아니면 무효 처리되고 후기도 삭제돼요.',
     details: '어떤 일이 있었나요?',
+    placeholder: '예: 채팅만 하고 구매하지 않았어요',
     submit: '이의 제기하기',
     sent: '이의 제기가 접수됐어요',
     states: {

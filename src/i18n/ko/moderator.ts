@@ -84,7 +84,7 @@ export const moderator: Translation<'moderator'> = {
     hide: {
       label: '숨기기',
       title: '숨김 처리할까요?',
-      effect: '작성자에게만 보이게 돼요. 작성자는 한 번 이의 신청을 할 수 있어요.',
+      effect: '작성자에게만 보여요. 이의 신청은 한 번 가능해요.',
       done: '숨김 처리됨',
     },
     dismiss: {
@@ -139,9 +139,11 @@ export const moderator: Translation<'moderator'> = {
     summary: '자동으로 검토 대상이 되는 단어',
     effect:
       '이 단어가 들어간 새 콘텐츠는 검토 대기로 넘어와요. 운영자가 조치하기 전까지는 그대로 공개돼요.',
-    matching: '대소문자와 띄어쓰기는 구분하지 않고, 긴 단어의 일부여도 찾아내요.',
+    matching: '대소문자와 띄어쓰기는 구분하지 않고, 다른 단어에 포함된 경우도 찾아요.',
+    new: '등록',
     add: '단어 추가',
     text: '단어 또는 문구',
+    placeholder: '예: 대리 응모',
     submit: '추가',
     added: '{{date}} 추가',
     empty: '아직 등록한 단어가 없어요',

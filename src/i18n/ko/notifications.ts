@@ -18,7 +18,7 @@ export const notifications: Translation<'notifications'> = {
       reminder: '시간 맞춰 알려 드릴게요',
       listingAlert: '상품이 올라오면 바로 알려 드릴게요',
     },
-    message: '이런 알림을 보내 드려요. 설정에서 종류별로 끌 수 있어요.',
+    message: '이런 알림을 보내 드려요.\n설정에서 종류별로 끌 수 있어요.',
     deniedMessage: 'Twofold 알림이 꺼져 있어요. 휴대폰 설정에서 알림을 켜 주세요.',
     collabs: { title: '새 콜라보와 발매', subtitle: '팔로우한 브랜드와 크리에이터 소식' },
     events: { title: '이벤트와 당첨 결과', subtitle: '응모 시작부터 당첨 발표까지' },

@@ -48,11 +48,7 @@ function MainAction({ listing, sellerActions }: ListingSectionProps): ReactEleme
       <Button label={markSold.label} disabled={markSold.disabled} onPress={markSold.onPress} />
     );
   if (listing.status === 'active' || listing.threadId) return <StartChatButton listing={listing} />;
-  return (
-    <Text variant="button" tone="secondary" align="right">
-      {t(`status.${listing.status}`)}
-    </Text>
-  );
+  return <Button label={t(`status.${listing.status}`)} disabled onPress={() => undefined} />;
 }
 
 const styles = StyleSheet.create({

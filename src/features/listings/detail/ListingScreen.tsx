@@ -27,7 +27,7 @@ import { SellerCard } from '@/features/reviews/SellerCard';
 import { ListingTradeSection } from '@/features/trades/ListingTradeSection';
 import { ListingPriceSection } from '@/features/trades/prices/ListingPriceSection';
 import { useRefreshEntity } from '@/query/useRefreshEntity';
-import { radii, spacing } from '@/theme/tokens';
+import { radii, sizes, spacing } from '@/theme/tokens';
 
 const HERO_ASPECT_RATIO = 1.04;
 const SECTION_GAP = 20;
@@ -92,11 +92,18 @@ function ListingContent({ listing }: { listing: Listing }): ReactElement {
 
 function ListingSkeleton(): ReactElement {
   return (
-    <HeroScreen heroAspectRatio={HERO_ASPECT_RATIO} gap={spacing.md}>
+    <HeroScreen
+      heroAspectRatio={HERO_ASPECT_RATIO}
+      gap={spacing.md}
+      footer={<Skeleton height={sizes.button} radius={radii.button} />}
+    >
       <Skeleton width={120} height={24} />
       <Skeleton width="72%" height={26} />
       <Skeleton width="52%" />
       <Skeleton height={72} radius={radii.card} />
+      <Skeleton width="36%" height={20} />
+      <Skeleton />
+      <Skeleton width="64%" />
     </HeroScreen>
   );
 }

@@ -25,7 +25,7 @@ export function EditListingScreen(): ReactElement {
 }
 
 function EditListingForm({ listing }: { listing: Listing }): ReactElement {
-  const { t } = useTranslation('market');
+  const { t } = useTranslation(['market', 'common']);
   const update = useUpdateListingMutation();
   const access = useCurrentUser().id === listing.sellerId ? listing.status : 'notSeller';
 
@@ -50,6 +50,7 @@ function EditListingForm({ listing }: { listing: Listing }): ReactElement {
           kind="forbidden"
           title={t('form.locked.title')}
           message={t(`form.locked.${access}`)}
+          action={{ label: t('common:actions.goBack'), onPress: goBack }}
         />
       </Screen>
     );

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { CollabSummary, ListingAlert } from '@/api/generated/types.gen';
 import { PaginatedList } from '@/components/PaginatedList';
@@ -72,6 +73,7 @@ export function ListingAlertsScreen(): ReactElement {
             tone="secondary"
             disabled={!isOnline}
             onPress={() => deleteAlert(alert)}
+            style={styles.deleteButton}
           />
         }
       />
@@ -107,3 +109,8 @@ export function ListingAlertsScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Aligns the icon with the header's button.
+  deleteButton: { marginRight: -6 },
+});

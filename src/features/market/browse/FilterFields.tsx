@@ -40,7 +40,6 @@ export function ScopeFilter({ form }: FilterProps): ReactElement {
           options={[{ value: null, label: t('browse.all') }, ...categoryOptions]}
           value={getScopeCategoryId({ collab, categoryId })}
           onChange={(value) => form.reset(applyScope(form.getValues(), { categoryId: value }))}
-          isScrollable
         />
       </Field>
     </>

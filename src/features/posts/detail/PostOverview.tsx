@@ -71,5 +71,5 @@ export function PostOverviewSkeleton(): ReactElement {
 
 const styles = StyleSheet.create({
   fullWidth: { marginHorizontal: -spacing.gutter },
-  skeleton: { gap: spacing.md, paddingHorizontal: spacing.gutter },
+  skeleton: { gap: spacing.md, paddingTop: spacing.xs, paddingHorizontal: spacing.gutter },
 });

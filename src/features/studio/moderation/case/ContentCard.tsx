@@ -24,11 +24,15 @@ export function ContentCard({ content, hasPrivateImages }: ContentCardProps): Re
   const { formatWon } = useFormat();
   const { title, text, priceKrw, rating, images } = content;
   const hasText = title !== null || text !== null || rating !== null;
+  // A single photo with only a title, as in a trade, would leave half of the card empty.
+  const isCompact = images.length === 1 && title !== null && text === null;
   return (
-    <Card>
-      {images.length > 0 && <ContentPhotos photos={images} isPrivate={hasPrivateImages} />}
+    <Card style={isCompact && styles.compactCard}>
+      {images.length > 0 && (
+        <ContentPhotos photos={images} isPrivate={hasPrivateImages} isCompact={isCompact} />
+      )}
       {hasText && (
-        <View style={styles.texts}>
+        <View style={[styles.texts, isCompact && styles.compactTexts]}>
           {title !== null && (
             <Text variant="heading" selectable>
               {title}
@@ -43,16 +47,35 @@ export function ContentCard({ content, hasPrivateImages }: ContentCardProps): Re
   );
 }
 
-function ContentPhotos({
-  photos,
-  isPrivate,
-}: {
+interface ContentPhotosProps {
   photos: Image[];
   isPrivate: boolean;
-}): ReactElement {
+  /** Renders square thumbnails without the scrolling rail. */
+  isCompact: boolean;
+}
+
+function ContentPhotos({ photos, isPrivate, isCompact }: ContentPhotosProps): ReactElement {
   const { t } = useTranslation();
   const privateHeaders = useImageHeaders();
   const headers = isPrivate ? privateHeaders : undefined;
+  const photoButtons = photos.map((photo, index) => (
+    <Pressable
+      key={index}
+      aria-label={t('photoPosition', { position: index + 1, total: photos.length })}
+      onPress={() => showPhotoViewer({ photos, initialIndex: index, headers })}
+    >
+      <Photo
+        photo={photo}
+        headers={headers}
+        style={
+          isCompact
+            ? styles.thumbnail
+            : [styles.photo, { width: PHOTO_HEIGHT * getAspectRatio(photo) }]
+        }
+      />
+    </Pressable>
+  ));
+  if (isCompact) return <View>{photoButtons}</View>;
   return (
     <ScrollView
       horizontal
@@ -60,25 +83,16 @@ function ContentPhotos({
       style={styles.rail}
       contentContainerStyle={styles.photos}
     >
-      {photos.map((photo, index) => (
-        <Pressable
-          key={index}
-          aria-label={t('photoPosition', { position: index + 1, total: photos.length })}
-          onPress={() => showPhotoViewer({ photos, initialIndex: index, headers })}
-        >
-          <Photo
-            photo={photo}
-            headers={headers}
-            style={[styles.photo, { width: PHOTO_HEIGHT * getAspectRatio(photo) }]}
-          />
-        </Pressable>
-      ))}
+      {photoButtons}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  compactCard: { flexDirection: 'row', alignItems: 'center' },
   texts: { gap: spacing.xs },
+  compactTexts: { flex: 1 },
+  thumbnail: { width: 88, height: 88, borderRadius: radii.thumbnail },
   // The photos scroll across the card's padding.
   rail: { marginHorizontal: -spacing.md },
   photos: { gap: spacing.sm, paddingHorizontal: spacing.md },

@@ -1,6 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { ModerationTerm } from '@/api/generated/types.gen';
 import { confirmAction } from '@/components/ui/Confirmation';
@@ -9,6 +10,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { useDeleteTermMutation } from '@/features/studio/moderation/queries';
 import { useFormat } from '@/i18n/useFormat';
 import { useIsOnline } from '@/query/online';
+import { spacing } from '@/theme/tokens';
 
 export function TermRow({ term: { id, text, createdAt } }: { term: ModerationTerm }): ReactElement {
   const { t } = useTranslation(['moderator', 'common']);
@@ -38,8 +40,14 @@ export function TermRow({ term: { id, text, createdAt } }: { term: ModerationTer
           tone="secondary"
           disabled={!isOnline}
           onPress={confirmRemoval}
+          style={styles.removeButton}
         />
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Aligns the icon, instead of its touch target, with the gutter.
+  removeButton: { marginRight: -spacing.md },
+});

@@ -1,3 +1,4 @@
+import Plus from 'lucide-react-native/icons/plus';
 import TextSearch from 'lucide-react-native/icons/text-search';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,12 +7,12 @@ import { StyleSheet } from 'react-native';
 import { limits } from '@/api/generated/limits.gen';
 import { PromptSheet, type Prompt } from '@/components/form/PromptSheet';
 import { PaginatedList } from '@/components/PaginatedList';
+import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { StateView } from '@/components/ui/StateView';
 import { useCreateTermMutation, useTermList } from '@/features/studio/moderation/queries';
 import { TermRow } from '@/features/studio/moderation/terms/TermRow';
-import { NewButton } from '@/features/studio/shared/NewButton';
 import { spacing } from '@/theme/tokens';
 
 export function TermsScreen(): ReactElement {
@@ -23,13 +24,16 @@ export function TermsScreen(): ReactElement {
   const prompt: Prompt = {
     title: t('add'),
     message: t('matching'),
-    field: { label: t('text'), autoCorrect: false },
+    field: { label: t('text'), placeholder: t('placeholder'), autoCorrect: false },
     textLimits: limits.NewModerationTerm.text,
     submitLabel: t('submit'),
     onSubmit: (text) => creation.mutateAsync({ body: { text } }),
   };
   return (
-    <Screen title={t('title')} actions={<NewButton onPress={addAction.onPress} />}>
+    <Screen
+      title={t('title')}
+      actions={<Button label={t('new')} icon={Plus} size="small" onPress={addAction.onPress} />}
+    >
       <PaginatedList
         list={terms}
         header={terms.items.length > 0 && <Notice message={t('effect')} style={styles.notice} />}
