@@ -11,7 +11,7 @@ use crate::validation::{Integer, Text};
 
 type Sequence = Integer<0, 2_147_483_647>;
 
-/// A thread as one participant sees it. The SQL function `describe_thread` returns it.
+/// A thread as one participant sees it. The SQL function `describe_threads` returns it.
 #[derive(Debug, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct Thread {
