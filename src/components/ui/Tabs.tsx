@@ -42,10 +42,10 @@ export function Tabs<Value extends string>({
       alwaysBounceHorizontal={false}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={[styles.scrollView, hasGutters && styles.gutters]}
-      contentContainerStyle={styles.content}
+      style={styles.scrollView}
+      contentContainerStyle={[styles.content, hasGutters && styles.gutters]}
     >
-      <View style={styles.underline} />
+      <View style={[styles.underline, hasGutters && styles.insetUnderline]} />
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -77,8 +77,9 @@ export function Tabs<Value extends string>({
 
 const useStyles = createStyles(({ colors }) => ({
   scrollView: { flexGrow: 0, flexShrink: 0 },
-  gutters: { marginHorizontal: spacing.gutter },
   content: { flexGrow: 1 },
+  // Padding instead of a margin, so that overflowing tabs scroll to the edge of the screen.
+  gutters: { paddingHorizontal: spacing.gutter },
   tab: {
     flexGrow: 1,
     height: 46,
@@ -94,5 +95,6 @@ const useStyles = createStyles(({ colors }) => ({
     height: 1,
     backgroundColor: colors.border,
   },
+  insetUnderline: { left: spacing.gutter, right: spacing.gutter },
   selectedUnderline: { height: 2, backgroundColor: colors.accentText },
 }));

@@ -66,5 +66,6 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
+    marginTop: spacing.xxs,
   },
 }));

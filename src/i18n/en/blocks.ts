@@ -21,7 +21,7 @@ export const blocks = {
     tab: 'Blocked',
     hint: 'You and these members can’t see, follow or message each other.',
     emptyTitle: 'You haven’t blocked anyone',
-    emptyMessage: 'To block a member, open the ⋯ menu on their profile, post, listing or chat.',
+    emptyMessage: 'To block a member, open the More menu on their profile, post, listing or chat.',
   },
   partners: {
     tab: 'Recent chats',

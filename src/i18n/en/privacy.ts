@@ -1,7 +1,7 @@
 export const privacy = {
   export: {
     label: 'Download my data',
-    description: 'Your profile and activity, as a JSON file',
+    description: 'Your profile and activity (JSON)',
     progress: 'Preparing your file…',
   },
   deletion: {

@@ -10,7 +10,7 @@ export const trades = {
   empty: {
     all: {
       title: 'No trades yet',
-      message: 'What you buy and sell is kept here, with the reviews.',
+      message: 'Your purchases, sales and their reviews will appear here.',
       action: 'Browse the market',
     },
     buyer: {
@@ -47,7 +47,7 @@ export const trades = {
     soldElsewhere: 'Sold elsewhere',
     title: 'Complete this trade?',
     price: 'Agreed price',
-    priceHint: 'Enter what was really paid. It guides other buyers, without your names.',
+    priceHint: 'Enter the final price. It appears anonymously in recent trades.',
     notice:
       'Complete it once the item has changed hands. The listing becomes Sold, and you both have 14 days to review. This can’t be undone.',
     submit: 'Complete trade',

@@ -6,6 +6,7 @@ import type { Category } from '@/api/generated/types.gen';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { getCategoryName } from '@/features/collabs/categories';
+import { useListingLabels } from '@/features/market/labels';
 import { formatList } from '@/features/studio/shared/schemas';
 import { useLanguage } from '@/i18n/i18n';
 import { spacing } from '@/theme/tokens';
@@ -17,8 +18,9 @@ interface CategoryRowProps extends Pick<ListRowProps, 'onPress' | 'action'> {
 
 function useSizeSummary(sizes: string[]): string {
   const { t } = useTranslation('studio', { keyPrefix: 'categories' });
+  const { formatSize } = useListingLabels();
   if (sizes.length === 0) return t('noSizes');
-  if (sizes.length <= 3) return formatList(sizes);
+  if (sizes.length <= 3) return formatList(sizes.map(formatSize));
   return t('sizeRange', { range: `${sizes[0]} – ${sizes.at(-1)}`, total: sizes.length });
 }
 

@@ -58,7 +58,8 @@ export function ManagedClaimDetails({ claim, method }: ManagedClaimDetailsProps)
 }
 
 function formatAddress({ postalCode, address, addressDetail }: DeliveryDetails): string {
-  return [postalCode && `(${postalCode})`, address, addressDetail].filter(Boolean).join(' ');
+  const fullAddress = addressDetail ? `${address}, ${addressDetail}` : address;
+  return postalCode ? `(${postalCode}) ${fullAddress}` : fullAddress;
 }
 
 function DetailLine({ icon, text }: { icon: IconComponent; text: string }): ReactElement {

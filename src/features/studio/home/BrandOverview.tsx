@@ -10,7 +10,6 @@ import { ListRow } from '@/components/ui/ListRow';
 import { StatRow } from '@/components/ui/StatRow';
 import { useBrandQuery } from '@/features/brands/queries';
 import { useManagedBrand } from '@/features/studio/shared/useManagedBrand';
-import { useFormat } from '@/i18n/useFormat';
 import { formatNumber } from '@/lib/numbers';
 import { spacing } from '@/theme/tokens';
 
@@ -23,7 +22,6 @@ export function BrandOverview({
   summary: StudioEventSummary | undefined;
 }): ReactElement {
   const { t } = useTranslation('studio');
-  const { formatCompactCount } = useFormat();
   const { id, name, logo } = useManagedBrand();
   const brand = useBrandQuery(id).data;
   const deliveredPercent = summary?.deliveredPercent ?? null;
@@ -48,7 +46,7 @@ export function BrandOverview({
         stats={[
           {
             label: t('home.stats.followers'),
-            value: brand ? formatCompactCount(brand.followerCount) : NO_VALUE,
+            value: brand ? formatNumber(brand.followerCount) : NO_VALUE,
           },
           {
             label: t('home.stats.entries'),

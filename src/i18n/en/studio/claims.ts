@@ -39,7 +39,7 @@ export const claims = {
     label: 'Mark as sent',
     message: 'We’ll tell {{name}} that the prize is on its way.',
     purchaseMessage:
-      'Check first that {{name}} has paid: Twofold can’t see your checkout. They’re told that the prize is on its way.',
+      'Check first that {{name}} has paid: Twofold can’t see your checkout. We’ll tell them the prize is on its way.',
     submit: 'Confirm and notify',
     success: 'Shipment saved',
   },

@@ -74,7 +74,7 @@ export const collabs = {
     titlePlaceholder: 'Leave out the partners’ names',
     partners: 'Partners',
     partnersHint:
-      'Each partner’s managers are notified when you save. If one isn’t listed, ask a Twofold admin to add it.',
+      'Each partner’s managers are notified when you save. If a partner isn’t listed, ask a Twofold admin to add it.',
     ownBrand: 'Your brand',
     addPartner: 'Add a partner',
     removePartner: 'Remove {{name}}',
@@ -83,7 +83,7 @@ export const collabs = {
     releaseAt: 'Release date',
     price: 'Retail price',
     limited: 'Limited edition',
-    limitedHint: 'Followers get a second alert at the release.',
+    limitedHint: 'Followers get a second alert at release.',
     description: 'Description',
     shopUrl: 'Shop link',
   },

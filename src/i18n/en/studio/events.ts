@@ -30,7 +30,7 @@ export const events = {
     announced: 'Drawn on {{drawAt}}.',
     cancelled: 'Cancelled without a draw: {{reason}}',
   },
-  stats: { entries: 'Entries', prizes: 'Prizes', entriesPerPrize: 'Per prize' },
+  stats: { entries: 'Entries', prizes: 'Prizes', entriesPerPrize: 'Odds' },
   bySize: { title: 'By size', note: 'Sizes never affect the draw.' },
   terms: 'Terms',
   prizeKinds: { gift: 'Gift', purchase: 'Right to buy' },
