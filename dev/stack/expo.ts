@@ -11,7 +11,8 @@ export async function runExpo(
 ): Promise<void> {
   const subprocess = execa(
     process.execPath,
-    [require.resolve('expo/bin/cli'), ...commandArguments],
+    // Babel allocates many short-lived objects, which a larger young generation collects less often.
+    ['--max-semi-space-size=64', require.resolve('expo/bin/cli'), ...commandArguments],
     {
       cwd: projectDirectory,
       env: {

@@ -86,9 +86,9 @@ SELECT reset_fan_out(deduplication_key) FROM notification_fan_outs
 WHERE (template_name = 'event_opened' AND target_id IN (SELECT id FROM events WHERE starts_at > now()))
     OR (template_name = 'collab_released' AND target_id IN (SELECT id FROM collabs WHERE release_at > now()));
 
--- The reported photos of deleted accounts
+-- The reported photos of deleted content
 
--- Of the uploads of a deleted account, restricts to moderators those that only reports hold. The
+-- Of upload_ids, restricts to moderators those that only reports hold. The
 -- purpose 'chat' makes an image private, and the job MakeImageFilesPrivate moves its files.
 CREATE FUNCTION restrict_reported_images(upload_ids uuid[]) RETURNS void
 LANGUAGE sql AS $$
@@ -110,7 +110,8 @@ LANGUAGE sql AS $$
 $$;
 
 SELECT restrict_reported_images(ARRAY(
-    SELECT id FROM images JOIN image_attachments ON image_id = id WHERE owner_type = 'report' AND uploader_id IS NULL
+    SELECT id FROM images JOIN image_attachments ON image_id = id
+    WHERE owner_type = 'report' AND (uploader_id IS NULL OR released_at IS NULL)
 ));
 
 -- Search by published collabs only

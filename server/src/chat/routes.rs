@@ -7,8 +7,8 @@ use super::models::{
 };
 use super::writer::MessageWriter;
 use super::{history, reading, threads};
-use crate::error::{ApiResult, StatusCode};
-use crate::http::{Created, Json, Query};
+use crate::error::ApiResult;
+use crate::http::{Created, CreatedOrExisting, Json, Query};
 use crate::pagination::{Page, PageQuery};
 use crate::session::Member;
 use crate::state::AppState;
@@ -21,17 +21,14 @@ pub async fn create_thread(
     member: Member,
     state: Data<AppState>,
     Json(new_thread): Json<NewThread>,
-) -> ApiResult<(Json<Thread>, StatusCode)> {
+) -> ApiResult<CreatedOrExisting<Thread>> {
     let mut transaction = state.pool.begin().await?;
     let opened = threads::open_thread(&mut transaction, member.id, new_thread.listing_id).await?;
     transaction.commit().await?;
-    let thread = threads::get_thread(&state.pool, member.id, opened.id).await?;
-    let status = if opened.is_new {
-        StatusCode::CREATED
-    } else {
-        StatusCode::OK
-    };
-    Ok((Json(thread), status))
+    Ok(CreatedOrExisting {
+        body: threads::get_thread(&state.pool, member.id, opened.id).await?,
+        is_new: opened.is_new,
+    })
 }
 
 /// Lists the caller's threads, latest message first.

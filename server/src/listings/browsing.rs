@@ -11,9 +11,11 @@ use super::models::{ListingCard, ListingCount, ListingStatus};
 use super::queries::load_card_page;
 use crate::error::ApiResult;
 use crate::pagination::{Cursor, PAGE_SIZE, Page, PageQuery};
-use crate::search::{SearchTable, begin_search, find_selective_grams};
+use crate::search::{GramSelection, SearchTable, begin_search, find_selective_grams};
 
 const MAX_COUNT: usize = 100;
+/// A keyword with fewer matches in the sample of 500 does not fill a page from a sort index.
+const MIN_SORT_SCAN_MATCHES: usize = 5;
 
 struct Position {
     id: Uuid,
@@ -86,6 +88,17 @@ async fn find_positions(
     request: &ScanRequest<'_>,
 ) -> ApiResult<Vec<Position>> {
     let sizes = request.filter.parse_sizes();
+    let selection = match request.search {
+        Some(search) => {
+            Some(find_selective_grams(connection, SearchTable::Listings, search).await?)
+        }
+        None => None,
+    };
+    if let Some(selection) = &selection
+        && selection.match_count < MIN_SORT_SCAN_MATCHES
+    {
+        return scan_search_index(connection, request, sizes.as_deref(), selection).await;
+    }
     // A sort index is ordered within one size, so several sizes take one scan each.
     let size_filters = match &sizes {
         Some(sizes) => sizes.chunks(1).map(Some).collect(),
@@ -94,10 +107,10 @@ async fn find_positions(
     let mut positions = Vec::new();
     for size_filter in size_filters {
         let rows = scan_sort_index(connection, request, size_filter).await?;
-        if let Some(search) = request.search
+        if let Some(selection) = &selection
             && rows.iter().any(|row| row.is_scan_limit)
         {
-            return scan_search_index(connection, request, sizes.as_deref(), search).await;
+            return scan_search_index(connection, request, sizes.as_deref(), selection).await;
         }
         positions.extend(rows);
     }
@@ -171,19 +184,18 @@ async fn scan_sort_index(
 }
 
 /// Reads and sorts the keyword's matches one bucket at a time, until the limit is reached. A filter's
-/// posting list is long, so the index applies the filters only to a common keyword.
+/// posting list is long, so the index applies the filters only to a keyword that the sample has.
 async fn scan_search_index(
     connection: &mut PgConnection,
     request: &ScanRequest<'_>,
     sizes: Option<&[String]>,
-    search: &str,
+    selection: &GramSelection,
 ) -> ApiResult<Vec<Position>> {
-    let selection = find_selective_grams(connection, SearchTable::Listings, search).await?;
     fetch_positions!(
         connection,
         request,
         sizes,
-        [&selection.grams, selection.is_common],
+        [&selection.grams, selection.match_count > 0],
         r#"SELECT id AS "id!", created_at AS "created_at!", price_krw AS "price_krw!", false AS "is_scan_limit!"
            FROM list_listing_buckets($9, $10, $11, $6, $7) AS bucket, LATERAL (
                SELECT * FROM search_listing_bucket(

@@ -57,7 +57,8 @@ impl Job for MakeImageFilesPrivate {
     }
 }
 
-/// Deletes the images that have had no attachment for 24 hours.
+/// Deletes the images that have had no attachment for 24 hours. One that only reports use becomes
+/// private instead.
 async fn delete_expired_images(state: Data<AppState>) -> anyhow::Result<()> {
     loop {
         let mut transaction = state.background_pool.begin().await?;
@@ -67,6 +68,7 @@ async fn delete_expired_images(state: Data<AppState>) -> anyhow::Result<()> {
             return Ok(());
         }
         delete_unattached_images(&mut transaction, &image_ids).await?;
+        queries::restrict_reported_images(&mut transaction, &image_ids).await?;
         queries::clear_release_times(&mut transaction, &image_ids).await?;
         transaction.commit().await?;
     }

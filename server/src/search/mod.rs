@@ -9,7 +9,7 @@ use utoipa::IntoParams;
 
 use crate::validation::Text;
 
-pub use grams::{SearchTable, find_selective_grams};
+pub use grams::{GramSelection, SearchTable, find_selective_grams};
 
 /// The `?q=` parameter.
 #[derive(Debug, Deserialize, IntoParams)]

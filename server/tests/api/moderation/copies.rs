@@ -43,7 +43,7 @@ async fn unedited_content_has_one_version() {
 }
 
 #[tokio::test]
-async fn a_copy_keeps_the_photo_of_a_deleted_post() {
+async fn a_copy_keeps_the_photo_of_a_deleted_post_for_moderators_only() {
     let fixture = Fixture::spawn().await;
     fixture.report_post(1).await;
     fixture
@@ -58,10 +58,10 @@ async fn a_copy_keeps_the_photo_of_a_deleted_post() {
         .await;
     fixture.app.run_periodic_task("delete_expired_images").await;
 
-    assert_eq!(
-        fixture.get_post_case().await["content"]["images"],
-        fixture.post["photos"]
-    );
+    let public_url = fixture.post["photos"][0].get_string("url");
+    let private_url = fixture.get_post_case().await["content"]["images"][0].get_string("url");
+    assert_eq!(fixture.app.anonymous.get(public_url).await.status, 404);
+    assert_eq!(fixture.moderator.get(private_url).await.status, 200);
 }
 
 #[tokio::test]
