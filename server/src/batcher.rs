@@ -7,6 +7,7 @@ use std::time::Duration;
 
 use anyhow::{Context, anyhow};
 use tokio::sync::{mpsc, oneshot};
+use uuid::Uuid;
 
 use crate::capacity::build_overload_error;
 use crate::error::{ApiResult, SERVICE_UNAVAILABLE};
@@ -17,6 +18,7 @@ const QUEUE_CAPACITY: usize = 8192;
 const BATCH_TIMEOUT: Duration = Duration::from_secs(30);
 /// Shorter than the app's request timeout, so that the app receives the 503.
 const REPLY_TIMEOUT: Duration = Duration::from_secs(8);
+const PARTITION_COUNT: usize = 2;
 
 type Request<Input, Output> = (Input, oneshot::Sender<ApiResult<Output>>);
 
@@ -69,6 +71,25 @@ impl<Input: Send + 'static, Output: Send + 'static> Batcher<Input, Output> {
     }
 }
 
+/// Batchers for writes, so that one batch can insert while another commits.
+pub struct PartitionedBatcher<Input, Output>([Batcher<Input, Output>; PARTITION_COUNT]);
+
+impl<Input: Send + 'static, Output: Send + 'static> PartitionedBatcher<Input, Output> {
+    /// See [`Batcher::spawn`].
+    pub fn spawn<Batch>(process: impl Fn(Vec<Input>) -> Batch + Clone + Send + 'static) -> Self
+    where
+        Batch: Future<Output = ApiResult<Vec<Output>>> + Send + 'static,
+    {
+        Self(std::array::from_fn(|_| Batcher::spawn(process.clone())))
+    }
+
+    /// Like [`Batcher::submit`]. The inputs with one `key` are processed in order.
+    pub async fn submit(&self, key: Uuid, input: Input) -> ApiResult<Output> {
+        let index = key.as_u128() % PARTITION_COUNT as u128;
+        self.0[index as usize].submit(input).await
+    }
+}
+
 /// Runs `batch` in its own task, so that a panic fails this batch only.
 async fn run_batch<Output: Send + 'static>(
     batch: impl Future<Output = ApiResult<Vec<Output>>> + Send + 'static,
@@ -105,6 +126,20 @@ mod tests {
         let outputs = try_join_all(['a', 'b', 'c'].map(|input| batcher.submit(input))).await;
 
         assert_eq!(outputs.unwrap(), [('a', 3), ('b', 3), ('c', 3)]);
+    }
+
+    #[tokio::test]
+    async fn a_partition_holds_the_inputs_of_one_key_in_order() {
+        let batcher = PartitionedBatcher::spawn(|inputs: Vec<char>| async move {
+            Ok(vec![String::from_iter(&inputs); inputs.len()])
+        });
+        let requests = [(0, 'a'), (1, 'b'), (0, 'c')];
+
+        let outputs =
+            try_join_all(requests.map(|(key, input)| batcher.submit(Uuid::from_u128(key), input)))
+                .await;
+
+        assert_eq!(outputs.unwrap(), ["ac", "b", "ac"]);
     }
 
     #[tokio::test]

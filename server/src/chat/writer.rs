@@ -11,14 +11,14 @@ use super::announcements::notify_recipients;
 use super::errors::{MESSAGE_EMPTY, PARTNER_UNAVAILABLE};
 use super::models::{Message, NewMessage};
 use super::safety::{SafetyNotice, detect_safety_notice};
-use crate::batcher::Batcher;
+use crate::batcher::PartitionedBatcher;
 use crate::error::{ApiResult, NOT_FOUND};
 use crate::media::{ImageField, replace_image};
 use crate::validation::Text;
 
 pub const MESSAGE_IMAGE: ImageField = ImageField::chat("message", "imageUrl");
 
-pub struct MessageWriter(Batcher<PendingMessage, ApiResult<Message>>);
+pub struct MessageWriter(PartitionedBatcher<PendingMessage, ApiResult<Message>>);
 
 /// Two messages with the same key are one message, sent twice.
 #[derive(Clone, PartialEq, Eq, Hash)]
@@ -38,7 +38,7 @@ struct PendingMessage {
 
 impl MessageWriter {
     pub fn spawn(pool: PgPool) -> Self {
-        Self(Batcher::spawn(move |batch| {
+        Self(PartitionedBatcher::spawn(move |batch| {
             write_batch(pool.clone(), batch)
         }))
     }
@@ -65,7 +65,7 @@ impl MessageWriter {
         };
         match request.image_url {
             Some(url) => write_with_image(pool, message, &url).await,
-            None if text.is_some() => self.0.submit(message).await?,
+            None if text.is_some() => self.0.submit(message.key.thread_id, message).await?,
             None => Err(MESSAGE_EMPTY.with_field("text")),
         }
     }

@@ -10,11 +10,11 @@ use super::errors::{
 };
 use super::models::{Entry, EntryRestriction};
 use super::queries::lock_open_events;
-use crate::batcher::Batcher;
+use crate::batcher::PartitionedBatcher;
 use crate::draws::generate_ticket_id;
 use crate::error::{ApiError, ApiResult, NOT_FOUND};
 
-pub struct EntryWriter(Batcher<EntryRequest, ApiResult<WrittenEntry>>);
+pub struct EntryWriter(PartitionedBatcher<EntryRequest, ApiResult<WrittenEntry>>);
 
 pub struct EntryRequest {
     pub event_id: Uuid,
@@ -30,14 +30,14 @@ pub struct WrittenEntry {
 
 impl EntryWriter {
     pub fn spawn(pool: PgPool) -> Self {
-        Self(Batcher::spawn(move |requests| {
+        Self(PartitionedBatcher::spawn(move |requests| {
             write_batch(pool.clone(), requests)
         }))
     }
 
     /// Returns after the entry is committed.
     pub async fn write_entry(&self, request: EntryRequest) -> ApiResult<WrittenEntry> {
-        self.0.submit(request).await?
+        self.0.submit(request.user_id, request).await?
     }
 }
 
