@@ -11,6 +11,7 @@ export const fixedColors = {
   photoBadgeText: '#0A0B14',
   photoBadge: 'rgba(10, 11, 20, 0.72)',
   photoControl: 'rgba(10, 11, 20, 0.6)',
+  heroControl: 'rgba(10, 11, 20, 0.88)',
   scrimStart: 'rgba(0, 0, 0, 0)',
   scrimLight: 'rgba(0, 0, 0, 0.14)',
   scrimMiddle: 'rgba(0, 0, 0, 0.56)',

@@ -21,7 +21,7 @@ interface HeaderProps {
 export function Header({ title, actions, onBack, isOnPhoto = false }: HeaderProps): ReactElement {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
-  const variant = isOnPhoto ? 'onPhoto' : 'plain';
+  const variant = isOnPhoto ? 'onHero' : 'plain';
 
   return (
     <View style={[styles.header, { marginTop: top }]}>

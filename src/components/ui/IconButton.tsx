@@ -12,6 +12,7 @@ import { radii, sizes } from '@/theme/tokens';
 const VARIANT_COLORS = {
   plain: { fill: 'transparent', tone: 'default' },
   onPhoto: { fill: 'photoControl', tone: 'onPhoto' },
+  onHero: { fill: 'heroControl', tone: 'onPhoto' },
   secondary: { fill: 'surfaceMuted', tone: 'default' },
   primary: { fill: 'accent', tone: 'onAccent' },
 } satisfies Record<string, ColorPair>;

@@ -130,7 +130,7 @@ const useStyles = createStyles(({ colors }) => ({
     gap: spacing.xs,
     padding: spacing.xs,
     borderRadius: radii.pill,
-    backgroundColor: colors.scrimLight,
+    backgroundColor: colors.photoControl,
     pointerEvents: 'none',
   },
   dot: { width: 6, height: 6, borderRadius: radii.pill, backgroundColor: colors.onPhotoMuted },
