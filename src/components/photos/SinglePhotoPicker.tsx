@@ -13,7 +13,7 @@ import { createStyles } from '@/theme/createStyles';
 import { radii, spacing } from '@/theme/tokens';
 
 /** `avatar` also suits a logo. */
-export type PhotoShape = 'avatar' | 'cover';
+export type PhotoShape = 'avatar' | 'cover' | 'square';
 
 interface SinglePhotoPickerProps {
   /** What the photo is for, as part of the accessible name. */
@@ -37,7 +37,7 @@ export function SinglePhotoPicker({
     return (
       <AddPhotoButton
         label={`${label}: ${t('addPhoto')}`}
-        title={shape === 'cover' ? t('addPhoto') : undefined}
+        title={shape === 'avatar' ? undefined : t('addPhoto')}
         isBusy={isImporting}
         onPress={showSourceMenu}
         style={styles[shape]}
@@ -69,6 +69,7 @@ export function SinglePhotoPicker({
 const useStyles = createStyles(({ colors }) => ({
   avatar: { width: 100, height: 100, borderRadius: 30 },
   cover: { width: '100%', aspectRatio: 16 / 9, borderRadius: radii.card },
+  square: { width: '100%', aspectRatio: 1, borderRadius: radii.card },
   editBadge: {
     position: 'absolute',
     right: -spacing.xs,

@@ -9,8 +9,9 @@ import { Pressable } from '@/components/ui/Pressable';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { AVATAR_RADIUS_RATIO, radii, sizes, spacing } from '@/theme/tokens';
 
-const IMAGE_INDEXES = [0, 1, 2];
-const IMAGE_ROW_ASPECT_RATIO = 2.7;
+const MAX_IMAGE_COUNT = 3;
+/** By image count. The images share the row's width, so fewer of them need a taller row. */
+const ROW_ASPECT_RATIOS: Record<number, number> = { 1: 4 / 3, 2: 1.8, 3: 2.7 };
 
 interface PreviewCardProps {
   images: Image[];
@@ -27,24 +28,21 @@ export function PreviewCard({
   href,
   children,
 }: PreviewCardProps): ReactElement {
+  const visibleImages = images.slice(0, MAX_IMAGE_COUNT);
   return (
     <Card>
       {children}
-      {images.length > 0 && (
+      {visibleImages.length > 0 && (
         <Pressable
           role="link"
           aria-label={imagesLabel}
           feedback="fade"
           onPress={() => router.push(href)}
-          style={styles.imageRow}
+          style={[styles.imageRow, { aspectRatio: ROW_ASPECT_RATIOS[visibleImages.length] }]}
         >
-          {IMAGE_INDEXES.map((index) =>
-            images[index] ? (
-              <Photo key={index} photo={images[index]} style={styles.cell} />
-            ) : (
-              <View key={index} style={styles.cell} />
-            ),
-          )}
+          {visibleImages.map((image, index) => (
+            <Photo key={index} photo={image} style={styles.cell} />
+          ))}
         </Pressable>
       )}
     </Card>
@@ -65,8 +63,8 @@ export function PreviewCardSkeleton(): ReactElement {
           <Skeleton width="64%" height={12} />
         </View>
       </View>
-      <View style={styles.imageRow}>
-        {IMAGE_INDEXES.map((index) => (
+      <View style={[styles.imageRow, { aspectRatio: ROW_ASPECT_RATIOS[MAX_IMAGE_COUNT] }]}>
+        {Array.from({ length: MAX_IMAGE_COUNT }, (_, index) => (
           <Skeleton key={index} height="100%" style={styles.cell} />
         ))}
       </View>
@@ -75,11 +73,7 @@ export function PreviewCardSkeleton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  imageRow: {
-    aspectRatio: IMAGE_ROW_ASPECT_RATIO,
-    flexDirection: 'row',
-    gap: spacing.xs,
-  },
+  imageRow: { flexDirection: 'row', gap: spacing.xs },
   cell: { flex: 1, borderRadius: radii.badge },
   skeletonRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   skeletonTexts: { flex: 1, gap: spacing.sm },

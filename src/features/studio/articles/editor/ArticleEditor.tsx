@@ -18,7 +18,7 @@ export function ArticleEditor({ article }: { article: Article | null }): ReactEl
   const { control } = state.form;
   return (
     <FormScreen title={t(article ? 'edit' : 'new')} footer={<EditorFooter {...state} />}>
-      <FormImage control={control} name="cover" label={t('form.cover')} shape="cover" />
+      <FormImage control={control} name="cover" label={t('form.cover')} shape="square" />
       <View>
         <ArticleTextInput
           control={control}
