@@ -18,11 +18,11 @@ test('two members chat live with text and a photo', async ({ factory, openApp })
   await clickButton(buyerPage, 'Chat');
   await getMessageInput(buyerPage).fill('Could I see the laces?');
   await clickButton(buyerPage, 'Send');
-  await expect(buyerPage.getByText(/^Sent · /)).toBeVisible();
+  await expect(buyerPage.getByText(/^Sent\s· /)).toBeVisible();
 
   await clickButton(sellerPage, 'Chats, 1 unread');
   await sellerPage.getByRole('button', { name: /^yuna\.k.*Could I see the laces\?/ }).click();
-  await expect(buyerPage.getByText(/^Read · /)).toBeVisible();
+  await expect(buyerPage.getByText(/^Read\s· /)).toBeVisible();
 
   await clickButton(sellerPage, 'Send photos');
   await chooseFromLibrary(sellerPage, 'collabs/tiger-high-2.webp');
@@ -50,7 +50,7 @@ test('Send during Hangul composition sends the whole text and empties the input'
 
   await clickButton(page, 'Send');
 
-  await expect(page.getByText(/^Sent · /)).toBeVisible();
+  await expect(page.getByText(/^Sent\s· /)).toBeVisible();
   await expect(getMessageInput(page)).toHaveValue('');
   const { data } = await listMessages({ client: buyer.client, path: { id: thread.id } });
   expect(data.items.map(({ text }) => text)).toEqual(['안녕하세요']);

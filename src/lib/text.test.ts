@@ -26,11 +26,11 @@ test.each([
 });
 
 test('joining details skips the absent ones', () => {
-  expect(joinDetails('265', null, false, 'Mapo-gu')).toBe('265 · Mapo-gu');
+  expect(joinDetails('265', null, false, 'Mapo-gu')).toBe('265\u00A0· Mapo-gu');
 });
 
 test('a short detail is joined with no-break spaces', () => {
-  expect(joinDetails('265', 'Like new')).toBe('265 · Like\u00A0new');
+  expect(joinDetails('265', 'Like new')).toBe('265\u00A0· Like\u00A0new');
 });
 
 test('a long detail keeps its breakable spaces', () => {

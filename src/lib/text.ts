@@ -23,7 +23,10 @@ function preventLineBreaks(detail: string): string {
   return detail.length > MAX_UNBROKEN_DETAIL_LENGTH ? detail : detail.replace(/ /g, '\u00A0');
 }
 
-/** `265 · Like new · Mapo-gu`, without the absent parts. A line does not break inside a short part. */
+/**
+ * `265 · Like new · Mapo-gu`, without the absent parts. A line does not break inside a short part
+ * or before a separator.
+ */
 export function joinDetails(...details: (string | false | null)[]): string {
-  return details.flatMap((detail) => (detail ? preventLineBreaks(detail) : [])).join(' · ');
+  return details.flatMap((detail) => (detail ? preventLineBreaks(detail) : [])).join('\u00A0· ');
 }
