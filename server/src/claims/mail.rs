@@ -56,7 +56,7 @@ fn build_mail(
     let deadline = format_korea_time(claim_by, language);
     let instruction = &language.select(
         format!("Claim your prize by {deadline}, or it passes to the next in line."),
-        format!("{deadline}까지 수령 신청을 하지 않으면 다음 순위에게 넘어가요."),
+        format!("{deadline}까지 수령 신청을 하지 않으면 다음 순번에게 넘어가요."),
     );
     let action = language.select("Claim in the app", "앱에서 수령 신청하기");
     let warning = language.select(

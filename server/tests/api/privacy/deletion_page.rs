@@ -29,7 +29,7 @@ async fn the_page_says_what_stays_in_both_languages() {
 
     for (language, expected_text) in [
         ("en", "What stays, without your name"),
-        ("ko", "이름 없이 남는 정보"),
+        ("ko", "익명으로 남는 정보"),
     ] {
         let response = app
             .anonymous

@@ -17,7 +17,7 @@ export const events: Translation<'studio'>['events'] = {
   statuses: {
     draft: '초안',
     upcoming: '오픈 예정',
-    open: '응모 중',
+    open: '진행 중',
     closed: '마감',
     drawDue: '추첨 대기',
     announced: '발표 완료',
