@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { FieldBinding } from '@/components/form/fieldBinding';
 import type { FormPhoto } from '@/components/photos/formPhoto';
 import { PhotoPicker } from '@/components/photos/PhotoPicker';
+import { useHasFailedUpload } from '@/components/photos/uploads';
 import { Field, type FieldProps } from '@/components/ui/Field';
 
 interface PhotosProps extends Omit<FieldProps, 'error'> {
@@ -22,12 +23,13 @@ export function FormPhotos<Values extends FieldValues, Output>({
   const { t } = useTranslation('photos');
   const { field, fieldState } = useController({ control, name });
   const photos: FormPhoto[] = field.value;
+  const uploadError = useHasFailedUpload(photos) ? t('uploadFailed') : undefined;
   return (
     <Field
       {...fieldProps}
       counter={{ count: photos.length, max: maxCount }}
       hint={photos.length > 1 ? t('reorderHint') : hint}
-      error={fieldState.error?.message}
+      error={fieldState.error?.message ?? uploadError}
     >
       <PhotoPicker photos={photos} maxCount={maxCount} onChange={field.onChange} />
     </Field>

@@ -211,6 +211,16 @@ describe('photos', () => {
     expect(screen.getAllByRole('progressbar', { name: 'Uploading photo' })).toHaveLength(1);
   });
 
+  test('a failed upload shows an error until its retry', async () => {
+    failNextUpload();
+    await addPhotos(await renderForm(), ['a']);
+    expect(await screen.findByText(/^The upload failed/)).toBeOnTheScreen();
+
+    await pressButton('Upload failed. Retry');
+
+    expect(screen.queryByText(/^The upload failed/)).toBeNull();
+  });
+
   test('Retry uploads only the failed photo', async () => {
     failNextUpload();
     await addPhotos(await renderForm(), ['a', 'b']);

@@ -9,6 +9,7 @@ import { StyleSheet } from 'react-native';
 
 import type { FormPhoto } from '@/components/photos/formPhoto';
 import { FormPhotoView } from '@/components/photos/FormPhotoView';
+import { useHasFailedUpload } from '@/components/photos/uploads';
 import { showActionMenu } from '@/components/ui/ActionMenu';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
@@ -33,6 +34,7 @@ export function PhotoTile({
   onRemove,
 }: PhotoTileProps): ReactElement {
   const { t } = useTranslation(['photos', 'common']);
+  const hasFailedUpload = useHasFailedUpload([photo]);
   const position = index + 1;
   const label = t('common:photoPosition', { position, total: photoCount });
 
@@ -56,7 +58,9 @@ export function PhotoTile({
   return (
     <>
       <FormPhotoView photo={photo} label={label} onPress={showMenu} style={styles.photo} />
-      {index === 0 && <Badge label={t('cover')} tone="photoDark" style={styles.coverBadge} />}
+      {index === 0 && !hasFailedUpload && (
+        <Badge label={t('cover')} tone="photoDark" style={styles.coverBadge} />
+      )}
       <Pressable
         aria-label={t('removePhotoAt', { position })}
         hitSlop={spacing.xs}

@@ -1,4 +1,10 @@
-import { skipToken, useQuery, useQueryClient, type UseQueryOptions } from '@tanstack/react-query';
+import {
+  skipToken,
+  useQueries,
+  useQuery,
+  useQueryClient,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
 
 import { getServerTime } from '@/api/serverClock';
 import { uploadImage } from '@/api/uploadImage';
@@ -60,6 +66,17 @@ export function usePhotoUpload(fileName: string): PhotoUpload {
     queryFn: skipToken,
   });
   return { status, progress: progressQuery.data ?? 0, retry: () => void refetch() };
+}
+
+/** True if the upload of one of `photos` has failed. It starts no upload. */
+export function useHasFailedUpload(photos: FormPhoto[]): boolean {
+  const getUploadOptions = useUploadOptions();
+  return useQueries({
+    queries: photos
+      .filter(isDraftPhoto)
+      .map(({ fileName }) => ({ ...getUploadOptions(fileName), enabled: false })),
+    combine: (uploads) => uploads.some(({ isError }) => isError),
+  });
 }
 
 interface PhotoUploader {

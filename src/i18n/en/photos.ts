@@ -12,6 +12,7 @@ export const photos = {
   removePhoto: 'Remove photo',
   removePhotoAt: 'Remove photo {{position}}',
   uploading: 'Uploading photo',
+  uploadFailed: 'The upload failed. Tap the arrow on the photo to try again.',
   retryUpload: 'Upload failed. Retry',
   unreadable_one: 'We couldn’t open {{count}} photo. Try another one.',
   unreadable_other: 'We couldn’t open {{count}} photos. Try other ones.',

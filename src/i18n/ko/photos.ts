@@ -14,6 +14,7 @@ export const photos: Translation<'photos'> = {
   removePhoto: '사진 삭제',
   removePhotoAt: '{{position}}번째 사진 삭제',
   uploading: '사진 올리는 중',
+  uploadFailed: '사진을 올리지 못했어요. 사진 위의 화살표를 눌러 다시 시도해 주세요.',
   retryUpload: '올리지 못했어요. 다시 시도',
   unreadable_one: '사진 {{count}}장을 열 수 없어요. 다른 사진을 선택해 주세요.',
   unreadable_other: '사진 {{count}}장을 열 수 없어요. 다른 사진을 선택해 주세요.',
