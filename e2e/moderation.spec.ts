@@ -38,7 +38,7 @@ test('acceptance check 11: three reports hide a post and put it in the queue', a
   await expect(memberPage.getByText('daily.deal')).toBeHidden();
   await page.getByRole('tab', { name: 'Studio' }).click();
   await expect(
-    page.getByRole('button', { name: /^Everything 70% off.*Spam · 3.*Auto-hidden/ }),
+    page.getByRole('button', { name: /^Everything 70% off.*Spam.*3 reports.*Auto-hidden/ }),
   ).toBeVisible();
 });
 

@@ -11,7 +11,15 @@ import { useDisputeMutation, useDisputeQuery } from '@/features/moderation/queri
 import { useFormat } from '@/i18n/useFormat';
 import { useIsOnline } from '@/query/online';
 
-/** For the buyer: the action that disputes the trade, or the state of their dispute. */
+/** For the buyer: the state of their dispute. Renders nothing without one. */
+export function DisputeNotice({ tradeId }: { tradeId: string }): ReactElement | null {
+  const { t } = useTranslation('moderation', { keyPrefix: 'dispute.states' });
+  const state = useDisputeQuery(tradeId).data?.state;
+  if (!state) return null;
+  return <Notice icon={Scale} title={t(`${state}.title`)} message={t(`${state}.message`)} />;
+}
+
+/** For the buyer: the action that disputes the trade. */
 export function DisputeSection({ tradeId }: { tradeId: string }): ReactElement {
   const { t } = useTranslation('moderation', { keyPrefix: 'dispute' });
   const { formatDateTime } = useFormat();
@@ -47,13 +55,6 @@ export function DisputeSection({ tradeId }: { tradeId: string }): ReactElement {
             onPress={() => setIsOpen(true)}
           />
         </ListGroup>
-      )}
-      {!!dispute?.state && (
-        <Notice
-          icon={Scale}
-          title={t(`states.${dispute.state}.title`)}
-          message={t(`states.${dispute.state}.message`)}
-        />
       )}
       <PromptSheet prompt={isOpen ? prompt : null} onClose={() => setIsOpen(false)} />
     </>

@@ -19,7 +19,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { Thumbnail } from '@/components/ui/Thumbnail';
 import { useListingLabels } from '@/features/market/labels';
-import { DisputeSection } from '@/features/moderation/DisputeSection';
+import { DisputeNotice, DisputeSection } from '@/features/moderation/DisputeSection';
 import { openReviews } from '@/features/reviews/openReviews';
 import { useTradeQuery } from '@/features/trades/queries';
 import { TradeReviews } from '@/features/trades/TradeReviews';
@@ -44,10 +44,11 @@ export function TradeScreen(): ReactElement {
                 message={t('detail.voided.message')}
               />
             ) : (
-              <TradeReviews trade={trade} />
-            )}
-            {trade.role === 'buyer' && trade.reviewState !== 'voided' && (
-              <DisputeSection tradeId={trade.id} />
+              <>
+                {trade.role === 'buyer' && <DisputeNotice tradeId={trade.id} />}
+                <TradeReviews trade={trade} />
+                {trade.role === 'buyer' && <DisputeSection tradeId={trade.id} />}
+              </>
             )}
           </ScreenScroll>
         )}

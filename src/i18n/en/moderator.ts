@@ -17,6 +17,7 @@ export const moderator = {
     closed: 'Closed',
     appeal: 'Appeal',
     dispute: 'Disputed',
+    reports: '{{total, number}} reports',
     term: 'Flagged term',
     suspended: 'Suspended',
   },

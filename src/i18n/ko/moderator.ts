@@ -19,6 +19,7 @@ export const moderator: Translation<'moderator'> = {
     closed: '처리 완료',
     appeal: '이의 신청',
     dispute: '거래 분쟁',
+    reports: '신고 {{total, number}}건',
     term: '주의 단어',
     suspended: '이용 정지',
   },

@@ -12,8 +12,6 @@ import {
   findMainReason,
   hasTermMatch,
 } from '@/features/studio/moderation/caseSelectors';
-import { formatNumber } from '@/lib/numbers';
-import { joinDetails } from '@/lib/text';
 
 /** Why the case is in the queue, and the state of its target. */
 export function CaseBadges({ summary }: { summary: CaseSummary }): ReactElement {
@@ -27,15 +25,9 @@ export function CaseBadges({ summary }: { summary: CaseSummary }): ReactElement 
       {findAppealedRestriction(summary) && <Badge label={t('badges.appeal')} tone="accent" />}
       {isDispute && <Badge label={t('badges.dispute')} icon={Scale} tone="danger" />}
       {reason !== undefined && !isDispute && (
-        <Badge
-          label={joinDetails(
-            t(`moderation:reasons.${reason}.label`),
-            openReportCount > 1 && formatNumber(openReportCount),
-          )}
-          icon={Flag}
-          tone="danger"
-        />
+        <Badge label={t(`moderation:reasons.${reason}.label`)} icon={Flag} tone="danger" />
       )}
+      {openReportCount > 1 && <Badge label={t('badges.reports', { total: openReportCount })} />}
       {hasTermMatch(summary) && <Badge label={t('badges.term')} icon={TextSearch} tone="accent" />}
       {status !== 'visible' && (
         <Badge
