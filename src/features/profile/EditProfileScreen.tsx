@@ -52,7 +52,7 @@ export function EditProfileScreen(): ReactElement {
         label={t('auth:registration.avatar')}
         isOptional
       />
-      <NicknameField control={form.control} name="nickname" />
+      <NicknameField control={form.control} name="nickname" currentNickname={user.nickname} />
       <FormTextField
         control={form.control}
         name="bio"

@@ -39,6 +39,14 @@ test('My page shows a saved bio', async () => {
   expect(await screen.findByText('Collects runners')).toBeOnTheScreen();
 });
 
+test('Edit profile does not check the unchanged nickname', async () => {
+  await renderApp({ url: '/me' });
+
+  await pressButton('Edit profile');
+
+  expect(api.getRequests('getNicknameAvailability')).toEqual([]);
+});
+
 test('following a member raises the count on their profile', async () => {
   const profile = buildProfile({ followerCount: 1207 });
   profileState.profiles = [profile];

@@ -35,15 +35,23 @@ function useNicknameStatus(nickname: string): NicknameStatus {
   return { ...status, refusal: t(`nickname.${data.availability}`) };
 }
 
+interface NicknameFieldProps {
+  /** The user's saved nickname, which is not checked. */
+  currentNickname?: string | null;
+}
+
 /** A nickname input that checks availability while the user types. */
 export function NicknameField<Values extends FieldValues, Output>({
   control,
   name,
-}: FieldBinding<Values, Output, string>): ReactElement {
+  currentNickname,
+}: FieldBinding<Values, Output, string> & NicknameFieldProps): ReactElement {
   const { t } = useTranslation('auth');
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange, onBlur } = field;
-  const { isChecking, isAvailable, refusal } = useNicknameStatus(normalizeText(value));
+  const nickname = normalizeText(value);
+  const changedNickname = nickname === currentNickname ? '' : nickname;
+  const { isChecking, isAvailable, refusal } = useNicknameStatus(changedNickname);
   const error = fieldState.error?.message ?? refusal;
   const availableIcon = isAvailable && !error && <Icon icon={CircleCheck} tone="success" />;
 
