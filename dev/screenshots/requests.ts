@@ -37,7 +37,8 @@ export async function controlRequests(
       (url) => matches(url, emptyRequests),
       async (route) => {
         const response = await route.fetch();
-        await route.fulfill({ response, json: removeItems(await response.json()) });
+        const json = { ...clearItemsAndCounts(await response.json()), nextCursor: null };
+        await route.fulfill({ response, json });
       },
     );
   }
@@ -71,13 +72,14 @@ export async function controlRequests(
   };
 }
 
-/** Returns `body` with its arrays emptied and without a next page. */
-function removeItems(body: object): object {
-  const entries = Object.entries(body).map(([key, value]) => [
-    key,
-    Array.isArray(value) ? [] : value,
-  ]);
-  return { ...Object.fromEntries(entries), nextCursor: null };
+/** Returns `body` with its arrays emptied and its numbers, including those in `counts`, set to 0. */
+function clearItemsAndCounts(body: object): object {
+  const entries = Object.entries(body).map(([key, value]) => {
+    if (Array.isArray(value)) return [key, []];
+    if (typeof value === 'number') return [key, 0];
+    return [key, key === 'counts' ? clearItemsAndCounts(value) : value];
+  });
+  return Object.fromEntries(entries);
 }
 
 /** Resolves when the page has no rendering work left. */

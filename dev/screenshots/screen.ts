@@ -28,7 +28,7 @@ export interface Screen {
   stalledRequests?: RegExp;
   /** API requests whose path matches get a 500, which shows the error state. */
   failedRequests?: RegExp;
-  /** API requests whose path matches get a page without items, which shows the empty state. */
+  /** API requests whose path matches get no items and counts of 0, which shows the empty state. */
   emptyRequests?: RegExp;
   /** The page may throw and log errors, as it does before the recovery screen. */
   allowsPageErrors?: boolean;

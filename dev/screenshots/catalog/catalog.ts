@@ -59,6 +59,6 @@ export const screens: Screen[] = [
   {
     name: 'brand-empty',
     path: buildPath('/brands', 'brand', 'hanul'),
-    emptyRequests: /^\/(collabs|events)$/,
+    emptyRequests: /^\/(collabs|events|brands\/[^/]+)$/,
   },
 ];

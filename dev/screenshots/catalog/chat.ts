@@ -62,6 +62,17 @@ export const screens: Screen[] = [
     steps: ({ page, strings }) =>
       page.getByRole('button', { name: strings.chat.startChat, exact: true }).click(),
   },
-  { name: 'thread-offline', path: getThreadPath('tiger-high'), steps: goOffline },
+  {
+    name: 'thread-offline',
+    path: getThreadPath('tiger-high'),
+    steps: async (context) => {
+      // Replaces the phone's image cache: in a browser, expo-image fetches a private image again
+      // on each render, as after a theme change.
+      await context.page.route('**/media/chat/**', async (route) =>
+        route.fulfill({ response: await route.fetch() }),
+      );
+      await goOffline(context);
+    },
+  },
   { name: 'thread-unavailable', path: `/threads/${unknownId}` },
 ];

@@ -57,7 +57,7 @@ export const screens: Screen[] = [
     name: 'queue-empty',
     account,
     path: '/studio/moderation',
-    emptyRequests: /^\/moderation\/queue$/,
+    emptyRequests: /^\/moderation\/queue/,
   },
   { name: 'case-listing', account, path: getCasePath('listing', 'auto-hidden') },
   {
