@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { goBack } from '@/components/ui/goBack';
 import type { IconComponent } from '@/components/ui/Icon';
 import { StateIllustration } from '@/components/ui/StateIllustration';
 import { Text } from '@/components/ui/Text';
@@ -34,6 +35,7 @@ export interface StateViewProps {
   icon?: IconComponent;
   /** Replaces the drawn illustration. */
   illustration?: ReactNode;
+  /** Defaults to "Go back" for the `unavailable` kind, unless `isCompact` is set. */
   action?: Action;
   /** Adds "Try again" to the `error` and `offline` kinds, the only ones where a retry can help. */
   onRetry?: () => unknown;
@@ -55,7 +57,13 @@ export function StateView({
   const isWindowShort = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
   const description = message ?? (title === undefined ? t(`states.${kind}.message`) : undefined);
   const canRetry = onRetry !== undefined && (kind === 'error' || kind === 'offline');
-  const mainAction = canRetry ? { label: t('actions.tryAgain'), onPress: onRetry } : action;
+  const defaultAction =
+    kind === 'unavailable' && !isCompact
+      ? { label: t('actions.goBack'), onPress: goBack }
+      : undefined;
+  const mainAction = canRetry
+    ? { label: t('actions.tryAgain'), onPress: onRetry }
+    : (action ?? defaultAction);
 
   return (
     <View style={[styles.container, isCompact && styles.compactContainer]}>
