@@ -51,6 +51,7 @@ export function buildCollab(overrides: Partial<TestCollab> = {}): TestCollab {
     categoryId: sneakersCategory.id,
     releaseAt: '2099-01-15T02:00:00Z',
     priceKrw: 219_000,
+    discountPct: null,
     isLimited: true,
     shopUrl: null,
     shareUrl: `http://api.test/share/collab/${id}`,

@@ -76,6 +76,8 @@ pub struct Collab {
     pub category: Json<Category>,
     pub release_at: DateTime<Utc>,
     pub price_krw: Option<i32>,
+    /// The highest percentage of `priceKrw` among the collab's live discounts in Picks.
+    pub discount_pct: Option<i32>,
     pub is_limited: bool,
     pub shop_url: Option<String>,
     pub share_url: String,

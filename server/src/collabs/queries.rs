@@ -15,6 +15,9 @@ pub async fn get_collab(pool: &PgPool, viewer_id: Uuid, id: Uuid) -> ApiResult<C
                (SELECT jsonb_build_object('id', id, 'name', name, 'nameKo', name_ko, 'sizes', sizes)
                 FROM categories WHERE id = category_id) AS "category!: _",
                release_at, price_krw, is_limited, shop_url,
+               (SELECT max(discount_pct)
+                FROM resolved_picks_items JOIN picks_sections ON picks_sections.id = section_id
+                WHERE collab_id = $2 AND status = 'live' AND is_active) AS discount_pct,
                build_share_url('collab', id) AS "share_url!",
                get_collab_status(published_at, unpublished_at) AS "status!: _", published_at,
                (SELECT * FROM count_likes(id, like_count)) AS "like_count!", is_liked($1, id) AS "is_liked!",

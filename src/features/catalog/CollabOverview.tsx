@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { FollowableBrandRow } from '@/features/brands/BrandRow';
 import { getCategoryName } from '@/features/collabs/categories';
 import { ReleaseLine } from '@/features/collabs/ReleaseLine';
+import { DiscountedPrice } from '@/features/picks/DiscountedPrice';
 import { useLanguage } from '@/i18n/i18n';
 import { useFormat } from '@/i18n/useFormat';
 import { spacing } from '@/theme/tokens';
@@ -19,6 +20,11 @@ import { spacing } from '@/theme/tokens';
 export function CollabOverview({ collab }: { collab: Collab }): ReactElement {
   const { t } = useTranslation(['collabs', 'likes']);
   const language = useLanguage();
+  const { title, priceKrw, discountPct } = collab;
+  const discountedPrice =
+    priceKrw && discountPct ? (
+      <DiscountedPrice title={title} priceKrw={priceKrw} discountPct={discountPct} />
+    ) : undefined;
   return (
     <View style={styles.overview}>
       <PreviewNotice collab={collab} />
@@ -33,9 +39,9 @@ export function CollabOverview({ collab }: { collab: Collab }): ReactElement {
           )}
         </View>
         <Text role="heading" variant="title">
-          {collab.title}
+          {title}
         </Text>
-        <ReleaseLine collab={collab} />
+        <ReleaseLine collab={collab} price={discountedPrice} />
       </View>
       <Card>
         {collab.partners.map((partner) => (

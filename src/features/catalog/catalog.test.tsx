@@ -38,6 +38,14 @@ describe('Collab detail', () => {
     expect(app.getPathname()).toBe('/brands/hanul');
   });
 
+  test('a Picks deal shows its percentage, the reduced price and the retail price', async () => {
+    await openCollab({ priceKrw: 89_000, discountPct: 20 });
+
+    expect(
+      screen.getByLabelText('Patchwork Runner, 20% off, ₩71,200, was ₩89,000'),
+    ).toHaveTextContent('20%₩71,200₩89,000');
+  });
+
   test('Remind me saves a reminder', async () => {
     await openCollab();
 
@@ -94,6 +102,14 @@ describe('Collab detail', () => {
     await renderApp({ url: '/collabs/unpublished' });
 
     expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+  });
+
+  test('Go back leaves an unavailable collab', async () => {
+    const app = await renderApp({ url: '/collabs/unpublished' });
+
+    await pressButton('Go back');
+
+    expect(app.getPathname()).toBe('/');
   });
 });
 

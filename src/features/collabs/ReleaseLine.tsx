@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { CollabSummary } from '@/api/generated/types.gen';
@@ -9,26 +9,29 @@ import { spacing } from '@/theme/tokens';
 
 interface ReleaseLineProps {
   collab: Pick<CollabSummary, 'releaseAt' | 'priceKrw'>;
+  /** Replaces the retail price. */
+  price?: ReactNode;
   isOnPhoto?: boolean;
 }
 
 /** The release date and the price, which moves to a second line when both do not fit. */
-export function ReleaseLine({ collab, isOnPhoto = false }: ReleaseLineProps): ReactElement {
+export function ReleaseLine({ collab, price, isOnPhoto = false }: ReleaseLineProps): ReactElement {
   const { formatWon } = useFormat();
   const releaseLabel = useReleaseLabel(collab.releaseAt);
+  const retailPrice = collab.priceKrw !== null && (
+    <Text
+      variant={isOnPhoto ? 'numeric' : 'numericMedium'}
+      tone={isOnPhoto ? 'onPhoto' : 'default'}
+    >
+      {formatWon(collab.priceKrw)}
+    </Text>
+  );
   return (
     <View style={styles.line}>
       <Text variant={isOnPhoto ? 'label' : 'body'} tone={isOnPhoto ? 'onPhoto' : 'secondary'}>
         {releaseLabel}
       </Text>
-      {collab.priceKrw !== null && (
-        <Text
-          variant={isOnPhoto ? 'numeric' : 'numericMedium'}
-          tone={isOnPhoto ? 'onPhoto' : 'default'}
-        >
-          {formatWon(collab.priceKrw)}
-        </Text>
-      )}
+      {price ?? retailPrice}
     </View>
   );
 }

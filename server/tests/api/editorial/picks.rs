@@ -140,6 +140,39 @@ async fn a_deal_disappears_when_its_collab_loses_its_price() {
 }
 
 #[tokio::test]
+async fn a_collab_has_its_highest_live_discount() {
+    let fixture = Fixture::spawn().await;
+    let id = fixture.create_collab("Runner").await;
+    let deals = [
+        json!({ "collabId": id, "discountPct": 10 }),
+        json!({ "collabId": id, "discountPct": 20 }),
+        json!({ "collabId": id, "discountPct": 30, "endsAt": format_time_in_hours(-1) }),
+        json!({ "collabId": id, "discountPct": 40, "startsAt": format_time_in_hours(1) }),
+    ];
+
+    for deal in deals {
+        fixture.create_section("discount", json!([deal])).await;
+    }
+
+    assert_eq!(fixture.member.get_collab(id).await["discountPct"], 20);
+}
+
+#[tokio::test]
+async fn a_collab_has_no_discount_from_an_inactive_section() {
+    let fixture = Fixture::spawn().await;
+    let id = fixture.create_collab("Runner").await;
+    let deals = json!([{ "collabId": id, "discountPct": 30 }]);
+    let section_id = fixture.create_section("discount", deals).await;
+
+    let path = format!("/picks/sections/{section_id}");
+    let request = fixture.editor.patch(path, json!({ "active": false }));
+    request.await.expect_status(200);
+
+    let collab = fixture.member.get_collab(id).await;
+    assert_eq!(collab["discountPct"], Value::Null);
+}
+
+#[tokio::test]
 async fn picks_has_ten_items_of_a_section_and_the_section_has_all() {
     let fixture = Fixture::spawn().await;
     let banners = vec![json!({ "collabId": fixture.create_collab("Runner").await }); 12];
