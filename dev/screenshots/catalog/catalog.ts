@@ -58,6 +58,7 @@ export const screens: Screen[] = [
   },
   {
     name: 'brand-empty',
+    account: 'newcomer',
     path: buildPath('/brands', 'brand', 'hanul'),
     emptyRequests: /^\/(collabs|events|brands\/[^/]+)$/,
   },
