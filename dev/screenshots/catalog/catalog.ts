@@ -58,7 +58,8 @@ export const screens: Screen[] = [
   },
   {
     name: 'brand-empty',
+    account: 'newcomer',
     path: buildPath('/brands', 'brand', 'hanul'),
-    emptyRequests: /^\/(collabs|events)$/,
+    emptyRequests: /^\/(collabs|events|brands\/[^/]+)$/,
   },
 ];
