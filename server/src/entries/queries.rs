@@ -1,6 +1,6 @@
 use chrono::{DateTime, Utc};
+use sqlx::PgPool;
 use sqlx::types::Json;
-use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;
 
 use super::errors::ENTRY_CLOSED;
@@ -10,28 +10,13 @@ use crate::events::EventSummary;
 use crate::pagination::{Page, PageQuery};
 use crate::visibility::{TargetType, require_visible};
 
-/// Returns the open events among `event_ids`, and keeps each from closing, changing or being
-/// cancelled until the transaction ends. Closed events are not locked, so a draw blocks no entry.
-pub async fn lock_open_events(
-    connection: &mut PgConnection,
-    event_ids: &[Uuid],
-) -> sqlx::Result<Vec<Uuid>> {
-    sqlx::query_scalar!(
-        "SELECT id FROM events WHERE id = ANY ($1) AND get_event_state(events) = 'open'
-         ORDER BY id FOR SHARE",
-        event_ids,
-    )
-    .fetch_all(connection)
-    .await
-}
-
 pub async fn delete_entry(pool: &PgPool, user_id: Uuid, event_id: Uuid) -> ApiResult<()> {
     require_visible(pool, user_id, TargetType::Event, event_id).await?;
     let mut transaction = pool.begin().await?;
-    let open_event_ids = lock_open_events(&mut transaction, &[event_id]).await?;
-    if open_event_ids.is_empty() {
-        return Err(ENTRY_CLOSED);
-    }
+    sqlx::query!("SELECT FROM lock_open_events(ARRAY[$1::uuid])", event_id)
+        .fetch_optional(&mut *transaction)
+        .await?
+        .ok_or(ENTRY_CLOSED)?;
     sqlx::query!(
         "DELETE FROM entries WHERE event_id = $1 AND user_id = $2",
         event_id,
