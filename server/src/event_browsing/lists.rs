@@ -45,7 +45,8 @@ async fn list_soonest_first(
 ) -> sqlx::Result<Vec<CardRow>> {
     sqlx::query_as!(
         CardRow,
-        r#"SELECT describe_event_card($1, id) AS "card!: _", sort_key AS "sort_key!"
+        r#"SELECT (SELECT card FROM list_event_cards($1) WHERE id = events.id) AS "card!: _",
+               sort_key AS "sort_key!"
            FROM events, LATERAL (
                SELECT CASE WHEN starts_at > now() THEN starts_at ELSE ends_at END AS sort_key
            ) AS next_transition
@@ -72,7 +73,8 @@ async fn list_latest_first(
 ) -> sqlx::Result<Vec<CardRow>> {
     sqlx::query_as!(
         CardRow,
-        r#"SELECT describe_event_card($1, id) AS "card!: _", closes_at AS sort_key
+        r#"SELECT (SELECT card FROM list_event_cards($1) WHERE id = events.id) AS "card!: _",
+               closes_at AS sort_key
            FROM events
            WHERE published_at IS NOT NULL AND (closes_at, id) < ($2, $3)
                AND ($4::uuid IS NULL OR brand_id = $4) AND ($5::uuid IS NULL OR collab_id = $5)

@@ -15,7 +15,8 @@ pub async fn get_event(
 ) -> ApiResult<EventDetail> {
     sqlx::query_as!(
         EventDetail,
-        r#"SELECT describe_event_card($1, id) AS "card!: _", rules, sizes, min_account_age_days,
+        r#"SELECT (SELECT card FROM list_event_cards($1) WHERE id = $2) AS "card!: _",
+               rules, sizes, min_account_age_days,
                pickup_location, pickup_hours, claim_period_hours, fulfillment_period_days,
                $3::text AS "organizer_name!", build_share_url('event', id) AS "share_url!",
                to_jsonb(ARRAY(

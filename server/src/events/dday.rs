@@ -4,7 +4,7 @@ use chrono::{DateTime, NaiveDate, Utc};
 use chrono_tz::Asia::Seoul;
 use serde::{Deserialize, Serialize};
 
-/// Deserializes from the `Countdown` that `describe_event` returns, and serializes as the label.
+/// Deserializes from the `Countdown` that `summarize_event` returns, and serializes as the label.
 #[derive(Clone, Debug, Serialize, Deserialize)]
 #[serde(from = "Countdown")]
 pub struct DDay(String);
