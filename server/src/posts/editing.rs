@@ -45,7 +45,10 @@ pub async fn update_post(
         None => post.image_ids,
     };
     let collab_ids = match &changes.tagged_collab_ids {
-        Some(ids) => validate_tags(connection, ids, &post.collab_ids).await?,
+        Some(ids) => {
+            let sent_ids = validate_tags(connection, ids, &post.collab_ids).await?;
+            merge_unpublished_tags(connection, sent_ids, &post.collab_ids).await?
+        }
         None => post.collab_ids,
     };
     sqlx::query!(
@@ -116,4 +119,25 @@ async fn validate_tags(
         return Err(TAGGED_COLLAB_UNAVAILABLE.with_field("taggedCollabIds"));
     }
     Ok(tags.into_iter().map(|tag| tag.id).collect())
+}
+
+/// Inserts each unpublished collab of `previous_ids` into `collab_ids`, at its previous index.
+/// Responses omit such a tag, so its absence from a request does not remove it.
+async fn merge_unpublished_tags(
+    connection: &mut PgConnection,
+    mut collab_ids: Vec<Uuid>,
+    previous_ids: &[Uuid],
+) -> sqlx::Result<Vec<Uuid>> {
+    let unpublished_ids = sqlx::query_scalar!(
+        r#"SELECT id AS "id!" FROM unnest($1::uuid[]) AS id WHERE NOT can_view_collab(NULL, id)"#,
+        previous_ids,
+    )
+    .fetch_all(connection)
+    .await?;
+    for (index, id) in previous_ids.iter().enumerate() {
+        if unpublished_ids.contains(id) && !collab_ids.contains(id) {
+            collab_ids.insert(index.min(collab_ids.len()), *id);
+        }
+    }
+    Ok(collab_ids)
 }

@@ -71,6 +71,7 @@ pub struct NewPost {
 pub struct PostChanges {
     pub photo_urls: Option<PhotoUrls>,
     pub caption: Option<Caption>,
+    /// Replaces the tags of published collabs. Those of unpublished collabs stay.
     pub tagged_collab_ids: Option<List<Uuid, 0, 10>>,
 }
 

@@ -4,6 +4,7 @@ mod following;
 mod likes;
 mod lists;
 mod publishing;
+mod tags;
 mod visibility;
 
 use crate::support::*;
