@@ -27,9 +27,15 @@ pub async fn search_collabs(
     page: PageQuery,
 ) -> ApiResult<Json<Page<CollabCard>>> {
     let pool = &state.pool;
-    search_with_completion(pool, TargetType::Collab, &search, async |query| {
-        list_collab_cards(pool, member.id, &CollabFilter::default(), query, &page).await
-    })
+    search_with_completion(
+        pool,
+        member.id,
+        TargetType::Collab,
+        &search,
+        async |query| {
+            list_collab_cards(pool, member.id, &CollabFilter::default(), query, &page).await
+        },
+    )
     .await
 }
 
@@ -43,7 +49,7 @@ pub async fn search_brands(
     page: PageQuery,
 ) -> ApiResult<Json<Page<BrandPreview>>> {
     let pool = &state.pool;
-    search_with_completion(pool, TargetType::Brand, &search, async |query| {
+    search_with_completion(pool, member.id, TargetType::Brand, &search, async |query| {
         list_brands(pool, member.id, None, query, &page).await
     })
     .await
@@ -59,7 +65,7 @@ pub async fn search_posts(
     page: PageQuery,
 ) -> ApiResult<Json<Page<PostCard>>> {
     let pool = &state.pool;
-    search_with_completion(pool, TargetType::Post, &search, async |query| {
+    search_with_completion(pool, member.id, TargetType::Post, &search, async |query| {
         find_posts(pool, member.id, query, &page).await
     })
     .await
@@ -75,10 +81,17 @@ pub async fn search_listings(
     page: PageQuery,
 ) -> ApiResult<Json<Page<ListingCard>>> {
     let pool = &state.pool;
-    search_with_completion(pool, TargetType::Listing, &search, async |query| {
-        let filter = ListingFilter::default();
-        listings::search_listings(pool, member.id, &filter, query, ListingSort::Newest, &page).await
-    })
+    search_with_completion(
+        pool,
+        member.id,
+        TargetType::Listing,
+        &search,
+        async |query| {
+            let filter = ListingFilter::default();
+            listings::search_listings(pool, member.id, &filter, query, ListingSort::Newest, &page)
+                .await
+        },
+    )
     .await
 }
 
@@ -92,7 +105,7 @@ pub async fn search_users(
     page: PageQuery,
 ) -> ApiResult<Json<Page<UserCard>>> {
     let pool = &state.pool;
-    search_with_completion(pool, TargetType::User, &search, async |query| {
+    search_with_completion(pool, member.id, TargetType::User, &search, async |query| {
         find_users(pool, member.id, query, &page).await
     })
     .await

@@ -85,3 +85,71 @@ async fn every_result_type_is_completed() {
         );
     }
 }
+
+#[tokio::test]
+async fn the_most_frequent_completion_is_chosen() {
+    let app = TestApp::spawn().await;
+    let member = app.create_member().await;
+    for name in ["하나 공방", "하늘 공방", "하늘 상회"] {
+        app.create_brand(name).await;
+    }
+
+    let items = search_items(&member, "brands", "하ㄴ").await;
+
+    let mut names = collect_strings(&items, "name");
+    names.sort();
+    assert_eq!(names, ["하늘 공방", "하늘 상회"]);
+}
+
+#[tokio::test]
+async fn a_completion_occurs_together_with_the_earlier_words() {
+    let app = TestApp::spawn().await;
+    let member = app.create_member().await;
+    for name in ["하나 공방", "하나 상회", "Studio 하늘"] {
+        app.create_brand(name).await;
+    }
+
+    let items = search_items(&member, "brands", "studio 하ㄴ").await;
+
+    assert_eq!(collect_strings(&items, "name"), ["Studio 하늘"]);
+}
+
+#[tokio::test]
+async fn the_records_of_a_blocked_member_supply_no_completion() {
+    let app = TestApp::spawn().await;
+    let viewer = app.create_member().await;
+    let blocked = app.create_named_member("하나").await;
+    let visible = app.create_named_member("하늘").await;
+    for author in [&blocked, &blocked, &visible] {
+        author
+            .create_post_with(json!({ "caption": author.nickname }))
+            .await;
+        author
+            .create_listing_with(json!({ "title": author.nickname }))
+            .await;
+    }
+
+    viewer.block_user(&blocked).await;
+
+    for (result_type, field) in [
+        ("posts", "caption"),
+        ("listings", "title"),
+        ("users", "nickname"),
+    ] {
+        let items = search_items(&viewer, result_type, "하ㄴ").await;
+        assert_eq!(collect_strings(&items, field), ["하늘"], "{result_type}");
+    }
+}
+
+#[tokio::test]
+async fn the_results_of_a_completion_are_paginated() {
+    let app = TestApp::spawn().await;
+    let member = app.create_member().await;
+    for number in 1..=25 {
+        app.create_brand(&format!("하늘 {number}")).await;
+    }
+
+    let items = member.list_all_items("/search/brands?q=하ㄴ").await;
+
+    assert_eq!(items.len(), 25);
+}
