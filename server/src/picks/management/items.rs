@@ -26,12 +26,15 @@ pub async fn replace_items(
     let mut image_ids = replace_images(connection, ITEM_IMAGES, section_id, editor.id, &urls)
         .await?
         .into_iter();
+    // Deleting an article locks it before its items. The same order here prevents a deadlock.
+    for (index, item) in items.iter().enumerate() {
+        validate_fields(kind, item, &items[..index])?;
+        validate_target(connection, index, item).await?;
+    }
     sqlx::query!("DELETE FROM picks_items WHERE section_id = $1", section_id)
         .execute(&mut *connection)
         .await?;
     for (index, item) in items.iter().enumerate() {
-        validate_fields(kind, item, &items[..index])?;
-        validate_target(connection, index, item).await?;
         let image_id = item.image_url.as_ref().and_then(|_| image_ids.next());
         append_item(connection, section_id, index, item, image_id).await?;
     }

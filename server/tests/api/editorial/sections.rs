@@ -1,3 +1,5 @@
+use sqlx::Executor;
+
 use super::Fixture;
 use crate::support::*;
 
@@ -136,7 +138,7 @@ async fn members_see_items_in_the_editors_order() {
 }
 
 #[tokio::test]
-async fn a_new_banner_section_goes_to_the_top() {
+async fn a_new_banner_section_is_inserted_first() {
     let fixture = Fixture::spawn().await;
 
     create_rail_then_banner(&fixture).await;
@@ -173,7 +175,7 @@ async fn members_see_sections_in_the_editors_order() {
 }
 
 #[tokio::test]
-async fn an_order_that_misses_a_section_is_refused() {
+async fn an_order_that_omits_a_section_is_refused() {
     let fixture = Fixture::spawn().await;
     let id = fixture.create_section("category", json!([])).await;
 
@@ -239,7 +241,7 @@ async fn a_thirty_first_section_is_refused() {
 }
 
 #[tokio::test]
-async fn a_deleted_section_leaves_picks() {
+async fn picks_omits_a_deleted_section() {
     let fixture = Fixture::spawn().await;
     let items = json!([{ "collabId": fixture.create_collab("Runner").await }]);
     let id = fixture.create_section("category", items).await;
@@ -251,4 +253,92 @@ async fn a_deleted_section_leaves_picks() {
         .expect_status(204);
 
     assert!(fixture.list_sections().await.is_empty());
+}
+
+#[tokio::test]
+async fn a_rising_section_refuses_items() {
+    let fixture = Fixture::spawn().await;
+    let items = json!([{ "collabId": fixture.create_collab("Runner").await }]);
+
+    let response = fixture.post_section("rising", items).await;
+
+    assert_eq!(
+        response.expect_field_error("items"),
+        "Rising is ranked automatically, so it takes no items."
+    );
+}
+
+#[tokio::test]
+async fn a_refused_item_keeps_the_stored_items() {
+    let fixture = Fixture::spawn().await;
+    let items = json!([{ "collabId": fixture.create_collab("Runner").await }]);
+    let id = fixture.create_section("category", items).await;
+
+    let changes = json!({ "items": [{ "collabId": Uuid::new_v4() }] });
+    update_section(&fixture, id, changes)
+        .await
+        .expect_status(422);
+
+    assert_eq!(fixture.list_item_titles().await, ["Runner"]);
+}
+
+#[tokio::test]
+async fn one_of_five_concurrent_saves_succeeds() {
+    let fixture = Fixture::spawn().await;
+    let id = fixture.create_section("category", json!([])).await;
+    let saves =
+        (0..5).map(|_| update_section(&fixture, id, json!({ "version": 1, "title": "Mine" })));
+
+    let responses = send_concurrently(saves).await;
+
+    assert_eq!(sort_statuses(&responses), [200, 409, 409, 409, 409]);
+}
+
+#[tokio::test]
+async fn a_retried_create_leaves_one_section() {
+    let fixture = Fixture::spawn().await;
+
+    for _ in 0..2 {
+        let request = fixture.post_section("category", json!([]));
+        request
+            .header("Idempotency-Key", "first")
+            .await
+            .expect_status(201);
+    }
+
+    assert_eq!(
+        fixture
+            .app
+            .count_rows("picks_sections WHERE kind = 'category'")
+            .await,
+        1
+    );
+}
+
+#[tokio::test]
+async fn a_save_concurrent_with_the_deletion_of_its_article_is_a_field_error() {
+    let fixture = Fixture::spawn().await;
+    let items = json!([{ "articleId": fixture.create_draft(json!({})).await }]);
+    let id = fixture.create_section("banner", items.clone()).await;
+    // A deletion locks the article, and then cascades to its items.
+    let mut deletion = fixture.app.pool.begin().await.unwrap();
+    deletion
+        .execute("SELECT FROM articles FOR UPDATE")
+        .await
+        .unwrap();
+    let save = tokio::spawn(update_section(&fixture, id, json!({ "items": items })).into_future());
+    fixture
+        .app
+        .wait_for_row(
+            "pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
+        )
+        .await;
+
+    deletion.execute("DELETE FROM articles").await.unwrap();
+    deletion.commit().await.unwrap();
+
+    assert_eq!(
+        save.await.unwrap().expect_field_error("items.0.articleId"),
+        "This doesn't exist or isn't published."
+    );
 }
