@@ -35,6 +35,13 @@ pub struct IdempotencyKey {
     path: String,
 }
 
+/// The outcome of a create whose resource has a unique key of its own.
+pub struct CreateOutcome {
+    pub id: Uuid,
+    /// False when the request found an existing resource and changed nothing.
+    pub is_written: bool,
+}
+
 impl IdempotencyKey {
     /// Runs `insert` in a transaction with a new resource ID, and returns that ID. A repeat
     /// returns the first request's ID without running `insert`. A failure leaves the key unused.
@@ -52,6 +59,34 @@ impl IdempotencyKey {
         }
         transaction.commit().await?;
         Ok(id)
+    }
+
+    /// Like [`Self::create_once`], for a `create` that chooses the ID and may find an existing
+    /// resource. An outcome that is not written rolls back and leaves the key unused.
+    pub async fn find_or_create_once(
+        &self,
+        pool: &PgPool,
+        user_id: Uuid,
+        create: impl AsyncFnOnce(&mut PgConnection) -> ApiResult<CreateOutcome>,
+    ) -> ApiResult<CreateOutcome> {
+        let placeholder_id = Uuid::now_v7();
+        let mut transaction = pool.begin().await?;
+        let id = self
+            .reserve_id(&mut transaction, user_id, placeholder_id)
+            .await?;
+        if id != placeholder_id {
+            return Ok(CreateOutcome {
+                id,
+                is_written: true,
+            });
+        }
+        let outcome = create(&mut transaction).await?;
+        if outcome.is_written {
+            self.replace_id(&mut transaction, user_id, outcome.id)
+                .await?;
+            transaction.commit().await?;
+        }
+        Ok(outcome)
     }
 
     /// Stores `new_id` under the key unless it holds an unexpired ID, and returns the stored ID.
@@ -81,6 +116,27 @@ impl IdempotencyKey {
         )
         .fetch_one(connection)
         .await
+    }
+
+    async fn replace_id(
+        &self,
+        connection: &mut PgConnection,
+        user_id: Uuid,
+        id: Uuid,
+    ) -> sqlx::Result<()> {
+        let Some(key) = &self.key else {
+            return Ok(());
+        };
+        sqlx::query!(
+            "UPDATE idempotency_keys SET resource_id = $4 WHERE user_id = $1 AND path = $2 AND key = $3",
+            user_id,
+            self.path,
+            key.as_str(),
+            id,
+        )
+        .execute(connection)
+        .await?;
+        Ok(())
     }
 }
 

@@ -9,25 +9,32 @@ use super::writer::MessageWriter;
 use super::{history, reading, threads};
 use crate::error::ApiResult;
 use crate::http::{Created, CreatedOrExisting, Json, Query};
+use crate::idempotency::IdempotencyKey;
 use crate::pagination::{Page, PageQuery};
 use crate::session::Member;
 use crate::state::AppState;
 use crate::visibility::{TargetType, require_visible};
 
 /// Starts the caller's thread on an active listing, or returns it when it exists.
-#[utoipa::path(responses((status = CREATED, body = Thread), (status = OK, body = Thread)))]
+#[utoipa::path(
+    params(IdempotencyKey),
+    responses((status = CREATED, body = Thread), (status = OK, body = Thread)),
+)]
 #[post("/threads")]
 pub async fn create_thread(
     member: Member,
     state: Data<AppState>,
+    key: IdempotencyKey,
     Json(new_thread): Json<NewThread>,
 ) -> ApiResult<CreatedOrExisting<Thread>> {
-    let mut transaction = state.pool.begin().await?;
-    let opened = threads::open_thread(&mut transaction, member.id, new_thread.listing_id).await?;
-    transaction.commit().await?;
+    let outcome = key
+        .find_or_create_once(&state.pool, member.id, async |connection| {
+            threads::open_thread(connection, member.id, new_thread.listing_id).await
+        })
+        .await?;
     Ok(CreatedOrExisting {
-        body: threads::get_thread(&state.pool, member.id, opened.id).await?,
-        is_new: opened.is_new,
+        body: threads::get_thread(&state.pool, member.id, outcome.id).await?,
+        is_new: outcome.is_written,
     })
 }
 

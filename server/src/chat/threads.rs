@@ -5,19 +5,16 @@ use uuid::Uuid;
 use super::errors::{LISTING_NOT_ACTIVE, OWN_LISTING_CHAT};
 use super::models::{Thread, ThreadFilter, ThreadRole};
 use crate::error::{ApiResult, NOT_FOUND};
+use crate::idempotency::CreateOutcome;
 use crate::pagination::{Cursor, Page};
 
-pub struct OpenedThread {
-    pub id: Uuid,
-    pub is_new: bool,
-}
-
-/// Returns the buyer's thread on a listing, whatever its status. Only an active one gets a new thread.
+/// Returns the buyer's thread on a listing, even a hidden or deleted one. Only an active listing
+/// gets a new thread. The caller checks that the thread is visible.
 pub async fn open_thread(
     connection: &mut PgConnection,
     buyer_id: Uuid,
     listing_id: Uuid,
-) -> ApiResult<OpenedThread> {
+) -> ApiResult<CreateOutcome> {
     // The lock orders this after a concurrent status change or a concurrent duplicate.
     let listing = sqlx::query!(
         r#"SELECT seller_id, status = 'active' AS "is_active!"
@@ -28,13 +25,16 @@ pub async fn open_thread(
         listing_id,
     )
     .fetch_optional(&mut *connection)
-    .await?
-    .ok_or(NOT_FOUND)?;
+    .await?;
+    if let Some(id) = find_thread_id(connection, buyer_id, listing_id).await? {
+        return Ok(CreateOutcome {
+            id,
+            is_written: false,
+        });
+    }
+    let listing = listing.ok_or(NOT_FOUND)?;
     if listing.seller_id == buyer_id {
         return Err(OWN_LISTING_CHAT);
-    }
-    if let Some(id) = find_thread_id(connection, buyer_id, listing_id).await? {
-        return Ok(OpenedThread { id, is_new: false });
     }
     if !listing.is_active {
         return Err(LISTING_NOT_ACTIVE);
@@ -47,7 +47,10 @@ pub async fn open_thread(
     )
     .fetch_one(connection)
     .await?;
-    Ok(OpenedThread { id, is_new: true })
+    Ok(CreateOutcome {
+        id,
+        is_written: true,
+    })
 }
 
 async fn find_thread_id(

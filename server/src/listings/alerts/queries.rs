@@ -3,6 +3,7 @@ use uuid::Uuid;
 
 use super::models::{ListingAlert, ListingAlertCriteria, NewListingAlert};
 use crate::error::{ApiResult, MapConstraint, NOT_FOUND};
+use crate::idempotency::CreateOutcome;
 use crate::listings::editing::require_category_size;
 use crate::listings::errors::{ALERT_EXISTS, UNKNOWN_COLLAB};
 use crate::pagination::{Cursor, Page};
@@ -30,12 +31,25 @@ pub async fn list_alerts(
     }))
 }
 
+pub async fn get_alert(pool: &PgPool, user_id: Uuid, id: Uuid) -> ApiResult<ListingAlert> {
+    sqlx::query_as!(
+        ListingAlert,
+        r#"SELECT id, describe_collab(collab_id) AS "collab!: _", size, max_price_krw, created_at
+           FROM listing_alerts
+           WHERE user_id = $1 AND id = $2 AND can_view_collab(NULL, collab_id)"#,
+        user_id,
+        id,
+    )
+    .fetch_optional(pool)
+    .await?
+    .ok_or(NOT_FOUND)
+}
+
 pub async fn upsert_alert(
-    pool: &PgPool,
+    connection: &mut PgConnection,
     user_id: Uuid,
     request: &NewListingAlert,
-) -> ApiResult<ListingAlert> {
-    let mut transaction = pool.begin().await?;
+) -> ApiResult<CreateOutcome> {
     let alert = sqlx::query_as!(
         ListingAlert,
         r#"INSERT INTO listing_alerts (user_id, collab_id, size, max_price_krw)
@@ -47,12 +61,14 @@ pub async fn upsert_alert(
         request.size.as_deref(),
         request.max_price_krw.map(|price| price.get()),
     )
-    .fetch_optional(&mut *transaction)
+    .fetch_optional(&mut *connection)
     .await?
     .ok_or(UNKNOWN_COLLAB.with_field("collabId"))?;
-    validate_size(&mut transaction, &alert).await?;
-    transaction.commit().await?;
-    Ok(alert)
+    validate_size(connection, &alert).await?;
+    Ok(CreateOutcome {
+        id: alert.id,
+        is_written: true,
+    })
 }
 
 pub async fn update_alert(

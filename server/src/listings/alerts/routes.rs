@@ -6,6 +6,7 @@ use super::models::{ListingAlert, ListingAlertCriteria, NewListingAlert};
 use super::queries;
 use crate::error::ApiResult;
 use crate::http::{Created, Json, NoContent};
+use crate::idempotency::IdempotencyKey;
 use crate::pagination::{Page, PageQuery};
 use crate::session::Member;
 use crate::state::AppState;
@@ -28,14 +29,20 @@ pub async fn list_listing_alerts(
 }
 
 /// Creates an alert, or sets the maximum price of the caller's alert for that collab and size.
-#[utoipa::path(responses((status = CREATED, body = ListingAlert)))]
+#[utoipa::path(params(IdempotencyKey), responses((status = CREATED, body = ListingAlert)))]
 #[post("/listing-alerts")]
 pub async fn create_listing_alert(
     member: Member,
     state: Data<AppState>,
+    key: IdempotencyKey,
     Json(alert): Json<NewListingAlert>,
 ) -> ApiResult<Created<ListingAlert>> {
-    queries::upsert_alert(&state.pool, member.id, &alert)
+    let outcome = key
+        .find_or_create_once(&state.pool, member.id, async |connection| {
+            queries::upsert_alert(connection, member.id, &alert).await
+        })
+        .await?;
+    queries::get_alert(&state.pool, member.id, outcome.id)
         .await
         .map(Created)
 }

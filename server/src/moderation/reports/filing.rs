@@ -2,13 +2,14 @@
 
 use std::time::Duration;
 
-use sqlx::{PgConnection, PgPool};
+use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::models::{NewReport, Report};
-use super::queries::{find_report, get_dispute};
+use super::models::NewReport;
+use super::queries::{find_report_id, get_dispute};
 use crate::database::acquire_advisory_lock;
 use crate::error::{ApiResult, NOT_FOUND};
+use crate::idempotency::CreateOutcome;
 use crate::moderation::announcements::announce_action;
 use crate::moderation::audit_log::{self, ModerationAction, NewAuditEntry};
 use crate::moderation::errors::{DISPUTE_CLOSED, REPORT_LIMIT_REACHED, SELF_REPORT};
@@ -19,42 +20,35 @@ use crate::validation::Text;
 const DAILY_REPORT_LIMIT: i64 = 20;
 const AUTO_HIDE_REPORTER_COUNT: i64 = 3;
 
-pub struct FiledReport {
-    pub report: Report,
-    /// False when the member had already reported the target.
-    pub is_new: bool,
-}
-
+/// Inserts the report unless the member has already reported its target.
 pub async fn file_report(
-    pool: &PgPool,
+    connection: &mut PgConnection,
     reporter_id: Uuid,
     request: &NewReport,
-) -> ApiResult<FiledReport> {
-    let mut transaction = pool.begin().await?;
+) -> ApiResult<CreateOutcome> {
     // Without this lock, a member's concurrent reports would each pass the daily limit.
-    acquire_advisory_lock(&mut transaction, &format!("reports:{reporter_id}")).await?;
-    lock_target(&mut transaction, request.target_type, request.target_id).await?;
-    if let Some(report) = find_report(&mut transaction, reporter_id, request).await? {
-        return Ok(FiledReport {
-            report,
-            is_new: false,
+    acquire_advisory_lock(connection, &format!("reports:{reporter_id}")).await?;
+    lock_target(connection, request.target_type, request.target_id).await?;
+    if let Some(id) = find_report_id(connection, reporter_id, request).await? {
+        return Ok(CreateOutcome {
+            id,
+            is_written: false,
         });
     }
-    require_reportable(&mut transaction, reporter_id, request).await?;
+    require_reportable(connection, reporter_id, request).await?;
     if request.target_type == ReportTargetType::Trade {
-        require_disputable(&mut transaction, reporter_id, request.target_id).await?;
+        require_disputable(connection, reporter_id, request.target_id).await?;
     } else {
-        require_report_quota(&mut transaction, reporter_id).await?;
+        require_report_quota(connection, reporter_id).await?;
     }
-    insert_report(&mut transaction, reporter_id, request).await?;
-    if should_auto_hide(&mut transaction, request).await? {
-        apply_auto_hide(&mut transaction, request).await?;
+    insert_report(connection, reporter_id, request).await?;
+    if should_auto_hide(connection, request).await? {
+        apply_auto_hide(connection, request).await?;
     }
-    let report = find_report(&mut transaction, reporter_id, request).await?;
-    transaction.commit().await?;
-    Ok(FiledReport {
-        report: report.ok_or(NOT_FOUND)?,
-        is_new: true,
+    let id = find_report_id(connection, reporter_id, request).await?;
+    Ok(CreateOutcome {
+        id: id.ok_or(NOT_FOUND)?,
+        is_written: true,
     })
 }
 

@@ -1,27 +1,39 @@
-use sqlx::{PgConnection, PgExecutor};
+use sqlx::{PgConnection, PgExecutor, PgPool};
 use uuid::Uuid;
 
 use super::models::{NewReport, Report, ReportState, TradeDispute};
 use crate::error::{ApiResult, NOT_FOUND};
 
-/// Returns the report of `reporter_id` on the target of `request`.
-pub async fn find_report(
+/// Returns the ID of the report of `reporter_id` on the target of `request`.
+pub async fn find_report_id(
     connection: &mut PgConnection,
     reporter_id: Uuid,
     request: &NewReport,
-) -> sqlx::Result<Option<Report>> {
-    sqlx::query_as!(
-        Report,
-        r#"SELECT id, reporter_id AS "reporter_id!", target_type AS "target_type: _", target_id,
-               reason AS "reason: _", state AS "state: _", created_at
-           FROM reports JOIN moderation_cases USING (target_id)
-           WHERE reporter_id = $1 AND target_type = $2 AND target_id = $3"#,
+) -> sqlx::Result<Option<Uuid>> {
+    sqlx::query_scalar!(
+        "SELECT id FROM reports JOIN moderation_cases USING (target_id)
+         WHERE reporter_id = $1 AND target_type = $2 AND target_id = $3",
         reporter_id,
         request.target_type as _,
         request.target_id,
     )
     .fetch_optional(connection)
     .await
+}
+
+pub async fn get_report(pool: &PgPool, reporter_id: Uuid, id: Uuid) -> ApiResult<Report> {
+    sqlx::query_as!(
+        Report,
+        r#"SELECT id, reporter_id AS "reporter_id!", target_type AS "target_type: _", target_id,
+               reason AS "reason: _", state AS "state: _", created_at
+           FROM reports JOIN moderation_cases USING (target_id)
+           WHERE reporter_id = $1 AND id = $2"#,
+        reporter_id,
+        id,
+    )
+    .fetch_optional(pool)
+    .await?
+    .ok_or(NOT_FOUND)
 }
 
 pub async fn get_dispute(

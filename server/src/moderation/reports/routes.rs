@@ -7,21 +7,30 @@ use super::models::{NewReport, Report, TradeDispute};
 use super::queries;
 use crate::error::ApiResult;
 use crate::http::{CreatedOrExisting, Json};
+use crate::idempotency::IdempotencyKey;
 use crate::session::Member;
 use crate::state::AppState;
 
 /// Reports a target or disputes a trade. A repeat returns the caller's first report.
-#[utoipa::path(responses((status = CREATED, body = Report), (status = OK, body = Report)))]
+#[utoipa::path(
+    params(IdempotencyKey),
+    responses((status = CREATED, body = Report), (status = OK, body = Report)),
+)]
 #[post("/reports")]
 pub async fn create_report(
     member: Member,
     state: Data<AppState>,
+    key: IdempotencyKey,
     Json(request): Json<NewReport>,
 ) -> ApiResult<CreatedOrExisting<Report>> {
-    let filed = file_report(&state.pool, member.id, &request).await?;
+    let outcome = key
+        .find_or_create_once(&state.pool, member.id, async |connection| {
+            file_report(connection, member.id, &request).await
+        })
+        .await?;
     Ok(CreatedOrExisting {
-        body: filed.report,
-        is_new: filed.is_new,
+        body: queries::get_report(&state.pool, member.id, outcome.id).await?,
+        is_new: outcome.is_written,
     })
 }
 

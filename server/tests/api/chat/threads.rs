@@ -124,7 +124,16 @@ async fn filters_threads_by_role_and_by_listing() {
 }
 
 #[tokio::test]
-async fn a_listing_names_the_viewers_thread_and_counts_those_with_messages() {
+async fn a_listing_has_the_id_of_the_viewers_thread() {
+    let chat = TestChat::spawn().await;
+
+    let listing = chat.buyer.get_listing(&chat.listing).await;
+
+    assert_eq!(listing["threadId"], chat.thread["id"]);
+}
+
+#[tokio::test]
+async fn a_listing_counts_only_the_threads_with_messages() {
     let chat = TestChat::spawn().await;
     chat.send_as_buyer("Hello").await;
     chat.app
@@ -135,6 +144,59 @@ async fn a_listing_names_the_viewers_thread_and_counts_those_with_messages() {
 
     let listing = chat.buyer.get_listing(&chat.listing).await;
 
-    assert_eq!(listing["threadId"], chat.thread["id"]);
     assert_eq!(listing["threadCount"], 1);
+}
+
+#[tokio::test]
+async fn an_existing_thread_continues_while_its_listing_is_hidden() {
+    let chat = TestChat::spawn().await;
+
+    chat.app
+        .execute_sql("UPDATE listings SET hidden_at = now()")
+        .await;
+
+    assert_eq!(chat.send_as_buyer("Hello").await["text"], "Hello");
+}
+
+#[tokio::test]
+async fn a_request_returns_the_existing_thread_of_a_deleted_listing() {
+    let chat = TestChat::spawn().await;
+    chat.seller.delete_listing(&chat.listing).await;
+
+    let response = chat.buyer.post_thread(&chat.listing).await;
+
+    assert_eq!(response.expect_status(200)["id"], chat.thread["id"]);
+}
+
+#[tokio::test]
+async fn a_deleted_listing_accepts_no_new_thread() {
+    let chat = TestChat::spawn().await;
+    chat.seller.delete_listing(&chat.listing).await;
+
+    let response = chat
+        .app
+        .create_member()
+        .await
+        .post_thread(&chat.listing)
+        .await;
+
+    response.expect_error(404, "not_found");
+}
+
+#[tokio::test]
+async fn a_repeated_idempotency_key_returns_the_first_thread() {
+    let chat = TestChat::spawn().await;
+    let buyer = chat.app.create_member().await;
+    let post_with_key = |listing| {
+        buyer
+            .post_thread(listing)
+            .header("Idempotency-Key", "first")
+    };
+    let other_listing = chat.seller.create_listing().await;
+    let first_thread = post_with_key(&chat.listing).await.expect_status(201);
+
+    let repeat = post_with_key(&other_listing).await;
+
+    assert_eq!(repeat.expect_status(201), first_thread);
+    assert_eq!(buyer.list_all_items("/threads").await.len(), 1);
 }

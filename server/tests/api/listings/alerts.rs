@@ -239,3 +239,61 @@ async fn an_alert_is_private_to_its_owner() {
         1
     );
 }
+
+fn post_alert_with_key(market: &Market, collab_id: Uuid, criteria: &Value) -> TestRequest {
+    post_alert(&market.buyer, collab_id, criteria.clone()).header("Idempotency-Key", "first")
+}
+
+#[tokio::test]
+async fn a_repeated_idempotency_key_returns_the_first_alert() {
+    let market = Market::spawn().await;
+    let collab_id = market.create_collab("Tiger High").await;
+    let first_alert = post_alert_with_key(&market, collab_id, &json!({ "size": "265" }))
+        .await
+        .expect_status(201);
+
+    let repeat = post_alert_with_key(&market, collab_id, &json!({ "size": "270" })).await;
+
+    assert_eq!(repeat.expect_status(201), first_alert);
+    assert_eq!(market.app.count_rows("listing_alerts").await, 1);
+}
+
+#[tokio::test]
+async fn a_repeated_replacement_does_not_revert_a_later_edit() {
+    let AlertFixture {
+        market,
+        collab_id,
+        alert_path,
+    } = AlertFixture::spawn(json!({})).await;
+    let criteria = json!({ "maxPriceKrw": 5_000 });
+    post_alert_with_key(&market, collab_id, &criteria)
+        .await
+        .expect_status(201);
+    let edited_alert = market
+        .buyer
+        .put(alert_path, json!({ "maxPriceKrw": 9_000 }))
+        .await
+        .expect_status(200);
+
+    let repeat = post_alert_with_key(&market, collab_id, &criteria).await;
+
+    assert_eq!(repeat.expect_status(201), edited_alert);
+}
+
+#[tokio::test]
+async fn a_repeated_idempotency_key_does_not_recreate_a_deleted_alert() {
+    let market = Market::spawn().await;
+    let collab_id = market.create_collab("Tiger High").await;
+    let alert = post_alert_with_key(&market, collab_id, &json!({}))
+        .await
+        .expect_status(201);
+    market
+        .buyer
+        .delete(format!("/listing-alerts/{}", alert.get_id()))
+        .await
+        .expect_status(204);
+
+    let repeat = post_alert_with_key(&market, collab_id, &json!({})).await;
+
+    repeat.expect_error(404, "not_found");
+}

@@ -75,6 +75,37 @@ async fn a_restored_sold_listing_stays_sold() {
     assert_eq!(fixture.member.get_listing(&listing).await["status"], "sold");
 }
 
+#[tokio::test]
+async fn every_type_of_target_can_be_hidden() {
+    let fixture = Fixture::spawn().await;
+
+    for (target_type, id) in fixture.create_targets().await {
+        fixture.moderator.take_action(target_type, id, "hide").await;
+
+        assert_eq!(
+            fixture.moderator.get_case(id).await["status"],
+            "hidden",
+            "{target_type}"
+        );
+    }
+}
+
+#[tokio::test]
+async fn the_notification_of_a_hide_names_the_type_of_its_target() {
+    let fixture = Fixture::spawn().await;
+
+    for (target_type, id) in fixture.create_targets().await {
+        fixture.moderator.take_action(target_type, id, "hide").await;
+    }
+
+    let nouns = ["profile", "post", "listing", "review", "message", "comment"];
+    let expected = nouns.map(|noun| format!("A moderator hid your {noun}: See the rules"));
+    assert_eq!(
+        fixture.owner.list_notification_bodies().await[..6],
+        expected
+    );
+}
+
 async fn take_every_action(fixture: &Fixture) {
     fixture.report_post(1).await;
     for action in ["dismiss", "hide", "restore", "suspend", "reinstate"] {

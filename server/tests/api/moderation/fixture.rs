@@ -53,6 +53,25 @@ impl Fixture {
         self.moderator.get_case(self.post_id).await
     }
 
+    /// Returns the type and the ID of one target of `owner` for each type that `member` can report.
+    /// The user is last, because hiding a user also hides their content.
+    pub async fn create_targets(&self) -> [(&'static str, Uuid); 6] {
+        let listing = self.owner.create_listing().await;
+        let thread = self.member.open_thread(&listing).await;
+        let sold_listing = self.owner.sell_to(&self.member).await;
+        let comment = self.owner.create_comment(&self.post, "Great fit").await;
+        let message = self.owner.send_message(&thread, "Hello").await;
+        let review = self.owner.create_review(&sold_listing, 1).await;
+        [
+            ("comment", comment.get_id()),
+            ("message", message.get_id()),
+            ("review", review.get_id()),
+            ("listing", listing.get_id()),
+            ("post", self.post_id),
+            ("user", self.owner.id),
+        ]
+    }
+
     /// Opens a thread in which `member` buys from `owner`.
     pub async fn open_thread(&self) -> Value {
         let listing = self.owner.create_listing().await;
