@@ -69,7 +69,7 @@ async fn each_status_change_adds_one_message() {
 }
 
 #[tokio::test]
-async fn only_the_named_buyer_learns_whom_a_reservation_is_for() {
+async fn only_the_named_thread_is_marked_as_reserved_for_its_buyer() {
     let chat = TestChat::spawn().await;
     let other_buyer = chat.app.create_member().await;
     let other_thread = other_buyer.open_thread(&chat.listing).await;

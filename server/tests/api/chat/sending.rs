@@ -80,6 +80,27 @@ async fn concurrent_messages_and_resends_leave_no_gap() {
 }
 
 #[tokio::test]
+async fn a_resend_with_other_text_returns_the_first_message() {
+    let chat = TestChat::spawn().await;
+    let payload = chat.build_text("Hello");
+    let first = chat
+        .buyer
+        .post("/messages", payload.clone())
+        .await
+        .expect_status(201);
+
+    let resent = chat
+        .buyer
+        .post(
+            "/messages",
+            merge_fields(payload, json!({ "text": "Other" })),
+        )
+        .await;
+
+    assert_eq!(resent.expect_status(201), first);
+}
+
+#[tokio::test]
 async fn a_refused_message_does_not_fail_concurrent_ones() {
     let chat = TestChat::spawn().await;
     let outsider = chat.app.create_member().await;

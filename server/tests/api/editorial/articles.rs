@@ -191,3 +191,77 @@ async fn deleting_a_draft_releases_its_images() {
 
     assert_eq!(fixture.app.count_rows("image_attachments").await, 0);
 }
+
+#[tokio::test]
+async fn a_retried_create_leaves_one_draft() {
+    let fixture = Fixture::spawn().await;
+
+    for _ in 0..2 {
+        let request = fixture.editor.post("/articles", json!({ "title": "Ink" }));
+        request
+            .header("Idempotency-Key", "first")
+            .await
+            .expect_status(201);
+    }
+
+    assert_eq!(fixture.app.count_rows("articles").await, 1);
+}
+
+#[tokio::test]
+async fn an_edit_keeps_absent_fields() {
+    let fixture = Fixture::spawn().await;
+    let fields =
+        json!({ "subtitle": "Eaves", "linkedCollabIds": [fixture.create_collab("Runner").await] });
+    let id = fixture.create_published_article(fields).await;
+    let article = fixture.get_article(id).await.expect_status(200);
+
+    let response = fixture.update_article(id, json!({ "title": "Ink" })).await;
+
+    assert_eq!(
+        response.expect_status(200),
+        merge_fields(article, json!({ "title": "Ink", "version": 3 }))
+    );
+}
+
+#[tokio::test]
+async fn an_article_links_a_collab_once() {
+    let fixture = Fixture::spawn().await;
+    let collab_id = fixture.create_collab("Runner").await;
+    let article = json!({ "title": "Ink", "linkedCollabIds": [collab_id, collab_id] });
+
+    let response = fixture.editor.post("/articles", article).await;
+
+    assert_eq!(
+        response.expect_field_error("linkedCollabIds"),
+        "List each collab once."
+    );
+}
+
+#[tokio::test]
+async fn an_article_stays_editable_after_its_collab_is_unpublished() {
+    let fixture = Fixture::spawn().await;
+    let collab_id = fixture.create_collab("Runner").await;
+    let fields = json!({ "blocks": [{ "type": "collab", "collabId": collab_id }], "linkedCollabIds": [collab_id] });
+    let id = fixture.create_draft(fields.clone()).await;
+    fixture.catalog.unpublish_collab(collab_id).await;
+
+    let response = fixture.update_article(id, fields).await;
+
+    assert_eq!(
+        response.expect_status(200)["linkedCollabIds"],
+        json!([collab_id])
+    );
+}
+
+#[tokio::test]
+async fn a_block_cannot_hold_another_members_upload() {
+    let fixture = Fixture::spawn().await;
+    let id = fixture.create_draft(json!({})).await;
+    let blocks = json!([{ "type": "image", "imageUrl": fixture.member.upload_image().await }]);
+
+    let response = fixture
+        .update_article(id, json!({ "blocks": blocks }))
+        .await;
+
+    response.expect_field_error("blocks");
+}

@@ -42,7 +42,7 @@ async fn the_list_omits_drafts_and_scheduled_articles() {
 }
 
 #[tokio::test]
-async fn a_scheduled_article_appears_when_its_time_comes() {
+async fn a_scheduled_article_appears_at_its_publication_time() {
     let fixture = Fixture::spawn().await;
     let id = fixture.create_draft(json!({})).await;
     schedule_article(&fixture, id).await.expect_status(200);
@@ -170,4 +170,18 @@ async fn the_share_page_previews_the_article_and_opens_the_app() {
 
     assert!(html.contains(r#"og:title" content="Seoul motifs""#));
     assert!(html.contains(&format!(r#"href="twofold://articles/{id}""#)));
+}
+
+#[tokio::test]
+async fn pages_neither_repeat_nor_skip_articles_with_equal_times() {
+    let fixture = Fixture::spawn().await;
+    fixture.create_published_article(json!({})).await;
+    let sql = "INSERT INTO articles (title, cover_id, blocks, published_at)
+               SELECT title, cover_id, blocks, published_at FROM articles, generate_series(1, 24)";
+    fixture.app.execute_sql(sql).await;
+
+    let ids = collect_ids(&fixture.member.list_all_items("/articles").await);
+
+    assert_eq!(ids.len(), 25);
+    assert!(ids.is_sorted_by(|first, second| first > second));
 }

@@ -117,7 +117,7 @@ async fn a_suspended_member_is_omitted() {
 }
 
 #[tokio::test]
-async fn an_unpublished_collab_leaves_before_the_next_computation() {
+async fn an_unpublished_collab_is_omitted_before_the_next_computation() {
     let fixture = Fixture::spawn().await;
     let id = fixture.create_collab("Runner").await;
     view_collab(&fixture.member, id).await;
@@ -126,4 +126,19 @@ async fn an_unpublished_collab_leaves_before_the_next_computation() {
     fixture.catalog.unpublish_collab(id).await;
 
     assert!(fixture.list_items().await.is_empty());
+}
+
+#[tokio::test]
+async fn the_scheduler_computes_the_scores_hourly() {
+    let app = TestApp::spawn_with(&[("SCHEDULER_ENABLED", "true")]).await;
+
+    app.wait_for_row("periodic_tasks WHERE kind = 'compute_rising'")
+        .await;
+
+    let sql = "SELECT extract(epoch FROM next_run_at - now())::integer / 60 FROM periodic_tasks WHERE kind = 'compute_rising'";
+    let minutes_until_next_run: i32 = app.query_scalar(sql).await;
+    assert!(
+        (55..=60).contains(&minutes_until_next_run),
+        "{minutes_until_next_run}"
+    );
 }

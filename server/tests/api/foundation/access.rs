@@ -90,3 +90,29 @@ async fn no_member_route_requires_a_role() {
         assert_ne!(response.body["code"], "role_required", "{}", operation.id);
     }
 }
+
+#[tokio::test]
+async fn a_suspended_user_can_only_read_and_delete_their_account() {
+    let app = TestApp::spawn().await;
+    // These operations parse their input before they check the status, and have their own tests.
+    let excluded_ids = [
+        "complete_registration",
+        "create_appeal",
+        "get_nickname_availability",
+    ];
+    let mut admitted_ids = Vec::new();
+
+    for operation in select_operations(MEMBER_OPERATIONS) {
+        let user = app.create_member().await;
+        app.suspend_user(&user).await;
+        let response = operation.send_request(&user).await;
+        if response.body["code"] != "account_suspended"
+            && !excluded_ids.contains(&operation.id.as_str())
+        {
+            admitted_ids.push(operation.id);
+        }
+    }
+
+    admitted_ids.sort();
+    assert_eq!(admitted_ids, ["delete_account", "get_account"]);
+}

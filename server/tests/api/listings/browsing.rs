@@ -60,6 +60,23 @@ async fn applies_each_filter() {
 }
 
 #[tokio::test]
+async fn the_active_listings_of_a_collab_omit_reserved_and_sold_ones() {
+    let market = Market::spawn().await;
+    let collab_id = market.create_collab("Tiger High").await;
+    for status in ["active", "reserved", "sold"] {
+        let fields = json!({ "title": status, "collabId": collab_id });
+        let listing = market.seller.create_listing_with(fields).await;
+        market.seller.set_listing_status(&listing, status).await;
+    }
+
+    let titles = market
+        .list_titles(&format!("/listings?collabId={collab_id}&status=active"))
+        .await;
+
+    assert_eq!(titles, ["active"]);
+}
+
+#[tokio::test]
 async fn a_price_range_includes_both_bounds_in_each_price_sort() {
     let (market, _) = spawn_market_with_listings().await;
 

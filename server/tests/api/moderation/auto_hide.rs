@@ -51,7 +51,7 @@ async fn three_concurrent_reports_hide_each_target_once() {
 }
 
 #[tokio::test]
-async fn the_owner_learns_the_reason_of_an_auto_hide() {
+async fn the_owner_is_notified_of_an_auto_hide_and_its_reason() {
     let fixture = Fixture::spawn().await;
 
     fixture.report_post(3).await;
@@ -78,7 +78,7 @@ async fn dismissed_reports_do_not_count() {
 }
 
 #[tokio::test]
-async fn an_edit_does_not_unhide() {
+async fn an_edit_does_not_unhide_a_post() {
     let fixture = Fixture::spawn().await;
     fixture.report_post(3).await;
 
@@ -91,7 +91,54 @@ async fn an_edit_does_not_unhide() {
 }
 
 #[tokio::test]
-async fn an_auto_hidden_user_is_invisible_but_not_suspended() {
+async fn an_edit_does_not_unhide_a_profile() {
+    let fixture = Fixture::spawn().await;
+    fixture
+        .app
+        .create_reports("user", fixture.owner.id, 3)
+        .await;
+
+    fixture
+        .owner
+        .patch("/me", json!({ "nickname": "jun.renamed" }))
+        .await
+        .expect_status(200);
+
+    let response = fixture
+        .member
+        .get(format!("/users/{}", fixture.owner.id))
+        .await;
+    response.expect_error(404, "not_found");
+}
+
+#[tokio::test]
+async fn three_reports_hide_a_listing() {
+    let fixture = Fixture::spawn().await;
+    let listing = fixture.owner.create_listing().await;
+
+    fixture
+        .app
+        .create_reports("listing", listing.get_id(), 3)
+        .await;
+
+    let response = fixture.member.get(format_listing_path(&listing)).await;
+    response.expect_error(404, "not_found");
+}
+
+#[tokio::test]
+async fn three_reports_by_one_member_hide_nothing() {
+    let fixture = Fixture::spawn().await;
+
+    for reason in ["spam", "scam", "abuse"] {
+        let report = json!({ "targetType": "post", "targetId": fixture.post_id, "reason": reason });
+        assert!(fixture.member.post("/reports", report).await.status < 300);
+    }
+
+    assert!(fixture.is_post_visible().await);
+}
+
+#[tokio::test]
+async fn the_content_of_an_auto_hidden_user_is_invisible() {
     let fixture = Fixture::spawn().await;
 
     fixture
@@ -100,7 +147,34 @@ async fn an_auto_hidden_user_is_invisible_but_not_suspended() {
         .await;
 
     assert!(!fixture.is_post_visible().await);
+}
+
+#[tokio::test]
+async fn an_auto_hide_does_not_suspend() {
+    let fixture = Fixture::spawn().await;
+
+    fixture
+        .app
+        .create_reports("user", fixture.owner.id, 3)
+        .await;
+
     assert_eq!(fixture.owner.get("/me").await.body["status"], "active");
+}
+
+#[tokio::test]
+async fn an_auto_hidden_user_keeps_their_trust_score() {
+    let fixture = Fixture::spawn().await;
+    for rating in [2, 5, 5] {
+        let listing = fixture.owner.sell_to(&fixture.member).await;
+        fixture.member.create_review(&listing, rating).await;
+    }
+
+    fixture
+        .app
+        .create_reports("user", fixture.owner.id, 3)
+        .await;
+
+    assert_eq!(fixture.owner.get("/me").await.body["trustScore"], 4.0);
 }
 
 #[tokio::test]

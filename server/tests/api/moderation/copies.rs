@@ -168,3 +168,34 @@ async fn deleting_an_account_removes_its_nickname_from_copies() {
     assert_eq!(case["status"], "deleted");
     assert!(!case.to_string().contains("jun.archive"));
 }
+
+#[tokio::test]
+async fn a_report_copies_the_text_of_every_type_of_target() {
+    let fixture = Fixture::spawn().await;
+    fixture
+        .app
+        .update_user(&fixture.owner, "bio = 'Collector'")
+        .await;
+    let targets = fixture.create_targets().await;
+    for (target_type, id) in targets {
+        fixture.member.create_report(target_type, id).await;
+    }
+
+    fixture.app.delete_account(&fixture.owner).await;
+
+    let mut texts = Vec::new();
+    for (_, id) in targets {
+        texts.push(fixture.moderator.get_case(id).await["content"].get_string("text"));
+    }
+    assert_eq!(
+        texts,
+        [
+            "Great fit",
+            "Hello",
+            "On time.",
+            "Worn once. Box included.",
+            "Daily fit",
+            "Collector"
+        ]
+    );
+}

@@ -65,6 +65,20 @@ async fn only_the_buyer_can_dispute() {
 }
 
 #[tokio::test]
+async fn a_trade_can_be_disputed_at_the_end_of_day_14() {
+    let fixture = Fixture::spawn().await;
+    let (_, trade_id) = create_trade(&fixture).await;
+    fixture
+        .app
+        .execute_sql("UPDATE trades SET completed_at = now() - interval '13 days 23 hours'")
+        .await;
+
+    let response = fixture.member.post_report("trade", trade_id).await;
+
+    assert_eq!(response.expect_status(201)["state"], "open");
+}
+
+#[tokio::test]
 async fn a_trade_cannot_be_disputed_after_14_days() {
     let fixture = Fixture::spawn().await;
     let (_, trade_id) = create_trade(&fixture).await;
@@ -99,7 +113,7 @@ async fn voiding_reverts_the_counts_and_leaves_the_listing_sold() {
 }
 
 #[tokio::test]
-async fn the_buyer_learns_of_a_dismissal() {
+async fn a_dismissal_notifies_the_buyer() {
     let fixture = Fixture::spawn().await;
     let (_, trade_id) = create_trade(&fixture).await;
     fixture.member.create_report("trade", trade_id).await;

@@ -111,3 +111,17 @@ async fn a_deleted_account_cannot_be_reinstated() {
         .await
         .expect_error(409, "action_unavailable");
 }
+
+#[tokio::test]
+async fn a_suspended_user_can_sign_out() {
+    let fixture = Fixture::spawn().await;
+    fixture.moderate_owner("suspend").await;
+
+    fixture
+        .owner
+        .post("/auth/logout", json!({}))
+        .await
+        .expect_status(204);
+
+    fixture.owner.get("/me").await.expect_status(401);
+}

@@ -57,16 +57,41 @@ async fn accepts_500_flag_emoji() {
     assert_eq!(comment["body"], "🇰🇷".repeat(500));
 }
 
-#[tokio::test]
-async fn refuses_501_flag_emoji_a_blank_body_and_nul() {
+async fn post_comment_body(body: &str) -> TestResponse {
     let (_app, _, member, post) = spawn_app_with_post().await;
+    member
+        .post(format_comments_path(&post), json!({ "body": body }))
+        .await
+}
 
-    for body in [&"🇰🇷".repeat(501), " \n", "a\0b"] {
-        let response = member
-            .post(format_comments_path(&post), json!({ "body": body }))
-            .await;
-        response.expect_field_error("body");
-    }
+#[tokio::test]
+async fn refuses_501_flag_emoji() {
+    let response = post_comment_body(&"🇰🇷".repeat(501)).await;
+
+    assert_eq!(
+        response.expect_field_error("body"),
+        "Enter at most 500 characters."
+    );
+}
+
+#[tokio::test]
+async fn refuses_a_blank_body() {
+    let response = post_comment_body(" \n").await;
+
+    assert_eq!(
+        response.expect_field_error("body"),
+        "This field is required."
+    );
+}
+
+#[tokio::test]
+async fn refuses_nul() {
+    let response = post_comment_body("a\0b").await;
+
+    assert_eq!(
+        response.expect_field_error("body"),
+        "This text has a character that can't be saved."
+    );
 }
 
 #[tokio::test]
@@ -85,7 +110,7 @@ async fn a_retry_with_the_same_key_creates_one_comment() {
 }
 
 #[tokio::test]
-async fn either_author_can_delete_a_comment_with_its_notification() {
+async fn the_author_of_a_comment_or_of_its_post_can_delete_it() {
     let (_app, author, member, post) = spawn_app_with_post().await;
 
     for user in [&member, &author] {
@@ -96,6 +121,18 @@ async fn either_author_can_delete_a_comment_with_its_notification() {
     }
 
     assert_eq!(author.get_post(&post).await["commentCount"], 0);
+}
+
+#[tokio::test]
+async fn deleting_a_comment_withdraws_its_notification() {
+    let (_app, author, member, post) = spawn_app_with_post().await;
+    let comment = member.create_comment(&post, "Great fit").await;
+
+    member
+        .delete(format_comment_path(&comment))
+        .await
+        .expect_status(204);
+
     assert!(author.list_notification_bodies().await.is_empty());
 }
 

@@ -54,3 +54,20 @@ async fn the_authors_own_reactions_notify_nobody() {
 
     assert_eq!(app.count_rows("notifications").await, 0);
 }
+
+#[tokio::test]
+async fn an_unlike_lowers_the_count() {
+    let (_app, author, member, post) = spawn_app_with_post().await;
+    for user in [&author, &member] {
+        user.like_target("post", post.get_id()).await;
+    }
+
+    member
+        .delete(format!("/likes/post/{}", post.get_id()))
+        .await
+        .expect_status(204);
+
+    let unliked = member.get_post(&post).await;
+    assert_eq!(unliked["likeCount"], 1);
+    assert_eq!(unliked["isLiked"], false);
+}

@@ -17,7 +17,7 @@ async fn a_block_ends_follows_in_both_directions() {
 }
 
 #[tokio::test]
-async fn a_follow_concurrent_with_a_block_does_not_survive() {
+async fn a_follow_concurrent_with_a_block_leaves_no_row() {
     let app = TestApp::spawn().await;
     let blocker = app.create_member().await;
     let mut requests = Vec::new();
@@ -67,10 +67,9 @@ async fn a_block_in_either_direction_refuses_every_interaction() {
 }
 
 #[tokio::test]
-async fn unblocking_restores_threads_but_not_follows() {
-    let (app, seller, buyer) = spawn_app_with_members().await;
+async fn unblocking_restores_threads() {
+    let (_app, seller, buyer) = spawn_app_with_members().await;
     let thread = buyer.contact_seller(&seller.create_listing().await).await;
-    buyer.follow_target("user", seller.id).await;
     seller.block_user(&buyer).await;
 
     seller.unblock_user(&buyer).await;
@@ -79,6 +78,16 @@ async fn unblocking_restores_threads_but_not_follows() {
         collect_ids(&buyer.list_all_items("/threads").await),
         [thread.get_id()]
     );
+}
+
+#[tokio::test]
+async fn unblocking_does_not_restore_follows() {
+    let (app, blocker, blocked) = spawn_app_with_members().await;
+    blocked.follow_target("user", blocker.id).await;
+    blocker.block_user(&blocked).await;
+
+    blocker.unblock_user(&blocked).await;
+
     assert_eq!(app.count_rows("follows").await, 0);
 }
 

@@ -5,10 +5,9 @@ use crate::auth::fixture::sign_in;
 use crate::support::*;
 
 #[tokio::test]
-async fn every_session_and_socket_ends() {
+async fn every_session_ends() {
     let (app, member, _) = spawn_app_with_members().await;
     let other_device = sign_in(&app, &member.email).await;
-    let mut socket = app.connect_socket(&member).await;
 
     member.delete("/me").await.expect_status(204);
 
@@ -18,12 +17,34 @@ async fn every_session_and_socket_ends() {
         .post("/auth/refresh", refresh)
         .await
         .expect_status(401);
+}
+
+#[tokio::test]
+async fn a_socket_disconnects() {
+    let (app, member, _) = spawn_app_with_members().await;
+    let mut socket = app.connect_socket(&member).await;
+
+    member.delete("/me").await.expect_status(204);
+
     socket.wait_for_disconnect().await;
 }
 
 #[tokio::test]
-async fn the_email_and_the_nickname_are_available_again() {
-    let (app, member, other_member) = spawn_app_with_members().await;
+async fn push_tokens_are_deleted() {
+    let (app, member, _) = spawn_app_with_members().await;
+    member
+        .put("/me/push-tokens/device", json!({ "platform": "ios" }))
+        .await
+        .expect_status(204);
+
+    member.delete("/me").await.expect_status(204);
+
+    assert_eq!(app.count_rows("push_tokens").await, 0);
+}
+
+#[tokio::test]
+async fn the_email_can_create_a_new_account() {
+    let (app, member, _) = spawn_app_with_members().await;
 
     member.delete("/me").await.expect_status(204);
 
@@ -31,6 +52,14 @@ async fn the_email_and_the_nickname_are_available_again() {
         sign_in(&app, &member.email).await["user"]["isRegistered"],
         false
     );
+}
+
+#[tokio::test]
+async fn the_nickname_is_available_again() {
+    let (_app, member, other_member) = spawn_app_with_members().await;
+
+    member.delete("/me").await.expect_status(204);
+
     other_member
         .patch("/me", json!({ "nickname": member.nickname }))
         .await

@@ -327,3 +327,48 @@ async fn a_trade_loses_its_reported_cover() {
     let trade = buyer.get_trade(&listing).await;
     assert!(!trade.to_string().contains("/media/"), "{trade}");
 }
+
+#[tokio::test]
+async fn a_reserved_listing_is_erased() {
+    let (app, seller, _) = spawn_app_with_members().await;
+    let listing = seller.create_listing().await;
+    seller.set_listing_status(&listing, "reserved").await;
+
+    app.delete_account(&seller).await;
+
+    assert_eq!(app.count_rows("listings").await, 0);
+}
+
+#[tokio::test]
+async fn the_details_that_the_account_wrote_in_a_report_are_erased() {
+    let (app, reporter, owner) = spawn_app_with_members().await;
+    let report = json!({ "targetType": "user", "targetId": owner.id, "reason": "scam", "details": "I paid twice" });
+    reporter.post("/reports", report).await.expect_status(201);
+
+    app.delete_account(&reporter).await;
+
+    assert_eq!(find_tables(&app, "I paid twice").await, NO_TABLES);
+}
+
+#[tokio::test]
+async fn the_text_of_an_appeal_is_erased() {
+    let (app, member, _) = spawn_app_with_members().await;
+    let moderator = app.create_moderator().await;
+    moderator.take_action("user", member.id, "suspend").await;
+    let restriction = member.post_appeal(member.id).await.expect_status(201);
+
+    app.delete_account(&member).await;
+
+    let appeal_text = restriction["appeal"].get_string("text");
+    assert_eq!(find_tables(&app, &appeal_text).await, NO_TABLES);
+}
+
+#[tokio::test]
+async fn no_table_holds_the_email_of_a_barred_account() {
+    let (app, member, _) = spawn_app_with_members().await;
+    app.suspend_user(&member).await;
+
+    app.delete_account(&member).await;
+
+    assert_eq!(find_tables(&app, &member.email).await, NO_TABLES);
+}

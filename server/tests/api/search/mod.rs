@@ -1,4 +1,5 @@
 mod composition;
+mod indexes;
 mod publication;
 mod renames;
 mod results;

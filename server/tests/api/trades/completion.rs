@@ -222,7 +222,7 @@ async fn announces_the_trade_in_the_thread_of_the_buyer() {
 }
 
 #[tokio::test]
-async fn tells_other_threads_only_that_the_listing_is_sold() {
+async fn other_threads_receive_only_the_sold_event() {
     let parties = Parties::spawn().await;
     let listing = parties.start_trade().await;
     let thread = parties.outsider.contact_seller(&listing).await;

@@ -75,6 +75,43 @@ async fn keeps_the_30_latest_prices_and_counts_every_trade() {
 }
 
 #[tokio::test]
+async fn lists_the_agreed_price_of_a_trade() {
+    let parties = Parties::spawn().await;
+    let collab_id = create_collab(&parties).await;
+    let listing = parties
+        .seller
+        .create_listing_with(json!({ "collabId": collab_id }))
+        .await;
+    parties.buyer.contact_seller(&listing).await;
+    let completion = json!({ "buyerId": parties.buyer.id, "priceKrw": 230_000 });
+    parties
+        .seller
+        .post(format_listing_path(&listing) + "/complete", completion)
+        .await
+        .expect_status(200);
+
+    let history = get_history(&parties, collab_id).await.expect_status(200);
+
+    assert_eq!(collect_prices(&history), [230_000]);
+}
+
+#[tokio::test]
+async fn omits_a_listing_that_was_sold_elsewhere() {
+    let parties = Parties::spawn().await;
+    let collab_id = create_collab(&parties).await;
+    let listing = parties
+        .seller
+        .create_listing_with(json!({ "collabId": collab_id }))
+        .await;
+    parties.seller.set_listing_status(&listing, "sold").await;
+
+    let history = get_history(&parties, collab_id).await.expect_status(200);
+
+    assert_eq!(history["points"], json!([]));
+    assert_eq!(history["tradeCount"], 0);
+}
+
+#[tokio::test]
 async fn omits_a_voided_trade() {
     let parties = Parties::spawn().await;
     let collab_id = create_collab(&parties).await;

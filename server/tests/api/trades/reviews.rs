@@ -63,6 +63,21 @@ async fn a_second_review_does_not_replace_the_first() {
 }
 
 #[tokio::test]
+async fn its_author_can_neither_edit_nor_delete_a_review() {
+    let parties = Parties::spawn().await;
+    let review = parties.rate_seller(5).await;
+    let path = format!("/reviews/{}", review.get_id());
+
+    for method in [Method::PATCH, Method::PUT, Method::DELETE] {
+        let request = parties.buyer.request(method, &path);
+        request
+            .json(&json!({ "rating": 1 }))
+            .await
+            .expect_status(404);
+    }
+}
+
+#[tokio::test]
 async fn concurrent_reviews_count_once() {
     let parties = Parties::spawn().await;
     let listing = parties.complete_trade().await;

@@ -41,6 +41,37 @@ async fn the_seller_card_counts_distinct_partners_in_both_roles() {
 }
 
 #[tokio::test]
+async fn the_seller_card_has_the_trust_score() {
+    let parties = Parties::spawn().await;
+    for rating in [5, 4, 3] {
+        parties.rate_seller(rating).await;
+    }
+
+    let listing = parties
+        .outsider
+        .get_listing(&parties.seller.create_listing().await)
+        .await;
+
+    assert_eq!(listing["seller"]["trustScore"], 4.0);
+}
+
+#[tokio::test]
+async fn the_seller_card_has_the_join_date() {
+    let parties = Parties::spawn().await;
+    parties
+        .app
+        .update_user(&parties.seller, "created_at = '2024-03-01T00:00:00Z'")
+        .await;
+
+    let listing = parties
+        .outsider
+        .get_listing(&parties.seller.create_listing().await)
+        .await;
+
+    assert_eq!(listing["seller"]["createdAt"], "2024-03-01T00:00:00Z");
+}
+
+#[tokio::test]
 async fn counts_each_rating() {
     let parties = Parties::spawn().await;
     for rating in [5, 2, 5] {
