@@ -77,6 +77,18 @@ describe('filters', () => {
     expect(screen.getByRole('checkbox', { name: '265' })).not.toBeChecked();
   });
 
+  test('a selected size stays removable in a category that lacks it', async () => {
+    catalogState.categories.push({ id: 'tops', name: 'Tops', nameKo: '상의', sizes: ['S', 'M'] });
+    await openMarket();
+    await pressButton('Filters');
+    await selectChip('checkbox', '265');
+
+    fireEvent.press(screen.getAllByRole('radio', { name: 'Tops' }).at(-1)!);
+    await screen.findByRole('checkbox', { name: 'S' });
+
+    expect(screen.getByRole('checkbox', { name: '265' })).toBeChecked();
+  });
+
   test('an empty result offers to clear the filters', async () => {
     await openMarket();
     await pressButton('Filters');

@@ -12,7 +12,7 @@ import { useCategoriesQuery, useCategoryOptions } from '@/features/collabs/categ
 import { applyScope, getScopeCategoryId } from '@/features/market/browse/filters';
 import type { FilterForm } from '@/features/market/browse/filterSchema';
 import { CollabSelectField } from '@/features/market/CollabSelectField';
-import { LISTING_STATUSES, useListingLabels } from '@/features/market/labels';
+import { LISTING_STATUSES, listSizes, useListingLabels } from '@/features/market/labels';
 import { parsePrice } from '@/lib/numbers';
 import { spacing } from '@/theme/tokens';
 
@@ -49,13 +49,15 @@ export function ScopeFilter({ form }: FilterProps): ReactElement {
 /** Offers the sizes of the selected category, or of every category in one scrolling row. */
 export function SizeFilter({ form }: FilterProps): ReactElement {
   const { t } = useTranslation('market');
-  const { listSizeOptions } = useListingLabels();
+  const { formatSize } = useListingLabels();
   const { data: categories = [] } = useCategoriesQuery();
   const [collab, categoryId, sizes] = useWatch({
     control: form.control,
     name: ['collab', 'categoryId', 'sizes'],
   });
   const category = categories.find(({ id }) => id === getScopeCategoryId({ collab, categoryId }));
+  // A size that was selected before the category may be missing from its list.
+  const offeredSizes = [...new Set([...listSizes(category ? [category] : categories), ...sizes])];
 
   function toggleSize(size: string): void {
     form.setValue(
@@ -67,12 +69,12 @@ export function SizeFilter({ form }: FilterProps): ReactElement {
   return (
     <Field label={t('filters.size')}>
       <ChipRow isScrollable={!category}>
-        {listSizeOptions(category ? [category] : categories).map(({ value, label }) => (
+        {offeredSizes.map((size) => (
           <Chip
-            key={value}
-            label={label}
-            isSelected={sizes.includes(value)}
-            onPress={() => toggleSize(value)}
+            key={size}
+            label={formatSize(size)}
+            isSelected={sizes.includes(size)}
+            onPress={() => toggleSize(size)}
           />
         ))}
       </ChipRow>
