@@ -203,6 +203,16 @@ test('a manager’s profile edit keeps the logo', async () => {
   ]);
 });
 
+test('a cached brand is not editable when its refetch fails', async () => {
+  await renderApp({ user: addManagedBrand().user, url: '/studio' });
+  await screen.findByText('No events yet');
+  api.failOnce('getBrand', new HttpError(500, 'internal_error', 'Failed.'));
+
+  await pressButton('Edit profile');
+
+  expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+});
+
 describe('categories', () => {
   test('typed sizes lose blanks and repeats, and keep their order', async () => {
     api.on('updateCategory', () => sneakersCategory);

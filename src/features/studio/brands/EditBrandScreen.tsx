@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryScreen } from '@/components/QueryView';
@@ -23,8 +23,9 @@ function BrandProfileEditor({ id }: { id: string }): ReactElement {
   const { t } = useTranslation('studio', { keyPrefix: 'brands' });
   const query = useCurrentBrandQuery(id);
   const { mutateAsync: updateBrand } = useUpdateBrandMutation();
+  const [cachedAt] = useState(query.dataUpdatedAt);
   // The form reads its values once, so a cached copy would overwrite newer edits when saved.
-  const data = query.isFetchedAfterMount ? query.data : undefined;
+  const data = query.dataUpdatedAt === cachedAt ? undefined : query.data;
   return (
     <QueryScreen
       query={{ data, error: query.error, refetch: query.refetch }}
