@@ -1,9 +1,8 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 
-import { toApiError } from '@/api/errors';
-import { createArticle, updateArticle } from '@/api/generated/sdk.gen';
+import { updateArticle } from '@/api/generated/sdk.gen';
 import type { Article, NewArticle } from '@/api/generated/types.gen';
 import { createResolver } from '@/components/form/createResolver';
 import { useDiscardWarning } from '@/components/form/useDiscardWarning';
@@ -16,10 +15,16 @@ import {
   type ArticleForm,
   type ArticleValues,
 } from '@/features/studio/articles/editor/articleForm';
+import {
+  clearPendingCreate,
+  createDraft,
+  recoverDraft,
+} from '@/features/studio/articles/editor/draftCreation';
 import { useArticleEffects } from '@/features/studio/articles/queries';
 import { isVersionConflict } from '@/features/studio/shared/ConflictPanel';
 import { getDraftKey } from '@/query/draftStorage';
 import { useIsOnline } from '@/query/online';
+import type { UserStorage } from '@/query/userStorage';
 import { useUserStorage } from '@/query/useStoredValue';
 import { useWriteMutation, type WriteMutation } from '@/query/useWriteMutation';
 
@@ -48,12 +53,16 @@ export function useArticleForm(article: Article | null): ArticleFormState {
   const saveMutation = useSaveMutation(form);
   const hasAutosave = !base || base.status === 'draft';
   const wasCreated = !article && !!base;
+  const draftName = base ? `article-${base.id}` : NEW_ARTICLE_DRAFT_NAME;
 
-  useFormDraft(form, base ? `article-${base.id}` : NEW_ARTICLE_DRAFT_NAME);
+  useFormDraft(form, draftName);
   useEffect(() => {
-    if (wasCreated) storage.removeItem(getDraftKey(NEW_ARTICLE_DRAFT_NAME));
-  }, [storage, wasCreated]);
-  useDiscardWarning(isDirty, () => form.reset());
+    if (wasCreated) renameNewArticleDraft(storage, draftName);
+  }, [storage, wasCreated, draftName]);
+  useDiscardWarning(isDirty, () => {
+    form.reset();
+    if (!base) clearPendingCreate(storage);
+  });
   useAutosave(form, hasAutosave && isOnline && !isVersionConflict(saveMutation.error), () => {
     if (isDirty && v.is(articleSchema, form.getValues())) saveMutation.mutate();
   });
@@ -61,29 +70,25 @@ export function useArticleForm(article: Article | null): ArticleFormState {
   return { form, saveMutation, hasAutosave };
 }
 
+/** Moves the stored input that the first save did not include to `draftName`. */
+function renameNewArticleDraft(storage: UserStorage, draftName: string): void {
+  const previousKey = getDraftKey(NEW_ARTICLE_DRAFT_NAME);
+  const json = storage.getItem(previousKey);
+  if (json) storage.setItem(getDraftKey(draftName), json);
+  storage.removeItem(previousKey);
+}
+
 async function saveChanges({ id, version }: Article, body: NewArticle): Promise<Article> {
   return (await updateArticle({ path: { id }, body: { ...body, version } })).data;
 }
 
-function isBodyRefused(error: unknown): boolean {
-  const { status } = toApiError(error);
-  return status === 413 || status === 422;
-}
-
 function useSaveMutation(form: ArticleForm): WriteMutation<Article> {
   const { uploadPhoto } = usePhotoUploader();
-  const firstBodyRef = useRef<NewArticle>(null);
+  const storage = useUserStorage();
 
-  /** Another body would get a new idempotency key, so a retry repeats the first and then updates. */
-  async function createDraft(body: NewArticle): Promise<Article> {
-    const firstBody = firstBodyRef.current ?? body;
-    firstBodyRef.current = firstBody;
-    const { data: draft } = await createArticle({ body: firstBody }).catch((error: unknown) => {
-      if (isBodyRefused(error)) firstBodyRef.current = null;
-      throw error;
-    });
-    firstBodyRef.current = null;
-    if (firstBody === body) return draft;
+  async function saveNewArticle(body: NewArticle): Promise<Article> {
+    const draft = await recoverDraft(storage);
+    if (!draft) return createDraft(storage, body);
     form.setValue('base', draft);
     return saveChanges(draft, body);
   }
@@ -97,7 +102,7 @@ function useSaveMutation(form: ArticleForm): WriteMutation<Article> {
       const values = structuredClone(form.getValues());
       const { base } = values;
       const body = await buildArticleBody(values, uploadPhoto);
-      const article = base ? await saveChanges(base, body) : await createDraft(body);
+      const article = base ? await saveChanges(base, body) : await saveNewArticle(body);
       form.setValue('base', article);
       // Text typed during the request differs from these defaults, so it keeps the form dirty.
       form.resetDefaultValues({ ...values, base: article });
