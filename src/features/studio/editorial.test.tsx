@@ -2,7 +2,7 @@ import { paginate } from '@test/api/paginate';
 import { api, HttpError, LostResponseError } from '@test/api/server';
 import { buildAccount } from '@test/builders/account';
 import { buildArticle, buildManagedItem, buildManagedSection } from '@test/builders/editorial';
-import { advanceTime, pressButton, renderApp } from '@test/renderApp';
+import { advanceTime, pressButton, renderApp, typeText } from '@test/renderApp';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Article } from '@/api/generated/types.gen';
@@ -228,6 +228,33 @@ describe('arranging Picks', () => {
     expect(api.getRequests('updatePicksSection')).toMatchObject([
       { body: { items: [{ collabId: 'Tote' }, { collabId: 'Tee' }] } },
     ]);
+  });
+
+  test('a failed deletion keeps the changes to the section', async () => {
+    const section = buildManagedSection();
+    api.on('getManagedPicksSection', () => section);
+    api.failOnce('deletePicksSection', new HttpError(500, 'internal_error', 'Failed.'));
+    await renderApp({ user, url: `/studio/picks/${section.id}` });
+    await typeText('Section title', 'Runners');
+
+    await pressButton('Delete section');
+    await pressButton('Delete section');
+
+    await screen.findByText('Failed.');
+    expect(screen.getByLabelText('Section title')).toHaveDisplayValue('Runners');
+  });
+
+  test('deleting a changed section closes it without the discard warning', async () => {
+    const section = buildManagedSection();
+    api.on('getManagedPicksSection', () => section);
+    api.on('deletePicksSection', () => undefined);
+    const app = await renderApp({ user, url: `/studio/picks/${section.id}` });
+    await typeText('Section title', 'Runners');
+
+    await pressButton('Delete section');
+    await pressButton('Delete section');
+
+    expect(app.getPathname()).toBe('/');
   });
 
   test('a conflicting section is saved with the changes of both editors', async () => {

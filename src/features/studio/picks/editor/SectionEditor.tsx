@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { limits } from '@/api/generated/limits.gen';
@@ -34,9 +34,11 @@ export function SectionEditor({ defaultValues }: { defaultValues: SectionValues 
   const { t } = useTranslation(['studio', 'picks', 'common']);
   const { uploadPhoto } = usePhotoUploader();
   const saveMutation = useSaveSectionMutation();
+  const deletion = useDeleteSectionMutation();
   const form = useAppForm({
     schema: sectionSchema,
     defaultValues,
+    warnsBeforeDiscard: !deletion.isSuccess,
     onSubmit: async ({ base, ...values }) => {
       const items = await Promise.all(values.items.map((item) => buildItemBody(item, uploadPhoto)));
       return saveMutation.mutateAsync({ base, body: { ...values, items } });
@@ -48,6 +50,11 @@ export function SectionEditor({ defaultValues }: { defaultValues: SectionValues 
   });
   const { control } = form;
   const { kind, base } = defaultValues;
+
+  // Navigation waits for the render that turns the discard warning off.
+  useEffect(() => {
+    if (deletion.isSuccess) goBack();
+  }, [deletion.isSuccess]);
 
   const footer =
     base && isVersionConflict(saveMutation.error) ? (
@@ -63,7 +70,9 @@ export function SectionEditor({ defaultValues }: { defaultValues: SectionValues 
   return (
     <FormScreen
       title={t(`picks.kinds.${kind}.title`)}
-      actions={base && <DeleteButton id={base.id} discardChanges={() => form.reset()} />}
+      actions={
+        base && <DeleteButton onConfirm={() => deletion.mutate({ path: { id: base.id } })} />
+      }
       footer={footer}
     >
       {(['title', 'titleKo'] as const).map((name) => (
@@ -102,15 +111,9 @@ function CategoryField({ control }: { control: SectionControl }): ReactElement {
   );
 }
 
-interface DeleteButtonProps {
-  id: string;
-  discardChanges: () => void;
-}
-
-function DeleteButton({ id, discardChanges }: DeleteButtonProps): ReactElement {
+function DeleteButton({ onConfirm }: { onConfirm: () => void }): ReactElement {
   const { t } = useTranslation('studio', { keyPrefix: 'picks.delete' });
   const isOnline = useIsOnline();
-  const { mutate: deleteSection } = useDeleteSectionMutation();
 
   async function confirmAndDelete(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -119,10 +122,7 @@ function DeleteButton({ id, discardChanges }: DeleteButtonProps): ReactElement {
       confirmLabel: t('label'),
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-    // A dirty form would ask about its changes when the screen closes.
-    discardChanges();
-    deleteSection({ path: { id } }, { onSuccess: goBack });
+    if (isConfirmed) onConfirm();
   }
 
   return (
