@@ -22,7 +22,7 @@ import { buildListing } from './builders/listing';
 import { buildPost } from './builders/post';
 import { advanceTime, renderApp } from './renderApp';
 
-// A spy on a component must be in place before the first render, or React would remount it.
+// A spy on a component must be installed before the first render, or React would remount it.
 const renderCollabCard = jest.spyOn(collabCardModule, 'CollabCard');
 const renderPostCard = jest.spyOn(postCardModule, 'PostCard');
 const renderPostTile = jest.spyOn(postTileModule, 'PostTile');

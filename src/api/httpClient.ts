@@ -53,9 +53,11 @@ function sendRequest(request: InternalAxiosRequestConfig): Promise<AxiosResponse
   const isAuthRequest = request.url?.startsWith(`${httpClient.defaults.baseURL}/auth/`);
   if (!session || isAuthRequest) return sendOverNetwork(request);
 
-  const send = (): Promise<AxiosResponse> => sendWithCredentials(request, session);
+  const sendAuthenticated = (): Promise<AxiosResponse> => sendWithCredentials(request, session);
   const isCreate = request.method === 'post' && !(request.data instanceof FormData);
-  return isCreate ? sendWithIdempotencyKey(request, session.storage, send) : send();
+  return isCreate
+    ? sendWithIdempotencyKey(request, session.storage, sendAuthenticated)
+    : sendAuthenticated();
 }
 
 export const httpClient = axios.create({ adapter: sendRequest, timeout: REQUEST_TIMEOUT_MS });
