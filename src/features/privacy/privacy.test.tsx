@@ -11,26 +11,36 @@ const member = { id: buildId(), nickname: 'jun.archive', avatar: null };
 const createdAt = '2026-01-06T02:00:00Z';
 
 describe('blocking', () => {
-  test('Block asks first, then blocks the author and leaves the post', async () => {
+  async function pressBlock() {
     const post = buildPost();
     postState.posts.push(post);
     const app = await renderApp({ url: `/posts/${post.id}` });
-
     await pressButton('Post options');
     await pressButton('Block');
+    return { app, post };
+  }
+
+  test('Block blocks the author after a confirmation', async () => {
+    const { post } = await pressBlock();
     expect(api.getRequests('blockUser')).toEqual([]);
+
     await pressButton('Block');
 
     expect(api.getRequests('blockUser')).toMatchObject([{ path: { userId: post.author.id } }]);
+  });
+
+  test('blocking an author closes their post', async () => {
+    const { app } = await pressBlock();
+
+    await pressButton('Block');
+
     expect(app.getPathname()).toBe('/');
   });
 
   test('blocking an author does not report their post as deleted', async () => {
-    const post = buildPost();
-    postState.posts.push(post);
-    await renderApp({ url: `/posts/${post.id}` });
+    await pressBlock();
 
-    for (const name of ['Post options', 'Block', 'Block']) await pressButton(name);
+    await pressButton('Block');
 
     expect(screen.getByText('Blocked. You can undo this in Settings.')).toBeOnTheScreen();
   });
@@ -95,11 +105,16 @@ describe('account deletion', () => {
     expect(app.services.deleteSharedFiles).toHaveBeenCalledTimes(1);
   });
 
-  test('a suspended member is warned, and can delete the account', async () => {
-    const app = await renderApp({ user: buildAccount({ status: 'suspended' }) });
+  test('warns a suspended member that they cannot sign up again', async () => {
+    await renderApp({ url: '/delete-account', user: buildAccount({ status: 'suspended' }) });
 
-    await pressButton('Delete account');
     expect(screen.getByText(/won’t be able to sign up again/)).toBeOnTheScreen();
+  });
+
+  test('is open to a suspended member', async () => {
+    const app = await renderApp({ user: buildAccount({ status: 'suspended' }) });
+    await pressButton('Delete account');
+
     await submitDeletion();
 
     expect(api.getRequests('deleteAccount')).toHaveLength(1);

@@ -41,6 +41,11 @@ test('a notification that launches the app opens its event once, above Home', as
   await pressButton('Back');
 
   expect(app.getPathname()).toBe('/');
+});
+
+test('a notification that launches the app is marked read', async () => {
+  await launchFromNotification();
+
   expect(api.getRequests('markNotificationsRead')).toMatchObject([{ body: { ids: [data.id] } }]);
 });
 
