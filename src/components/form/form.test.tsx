@@ -47,8 +47,8 @@ function failNextUpload() {
 }
 
 describe('submission', () => {
-  test('every field submits its parsed value, and the screen closes without a warning', async () => {
-    const app = await renderForm();
+  test('every field submits its parsed value', async () => {
+    await renderForm();
     typeText('Title', ' Runner ');
     typeText('Price', '128000원');
     fireEvent.press(screen.getByRole('radio', { name: 'Worn' }));
@@ -69,6 +69,14 @@ describe('submission', () => {
       photoUrls: [],
       logoUrl: 'http://media.test/photo.jpg',
     });
+  });
+
+  test('a saved form closes without the discard warning', async () => {
+    const app = await renderForm();
+    typeText('Title', 'Runner');
+
+    await pressButton('Save');
+
     expect(app.getPathname()).toBe('/');
   });
 
@@ -209,6 +217,15 @@ describe('photos', () => {
     await addPhotos(await renderForm(), ['a', 'b']);
 
     expect(screen.getAllByRole('progressbar', { name: 'Uploading photo' })).toHaveLength(1);
+  });
+
+  test('an upload outlasts the timeout of other requests', async () => {
+    api.once('uploadImage', () => new Promise(() => {}));
+    await addPhotos(await renderForm(), ['a']);
+
+    await advanceTime(11_000);
+
+    expect(screen.getByRole('progressbar', { name: 'Uploading photo' })).toBeOnTheScreen();
   });
 
   test('a failed upload shows an error until its retry', async () => {

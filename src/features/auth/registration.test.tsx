@@ -14,7 +14,7 @@ function enterNickname(nickname: string) {
   fireEvent.changeText(screen.getByLabelText('Nickname'), nickname);
 }
 
-function toggleCheckbox(name: string) {
+function toggleCheckbox(name: string | RegExp) {
   fireEvent.press(screen.getByRole('checkbox', { name }));
 }
 
@@ -47,16 +47,30 @@ test('a chosen avatar is uploaded and registered', async () => {
   ]);
 });
 
-test('a missing age confirmation blocks the registration', async () => {
+test.each([/^I’m 14 or older/, /Terms/, /Privacy Policy/])(
+  'the unchecked consent %s blocks the registration',
+  async (name) => {
+    await renderRegistration();
+    enterNickname('mina');
+    toggleCheckbox('Agree to all');
+    toggleCheckbox(name);
+
+    await pressButton('Join Twofold');
+
+    expect(screen.getByText('Check all three to join.')).toBeOnTheScreen();
+    expect(api.getRequests('completeRegistration')).toEqual([]);
+  },
+);
+
+test.each([
+  ['미', 'Use at least 2 characters.'],
+  ['미'.repeat(21), 'Use 20 characters or fewer.'],
+])('the nickname %s is refused for its length', async (nickname, expectedMessage) => {
   await renderRegistration();
-  enterNickname('mina');
-  toggleCheckbox('Agree to all');
-  toggleCheckbox('I’m 14 or older');
 
-  await pressButton('Join Twofold');
+  await submitRegistration(nickname);
 
-  expect(screen.getByText('Check all three to join.')).toBeOnTheScreen();
-  expect(api.getRequests('completeRegistration')).toEqual([]);
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 });
 
 test.each([

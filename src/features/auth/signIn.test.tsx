@@ -24,6 +24,12 @@ async function submitEmail(email = 'mina@example.com') {
   return app;
 }
 
+test('sign-in says that Twofold is an intermediary', async () => {
+  await renderSignIn();
+
+  expect(screen.getByText(/^Twofold is an intermediary/)).toBeOnTheScreen();
+});
+
 test('Back from a deep-linked legal document opens sign-in', async () => {
   const app = await renderSignIn([], '/legal/terms');
 

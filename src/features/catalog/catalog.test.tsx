@@ -1,3 +1,7 @@
+import { eventState } from '@test/api/handlers/events';
+import { postState } from '@test/api/handlers/posts';
+import { buildEvent } from '@test/builders/event';
+import { buildPost } from '@test/builders/post';
 import { catalogState } from '@test/api/handlers/catalog';
 import { api } from '@test/api/server';
 import { buildBrand, buildCollab, type TestBrand, type TestCollab } from '@test/builders/catalog';
@@ -36,6 +40,35 @@ describe('Collab detail', () => {
     await pressButton(/^Hanul Athletic/);
 
     expect(app.getPathname()).toBe('/brands/hanul');
+  });
+
+  test('each partner has its own Follow toggle', async () => {
+    await openCollab({
+      partners: [buildBrand(), buildBrand({ id: 'jogak', name: 'Jogak Studio' })],
+    });
+
+    await pressButton('Follow Jogak Studio');
+
+    expect(api.getRequests('followTarget')).toMatchObject([
+      { path: { type: 'brand', id: 'jogak' } },
+    ]);
+  });
+
+  test('lists its events', async () => {
+    eventState.events = [buildEvent()];
+
+    await openCollab();
+
+    await screen.findByText('Moon Runner raffle');
+    expect(api.getRequests('listEvents')).toMatchObject([{ query: { collabId: 'runner' } }]);
+  });
+
+  test('lists the posts that tag it', async () => {
+    postState.posts = [buildPost({ taggedCollabIds: ['runner'] }), buildPost()];
+
+    await openCollab();
+
+    expect(await screen.findAllByRole('link', { name: /Trench season/ })).toHaveLength(1);
   });
 
   test('a Picks deal shows its percentage, the reduced price and the retail price', async () => {

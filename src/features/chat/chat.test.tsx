@@ -4,7 +4,7 @@ import { api } from '@test/api/server';
 import { buildAccount } from '@test/builders/account';
 import { buildThread } from '@test/builders/chat';
 import { buildListing } from '@test/builders/listing';
-import { handleChatEvents, storeMessage } from '@test/chatServer';
+import { handleChatEvents, replayEvents, storeMessage } from '@test/chatServer';
 import { advanceTime, pressButton, renderApp } from '@test/renderApp';
 import { socketServer } from '@test/socketServer';
 import { screen } from '@testing-library/react-native';
@@ -39,6 +39,41 @@ test('the list shows a message that arrived during a disconnection', async () =>
   storeMessage(thread, { text: 'Still\ninterested?' });
 
   expect(await screen.findByText('Still interested?')).toBeOnTheScreen();
+});
+
+test('a row of the list has its unread count', async () => {
+  chatState.threads.push(buildThread({ unreadCount: 3 }));
+
+  await renderApp({ url: '/threads' });
+
+  expect(
+    await screen.findByRole('button', { name: /^jun\.archive.+, 3 unread$/ }),
+  ).toBeOnTheScreen();
+});
+
+test('a reconnected thread fetches missed messages only after it has joined', async () => {
+  const thread = buildThread();
+  chatState.threads.push(thread);
+  await renderApp({ url: `/threads/${thread.id}` });
+  await screen.findByText('Say hello to jun.archive');
+  await advanceTime(1000);
+  let acknowledgeJoin = () => {};
+  socketServer.on(
+    'thread:join',
+    () =>
+      new Promise((resolve) => {
+        acknowledgeJoin = () => resolve({ lastSequence: 1 });
+      }),
+  );
+  const countCatchUpRequests = () =>
+    api.getRequests('listMessages').filter(({ query }) => 'afterSequence' in query).length;
+
+  await replayEvents(['disconnect']);
+  expect(countCatchUpRequests()).toBe(0);
+  acknowledgeJoin();
+  await advanceTime(0);
+
+  expect(countCatchUpRequests()).toBe(1);
 });
 
 test('the list previews no text that has a safety notice', async () => {

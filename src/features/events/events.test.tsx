@@ -87,6 +87,45 @@ describe('the Events tab', () => {
 
     expect(screen.getByText('Entered')).toBeOnTheScreen();
   });
+
+  test('a card shows the entry period and the winner count', async () => {
+    await openEvent({}, '/events');
+
+    expect(screen.getByText(/^Feb 27.* – Mar 2.* · 2 winners$/)).toBeOnTheScreen();
+  });
+
+  test('an upcoming card adds the opening time to the D-day of its end', async () => {
+    eventState.events = [
+      buildEvent({ ...SCHEDULE, state: 'upcoming', serverTime: '2027-02-26T03:00:00Z' }),
+    ];
+    setServerTime('2027-02-26T03:00:00Z');
+    await renderApp({ url: '/events' });
+
+    fireEvent.press(await screen.findByRole('tab', { name: /^Upcoming/ }));
+
+    expect(await screen.findByText(/^Opens Feb 27.* 10:00 KST$/)).toBeOnTheScreen();
+    expect(screen.getByText('D-4')).toBeOnTheScreen();
+  });
+
+  test('a closed card reads Ended', async () => {
+    eventState.events = [buildEvent({ ...SCHEDULE, state: 'closed' })];
+    setServerTime(SCHEDULE.endsAt);
+    await renderApp({ url: '/events' });
+
+    fireEvent.press(await screen.findByRole('tab', { name: 'Closed' }));
+
+    expect(await screen.findByText('Ended')).toBeOnTheScreen();
+  });
+
+  test('returning to the foreground resynchronizes the clock', async () => {
+    await openEvent({}, '/events');
+    act(() => focusManager.setFocused(false));
+    setServerTime('2027-03-02T03:00:00Z');
+
+    act(() => focusManager.setFocused(true));
+
+    expect(await screen.findByText('D-Day')).toBeOnTheScreen();
+  });
 });
 
 describe('the main button', () => {
@@ -124,6 +163,12 @@ describe('the main button', () => {
     expect(screen.getByText(explanation)).toBeOnTheScreen();
   });
 
+  test('is disabled for an account that is too new', async () => {
+    await openEvent({ entryRestriction: 'account_too_new', minAccountAgeDays: 30 });
+
+    expect(screen.getByRole('button', { name: 'Enter' })).toBeDisabled();
+  });
+
   test('is disabled offline', async () => {
     const app = await openEvent();
 
@@ -131,6 +176,39 @@ describe('the main button', () => {
 
     expect(screen.getByRole('button', { name: 'Enter' })).toBeDisabled();
   });
+});
+
+test.each<[string, Partial<TestEvent>, string | RegExp]>([
+  ['a gift', {}, 'Free gift'],
+  [
+    'the price of a right to buy',
+    { prizeKind: 'purchase', priceKrw: 179_000 },
+    'Right to buy · ₩179,000',
+  ],
+  [
+    'who takes the payment',
+    { prizeKind: 'purchase' },
+    /^Winners pay Hanul Athletic .+ takes no payment/,
+  ],
+  [
+    'the pickup hours',
+    { fulfillmentMethod: 'pickup', pickupLocation: 'Seongsu store', pickupHours: '11:00 to 20:00' },
+    '11:00 to 20:00',
+  ],
+  [
+    'a notice',
+    { notices: [{ id: 'notice', body: 'Ships on Monday.', createdAt: SCHEDULE.startsAt }] },
+    'Ships on Monday.',
+  ],
+  [
+    'the organizer, the supplier and the store disclaimer',
+    { organizerName: 'Example Co.' },
+    /Example Co\. organizes .+ Hanul Athletic supplies .+ Apple and Google are not/,
+  ],
+])('Event detail states %s', async (_subject, overrides, expectedText) => {
+  await openEvent(overrides);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 test('the countdown ticks from server time', async () => {

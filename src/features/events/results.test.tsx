@@ -1,3 +1,4 @@
+import { paginate } from '@test/api/paginate';
 import { eventState } from '@test/api/handlers/events';
 import { api, HttpError } from '@test/api/server';
 import { buildCollab } from '@test/builders/catalog';
@@ -11,6 +12,8 @@ import { buildEvent, type TestEvent } from '@test/builders/event';
 import { advanceTime, pressButton, renderApp } from '@test/renderApp';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
+
+import * as englishStrings from '@/i18n/en/namespaces';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
@@ -40,6 +43,31 @@ test('Not selected offers a listing alert for the collab and size', async () => 
   expect(api.getRequests('createListingAlert')).toMatchObject([
     { body: { collabId: 'runner', size: '265' } },
   ]);
+});
+
+describe('the winners', () => {
+  const winner = { userId: 'yuna', nickname: 'yuna.k', avatar: null, rank: 2, isForfeited: false };
+
+  test('are listed by nickname', async () => {
+    await openResult({ winners: [winner] });
+
+    expect(await screen.findByText('yuna.k')).toBeOnTheScreen();
+  });
+
+  test('have the count of fulfilled prizes', async () => {
+    await openResult({ drawnWinnerCount: 3, fulfilledCount: 2 });
+
+    expect(await screen.findByText('2 of 3 delivered')).toBeOnTheScreen();
+  });
+
+  test('from the waitlist have their own list', async () => {
+    api.on('listWinners', () => paginate([winner]));
+    await openResult({ promotionCount: 1 });
+
+    await pressButton('1 prize passed to the next in line');
+
+    expect(api.getRequests('listWinners')).toMatchObject([{ query: { isPromotion: 'true' } }]);
+  });
 });
 
 test('entry history states the deadline of a win that needs action', async () => {
@@ -175,6 +203,18 @@ describe('Check this draw', () => {
     await app.restart('/events/raffle');
 
     expect(await screen.findByText(/^You ranked #1 of 12\./)).toBeOnTheScreen();
+  });
+
+  test('states what it does not show', async () => {
+    await openResult({}, '/check');
+
+    expect(
+      await screen.findByText(/^That every entrant is a different person.+added no ticket/),
+    ).toBeOnTheScreen();
+  });
+
+  test('is never called provably fair', () => {
+    expect(JSON.stringify(englishStrings)).not.toMatch(/provabl/i);
   });
 
   test('states the size of a large list before downloading it', async () => {

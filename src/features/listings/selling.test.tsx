@@ -4,7 +4,7 @@ import { api, HttpError } from '@test/api/server';
 import { buildAccount } from '@test/builders/account';
 import { buildCollab, sneakersCategory } from '@test/builders/catalog';
 import { buildListing } from '@test/builders/listing';
-import { advanceTime, pressButton, renderApp } from '@test/renderApp';
+import { advanceTime, pressButton, renderApp, typeText } from '@test/renderApp';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Listing } from '@/api/generated/types.gen';
@@ -127,6 +127,27 @@ describe('the form', () => {
     expect(api.getRequests('updateListing')).toEqual([]);
   });
 
+  test('the sizes are those of the category, plus Other', async () => {
+    await openAsSeller('/listings/tiger/edit');
+
+    const sizeChips = await screen.findAllByRole('radio', { name: /^(\d+|Other)$/ });
+
+    expect(sizeChips.map(({ props }) => props.accessibilityLabel)).toEqual([
+      '260',
+      '265',
+      '270',
+      'Other',
+    ]);
+  });
+
+  test('a listing without a photo is not saved', async () => {
+    await openAsSeller('/listings/tiger/edit', { photos: [] });
+
+    await pressButton('Save');
+
+    expect(screen.getByText('Add a photo to continue.')).toBeOnTheScreen();
+  });
+
   test('the location fills in the area', async () => {
     await openAsSeller('/listings/new');
 
@@ -145,6 +166,17 @@ describe('the form', () => {
     expect(services.openSettings).toHaveBeenCalledTimes(1);
   });
 
+  test('the area can be typed after a denied location permission', async () => {
+    const { services } = await openAsSeller('/listings/tiger/edit', { area: null });
+    services.location.findDistrict.mockResolvedValue({ isDenied: true });
+    await pressButton('Use my location');
+
+    await typeText('Area', 'Jongno-gu');
+    await pressButton('Save');
+
+    expect(api.getRequests('updateListing')).toMatchObject([{ body: { area: 'Jongno-gu' } }]);
+  });
+
   test('an edit keeps the link to an unpublished collab', async () => {
     await openAsSeller('/listings/tiger/edit', { collab: null, collabId: 'unpublished' });
 
@@ -159,6 +191,14 @@ describe('the form', () => {
     expect(
       await screen.findByText('It’s reserved. To make changes, set it back to active first.'),
     ).toBeOnTheScreen();
+  });
+
+  test('another member cannot edit a listing', async () => {
+    marketState.listings = [buildListing({ id: 'tiger' })];
+
+    await renderApp({ url: '/listings/tiger/edit' });
+
+    expect(await screen.findByText('Only its seller can edit it.')).toBeOnTheScreen();
   });
 });
 
@@ -224,6 +264,31 @@ describe('Listing detail', () => {
       expect(buttons.map(({ props }) => props.accessibilityLabel)).toEqual(expectedNames);
     },
   );
+
+  test('the seller has no Chat button', async () => {
+    await openAsSeller('/listings/tiger');
+
+    await screen.findByRole('heading', { name: 'Tiger High' });
+
+    expect(screen.queryByRole('button', { name: 'Chat' })).toBeNull();
+  });
+
+  test('the seller of a hidden listing sees the banner', async () => {
+    await openAsSeller('/listings/tiger', { isHidden: true });
+
+    expect(await screen.findByText(/^This listing is hidden/)).toBeOnTheScreen();
+  });
+
+  test('a prize reads Won on Twofold, which is no authenticity check', async () => {
+    const wonEvent = { id: 'raffle', title: 'Runner raffle' };
+    marketState.listings = [buildListing({ id: 'tiger', isWonOnTwofold: true, wonEvent })];
+
+    await renderApp({ url: '/listings/tiger' });
+
+    expect(await screen.findByRole('link', { name: /^Won on Twofold/ })).toHaveTextContent(
+      /isn’t an authenticity check/,
+    );
+  });
 
   test('the price is compared with retail', async () => {
     marketState.listings = [buildListing({ id: 'tiger', collab, priceKrw: 197_100 })];

@@ -1,7 +1,7 @@
 import { catalogState } from '@test/api/handlers/catalog';
 import { marketState } from '@test/api/handlers/market';
 import { api, HttpError } from '@test/api/server';
-import { buildCollab } from '@test/builders/catalog';
+import { buildCollab, sneakersCategory } from '@test/builders/catalog';
 import { buildListing, buildListingAlert } from '@test/builders/listing';
 import { advanceTime, pressButton, renderApp } from '@test/renderApp';
 import { fireEvent, screen } from '@testing-library/react-native';
@@ -22,6 +22,28 @@ async function openMarket() {
   return app;
 }
 
+test('Market says that Twofold is an intermediary', async () => {
+  await openMarket();
+
+  expect(screen.getByText(/^Twofold is an intermediary/)).toBeOnTheScreen();
+});
+
+test('a tile shows its listing’s status', async () => {
+  await openMarket();
+
+  expect(screen.getByRole('link', { name: /Moon Knit/ })).toHaveTextContent(/^Sold/);
+});
+
+test('a collab requests its active listings, cheapest first', async () => {
+  catalogState.collabs = [buildCollab({ id: 'runner' })];
+  marketState.listings = [buildListing()];
+
+  await renderApp({ url: '/collabs/runner' });
+
+  await screen.findByText('Tiger High');
+  expect(getLastListQuery()).toEqual({ collabId: 'runner', status: 'active', sort: 'price_asc' });
+});
+
 describe('filters', () => {
   test('the sheet counts the results before they are applied', async () => {
     await openMarket();
@@ -31,6 +53,14 @@ describe('filters', () => {
 
     expect(await screen.findByRole('button', { name: 'Show 1 result' })).toBeOnTheScreen();
     expect(getLastListQuery()).toEqual({ sort: 'newest' });
+  });
+
+  test('a category chip narrows the query', async () => {
+    await openMarket();
+
+    await selectChip('radio', 'Sneakers');
+
+    expect(getLastListQuery()).toEqual({ categoryId: sneakersCategory.id, sort: 'newest' });
   });
 
   test('a keyword, sizes, a typed price and a sort make one query', async () => {

@@ -9,7 +9,7 @@ import { buildCase, buildRestriction } from '@test/builders/moderation';
 import { buildNotification } from '@test/builders/notification';
 import { buildPost } from '@test/builders/post';
 import { buildTrade } from '@test/builders/trade';
-import { pressButton, renderApp, typeText } from '@test/renderApp';
+import { advanceTime, pressButton, renderApp, typeText } from '@test/renderApp';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { ModerationCase, Post } from '@/api/generated/types.gen';
@@ -87,6 +87,16 @@ test('a buyer disputes a trade', async () => {
   await pressButton('Send dispute');
 
   expect(await screen.findByText('Your dispute is being reviewed')).toBeOnTheScreen();
+});
+
+test('a seller is not offered a dispute', async () => {
+  tradeState.trades.push(buildTrade({ id: 'trade', role: 'seller' }));
+  await renderApp({ user, url: '/trades/trade' });
+
+  await screen.findByText('Tiger High');
+  await advanceTime(0);
+
+  expect(screen.queryByText('I didn’t make this trade')).toBeNull();
 });
 
 test('a suspended user reaches only the suspension screen', async () => {
@@ -172,6 +182,36 @@ describe('Studio', () => {
     await pressButton('Suspend member');
 
     expect(screen.getByDisplayValue('Advertising and spam aren’t allowed.')).toBeOnTheScreen();
+  });
+
+  test('an action without a reason is not sent', async () => {
+    await openCase();
+    await pressButton('Hide');
+    await typeText(/^Reason/, ' ');
+
+    await pressButton('Hide');
+
+    expect(screen.getByText('Fill this in to continue.')).toBeOnTheScreen();
+    expect(api.getRequests('createModerationAction')).toEqual([]);
+  });
+
+  test('the audit log shows the reason of an action', async () => {
+    const { targetType, targetId, owner } = buildCase();
+    const entry = {
+      id: 'entry',
+      targetType,
+      targetId,
+      owner,
+      moderator: null,
+      createdAt: '2026-01-06T02:00:00Z',
+    };
+    api.on('listModerationActions', () =>
+      paginate([{ ...entry, action: 'hide' as const, reason: 'No advertising.' }]),
+    );
+
+    await renderApp({ user: moderator, url: '/studio/moderation/log' });
+
+    expect(await screen.findByText('No advertising.')).toBeOnTheScreen();
   });
 
   test('a closed case leads to the next one that the moderator can decide', async () => {

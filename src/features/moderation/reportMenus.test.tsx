@@ -1,3 +1,5 @@
+import { marketState } from '@test/api/handlers/market';
+import { buildListing } from '@test/builders/listing';
 import { chatState } from '@test/api/handlers/chat';
 import { postState } from '@test/api/handlers/posts';
 import { profileState } from '@test/api/handlers/profiles';
@@ -70,6 +72,15 @@ test('a message is reported from its thread’s menu', async () => {
   expect(await submitReport('Pay first')).toMatchObject([
     { targetType: 'message', targetId: message.id },
   ]);
+});
+
+test('a listing is reported from its menu', async () => {
+  marketState.listings.push(buildListing({ id: 'tiger' }));
+  await renderApp({ user, url: '/listings/tiger' });
+
+  await pressButton('More');
+
+  expect(await submitReport()).toMatchObject([{ targetType: 'listing', targetId: 'tiger' }]);
 });
 
 test('a profile is reported from its menu', async () => {

@@ -51,6 +51,29 @@ test('a banner opens its article', async () => {
   expect(await screen.findByText('Look up.')).toBeOnTheScreen();
 });
 
+test.each([
+  { target: { collabId: 'runner' }, expectedPathname: '/collabs/runner' },
+  { target: { eventId: 'raffle' }, expectedPathname: '/events/raffle' },
+])('a banner opens $expectedPathname', async ({ target, expectedPathname }) => {
+  const app = await openPicks({ kind: 'banner', items: [buildPicksItem(target)] });
+
+  fireEvent.press(screen.getByText('Seoul motifs'));
+  await advanceTime(0);
+
+  expect(app.getPathname()).toBe(expectedPathname);
+});
+
+test('a recommended product opens its collab', async () => {
+  const app = await openPicks({
+    items: [buildPicksItem({ collab: buildCollab({ id: 'runner' }) })],
+  });
+
+  fireEvent.press(screen.getByText('Patchwork Runner'));
+  await advanceTime(0);
+
+  expect(app.getPathname()).toBe('/collabs/runner');
+});
+
 test('liking an article counts at once', async () => {
   const article = buildArticle({ likeCount: 4 });
   api.on('getArticle', () => article);

@@ -71,6 +71,14 @@ describe('post detail', () => {
     expect(api.getRequests('likeTarget')).toHaveLength(1);
   });
 
+  test('a tagged collab opens its page', async () => {
+    const app = await renderPost({ taggedCollabs: [buildCollab({ id: 'runner' })] });
+
+    await pressButton(/^Patchwork Runner/);
+
+    expect(app.getPathname()).toBe('/collabs/runner');
+  });
+
   test('another member’s menu has neither Edit nor Delete', async () => {
     await renderPost();
 
@@ -176,6 +184,23 @@ describe('the form', () => {
 
     expect(screen.getByText('Add a photo to continue.')).toBeOnTheScreen();
     expect(postState.posts).toEqual([]);
+  });
+
+  test('a caption of 1,001 characters is refused', async () => {
+    await renderApp({ url: '/posts/new' });
+    await typeText('Caption', '가'.repeat(1001));
+
+    await pressButton('Publish');
+
+    expect(screen.getByText('Use 1,000 characters or fewer.')).toBeOnTheScreen();
+  });
+
+  test('another member cannot edit a post', async () => {
+    postState.posts = [buildPost({ id: 'trench' })];
+
+    await renderApp({ url: '/posts/trench/edit' });
+
+    expect(await screen.findByText('You can’t edit this post')).toBeOnTheScreen();
   });
 
   test('a draft with a photo and a tag is published after a restart', async () => {

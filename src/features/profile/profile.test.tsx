@@ -1,3 +1,8 @@
+import { eventState } from '@test/api/handlers/events';
+import { marketState } from '@test/api/handlers/market';
+import { buildEntry } from '@test/builders/entry';
+import { buildEvent } from '@test/builders/event';
+import { buildListing } from '@test/builders/listing';
 import { profileState } from '@test/api/handlers/profiles';
 import { paginate } from '@test/api/paginate';
 import { api } from '@test/api/server';
@@ -27,6 +32,28 @@ test('Liked lists the records of the chosen type', async () => {
   fireEvent.press(await screen.findByRole('radio', { name: 'Collabs' }));
 
   expect(await screen.findByText('Moon Runner')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Listings', 'Tiger High'],
+  ['Entries', 'Moon Runner raffle'],
+])('the %s tab of My page shows "%s"', async (tabName, expectedTitle) => {
+  const user = buildAccount();
+  marketState.listings = [buildListing({ sellerId: user.id })];
+  eventState.entries = [{ ...buildEntry(), event: buildEvent(), needsAction: false }];
+  await renderApp({ url: '/me', user });
+
+  fireEvent.press(screen.getByRole('tab', { name: tabName }));
+
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+});
+
+test('My page signs out from its menu', async () => {
+  const app = await renderApp({ url: '/me' });
+
+  for (const name of ['More', 'Sign out', 'Sign out']) await pressButton(name);
+
+  expect(app.getPathname()).toBe('/sign-in');
 });
 
 test('My page shows a saved bio', async () => {

@@ -24,14 +24,28 @@ function listRecentSearches() {
   return screen.queryAllByText(/^query/i).map((element) => element.children.join(''));
 }
 
-test('a tab searches its own type for the typed text', async () => {
+test.each([
+  ['Posts', 'searchPosts'],
+  ['Listings', 'searchListings'],
+  ['Members', 'searchUsers'],
+] as const)('the %s tab sends the typed text to %s', async (tabName, operationName) => {
   await renderApp({ url: '/search' });
   await typeQuery(' mina ');
 
-  fireEvent.press(screen.getByRole('tab', { name: 'Members' }));
+  fireEvent.press(screen.getByRole('tab', { name: tabName }));
 
-  expect(await screen.findByText('No members for “mina”')).toBeOnTheScreen();
-  expect(api.getRequests('searchUsers')).toMatchObject([{ query: { q: 'mina' } }]);
+  await screen.findByText(`No ${tabName.toLowerCase()} for “mina”`);
+  expect(api.getRequests(operationName)).toMatchObject([{ query: { q: 'mina' } }]);
+});
+
+test('translation syntax in a query is shown as typed', async () => {
+  await renderApp({ url: '/search' });
+
+  await typeQuery('$t(placeholder) {{query}} $&');
+
+  expect(
+    await screen.findByText('No collabs for “$t(placeholder) {{query}} $&”'),
+  ).toBeOnTheScreen();
 });
 
 test('"no results" waits while the last syllable may be unfinished', async () => {

@@ -7,7 +7,7 @@ import { api, HttpError } from '@test/api/server';
 import { buildAccount } from '@test/builders/account';
 import { buildBrand, buildCollab, sneakersCategory } from '@test/builders/catalog';
 import { buildId } from '@test/builders/id';
-import { advanceTime, pressButton, renderApp } from '@test/renderApp';
+import { advanceTime, pressButton, renderApp, typeText } from '@test/renderApp';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Collab } from '@/api/generated/types.gen';
@@ -44,6 +44,8 @@ describe('access', () => {
     { role: 'admin', url: '/studio/collabs/new' },
     { role: 'editor', url: '/studio/events' },
     { role: 'editor', url: '/studio/profile' },
+    { role: 'admin', url: '/studio/articles' },
+    { role: 'admin', url: '/studio/picks' },
     { role: 'moderator', url: '/studio/brands' },
     { role: 'moderator', url: '/studio/categories/new' },
     { role: 'brand_manager', url: '/studio/roles' },
@@ -80,6 +82,27 @@ describe('collabs', () => {
     expect(api.getRequests('createCollab')).toEqual([]);
   });
 
+  test('the manager’s own brand cannot be removed from the partners', async () => {
+    await openOwnDraft();
+
+    await pressButton('Edit');
+
+    expect(screen.getAllByRole('button', { name: /^Remove (?!photo)/ })).toMatchObject([
+      { props: { accessibilityLabel: 'Remove Jogak Studio' } },
+    ]);
+  });
+
+  test('a collab takes no fifth partner', async () => {
+    const { brand, user } = addManagedBrand();
+    const partners = [brand, buildBrand(), buildBrand(), buildBrand()];
+    catalogState.collabs.push(buildCollab({ id: 'runner', partners }));
+
+    await renderApp({ user, url: '/studio/collabs/runner/edit' });
+
+    await screen.findByText('Your brand');
+    expect(screen.queryByText('Add a partner')).toBeNull();
+  });
+
   test('a shop link typed without a scheme is saved with https', async () => {
     const { collab } = await openOwnDraft();
     api.on('updateCollab', () => collab);
@@ -93,14 +116,22 @@ describe('collabs', () => {
     ]);
   });
 
-  test('the preview is the members’ page, and leads back to Studio', async () => {
+  test('the preview opens the members’ page', async () => {
     const { app, collab } = await openOwnDraft();
 
     await pressButton('Open full page');
+
     expect(app.getPathname()).toBe(`/collabs/${collab.id}`);
+  });
+
+  test('the members’ page leads a partner’s manager to Studio', async () => {
+    const { brand, user } = addManagedBrand();
+    catalogState.collabs.push(buildCollab({ id: 'runner', partners: [brand] }));
+    const app = await renderApp({ user, url: '/collabs/runner' });
 
     await pressButton('Manage in Studio');
-    expect(app.getPathname()).toBe(`/studio/collabs/${collab.id}`);
+
+    expect(app.getPathname()).toBe('/studio/collabs/runner');
   });
 
   test('declining the confirmation publishes nothing', async () => {
@@ -214,6 +245,19 @@ test('a cached brand is not editable when its refetch fails', async () => {
 });
 
 describe('categories', () => {
+  test('a category is created with both names', async () => {
+    api.on('createCategory', () => sneakersCategory);
+    await renderApp({ user: admin, url: '/studio/categories/new' });
+    await typeText('English name', 'Knitwear');
+    await typeText('Korean name', '니트');
+
+    await pressButton('Save');
+
+    expect(api.getRequests('createCategory')).toMatchObject([
+      { body: { name: 'Knitwear', nameKo: '니트' } },
+    ]);
+  });
+
   test('typed sizes lose blanks and repeats, and keep their order', async () => {
     api.on('updateCategory', () => sneakersCategory);
     await renderApp({ user: admin, url: `/studio/categories/${sneakersCategory.id}` });

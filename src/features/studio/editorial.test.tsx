@@ -1,11 +1,14 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { paginate } from '@test/api/paginate';
 import { api, HttpError, LostResponseError } from '@test/api/server';
 import { buildAccount } from '@test/builders/account';
 import { buildArticle, buildManagedItem, buildManagedSection } from '@test/builders/editorial';
 import { advanceTime, pressButton, renderApp, typeText } from '@test/renderApp';
 import { fireEvent, screen } from '@testing-library/react-native';
+import * as v from 'valibot';
 
 import type { Article } from '@/api/generated/types.gen';
+import { discountSchema } from '@/features/studio/picks/editor/sectionForm';
 import { mergeValues } from '@/features/studio/shared/mergeValues';
 
 const user = buildAccount({ roles: ['editor'] });
@@ -26,27 +29,46 @@ async function openEditor(overrides: Partial<Article> = { status: 'draft', publi
 }
 
 /** Types `text`, then advances past the autosave delay. */
-async function typeAndWait(label: string, text: string) {
+async function typeAndAutosave(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await advanceTime(100);
   await advanceTime(1500);
 }
 
 describe('the article editor', () => {
-  test('creates a draft once it has a title, and updates it afterwards', async () => {
+  async function openNewArticle() {
     const draft = buildArticle({ status: 'draft', publishedAt: null });
     api.on('createArticle', () => draft);
     api.on('updateArticle', () => ({ ...draft, version: 2 }));
     await renderApp({ user, url: '/studio/articles/new' });
+  }
 
-    await typeAndWait('Paragraph', 'Look up.');
-    await typeAndWait('Title', 'Seoul');
-    await typeAndWait('Title', 'Seoul motifs');
+  test('creates a draft only once it has a title', async () => {
+    await openNewArticle();
+
+    await typeAndAutosave('Paragraph', 'Look up.');
+    await typeAndAutosave('Title', 'Seoul');
 
     expect(api.getRequests('createArticle')).toMatchObject([{ body: { title: 'Seoul' } }]);
+  });
+
+  test('updates the draft that it created', async () => {
+    await openNewArticle();
+    await typeAndAutosave('Title', 'Seoul');
+
+    await typeAndAutosave('Title', 'Seoul motifs');
+
     expect(api.getRequests('updateArticle')).toMatchObject([
       { body: { title: 'Seoul motifs', version: 1 } },
     ]);
+  });
+
+  test('stores nothing on the device once the draft is saved', async () => {
+    await openNewArticle();
+
+    await typeAndAutosave('Title', 'Seoul');
+
+    expect((await AsyncStorage.getAllKeys()).filter((key) => key.includes('article'))).toEqual([]);
   });
 
   test('saves text that was typed during a save', async () => {
@@ -57,8 +79,8 @@ describe('the article editor', () => {
       return article;
     });
 
-    await typeAndWait('Paragraph', 'First');
-    await typeAndWait('Paragraph', 'First and second');
+    await typeAndAutosave('Paragraph', 'First');
+    await typeAndAutosave('Paragraph', 'First and second');
     await advanceTime(3000);
 
     expect(api.getRequests('updateArticle').at(-1)).toMatchObject({
@@ -72,7 +94,7 @@ describe('the article editor', () => {
 
     await pressButton('Add Quote');
     await pressButton('Add Photo');
-    await typeAndWait('Title', 'Eaves');
+    await typeAndAutosave('Title', 'Eaves');
 
     expect(api.getRequests('updateArticle').at(-1)?.body.blocks).toEqual([
       { type: 'paragraph', text: 'Look up.' },
@@ -82,7 +104,7 @@ describe('the article editor', () => {
   test('saves a live article only on Update', async () => {
     await openEditor({ status: 'published' });
 
-    await typeAndWait('Title', 'Eaves');
+    await typeAndAutosave('Title', 'Eaves');
     expect(api.getRequests('updateArticle')).toEqual([]);
 
     await pressButton('Update');
@@ -92,7 +114,7 @@ describe('the article editor', () => {
   test('saves text typed offline after reconnecting', async () => {
     const { app } = await openEditor();
     await app.setOnline(false);
-    await typeAndWait('Title', 'Eaves');
+    await typeAndAutosave('Title', 'Eaves');
 
     await app.setOnline(true);
     await advanceTime(1500);
@@ -103,7 +125,7 @@ describe('the article editor', () => {
   test('keeps conflicting text across a restart without overwriting the newer version', async () => {
     const { app, article } = await openEditor();
     article.version = 2;
-    await typeAndWait('Paragraph', 'My paragraph');
+    await typeAndAutosave('Paragraph', 'My paragraph');
 
     await app.restart();
     await advanceTime(1500);
@@ -121,14 +143,14 @@ describe('a failed first save of an article', () => {
     api.on('updateArticle', () => ({ ...draft, version: 2 }));
     api.failOnce('createArticle', error);
     const app = await renderApp({ user, url: '/studio/articles/new' });
-    await typeAndWait('Title', 'Seoul');
+    await typeAndAutosave('Title', 'Seoul');
     return app;
   }
 
-  /** Loses the first response, changes the title offline, and restarts online. */
+  /** Loses the first response, changes the title, and restarts before the retry. */
   async function restartWithLaterText() {
     const app = await failFirstSave();
-    await typeAndWait('Title', 'Seoul motifs');
+    await typeAndAutosave('Title', 'Seoul motifs');
     await app.restart();
     return app;
   }
@@ -149,7 +171,7 @@ describe('a failed first save of an article', () => {
   test('is followed by an update with the later text', async () => {
     await failFirstSave();
 
-    await typeAndWait('Title', 'Seoul motifs');
+    await typeAndAutosave('Title', 'Seoul motifs');
     await screen.findByText('Draft saved');
 
     expect(api.getRequests('updateArticle')).toMatchObject([{ body: { title: 'Seoul motifs' } }]);
@@ -159,7 +181,7 @@ describe('a failed first save of an article', () => {
     const app = await restartWithLaterText();
     api.on('getArticle', () => draft);
     api.on('updateArticle', () => Promise.reject(new HttpError(500, 'internal_error', 'Failed.')));
-    await typeAndWait('Title', 'Eaves');
+    await typeAndAutosave('Title', 'Eaves');
 
     await app.restart(`/studio/articles/${draft.id}/edit`);
 
@@ -179,7 +201,7 @@ describe('a failed first save of an article', () => {
   test('is not repeated after a refusal', async () => {
     await failFirstSave(new HttpError(422, 'invalid', 'Check it.'));
 
-    await typeAndWait('Title', 'Seoul motifs');
+    await typeAndAutosave('Title', 'Seoul motifs');
 
     expect(listCreatedTitles()).toEqual(['Seoul', 'Seoul motifs']);
   });
@@ -190,7 +212,7 @@ describe('a failed first save of an article', () => {
     await pressButton('Discard');
     await app.restart();
 
-    await typeAndWait('Title', 'Eaves');
+    await typeAndAutosave('Title', 'Eaves');
 
     expect(listCreatedTitles()).toEqual(['Seoul', 'Eaves']);
   });
@@ -274,6 +296,27 @@ describe('arranging Picks', () => {
     expect(api.getRequests('updatePicksSection').at(-1)).toMatchObject({
       body: { version: 2, title: 'Runners', titleKo: '러닝화' },
     });
+  });
+
+  test.each([
+    ['0', false],
+    ['1', true],
+    ['99%', true],
+    ['100', false],
+  ])('the discount %s is valid: %s', (text, expected) => {
+    expect(v.is(discountSchema, text)).toBe(expected);
+  });
+
+  test('a banner is saved with its period', async () => {
+    const period = { startsAt: '2099-01-01T00:00:00Z', endsAt: '2099-01-08T00:00:00Z' };
+    const section = buildManagedSection({ kind: 'banner', items: [buildManagedItem(period)] });
+    api.on('getManagedPicksSection', () => section);
+    api.on('updatePicksSection', () => section);
+    await renderApp({ user, url: `/studio/picks/${section.id}` });
+
+    await pressButton('Save');
+
+    expect(api.getRequests('updatePicksSection')).toMatchObject([{ body: { items: [period] } }]);
   });
 });
 

@@ -79,6 +79,27 @@ describe('the event form', () => {
     expect(screen.getByRole('button', { name: /^Entry closes, .+, 23:59 KST$/ })).toBeOnTheScreen();
   });
 
+  test('the claim period is 72 hours by default', async () => {
+    await renderApp({ user: addManagedBrand().user, url: '/studio/events/new' });
+
+    expect(screen.getByLabelText('Time to claim')).toHaveDisplayValue('72');
+  });
+
+  test('says that sizes never affect the draw', async () => {
+    await renderApp({ user: addManagedBrand().user, url: '/studio/events/new' });
+
+    expect(screen.getByText('Sizes never affect the draw')).toBeOnTheScreen();
+  });
+
+  test('an inherited cover is not saved as the event’s own', async () => {
+    const { event } = await openOwnEvent({ cover: buildImage(), coverUrl: null }, '/edit');
+    api.on('updateEvent', () => event);
+
+    await pressButton('Save');
+
+    expect(api.getRequests('updateEvent')).toMatchObject([{ body: { coverUrl: null } }]);
+  });
+
   test('a right to buy needs a price', async () => {
     await openOwnEvent({ state: 'draft' }, '/edit');
 
@@ -237,6 +258,17 @@ describe('managing an event', () => {
     expect(screen.getByRole('heading', { name: 'Draw 3 winners?' })).toBeOnTheScreen();
     expect(api.getRequests('runDraw')).toEqual([]);
   });
+
+  test('the draw outlasts the timeout of other requests', async () => {
+    api.on('runDraw', () => new Promise(() => {}));
+    await openOwnEvent({ state: 'closed', ...pastSchedule, entryCount: 3 });
+    await pressButton('Run the draw');
+    await pressButton('Draw and announce');
+
+    await advanceTime(11_000);
+
+    expect(screen.getByRole('button', { name: 'Run the draw' })).toBeBusy();
+  });
 });
 
 describe('claims', () => {
@@ -247,6 +279,25 @@ describe('claims', () => {
       '/claims',
     );
   }
+
+  test('another brand’s manager cannot open them', async () => {
+    eventState.events.push(buildEvent({ id: 'raffle', state: 'announced' }));
+
+    await renderApp({ user: addManagedBrand().user, url: '/studio/events/raffle/claims' });
+
+    expect(await screen.findByText('Another brand manages this.')).toBeOnTheScreen();
+  });
+
+  test('the tracking number is optional', async () => {
+    const claim = buildManagedClaim();
+    api.on('fulfillClaim', () => claim);
+    await openClaims(claim, 'delivery');
+
+    await pressButton('Mark as sent');
+    await pressButton('Confirm and notify');
+
+    expect(api.getRequests('fulfillClaim')).toMatchObject([{ path: { id: claim.id } }]);
+  });
 
   test('a claim within its deadline cannot be expired', async () => {
     await openClaims(buildManagedClaim());
@@ -293,25 +344,35 @@ describe('claims', () => {
     },
   );
 
-  test('a pasted pickup code is redeemed and names its winner', async () => {
-    api.on('redeemPickupCode', () => buildManagedClaim());
+  async function redeemCode(code: string) {
     await renderApp({ user: addManagedBrand().user, url: '/studio/events/redeem' });
-
-    await typeText('Pickup code', ' 1234 5678-9012 ');
+    await typeText('Pickup code', code);
     await pressButton('Redeem');
+  }
+
+  test('a pasted pickup code is sent as digits', async () => {
+    api.on('redeemPickupCode', () => buildManagedClaim());
+
+    await redeemCode(' 1234 5678-9012 ');
 
     expect(api.getRequests('redeemPickupCode')).toMatchObject([{ body: { code: '123456789012' } }]);
+  });
+
+  test('a redeemed pickup code names its winner', async () => {
+    api.on('redeemPickupCode', () => buildManagedClaim());
+
+    await redeemCode('123456789012');
+
     expect(await screen.findByText('hyun_fit')).toBeOnTheScreen();
   });
 
   test('a used pickup code is refused and stays in the field', async () => {
-    api.on('redeemPickupCode', () =>
-      Promise.reject(new HttpError(409, 'pickup_code_used', 'This code was already used.')),
+    api.failOnce(
+      'redeemPickupCode',
+      new HttpError(409, 'pickup_code_used', 'This code was already used.'),
     );
-    await renderApp({ user: addManagedBrand().user, url: '/studio/events/redeem' });
 
-    await typeText('Pickup code', '123456789012');
-    await pressButton('Redeem');
+    await redeemCode('123456789012');
 
     expect(await screen.findByText('This code was already used.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Pickup code')).toHaveDisplayValue('1234-5678-9012');
