@@ -89,14 +89,14 @@ test('a buyer disputes a trade', async () => {
   expect(await screen.findByText('Your dispute is being reviewed')).toBeOnTheScreen();
 });
 
-test('a seller is not offered a dispute', async () => {
+test('a seller’s trade does not load a dispute', async () => {
   tradeState.trades.push(buildTrade({ id: 'trade', role: 'seller' }));
   await renderApp({ user, url: '/trades/trade' });
 
   await screen.findByText('Tiger High');
   await advanceTime(0);
 
-  expect(screen.queryByText('I didn’t make this trade')).toBeNull();
+  expect(api.getRequests('getTradeDispute')).toEqual([]);
 });
 
 test('a suspended user reaches only the suspension screen', async () => {
