@@ -12,7 +12,7 @@ use serde::de::DeserializeOwned;
 use crate::error::{ApiError, ApiResult};
 use crate::validation::{parse_body, parse_query};
 
-/// A validated JSON request body of at most 256 KiB, or a 200 response.
+/// A validated JSON request body of at most 256 KiB by default, or a 200 response.
 pub struct Json<T>(pub T);
 
 impl<T: DeserializeOwned> FromRequest for Json<T> {

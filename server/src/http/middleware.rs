@@ -1,10 +1,11 @@
 use std::pin::pin;
+use std::rc::Rc;
 use std::time::{Duration, Instant};
 
 use actix_web::body::{BoxBody, MessageBody};
-use actix_web::dev::{ServiceRequest, ServiceResponse};
+use actix_web::dev::{Extensions, ServiceRequest, ServiceResponse};
 use actix_web::middleware::Next;
-use actix_web::web::Data;
+use actix_web::web::{Data, PayloadConfig};
 
 use crate::capacity::Permit;
 use crate::error::{
@@ -14,6 +15,7 @@ use crate::state::AppState;
 
 /// The server's own waits time out sooner, so a longer request is waiting for its client's body.
 const PERMIT_LIFETIME: Duration = Duration::from_secs(15);
+const MAX_LARGE_BODY_BYTES: usize = 1024 * 1024;
 
 /// Renders every error, Actix's own included, as JSON in the request's language.
 pub async fn render_error(
@@ -26,6 +28,17 @@ pub async fn render_error(
     };
     let language = response.request().into();
     Ok(response.into_response(error.to_response(language)))
+}
+
+/// Raises the body limit of one route from 256 KiB to `MAX_LARGE_BODY_BYTES`.
+pub async fn allow_large_body(
+    mut request: ServiceRequest,
+    next: Next<impl MessageBody>,
+) -> actix_web::Result<ServiceResponse<impl MessageBody>> {
+    let mut route_data = Extensions::new();
+    route_data.insert(PayloadConfig::new(MAX_LARGE_BODY_BYTES));
+    request.add_data_container(Rc::new(route_data));
+    next.call(request).await
 }
 
 /// Refuses a request past `MAX_CONCURRENT_REQUESTS` before any other work. The health check is

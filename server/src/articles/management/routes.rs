@@ -1,5 +1,6 @@
 //! A write reads its response before it commits, so the response's version is that write's own.
 
+use actix_web::middleware::from_fn;
 use actix_web::web::{Data, Path};
 use actix_web::{delete, get, patch, post};
 use uuid::Uuid;
@@ -11,7 +12,7 @@ use super::{editing, publishing, queries};
 use crate::articles::models::Article;
 use crate::articles::queries::get_article;
 use crate::error::ApiResult;
-use crate::http::{Created, Json, NoContent, Query};
+use crate::http::{Created, Json, NoContent, Query, allow_large_body};
 use crate::idempotency::IdempotencyKey;
 use crate::pagination::{Page, PageQuery};
 use crate::session::Editor;
@@ -36,7 +37,7 @@ pub async fn list_managed_articles(
 
 /// Creates a draft.
 #[utoipa::path(params(IdempotencyKey), responses((status = CREATED, body = Article)))]
-#[post("/articles")]
+#[post("/articles", wrap = "from_fn(allow_large_body)")]
 pub async fn create_article(
     editor: Editor,
     state: Data<AppState>,
@@ -53,7 +54,7 @@ pub async fn create_article(
 
 /// Edits an article in any status.
 #[utoipa::path(responses((status = OK, body = Article)))]
-#[patch("/articles/{id}")]
+#[patch("/articles/{id}", wrap = "from_fn(allow_large_body)")]
 pub async fn update_article(
     editor: Editor,
     state: Data<AppState>,

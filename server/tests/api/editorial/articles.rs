@@ -49,6 +49,36 @@ async fn reading_time_is_200_words_a_minute_rounded_up() {
     assert_eq!(fixture.get_article(id).await.body["readingMinutes"], 3);
 }
 
+fn build_longest_korean_article() -> Value {
+    let paragraph = json!({ "type": "paragraph", "text": "가".repeat(3000) });
+    json!({ "title": "Ink", "blocks": vec![paragraph; 60] })
+}
+
+#[tokio::test]
+async fn the_longest_korean_article_can_be_created() {
+    let fixture = Fixture::spawn().await;
+
+    let response = fixture
+        .editor
+        .post("/articles", build_longest_korean_article())
+        .await;
+
+    response.expect_status(201);
+}
+
+#[tokio::test]
+async fn an_article_can_be_edited_to_the_longest_korean_text() {
+    let fixture = Fixture::spawn().await;
+    let id = fixture.create_published_article(json!({})).await;
+
+    let response = fixture
+        .editor
+        .patch(&format!("/articles/{id}"), build_longest_korean_article())
+        .await;
+
+    response.expect_status(200);
+}
+
 #[tokio::test]
 async fn a_block_that_is_too_long_is_named_by_its_index() {
     let fixture = Fixture::spawn().await;
