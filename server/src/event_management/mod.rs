@@ -9,10 +9,13 @@ mod notices;
 mod queries;
 mod routes;
 mod transitions;
+mod unlinking;
 
 use utoipa_actix_web::service_config::ServiceConfig;
 
 use crate::jobs::JobRegistry;
+
+pub use unlinking::UnlinkEvents;
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config
@@ -29,4 +32,5 @@ pub fn configure_routes(config: &mut ServiceConfig) {
 
 pub fn register_jobs(registry: &mut JobRegistry) {
     registry.add_job::<transitions::AdvanceEvent>();
+    registry.add_job::<UnlinkEvents>();
 }

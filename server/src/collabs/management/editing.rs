@@ -11,6 +11,8 @@ use crate::collabs::errors::{
 };
 use crate::collabs::models::CollabStatus;
 use crate::error::{ApiResult, MapConstraint};
+use crate::event_management::UnlinkEvents;
+use crate::jobs;
 use crate::media::{ImageField, release_images, replace_images};
 use crate::notifications::withdraw_notifications;
 use crate::session::BrandManager;
@@ -84,6 +86,9 @@ pub async fn update_collab(
         changes.shop_url.as_deref(),
     );
     map_field_errors(update.execute(&mut *connection).await)?;
+    if changes.partner_ids.is_some() {
+        jobs::enqueue(connection, &UnlinkEvents { collab_id: id }).await?;
+    }
     notify_partner_managers(connection, id).await?;
     Ok(synchronize_announcements(connection, id).await?)
 }

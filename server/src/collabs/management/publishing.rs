@@ -11,6 +11,8 @@ use crate::collabs::errors::{
 use crate::collabs::models::CollabStatus;
 use crate::database::get_current_time;
 use crate::error::{ApiResult, MapConstraint};
+use crate::event_management::UnlinkEvents;
+use crate::jobs;
 use crate::session::BrandManager;
 
 /// Publishes the collab at `publish_at`, or now. Publishing a published collab changes nothing.
@@ -57,7 +59,8 @@ pub async fn unpublish_collab(
     Ok(clear_publication(connection, id).await?)
 }
 
-/// Removes the manager's brand from the partners. A collab left with one partner is unpublished.
+/// Removes the manager's brand from the partners. A collab left with one partner is unpublished,
+/// even during an event: otherwise its owner could keep a brand on it against that brand's will.
 pub async fn detach_partner(
     connection: &mut PgConnection,
     manager: BrandManager,
@@ -82,6 +85,7 @@ pub async fn detach_partner(
     )
     .execute(&mut *connection)
     .await?;
+    jobs::enqueue(connection, &UnlinkEvents { collab_id: id }).await?;
     Ok(notify_owner_of_detachment(connection, id, manager.brand_id).await?)
 }
 

@@ -14,4 +14,5 @@ mod pickups;
 mod races;
 mod scheduler;
 mod studio;
+mod unlinking;
 mod verification;
