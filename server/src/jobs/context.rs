@@ -42,4 +42,13 @@ impl JobContext {
         anyhow::ensure!(holds_lease, LeaseLost);
         Ok(transaction.commit().await?)
     }
+
+    /// Stores `remainder` as the job to retry. Call it before returning an error, so that the retry
+    /// keeps its delay and skips the work that succeeded.
+    pub async fn save_remainder(&self, remainder: &impl Job) -> anyhow::Result<()> {
+        let pool = &self.state.background_pool;
+        let holds_lease = queries::replace_job(pool, self.lease, remainder).await?;
+        anyhow::ensure!(holds_lease, LeaseLost);
+        Ok(())
+    }
 }

@@ -160,6 +160,24 @@ pub(super) async fn requeue_job<J: Job>(
     Ok(result.rows_affected() == 1)
 }
 
+/// Returns whether `lease` was still held.
+pub(super) async fn replace_job<J: Job>(
+    pool: &PgPool,
+    lease: Lease,
+    replacement: &J,
+) -> sqlx::Result<bool> {
+    let result = sqlx::query!(
+        "UPDATE jobs SET kind = $3, payload = $4 WHERE id = $1 AND lease_id = $2",
+        lease.job_id,
+        lease.id,
+        J::KIND,
+        Json(replacement) as _,
+    )
+    .execute(pool)
+    .await?;
+    Ok(result.rows_affected() == 1)
+}
+
 pub(super) async fn record_failure(
     pool: &PgPool,
     lease: Lease,

@@ -45,6 +45,7 @@ pub fn configure_routes(config: &mut ServiceConfig) {
 pub fn register_jobs(registry: &mut JobRegistry) {
     registry.add_job::<remote_push::PushJob>();
     registry.add_job::<remote_push::BulkPushJob>();
+    registry.add_job::<remote_push::RetryPushJob>();
     registry.add_periodic_task(
         "delete_expired_notifications",
         Duration::from_hours(1),

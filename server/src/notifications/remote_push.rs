@@ -10,7 +10,6 @@ use super::send::{RecipientKey, WrittenRows, unzip_keys};
 use crate::jobs::{self, Job, JobContext};
 use crate::language::Language;
 use crate::push::{self, PushAlert, PushMessage, PushPlatform};
-use crate::state::AppState;
 
 const MAX_RECIPIENTS_PER_JOB: usize = 500;
 
@@ -21,11 +20,18 @@ pub(super) struct PushJob(pub Vec<RecipientKey>);
 #[derive(Serialize, Deserialize)]
 pub(super) struct BulkPushJob(pub Vec<RecipientKey>);
 
+/// The pushes for `tokens`, which the relay failed to reach.
+#[derive(Serialize, Deserialize)]
+pub(super) struct RetryPushJob {
+    keys: Vec<RecipientKey>,
+    tokens: Vec<String>,
+}
+
 impl Job for PushJob {
     const KIND: &'static str = "send_pushes";
 
     async fn run(self, context: &JobContext) -> anyhow::Result<()> {
-        send_pushes(&context.state, self.0).await
+        send_pushes(context, self.0, None).await
     }
 }
 
@@ -33,7 +39,15 @@ impl Job for BulkPushJob {
     const KIND: &'static str = "send_bulk_pushes";
 
     async fn run(self, context: &JobContext) -> anyhow::Result<()> {
-        send_pushes(&context.state, self.0).await
+        send_pushes(context, self.0, None).await
+    }
+}
+
+impl Job for RetryPushJob {
+    const KIND: &'static str = "retry_pushes";
+
+    async fn run(self, context: &JobContext) -> anyhow::Result<()> {
+        send_pushes(context, self.keys, Some(&self.tokens)).await
     }
 }
 
@@ -60,22 +74,38 @@ pub(super) async fn enqueue_pushes<J: Job>(
     Ok(())
 }
 
-async fn send_pushes(state: &AppState, keys: Vec<RecipientKey>) -> anyhow::Result<()> {
-    let Some(relay) = &state.push_relay else {
+/// Pushes to the devices of the recipients `keys`: to all, or only to those of `selected_tokens`.
+async fn send_pushes(
+    context: &JobContext,
+    keys: Vec<RecipientKey>,
+    selected_tokens: Option<&[String]>,
+) -> anyhow::Result<()> {
+    let Some(relay) = &context.state.push_relay else {
         return Ok(());
     };
-    let messages = list_push_messages(&state.background_pool, keys).await?;
-    let dead_tokens = relay.send_messages(&messages).await?;
-    Ok(push::delete_dead_tokens(&state.background_pool, &dead_tokens).await?)
+    let pool = &context.state.background_pool;
+    let messages = list_push_messages(pool, &keys, selected_tokens).await?;
+    let unreached = relay.send_messages(&messages).await?;
+    push::delete_dead_tokens(pool, &unreached.dead).await?;
+    if unreached.retryable.is_empty() {
+        return Ok(());
+    }
+    let tokens = unreached.retryable;
+    let token_count = tokens.len();
+    context
+        .save_remainder(&RetryPushJob { keys, tokens })
+        .await?;
+    anyhow::bail!("the push relay failed to reach {token_count} tokens")
 }
 
 /// Groups the devices to alert by content, platform and language. It omits notifications older
 /// than a day, which ends the retries during a long outage of the relay.
 async fn list_push_messages(
     pool: &PgPool,
-    keys: Vec<RecipientKey>,
+    keys: &[RecipientKey],
+    selected_tokens: Option<&[String]>,
 ) -> sqlx::Result<Vec<PushMessage>> {
-    let (content_ids, user_ids) = unzip_keys(keys);
+    let (content_ids, user_ids) = unzip_keys(keys.iter().copied());
     let device_groups = sqlx::query!(
         r#"SELECT platform AS "platform: PushPlatform", language AS "language: Language",
                array_agg(token ORDER BY token) AS "tokens!",
@@ -84,11 +114,13 @@ async fn list_push_messages(
            JOIN push_tokens USING (user_id),
            find_unread_notification(recipient.content_id, recipient.user_id) AS notification
            WHERE notification.created_at > now() - interval '1 day'
+               AND ($3::text[] IS NULL OR token = ANY ($3))
                AND should_alert_session(push_tokens.session_id, notification)
            GROUP BY recipient.content_id, platform, language
            ORDER BY recipient.content_id, platform, language"#,
         &content_ids,
         &user_ids,
+        selected_tokens,
     )
     .fetch_all(pool)
     .await?;

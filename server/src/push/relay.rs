@@ -47,6 +47,14 @@ pub struct PushAlert {
     pub body: String,
 }
 
+/// The tokens that a push did not reach.
+pub struct UnreachedTokens {
+    /// Permanently invalid.
+    pub dead: Vec<String>,
+    /// Failed for any other reason, such as an outage of APNs or FCM.
+    pub retryable: Vec<String>,
+}
+
 #[derive(Clone)]
 pub struct PushRelay {
     client: reqwest::Client,
@@ -89,8 +97,8 @@ impl PushRelay {
         }))
     }
 
-    /// Sends `messages` and returns the tokens that the relay reports as dead.
-    pub async fn send_messages(&self, messages: &[PushMessage]) -> anyhow::Result<Vec<String>> {
+    /// Sends `messages`. The relay answers 200 even if it reaches no token.
+    pub async fn send_messages(&self, messages: &[PushMessage]) -> anyhow::Result<UnreachedTokens> {
         let notifications: Vec<Value> = messages
             .iter()
             .flat_map(|message| encode_message(message, &self.ios_topic))
@@ -118,16 +126,10 @@ impl PushRelay {
                 "the push relay failed to deliver"
             );
         }
-        Ok(messages
-            .iter()
-            .flat_map(|message| &message.tokens)
-            .filter(|token| {
-                permanent_failures
-                    .iter()
-                    .any(|failure| failure.matches_token(token))
-            })
-            .cloned()
-            .collect())
+        Ok(UnreachedTokens {
+            dead: list_failed_tokens(messages, &permanent_failures),
+            retryable: list_failed_tokens(messages, &other_failures),
+        })
     }
 
     async fn post_batch(&self, notifications: &[Value]) -> reqwest::Result<RelayResponse> {
@@ -156,6 +158,15 @@ impl RelayFailure {
                 .zip(token.bytes())
                 .all(|(mask, byte)| mask == b'*' || mask == byte)
     }
+}
+
+fn list_failed_tokens(messages: &[PushMessage], failures: &[RelayFailure]) -> Vec<String> {
+    messages
+        .iter()
+        .flat_map(|message| &message.tokens)
+        .filter(|token| failures.iter().any(|failure| failure.matches_token(token)))
+        .cloned()
+        .collect()
 }
 
 /// expo-notifications reads custom data from the key `body`: an object on iOS, JSON text on Android.
