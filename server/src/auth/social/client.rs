@@ -84,6 +84,9 @@ impl OpenIdClient {
             .append_pair("state", state)
             .append_pair("nonce", nonce)
             .extend_pairs(self.provider.get_authorization_parameters());
+        // Form encoding writes a space as `+`, and Apple requires `%20` between scopes.
+        let query = url.query().unwrap_or_default().replace('+', "%20");
+        url.set_query(Some(&query));
         Ok(url)
     }
 

@@ -42,6 +42,16 @@ async fn start_redirects_to_the_provider_with_the_callback_url() {
 }
 
 #[tokio::test]
+async fn the_scope_for_apple_has_a_percent_encoded_space() {
+    let fixture = SocialFixture::start("apple").await;
+
+    let response = fixture.request_start("twofold://sign-in").await;
+
+    let location = response.get_header("Location");
+    assert!(location.contains("&scope=openid%20email"), "{location}");
+}
+
+#[tokio::test]
 async fn start_accepts_a_listed_redirect_uri() {
     let fixture = SocialFixture::start("google").await;
 
@@ -113,6 +123,37 @@ async fn a_replayed_callback_gets_the_expired_page() {
 
     response.expect_status(400);
     assert!(response.get_text().contains("This sign-in has expired"));
+}
+
+#[tokio::test]
+async fn the_callback_of_an_expired_authorization_is_refused() {
+    let fixture = SocialFixture::start("google").await;
+    let authorization = fixture.start_authorization().await;
+    let id_token = fixture.build_id_token(&authorization, json!({}));
+    fixture
+        .app
+        .execute_sql("UPDATE social_authorizations SET expires_at = now()")
+        .await;
+
+    let response = fixture
+        .request_callback(&authorization)
+        .query("code", &id_token)
+        .await;
+
+    response.expect_status(400);
+}
+
+#[tokio::test]
+async fn the_id_token_of_a_completed_sign_in_is_refused_in_another() {
+    let fixture = SocialFixture::start("google").await;
+    let first = fixture.start_authorization().await;
+    let id_token = fixture.build_id_token(&first, json!({}));
+    fixture.deliver_id_token(&first, &id_token).await;
+    let second = fixture.start_authorization().await;
+
+    let result = fixture.deliver_id_token(&second, &id_token).await;
+
+    assert_eq!(result["error"], "provider_error");
 }
 
 #[tokio::test]
