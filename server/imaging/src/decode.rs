@@ -28,17 +28,26 @@ pub fn decode_image(content: &[u8]) -> Result<DecodedImage, ImagingError> {
         return Err(ImageError::IoError(ErrorKind::UnexpectedEof.into()).into());
     }
     Ok(DecodedImage {
-        orientation: decoder.orientation()?,
+        orientation: read_orientation(&mut decoder)?,
         icc_profile: decoder.icc_profile()?,
         pixels: color::flatten_on_white(DynamicImage::from_decoder(decoder)?),
     })
 }
 
+/// Some WebP encoders keep JPEG's `Exif` header, with which `decoder.orientation()` finds no tag.
+fn read_orientation(decoder: &mut impl ImageDecoder) -> Result<Orientation, ImageError> {
+    let exif = decoder.exif_metadata()?.unwrap_or_default();
+    let tiff = exif.strip_prefix(b"Exif\0\0").unwrap_or(&exif);
+    Ok(Orientation::from_exif_chunk(tiff).unwrap_or(Orientation::NoTransforms))
+}
+
 /// Detects truncation, which the JPEG decoder tolerates by filling the missing rows with gray.
-/// Skips the leading metadata segments, because an EXIF thumbnail has an end marker of its own.
+/// Skips the segments before the first scan, because they may hold the bytes of an end marker, as
+/// an EXIF thumbnail does.
 fn has_jpeg_end_marker(content: &[u8]) -> bool {
     let mut offset = 2;
-    while let Some(&[0xFF, 0xE0..=0xEF, length_high, length_low]) = content.get(offset..offset + 4)
+    while let Some(&[0xFF, 0xC0..=0xCF | 0xDB..=0xFE, length_high, length_low]) =
+        content.get(offset..offset + 4)
     {
         offset += 2 + usize::from(u16::from_be_bytes([length_high, length_low]));
     }

@@ -3,7 +3,11 @@
 use std::io::Cursor;
 
 use base64::prelude::{BASE64_STANDARD, Engine};
-use image::{DynamicImage, GrayImage, ImageFormat, Luma, Rgb, RgbImage, Rgba, RgbaImage};
+use image::codecs::png::PngEncoder;
+use image::codecs::webp::WebPEncoder;
+use image::{
+    DynamicImage, GrayImage, ImageEncoder, ImageFormat, Luma, Rgb, RgbImage, Rgba, RgbaImage,
+};
 use jpeg_encoder::{ColorType, Encoder};
 use twofold_imaging::{ImagingError, process_image};
 
@@ -59,6 +63,14 @@ fn encode_oriented_jpeg(width: u32, height: u32, orientation: u8) -> Vec<u8> {
     })
 }
 
+/// Encodes a 64×32 image.
+fn encode_with_exif(mut encoder: impl ImageEncoder, exif: Vec<u8>) {
+    encoder.set_exif_metadata(exif).unwrap();
+    draw_marked_image(64, 32)
+        .write_with_encoder(encoder)
+        .unwrap();
+}
+
 fn decode_jpeg(content: &[u8]) -> RgbImage {
     image::load_from_memory_with_format(content, ImageFormat::Jpeg)
         .unwrap()
@@ -106,6 +118,29 @@ fn every_exif_orientation_is_applied() {
         let processed = process_image(&encode_oriented_jpeg(64, 64, orientation)).unwrap();
 
         assert_color(decode_jpeg(&processed.full_jpeg)[position], RED);
+    }
+}
+
+#[test]
+fn orientation_of_a_png_is_applied() {
+    let mut content = Vec::new();
+    encode_with_exif(PngEncoder::new(&mut content), build_exif(6));
+
+    let processed = process_image(&content).unwrap();
+
+    assert_eq!((processed.width, processed.height), (32, 64));
+}
+
+#[test]
+fn orientation_of_a_webp_is_applied_with_or_without_the_exif_header() {
+    for header in [b"".as_slice(), b"Exif\0\0"] {
+        let mut content = Vec::new();
+        let exif = [header, &build_exif(6)].concat();
+        encode_with_exif(WebPEncoder::new_lossless(&mut content), exif);
+
+        let processed = process_image(&content).unwrap();
+
+        assert_eq!((processed.width, processed.height), (32, 64), "{header:?}");
     }
 }
 
@@ -265,6 +300,17 @@ fn truncated_jpeg_is_corrupt_despite_a_complete_exif_thumbnail() {
     let content = encode_jpeg(&draw_marked_image(600, 400), |encoder| {
         encoder.add_exif_metadata(&exif).unwrap();
     });
+
+    let result = process_image(&content[..content.len() - 500]);
+
+    assert!(matches!(result, Err(ImagingError::Corrupt(_))));
+}
+
+#[test]
+fn truncated_jpeg_is_corrupt_despite_an_end_marker_in_a_comment() {
+    let mut content = encode_image(draw_marked_image(600, 400), ImageFormat::Jpeg);
+    let comment_segment = [0xFF, 0xFE, 0, 4, 0xFF, 0xD9];
+    content.splice(2..2, comment_segment);
 
     let result = process_image(&content[..content.len() - 500]);
 
