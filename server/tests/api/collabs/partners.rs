@@ -48,6 +48,24 @@ async fn a_partners_manager_is_notified_once() {
 }
 
 #[tokio::test]
+async fn the_manager_of_a_partner_that_an_edit_adds_is_notified() {
+    let app = TestApp::spawn().await;
+    let (catalog, _, id) = create_partnership(&app).await;
+    let added_id = app.create_brand("Ridge Unit").await;
+    let added_manager = app.create_brand_manager(added_id).await;
+
+    let partner_ids = [catalog.brand_id, catalog.partner_id, added_id];
+    catalog
+        .update_collab(id, json!({ "partnerIds": partner_ids }))
+        .await;
+
+    assert_eq!(
+        added_manager.list_notification_bodies().await,
+        ["Hanul Athletic added your brand as a partner of Runner"]
+    );
+}
+
+#[tokio::test]
 async fn a_partners_manager_cannot_change_the_collab() {
     let app = TestApp::spawn().await;
     let (_, partner_manager, id) = create_partnership(&app).await;

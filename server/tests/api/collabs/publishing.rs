@@ -23,6 +23,21 @@ async fn a_follower_of_both_partners_gets_one_notification() {
 }
 
 #[tokio::test]
+async fn a_publication_that_cannot_enqueue_its_fan_out_stores_nothing() {
+    let app = TestApp::spawn().await;
+    let (catalog, _, id) = create_followed_draft(&app).await;
+    app.execute_sql("ALTER TABLE jobs ADD CHECK (kind <> 'notify_collab_audience')")
+        .await;
+
+    let request = catalog
+        .manager
+        .post(format!("/collabs/{id}/publish"), json!({}));
+    request.await.expect_status(500);
+
+    assert_eq!(catalog.manager.get_collab(id).await["status"], "draft");
+}
+
+#[tokio::test]
 async fn only_managers_see_how_many_followers_were_notified() {
     let app = TestApp::spawn().await;
     let (catalog, follower, id) = create_followed_draft(&app).await;

@@ -54,8 +54,8 @@ async fn each_state_has_its_own_order() {
 async fn the_brand_filter_applies_to_the_items_and_the_counts() {
     let app = TestApp::spawn().await;
     let viewer = create_events_in_every_state(&app).await;
-    let ridge_manager = app.create_manager_of("Ridge Unit").await;
-    let event = ridge_manager.create_published_event(json!({})).await;
+    let other_manager = app.create_manager_of("Ridge Unit").await;
+    let event = other_manager.create_published_event(json!({})).await;
 
     let all_events = viewer.get("/events").await;
     let brand_events = viewer

@@ -106,16 +106,11 @@ async fn an_edit_keeps_absent_fields_and_clears_null_ones() {
 }
 
 #[tokio::test]
-async fn only_a_draft_can_be_deleted() {
+async fn a_draft_can_be_deleted() {
     let app = TestApp::spawn().await;
-    let published = app.create_event(json!({})).await;
-    let manager = &published.manager;
+    let manager = app.create_manager_of("Hanul Athletic").await;
     let draft = manager.create_draft_event(json!({})).await;
 
-    manager
-        .delete(published.get_path())
-        .await
-        .expect_error(409, "event_not_draft");
     manager.delete(draft.get_path()).await.expect_status(204);
 
     manager
@@ -125,22 +120,41 @@ async fn only_a_draft_can_be_deleted() {
 }
 
 #[tokio::test]
-async fn only_a_duplicate_may_use_the_cover_that_a_colleague_uploaded() {
+async fn a_published_event_cannot_be_deleted() {
+    let app = TestApp::spawn().await;
+    let event = app.create_event(json!({})).await;
+
+    let response = event.manager.delete(event.get_path()).await;
+
+    response.expect_error(409, "event_not_draft");
+}
+
+#[tokio::test]
+async fn a_new_event_cannot_use_the_cover_that_another_manager_uploaded() {
+    let app = TestApp::spawn().await;
+    let catalog = app.create_catalog().await;
+    let cover = json!({ "coverUrl": catalog.image_url });
+    catalog.manager.create_draft_event(cover.clone()).await;
+    let second_manager = app.create_brand_manager(catalog.brand_id).await;
+
+    let response = second_manager.post("/events", build_event(cover)).await;
+
+    response.expect_field_error("coverUrl");
+}
+
+#[tokio::test]
+async fn a_duplicate_can_use_the_cover_that_another_manager_uploaded() {
     let app = TestApp::spawn().await;
     let catalog = app.create_catalog().await;
     let cover = json!({ "coverUrl": catalog.image_url });
     let source = catalog.manager.create_draft_event(cover.clone()).await;
-    let colleague = app.create_brand_manager(catalog.brand_id).await;
+    let second_manager = app.create_brand_manager(catalog.brand_id).await;
 
-    colleague
-        .post("/events", build_event(cover.clone()))
-        .await
-        .expect_field_error("coverUrl");
     let overrides = merge_fields(cover, json!({ "duplicateOf": source.id }));
-    let duplicate = colleague.create_draft_event(overrides).await;
+    let duplicate = second_manager.create_draft_event(overrides).await;
 
     assert_eq!(
-        duplicate.get_detail(&colleague).await["coverUrl"],
+        duplicate.get_detail(&second_manager).await["coverUrl"],
         catalog.image_url
     );
 }

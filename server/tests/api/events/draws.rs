@@ -1,3 +1,5 @@
+use mail_parser::MessageParser;
+
 use crate::support::*;
 
 #[tokio::test]
@@ -12,6 +14,33 @@ async fn a_draw_before_the_announcement_time_is_refused() {
             .await
             .expect_error(409, "draw_too_early");
     }
+}
+
+#[tokio::test]
+async fn the_results_stay_pending_after_the_announcement_time_until_a_manager_draws() {
+    let app = TestApp::spawn().await;
+    let event = app.create_event(json!({})).await;
+    let entrant = app.create_entrant(&event).await;
+
+    app.advance_event_clock(&event, 49).await;
+    app.run_scheduled_jobs().await;
+
+    let detail = event.get_detail(&entrant).await;
+    assert_eq!(detail["state"], "closed");
+    assert_eq!(detail["entry"]["result"], "pending");
+}
+
+#[tokio::test]
+async fn a_repeated_draw_returns_the_stored_result_after_its_winner_is_suspended() {
+    let app = TestApp::spawn().await;
+    let event = app.create_event(json!({})).await;
+    let [winner, _] = app.draw_entrants(&event).await;
+    let proof = event.get_as_manager("draw").await;
+    app.suspend_user(&winner).await;
+
+    let response = event.post_as_manager("draw", json!({})).await;
+
+    assert_eq!(response.expect_status(200), proof);
 }
 
 #[tokio::test]
@@ -139,6 +168,20 @@ async fn a_win_is_emailed_in_the_winners_language() {
     let mail = app.mailbox.wait_for_mail(&winner.email).await;
     assert_eq!(mail.subject, "[Twofold] 당첨을 축하해요: Ink High raffle");
     assert!(mail.text.contains(&format!("/share/event/{}", event.id)));
+}
+
+#[tokio::test]
+async fn the_title_is_never_markup_in_the_mail() {
+    let app = TestApp::spawn().await;
+    let event = app.create_event(json!({ "title": "<b>Ink High" })).await;
+
+    let [winner] = app.draw_entrants(&event).await;
+
+    let source = app.mailbox.wait_for_mail(&winner.email).await.source;
+    let message = MessageParser::default().parse(&source).unwrap();
+    let html = message.body_html(0).unwrap();
+    assert!(html.contains("&#60;b&#62;Ink High"), "{html}");
+    assert!(!html.contains("<b>Ink High"), "{html}");
 }
 
 #[tokio::test]

@@ -37,24 +37,47 @@ async fn a_repeat_returns_the_same_entry_even_after_the_close() {
 }
 
 #[tokio::test]
-async fn an_entry_can_be_withdrawn_only_while_the_event_is_open() {
+async fn an_entry_can_be_withdrawn_while_the_event_is_open() {
     let app = TestApp::spawn().await;
     let event = app.create_event(json!({})).await;
-    let entrants = app.create_entrants(&event, 2).await;
+    let entrant = app.create_entrant(&event).await;
+    app.create_entrant(&event).await;
 
-    entrants[0]
+    entrant
         .delete(event.build_path("entries"))
         .await
         .expect_status(204);
-    app.advance_event_clock(&event, 25).await;
-    entrants[1]
-        .delete(event.build_path("entries"))
-        .await
-        .expect_error(409, "entry_closed");
 
-    let detail = event.get_detail(&entrants[0]).await;
+    let detail = event.get_detail(&entrant).await;
     assert_eq!(detail["entry"], Value::Null);
     assert_eq!(detail["entryCount"], 1);
+}
+
+#[tokio::test]
+async fn an_entry_cannot_be_withdrawn_after_the_close() {
+    let app = TestApp::spawn().await;
+    let event = app.create_event(json!({})).await;
+    let entrant = app.create_entrant(&event).await;
+    app.advance_event_clock(&event, 25).await;
+
+    let response = entrant.delete(event.build_path("entries")).await;
+
+    response.expect_error(409, "entry_closed");
+}
+
+#[tokio::test]
+async fn an_entry_does_not_update_the_event_row() {
+    let app = TestApp::spawn().await;
+    let event = app.create_event(json!({})).await;
+    let row_version_sql = "SELECT xmin::text FROM events";
+    let row_version: String = app.query_scalar(row_version_sql).await;
+
+    app.create_entrant(&event).await;
+
+    assert_eq!(
+        app.query_scalar::<String>(row_version_sql).await,
+        row_version
+    );
 }
 
 #[tokio::test]
@@ -97,9 +120,9 @@ async fn a_manager_cannot_enter_an_event_of_their_brand() {
 async fn a_manager_can_enter_an_event_of_another_brand() {
     let app = TestApp::spawn().await;
     let event = app.create_event(json!({})).await;
-    let ridge_manager = app.create_manager_of("Ridge Unit").await;
+    let other_manager = app.create_manager_of("Ridge Unit").await;
 
-    event.enter(&ridge_manager).await.expect_status(201);
+    event.enter(&other_manager).await.expect_status(201);
 }
 
 #[tokio::test]

@@ -131,7 +131,7 @@ async fn a_late_claim_is_refused_while_the_scheduler_is_stopped() {
 async fn only_an_unclaimed_prize_is_forfeited_when_the_claim_period_ends() {
     let app = TestApp::spawn().await;
     let event = app.create_event(json!({ "winnerCount": 2 })).await;
-    let [first, second, ..] = app.draw_entrants::<4>(&event).await;
+    let [first, ..] = app.draw_entrants::<4>(&event).await;
     event.claim_prize(&first).await;
 
     app.advance_event_clock(&event, 72).await;
@@ -146,8 +146,19 @@ async fn only_an_unclaimed_prize_is_forfeited_when_the_claim_period_ends() {
         collect_strings(&claims, "status"),
         ["claimed", "expired", "pending"]
     );
+}
+
+#[tokio::test]
+async fn a_winner_is_notified_when_the_claim_period_ends() {
+    let app = TestApp::spawn().await;
+    let event = app.create_event(json!({})).await;
+    let [winner] = app.draw_entrants(&event).await;
+
+    app.advance_event_clock(&event, 72).await;
+    app.run_periodic_task("expire_claims").await;
+
     assert_eq!(
-        second.list_notification_bodies().await[0],
+        winner.list_notification_bodies().await[0],
         "The time to claim your prize from Ink High raffle has passed"
     );
 }

@@ -19,9 +19,9 @@ async fn another_brands_manager_cannot_manage_an_event() {
     let app = TestApp::spawn().await;
     let event = app.create_event(json!({})).await;
     app.advance_event_clock(&event, 49).await;
-    let ridge_manager = app.create_manager_of("Ridge Unit").await;
+    let other_manager = app.create_manager_of("Ridge Unit").await;
 
-    for request in build_management_requests(&ridge_manager, &event) {
+    for request in build_management_requests(&other_manager, &event) {
         request.await.expect_error(403, "not_event_owner");
     }
 }
@@ -32,11 +32,11 @@ async fn another_brands_manager_cannot_change_a_claim() {
     let event = app.create_event(json!({})).await;
     let [winner] = app.draw_entrants(&event).await;
     let claim_id = event.claim_prize(&winner).await.get_id();
-    let ridge_manager = app.create_manager_of("Ridge Unit").await;
+    let other_manager = app.create_manager_of("Ridge Unit").await;
 
     for suffix in ["fulfill", "expire"] {
         let path = format!("/claims/{claim_id}/{suffix}");
-        ridge_manager
+        other_manager
             .post(path, json!({ "reason": "Late" }))
             .await
             .expect_error(404, "not_found");
@@ -48,24 +48,24 @@ async fn a_draft_is_invisible_outside_its_brand() {
     let app = TestApp::spawn().await;
     let manager = app.create_manager_of("Hanul Athletic").await;
     let draft = manager.create_draft_event(json!({})).await;
-    let ridge_manager = app.create_manager_of("Ridge Unit").await;
+    let other_manager = app.create_manager_of("Ridge Unit").await;
     let member_requests = [
-        ridge_manager.get(draft.get_path()),
-        ridge_manager.get(draft.build_path("draw")),
-        ridge_manager.get(draft.build_path("winners")),
-        ridge_manager.put(draft.build_path("reminder"), json!({})),
-        draft.enter(&ridge_manager),
+        other_manager.get(draft.get_path()),
+        other_manager.get(draft.build_path("draw")),
+        other_manager.get(draft.build_path("winners")),
+        other_manager.put(draft.build_path("reminder"), json!({})),
+        draft.enter(&other_manager),
         app.anonymous.get(format!("/share/event/{}", draft.id)),
     ];
 
     for request in member_requests
         .into_iter()
-        .chain(build_management_requests(&ridge_manager, &draft))
+        .chain(build_management_requests(&other_manager, &draft))
     {
         request.await.expect_status(404);
     }
     assert!(
-        ridge_manager
+        other_manager
             .get("/studio/events")
             .await
             .expect_items()

@@ -55,6 +55,17 @@ async fn a_repeated_claim_keeps_the_code() {
 }
 
 #[tokio::test]
+async fn a_pickup_states_its_location_and_hours() {
+    let app = TestApp::spawn().await;
+    let pickup = create_pickup(&app).await;
+
+    let detail = pickup.event.get_detail(&pickup.winner).await;
+
+    assert_eq!(detail["pickupLocation"], "Seongsu");
+    assert_eq!(detail["pickupHours"], "11:00–20:00");
+}
+
+#[tokio::test]
 async fn the_manager_cannot_read_the_code() {
     let app = TestApp::spawn().await;
     let Pickup { event, code, .. } = create_pickup(&app).await;
@@ -102,9 +113,9 @@ async fn one_of_two_concurrent_redemptions_succeeds() {
 async fn another_brands_manager_cannot_redeem_the_code() {
     let app = TestApp::spawn().await;
     let pickup = create_pickup(&app).await;
-    let ridge_manager = app.create_manager_of("Ridge Unit").await;
+    let other_manager = app.create_manager_of("Ridge Unit").await;
 
-    redeem_code(&ridge_manager, &pickup.code)
+    redeem_code(&other_manager, &pickup.code)
         .await
         .expect_error(404, "pickup_code_unknown");
 }
@@ -118,6 +129,19 @@ async fn a_pickup_cannot_be_expired_before_its_deadline() {
     expire_pickup(&pickup)
         .await
         .expect_error(409, "claim_not_overdue");
+}
+
+#[tokio::test]
+async fn expiring_a_pickup_requires_a_reason() {
+    let app = TestApp::spawn().await;
+    let Pickup { event, claim, .. } = create_pickup(&app).await;
+    app.advance_event_clock(&event, 168).await;
+
+    let response = event
+        .post_claim_action(&claim, "expire", json!({ "reason": " " }))
+        .await;
+
+    response.expect_field_error("reason");
 }
 
 #[tokio::test]

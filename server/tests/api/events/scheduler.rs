@@ -32,6 +32,26 @@ async fn entry_follows_the_clock_while_the_scheduler_is_stopped() {
 }
 
 #[tokio::test]
+async fn the_entry_period_includes_its_start_and_excludes_its_end() {
+    let app = TestApp::spawn().await;
+    create_upcoming_event(&app).await;
+    let cases = [
+        ("starts_at = now()", "open"),
+        (
+            "starts_at = now() - interval '1 hour', ends_at = now()",
+            "closed",
+        ),
+    ];
+
+    for (assignments, expected_state) in cases {
+        // `now()` is constant within one statement.
+        let sql =
+            format!("UPDATE events SET {assignments} RETURNING get_event_state(events)::text");
+        assert_eq!(app.query_scalar::<String>(sql).await, expected_state);
+    }
+}
+
+#[tokio::test]
 async fn the_opening_notifies_followers_and_reminder_holders_once() {
     let app = TestApp::spawn().await;
     let event = create_upcoming_event(&app).await;

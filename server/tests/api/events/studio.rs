@@ -106,10 +106,10 @@ async fn the_summary_omits_other_brands() {
     let event = app.create_event(json!({})).await;
     app.create_entrant(&event).await;
     app.advance_event_clock(&event, 49).await;
-    let ridge_manager = app.create_manager_of("Ridge Unit").await;
+    let other_manager = app.create_manager_of("Ridge Unit").await;
 
     assert_eq!(
-        ridge_manager
+        other_manager
             .get("/studio/events/summary")
             .await
             .expect_status(200),

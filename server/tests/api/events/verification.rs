@@ -14,6 +14,14 @@ async fn download_ticket_list(event: &TestEvent) -> TestResponse {
         .await
 }
 
+/// The event has no entry.
+async fn create_event_awaiting_draw(app: &TestApp) -> TestEvent {
+    let event = app.create_event(json!({})).await;
+    app.advance_event_clock(&event, 49).await;
+    app.run_scheduled_jobs().await;
+    event
+}
+
 /// Ranks the published tickets from the proof alone.
 async fn recompute_ranking(event: &TestEvent, proof: &Value) -> Vec<String> {
     let ticket_list = download_ticket_list(event).await.get_text();
@@ -33,12 +41,9 @@ async fn insert_anonymous_tickets(app: &TestApp, count: u32) {
 }
 
 #[tokio::test]
-async fn no_response_holds_the_seed_or_the_tickets_before_the_draw() {
+async fn the_proof_and_the_ticket_list_are_refused_before_the_draw() {
     let app = TestApp::spawn().await;
-    let event = app.create_event(json!({})).await;
-    app.advance_event_clock(&event, 49).await;
-    app.run_scheduled_jobs().await;
-    let seed: String = app.query_scalar("SELECT draw_seed FROM events").await;
+    let event = create_event_awaiting_draw(&app).await;
 
     for suffix in ["draw", "tickets"] {
         event
@@ -47,6 +52,14 @@ async fn no_response_holds_the_seed_or_the_tickets_before_the_draw() {
             .await
             .expect_error(409, "draw_not_run");
     }
+}
+
+#[tokio::test]
+async fn no_response_holds_the_seed_before_the_draw() {
+    let app = TestApp::spawn().await;
+    let event = create_event_awaiting_draw(&app).await;
+    let seed: String = app.query_scalar("SELECT draw_seed FROM events").await;
+
     for path in [
         &event.get_path(),
         "/events",
@@ -56,6 +69,37 @@ async fn no_response_holds_the_seed_or_the_tickets_before_the_draw() {
         let body = event.manager.get(path).await.expect_status(200);
         assert!(!body.to_string().contains(&seed), "{path}");
     }
+}
+
+#[tokio::test]
+async fn any_member_sees_the_ticket_list_hash_from_the_close_on() {
+    let app = TestApp::spawn().await;
+    let event = create_event_awaiting_draw(&app).await;
+
+    let detail = event.get_detail(&app.create_member().await).await;
+
+    assert_eq!(detail["ticketListHash"], hash_text(""));
+}
+
+#[tokio::test]
+async fn any_member_reads_the_proof_and_the_ticket_list_after_the_draw() {
+    let app = TestApp::spawn().await;
+    let event = app.create_event(json!({})).await;
+    app.create_entrant(&event).await;
+    let proof = app.draw_event(&event).await;
+    let member = app.create_member().await;
+
+    assert_eq!(
+        member
+            .get(event.build_path("draw"))
+            .await
+            .expect_status(200),
+        proof
+    );
+    assert_eq!(
+        member.get(event.build_path("tickets")).await.get_text(),
+        proof["winningTicketIds"][0]
+    );
 }
 
 #[tokio::test]
