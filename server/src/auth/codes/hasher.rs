@@ -112,4 +112,16 @@ mod tests {
         let verification = argon2.verify_password(code.as_str().as_bytes(), code_hash.as_str());
         assert!(verification.is_ok());
     }
+
+    #[tokio::test]
+    async fn a_hash_past_the_pending_limit_is_503() {
+        let hasher = CodeHasher::new(SECRET.parse().unwrap()).unwrap();
+        let _reservations: Vec<_> = (0..MAX_PENDING_HASHES.get())
+            .map(|_| hasher.reserve_hash().unwrap())
+            .collect();
+
+        let error = hasher.reserve_hash().err().unwrap();
+
+        assert_eq!(error.status.as_u16(), 503);
+    }
 }

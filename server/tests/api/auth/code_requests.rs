@@ -119,6 +119,37 @@ async fn the_address_limit_lasts_a_day() {
 }
 
 #[tokio::test]
+async fn an_ip_address_gets_300_codes_by_default() {
+    let app = TestApp::spawn().await;
+    app.execute_sql(
+        "INSERT INTO sign_in_codes (email, client_ip)
+         SELECT index || '@example.com', '127.0.0.1' FROM generate_series(1, 299) AS index",
+    )
+    .await;
+
+    request_code(&app, "jun@example.com")
+        .await
+        .expect_status(200);
+    request_code(&app, EMAIL)
+        .await
+        .expect_error(429, "code_ip_limit_reached");
+}
+
+#[tokio::test]
+async fn the_ip_limit_lasts_an_hour() {
+    let app = TestApp::spawn_with(&[("CODE_HOURLY_LIMIT_PER_IP", "1")]).await;
+    receive_code(&app, "jun@example.com").await;
+
+    backdate_codes(&app, "50 minutes").await;
+    request_code(&app, EMAIL)
+        .await
+        .expect_error(429, "code_ip_limit_reached");
+
+    backdate_codes(&app, "10 minutes").await;
+    request_code(&app, EMAIL).await.expect_status(200);
+}
+
+#[tokio::test]
 async fn the_ip_limit_ignores_a_forwarded_header_from_an_untrusted_peer() {
     let app = TestApp::spawn_with(&[("CODE_HOURLY_LIMIT_PER_IP", "1")]).await;
     receive_code(&app, "jun@example.com").await;

@@ -1,3 +1,5 @@
+use jsonwebtoken::{DecodingKey, Validation, get_current_timestamp};
+
 use super::fixture::*;
 use crate::support::*;
 
@@ -18,6 +20,19 @@ async fn rotate_token(app: &TestApp, refresh_token: &str) -> String {
 
 fn sign_out(client: &TestClient, refresh_token: &str) -> TestRequest {
     client.post("/auth/logout", json!({ "refreshToken": refresh_token }))
+}
+
+#[tokio::test]
+async fn an_access_token_lasts_15_minutes() {
+    let app = TestApp::spawn().await;
+    let start_time = get_current_timestamp();
+
+    let access_token = sign_in(&app, EMAIL).await.get_string("accessToken");
+
+    let key = DecodingKey::from_secret(SESSION_SECRET.as_bytes()).unwrap();
+    let token = jsonwebtoken::decode::<Value>(&access_token, &key, &Validation::default()).unwrap();
+    let issue_time = token.claims["exp"].as_u64().unwrap() - 15 * 60;
+    assert!((start_time..=get_current_timestamp()).contains(&issue_time));
 }
 
 #[tokio::test]

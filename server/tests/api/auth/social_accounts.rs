@@ -129,6 +129,24 @@ async fn the_code_of_another_account_links_nothing() {
 }
 
 #[tokio::test]
+async fn an_expired_link_token_links_nothing() {
+    let fixture = SocialFixture::start("google").await;
+    let member = fixture.app.create_member().await;
+    let pending_link = fixture
+        .sign_in(build_email_claims(&member.email))
+        .await
+        .expect_status(202);
+    fixture
+        .app
+        .execute_sql("UPDATE social_link_tokens SET expires_at = now()")
+        .await;
+
+    verify_with_link_token(&fixture.app, &member.email, &pending_link).await;
+
+    assert_eq!(fixture.app.count_rows("social_identities").await, 0);
+}
+
+#[tokio::test]
 async fn a_social_user_can_also_sign_in_by_code() {
     let fixture = SocialFixture::start("google").await;
     let social_session = fixture

@@ -1,6 +1,8 @@
 mod access;
 mod access_lists;
+mod account_states;
 mod command_line;
+mod creates;
 mod errors;
 mod fixture;
 mod idempotency;
@@ -13,5 +15,6 @@ mod rate_limit;
 mod search;
 mod service;
 mod sessions;
+mod text_limits;
 mod visibility;
 mod visibility_migration;

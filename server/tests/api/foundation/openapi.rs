@@ -34,6 +34,18 @@ impl Operation {
         requirements.is_some_and(|requirements| requirements.contains(&json!({})))
     }
 
+    pub fn is_create(&self) -> bool {
+        self.definition["responses"].get("201").is_some()
+    }
+
+    pub fn has_parameter(&self, name: &str) -> bool {
+        let mut parameters = self.definition["parameters"]
+            .as_array()
+            .into_iter()
+            .flatten();
+        parameters.any(|parameter| parameter["name"] == name)
+    }
+
     /// Sends no body, and the nil UUID for every path parameter.
     pub fn send_request(&self, client: &TestClient) -> TestRequest {
         let path = PATH_PARAMETER.replace_all(&self.path, Uuid::nil().to_string());

@@ -1,4 +1,5 @@
 use twofold_server::language::Language;
+use wiremock::MockServer;
 
 use super::fixture::*;
 use crate::support::*;
@@ -87,4 +88,18 @@ async fn a_url_that_the_server_did_not_return_is_refused() {
     for url in [&other_origin, &unknown_id, "photo.jpg", "\0", ""] {
         assert_url_refused(&app, &member, url).await;
     }
+}
+
+#[tokio::test]
+async fn the_url_of_another_server_is_not_fetched() {
+    let (_app, member) = spawn_app_with_member().await;
+    let other_server = MockServer::start().await;
+    let avatar_url = format!("{}/photo.jpg", other_server.uri());
+
+    let response = member
+        .patch("/me", json!({ "avatarUrl": avatar_url }))
+        .await;
+
+    response.expect_field_error("avatarUrl");
+    assert!(other_server.received_requests().await.unwrap().is_empty());
 }

@@ -93,3 +93,23 @@ async fn the_owning_record_decides_who_else_reads_a_chat_image() {
     recipient.get(&url).await.expect_status(200);
     outsider.get(&url).await.expect_status(404);
 }
+
+#[tokio::test]
+async fn the_url_of_a_stored_image_follows_a_new_public_url() {
+    let (app, member) = spawn_app_with_member().await;
+    let post = member.create_post().await;
+    let public_url = "https://api.example.org";
+    let variables = [
+        ("DATABASE_URL", &*app.database.url),
+        ("PUBLIC_URL", public_url),
+    ];
+    let second_app = TestApp::spawn_with(&variables).await;
+
+    let client = second_app.anonymous.with_token(&member.access_token);
+    let posts = client.get("/posts").await.expect_items();
+
+    let expected_url = post["photos"][0]
+        .get_string("url")
+        .replace(&app.url, public_url);
+    assert_eq!(posts[0]["photos"][0]["url"], expected_url);
+}

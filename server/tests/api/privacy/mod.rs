@@ -5,6 +5,7 @@ mod deletion_page;
 mod erasure;
 mod export;
 mod fixture;
+mod private_fields;
 mod route_scan;
 mod sockets;
 mod visibility;
