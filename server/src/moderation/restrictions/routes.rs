@@ -56,10 +56,10 @@ pub async fn create_appeal(
         .map(Created)
 }
 
-/// A suspended user has access to the suspension only.
+/// A suspended or unregistered user has access only to the restriction on their account.
 fn require_target_access(session: &Session, target_id: Uuid) -> ApiResult<()> {
     if target_id == session.user_id {
         return Ok(());
     }
-    session.require_active()
+    session.clone().into_member().map(drop)
 }
