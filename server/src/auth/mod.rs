@@ -34,6 +34,7 @@ pub fn register_jobs(registry: &mut JobRegistry) {
         CLEANUP_INTERVAL,
         delete_expired_credentials,
     );
+    social::apple_tokens::register_jobs(registry);
 }
 
 async fn delete_expired_credentials(state: Data<AppState>) -> anyhow::Result<()> {

@@ -7,9 +7,9 @@ use askama::Template;
 use sqlx::PgPool;
 use url::Url;
 
-use super::client::OpenIdClient;
+use super::client::{Grant, OpenIdClient};
 use super::models::SocialCallback;
-use super::{SocialProvider, queries};
+use super::{SocialProvider, apple_tokens, queries};
 use crate::error::{ApiResult, StatusCode};
 use crate::http::render_page;
 use crate::language::Language;
@@ -38,15 +38,21 @@ pub async fn complete_authorization(
     };
     let app_uri = Url::parse(&authorization.redirect_uri).context("redirect_uri is not a URL")?;
 
-    let identity = match (callback.code, callback.error.unwrap_or_default()) {
-        (Some(code), _) => client.fetch_identity(&code, &authorization.nonce).await,
+    let grant = match (callback.code, callback.error.unwrap_or_default()) {
+        (Some(code), _) => client.fetch_grant(&code, &authorization.nonce).await,
         (None, error) if CANCELLATION_ERRORS.contains(&error.as_str()) => {
             return Ok(redirect_to_app(app_uri, "error", "cancelled"));
         }
         (None, error) => Err(anyhow!("the callback has no code; error: {error:.100}")),
     };
-    match identity {
-        Ok(identity) => {
+    match grant {
+        Ok(Grant {
+            identity,
+            refresh_token,
+        }) => {
+            if let (SocialProvider::Apple, Some(refresh_token)) = (provider, refresh_token) {
+                apple_tokens::store_token(pool, &identity, &refresh_token).await?;
+            }
             let code =
                 queries::create_social_code(pool, &authorization.code_challenge, &identity).await?;
             Ok(redirect_to_app(app_uri, "code", &code))

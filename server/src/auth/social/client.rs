@@ -1,5 +1,6 @@
 //! The authorization code flow of OpenID Connect, for one provider.
 
+use std::any::type_name;
 use std::time::{Duration, Instant};
 
 use anyhow::{Context, ensure};
@@ -24,12 +25,20 @@ const KEY_CACHE_LIFETIME: Duration = Duration::from_hours(1);
 struct Endpoints {
     authorization_endpoint: Url,
     token_endpoint: Url,
+    revocation_endpoint: Option<Url>,
     jwks_uri: Url,
 }
 
 #[derive(Deserialize)]
 struct TokenResponse {
     id_token: String,
+    refresh_token: Option<String>,
+}
+
+/// What a provider returns for an authorization code.
+pub struct Grant {
+    pub identity: SocialIdentity,
+    pub refresh_token: Option<String>,
 }
 
 struct KeyCache {
@@ -91,12 +100,15 @@ impl OpenIdClient {
     }
 
     /// Exchanges `authorization_code` for an ID token, and verifies that token.
-    pub async fn fetch_identity(
+    pub async fn fetch_grant(
         &self,
         authorization_code: &str,
         nonce: &str,
-    ) -> anyhow::Result<SocialIdentity> {
-        let id_token = self.fetch_id_token(authorization_code).await?;
+    ) -> anyhow::Result<Grant> {
+        let TokenResponse {
+            id_token,
+            refresh_token,
+        } = self.fetch_tokens(authorization_code).await?;
         let key_id = jsonwebtoken::decode_header(&id_token)?
             .kid
             .context("the ID token has no kid")?;
@@ -106,22 +118,42 @@ impl OpenIdClient {
             client_id: &self.client_id,
             nonce,
         };
-        verify_id_token(&id_token, &self.get_signing_key(&key_id).await?, &expected)
+        let identity =
+            verify_id_token(&id_token, &self.get_signing_key(&key_id).await?, &expected)?;
+        Ok(Grant {
+            identity,
+            refresh_token,
+        })
     }
 
-    async fn fetch_id_token(&self, authorization_code: &str) -> anyhow::Result<String> {
-        let client_secret = self
-            .client_secret
-            .build_parameter(&self.client_id, self.issuer.as_str())?;
+    /// Also succeeds for a token that is already invalid.
+    pub async fn revoke_refresh_token(&self, refresh_token: &str) -> anyhow::Result<()> {
+        let endpoint = self.get_endpoints().await?.revocation_endpoint.clone();
+        let endpoint = endpoint.context("the provider has no revocation_endpoint")?;
+        let request = self.http.post(endpoint).form(&[
+            ("token", refresh_token),
+            ("token_type_hint", "refresh_token"),
+            ("client_id", &self.client_id),
+            ("client_secret", &self.build_client_secret()?),
+        ]);
+        fetch_text(request).await.map(drop)
+    }
+
+    async fn fetch_tokens(&self, authorization_code: &str) -> anyhow::Result<TokenResponse> {
         let token_endpoint = self.get_endpoints().await?.token_endpoint.clone();
         let request = self.http.post(token_endpoint).form(&[
             ("grant_type", "authorization_code"),
             ("code", authorization_code),
             ("redirect_uri", &self.callback_url),
             ("client_id", &self.client_id),
-            ("client_secret", &client_secret),
+            ("client_secret", &self.build_client_secret()?),
         ]);
-        Ok(fetch_json::<TokenResponse>(request).await?.id_token)
+        fetch_json(request).await
+    }
+
+    fn build_client_secret(&self) -> anyhow::Result<String> {
+        self.client_secret
+            .build_parameter(&self.client_id, self.issuer.as_str())
     }
 
     async fn get_endpoints(&self) -> anyhow::Result<&Endpoints> {
@@ -152,10 +184,15 @@ impl OpenIdClient {
 }
 
 /// The error includes the body of a refusal, which names the misconfigured setting.
-async fn fetch_json<T: DeserializeOwned>(request: reqwest::RequestBuilder) -> anyhow::Result<T> {
+async fn fetch_text(request: reqwest::RequestBuilder) -> anyhow::Result<String> {
     let response = request.send().await?;
     let (url, status) = (response.url().clone(), response.status());
     let body = response.text().await?;
     ensure!(status.is_success(), "{url} answered {status}: {body:.300}");
-    serde_json::from_str(&body).with_context(|| format!("{url} answered with unexpected JSON"))
+    Ok(body)
+}
+
+async fn fetch_json<T: DeserializeOwned>(request: reqwest::RequestBuilder) -> anyhow::Result<T> {
+    serde_json::from_str(&fetch_text(request).await?)
+        .with_context(|| format!("the provider's response is not a {}", type_name::<T>()))
 }

@@ -1,6 +1,7 @@
 //! Social sign-in. The server is the OpenID Connect client; the app opens `start` in the system
 //! browser and receives a single-use code that only its PKCE verifier redeems.
 
+pub(super) mod apple_tokens;
 mod callback;
 mod client;
 mod client_secret;

@@ -1,3 +1,4 @@
+mod apple_tokens;
 mod code_requests;
 mod code_verification;
 pub mod fixture;

@@ -17,6 +17,7 @@ use wiremock::{Mock, MockServer, Request, ResponseTemplate};
 use crate::support::*;
 
 pub const CLIENT_ID: &str = "twofold-client";
+pub const REFRESH_TOKEN: &str = "refresh-token-1";
 // The example of RFC 7636, appendix B.
 pub const CODE_VERIFIER: &str = "dBjftJeZ4CVP-mB92K27uhbUJU1p1r_wW1gFWFOEjXk";
 const CODE_CHALLENGE: &str = "E9Melhoa2OwvFrEMTJguCHaoeK1t8URWbuGJSstw-cM";
@@ -99,6 +100,7 @@ impl SocialFixture {
         let discovery = json!({
             "authorization_endpoint": format!("{issuer}/authorize"),
             "token_endpoint": format!("{issuer}/token"),
+            "revocation_endpoint": format!("{issuer}/revoke"),
             "jwks_uri": format!("{issuer}/keys"),
         });
         let mut key = Jwk::from_encoding_key(&PROVIDER_KEY, Algorithm::RS256).unwrap();
@@ -111,7 +113,14 @@ impl SocialFixture {
         .await;
         self.mount_json("/keys", move |_| json!({ "keys": [key] }))
             .await;
-        self.mount_json("/token", |form| json!({ "id_token": form["code"] }))
+        self.mount_json(
+            "/token",
+            |form| json!({ "id_token": form["code"], "refresh_token": REFRESH_TOKEN }),
+        )
+        .await;
+        Mock::given(path("/revoke"))
+            .respond_with(ResponseTemplate::new(200))
+            .mount(&self.server)
             .await;
     }
 
@@ -197,12 +206,13 @@ impl SocialFixture {
         self.exchange_code(&result["code"], CODE_VERIFIER).await
     }
 
-    /// Returns the form of the first request to the token endpoint.
-    pub async fn get_token_request(&self) -> Parameters {
+    /// Returns the form of each request to the provider's `route`.
+    pub async fn list_request_forms(&self, route: &str) -> Vec<Parameters> {
         let requests = self.server.received_requests().await.unwrap();
-        let request = requests
+        requests
             .iter()
-            .find(|request| request.url.path() == "/token");
-        parse_form(&request.unwrap().body)
+            .filter(|request| request.url.path() == route)
+            .map(|request| parse_form(&request.body))
+            .collect()
     }
 }

@@ -162,7 +162,7 @@ async fn the_token_request_carries_the_client_secret() {
 
     fixture.authorize(json!({})).await;
 
-    let form = fixture.get_token_request().await;
+    let form = fixture.list_request_forms("/token").await.remove(0);
     assert_eq!(form["grant_type"], "authorization_code");
     assert_eq!(form["client_secret"], "client-secret");
 }
@@ -238,7 +238,7 @@ async fn the_apple_client_secret_is_signed_with_the_team_key() {
 
     fixture.authorize(json!({})).await;
 
-    let form = fixture.get_token_request().await;
+    let form = fixture.list_request_forms("/token").await.remove(0);
     let secret =
         jsonwebtoken::decode::<Value>(&form["client_secret"], &public_key, &validation).unwrap();
     assert_eq!(secret.header.kid.unwrap(), "KEY1234567");

@@ -73,7 +73,7 @@ async fn an_article_can_be_edited_to_the_longest_korean_text() {
 
     let response = fixture
         .editor
-        .patch(&format!("/articles/{id}"), build_longest_korean_article())
+        .patch(format!("/articles/{id}"), build_longest_korean_article())
         .await;
 
     response.expect_status(200);
