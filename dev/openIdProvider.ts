@@ -4,35 +4,33 @@ import type { MutableToken } from 'oauth2-mock-server';
 
 import type { SocialProvider } from '@/api/generated/types.gen';
 
-const providers: SocialProvider[] = ['kakao', 'google', 'apple'];
+import type { CleanupStack } from './stack/command';
+import { loopbackHost } from './stack/httpServer';
 
-interface OpenIdProviderOptions {
-  /** The address to listen on. Both the server and the user's browser must reach it. */
-  host: string;
-  port?: number;
-}
+const providers: SocialProvider[] = ['kakao', 'google', 'apple'];
 
 interface OpenIdProvider {
   /** The variables that point the server's three providers at this one. */
   serverEnvironment: Record<string, string>;
-  stop: () => Promise<void>;
 }
 
-/** Starts a provider that approves every request, as `<provider>.user@example.com`. */
-export async function startOpenIdProvider({
-  host,
+/**
+ * Runs a provider until `cleanup` runs. It approves every request, as `<provider>.user@example.com`.
+ * Both the server and the user's browser must reach `host`.
+ */
+export async function startOpenIdProvider(
+  cleanup: CleanupStack,
+  host = loopbackHost,
   port = 0,
-}: OpenIdProviderOptions): Promise<OpenIdProvider> {
+): Promise<OpenIdProvider> {
   const { OAuth2Server } = await import('oauth2-mock-server');
   const server = new OAuth2Server();
   await server.issuer.keys.generate('RS256');
   server.service.on('beforeTokenSigning', setIdentityClaims);
   await server.start(port, host);
+  cleanup.defer(() => server.stop());
   server.issuer.url = `http://${host}:${server.address().port}`;
-  return {
-    serverEnvironment: buildServerEnvironment(server.issuer.url),
-    stop: () => server.stop(),
-  };
+  return { serverEnvironment: buildServerEnvironment(server.issuer.url) };
 }
 
 /** A provider's client ID is its name, so the audience tells which button was pressed. */

@@ -45,7 +45,7 @@ async function computeTableChecksums(databaseUrl: string): Promise<Record<string
 }
 
 test('the documented backup and restore lose nothing', async ({ cleanup, startServer }) => {
-  const BACKUP_DIRECTORY = createTemporaryDirectory(cleanup);
+  const backupDirectory = createTemporaryDirectory(cleanup);
   const mediaDirectory = createTemporaryDirectory(cleanup);
   const stack = await startServer({ mediaDirectory });
   const databaseUrl = String(stack.database.options.connectionString);
@@ -63,12 +63,12 @@ test('the documented backup and restore lose nothing', async ({ cleanup, startSe
   };
 
   await runDocumentedSteps('Back up', {
-    BACKUP_DIRECTORY,
+    BACKUP_DIRECTORY: backupDirectory,
     DATABASE_URL: databaseUrl,
     MEDIA_DIRECTORY: mediaDirectory,
   });
   await runDocumentedSteps('Restore', {
-    BACKUP_DIRECTORY,
+    BACKUP_DIRECTORY: backupDirectory,
     DATABASE_URL: restored.databaseUrl,
     MEDIA_DIRECTORY: restored.mediaDirectory,
   });

@@ -6,8 +6,9 @@ import { execa } from 'execa';
 import { runCommand, SetupError } from '../dev/stack/command';
 import { createTemporaryDatabase } from '../dev/stack/database';
 import { createTemporaryDirectory, haveSameFiles } from '../dev/stack/files';
+import { migrateDatabase } from '../dev/stack/migrations';
 import { serverDirectory } from '../dev/stack/paths';
-import { buildServer, getExecutablePath } from '../dev/stack/serverBuild';
+import { buildServer } from '../dev/stack/serverBuild';
 
 // One Clippy run against a migrated database both lints the server and writes its query metadata,
 // which saves the second compilation of `cargo sqlx prepare --check`.
@@ -15,9 +16,7 @@ runCommand(async (cleanup) => {
   const databaseUrl = await createTemporaryDatabase(cleanup);
   const metadataDirectory = createTemporaryDirectory(cleanup);
   await buildServer();
-  await execa(getExecutablePath(), ['migrate'], {
-    env: { ...process.env, DATABASE_URL: databaseUrl },
-  });
+  await migrateDatabase(databaseUrl);
 
   // A cached run expands no macro. Touching clippy.toml invalidates Clippy's cache alone.
   utimesSync(path.join(serverDirectory, 'clippy.toml'), new Date(), new Date());

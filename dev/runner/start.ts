@@ -52,8 +52,7 @@ runCommand(async (cleanup) => {
     (host) => `http://${host}:${ports.expo}`,
   );
   const appOrigins = [...webOrigins, `exp://${hosts.public}:${ports.expo}`];
-  const openIdProvider = await startOpenIdProvider({ host: hosts.public, port: ports.openId });
-  cleanup.defer(openIdProvider.stop);
+  const openIdProvider = await startOpenIdProvider(cleanup, hosts.public, ports.openId);
 
   mkdirSync(localDirectory, { recursive: true });
   writeFileSync(logPath, '');
@@ -71,6 +70,7 @@ runCommand(async (cleanup) => {
   });
   if (!options['skip-seed']) await seedIfEmpty(stack);
 
+  const codeRelayUrl = await startCodeRelay(cleanup, stack.mailCatcher, hosts, webOrigins);
   const hostArgument = hosts === loopbackHosts ? '--localhost' : '--lan';
   const expo = runExpo(
     cleanup,
@@ -78,12 +78,7 @@ runCommand(async (cleanup) => {
     ['start', '--go', hostArgument, `--port=${ports.expo}`],
     {
       EXPO_PUBLIC_API_URL: `http://${hosts.public}:${ports.api}`,
-      EXPO_PUBLIC_CODE_RELAY_URL: await startCodeRelay(
-        cleanup,
-        stack.mailCatcher,
-        hosts,
-        webOrigins,
-      ),
+      EXPO_PUBLIC_CODE_RELAY_URL: codeRelayUrl,
       REACT_NATIVE_PACKAGER_HOSTNAME: hosts.public,
     },
   );

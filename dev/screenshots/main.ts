@@ -9,11 +9,11 @@ import { getSeedId } from '../seed/context';
 import { getLaunchOptions, startWebPreview } from '../stack/browser';
 import { runCommand, SetupError, withCleanup } from '../stack/command';
 import { loadModules, parsePositiveNumber, selectValues } from '../stack/commandLine';
+import { prepareSeedTemplate, startSeededStack } from '../stack/seedTemplate';
 import { buildServer } from '../stack/serverBuild';
 import { exportWebApp } from '../stack/webApp';
 import { captureScreen, type CaptureSettings, outputDirectory, type Theme } from './capture';
 import type { Screen } from './screen';
-import { prepareSeedTemplate, startSeededStack } from './seedTemplate';
 
 interface CatalogEntry {
   feature: string;

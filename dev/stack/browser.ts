@@ -7,7 +7,6 @@ import type { StoredSession } from '@/features/auth/tokenStorage';
 import { startOpenIdProvider } from '../openIdProvider';
 import type { DevSettings } from '../settings';
 import { type CleanupStack, SetupError } from './command';
-import { loopbackHost } from './httpServer';
 import { serveWebApp } from './webApp';
 
 const chromiumNames = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
@@ -33,8 +32,7 @@ export interface WebPreview {
 
 export async function startWebPreview(cleanup: CleanupStack): Promise<WebPreview> {
   const url = await serveWebApp(cleanup);
-  const openIdProvider = await startOpenIdProvider({ host: loopbackHost });
-  cleanup.defer(openIdProvider.stop);
+  const openIdProvider = await startOpenIdProvider(cleanup);
   return {
     url,
     serverEnvironment: {

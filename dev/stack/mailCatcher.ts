@@ -11,9 +11,7 @@ interface Mail {
 
 export interface MailCatcher {
   smtpUrl: string;
-  /** Waits for a mail to `address` that no earlier call returned, and returns the newest. */
-  waitForMail: (address: string) => Promise<Mail>;
-  /** Like `waitForMail`, and returns the mail's sign-in code. */
+  /** Waits for a mail to `address` that no earlier call has read, and returns its sign-in code. */
   waitForCode: (address: string) => Promise<string>;
   /** Returns the recipient of every mail so far, once for each mail. */
   listRecipients: () => string[];
@@ -46,22 +44,16 @@ export async function startMailCatcher(
     }
   });
 
-  async function waitForMail(address: string): Promise<Mail> {
+  async function waitForCode(address: string): Promise<string> {
     const mail = await waitUntil(`a mail to ${address}`, () => unreadMails.get(address), 30_000);
     unreadMails.delete(address);
-    return mail;
-  }
-
-  async function waitForCode(address: string): Promise<string> {
-    const { subject, text } = await waitForMail(address);
-    const code = /\b\d{6}\b/.exec(text)?.[0];
-    if (!code) throw new Error(`The mail "${subject}" to ${address} has no six-digit code.`);
+    const code = /\b\d{6}\b/.exec(mail.text)?.[0];
+    if (!code) throw new Error(`The mail "${mail.subject}" to ${address} has no six-digit code.`);
     return code;
   }
 
   return {
     smtpUrl: `smtp://${loopbackHost}:${smtp.getPort()}`,
-    waitForMail,
     waitForCode,
     listRecipients: () => [...recipients],
   };

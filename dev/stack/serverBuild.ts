@@ -1,17 +1,15 @@
 import path from 'node:path';
 
 import { execa } from 'execa';
-import which from 'which';
 
 import { SetupError } from './command';
 import { serverDirectory } from './paths';
+import { requireProgram } from './programs';
 
 export type BuildProfile = 'debug' | 'release';
 
 export async function buildServer(profile: BuildProfile = 'debug'): Promise<void> {
-  if (!(await which('cargo', { nothrow: true }))) {
-    throw new SetupError('cargo is not on PATH. Install Rust from https://rustup.rs.');
-  }
+  requireProgram('cargo', 'Install Rust from https://rustup.rs.');
   // --examples enables the features of dev-dependencies, so `cargo test` shares this build.
   const profileArgument = profile === 'release' ? '--release' : '--examples';
   const build = await execa('cargo', ['build', '--bin', 'twofold-server', profileArgument], {

@@ -1,7 +1,7 @@
 import type { Stack } from '../../dev/stack/stack';
+import { offlineFailure, unavailableFailure } from './failures';
 import type { FaultProxy } from './faultProxy';
 import type { PostgresInstance, ShutdownMode } from './postgres';
-import { offlineFailure, unavailableFailure } from './failures';
 
 export interface Fault {
   inject: () => unknown;

@@ -1,11 +1,10 @@
-import { execa } from 'execa';
 import { Client } from 'pg';
 
 import { getAccount } from '@/api/generated/sdk.gen';
 
 import { getMemberId, getRecordId, signMemberToken, staffIndex } from '../../bench/support/members';
 import { getDatabaseUrl, recreateDatabase } from '../../dev/stack/database';
-import { getExecutablePath } from '../../dev/stack/serverBuild';
+import { migrateDatabase } from '../../dev/stack/migrations';
 import type { Stack } from '../../dev/stack/stack';
 import { createApiClient, type User } from '../../dev/stack/users';
 
@@ -20,13 +19,14 @@ export function listMemberIds(count = memberCount): string[] {
   return Array.from({ length: count }, (_, memberIndex) => getMemberId(memberIndex));
 }
 
-/** Creates a migrated database of two brands and the members, each with the session that `signMemberToken` names. */
+/**
+ * Creates a migrated database of two brands and the members, each with the session that
+ * `signMemberToken` names. Returns its URL.
+ */
 export async function createMemberTemplate(): Promise<string> {
   const databaseUrl = getDatabaseUrl('template');
   await recreateDatabase(databaseUrl);
-  await execa(getExecutablePath(), ['migrate'], {
-    env: { ...process.env, DATABASE_URL: databaseUrl },
-  });
+  await migrateDatabase(databaseUrl);
   const client = new Client(databaseUrl);
   await client.connect();
   await client.query(
@@ -39,8 +39,8 @@ export async function createMemberTemplate(): Promise<string> {
   );
   const memberIndexes = [staffIndex, ...Array(memberCount).keys()];
   await client.query(
-    `INSERT INTO users (id, email, nickname, registered_at)
-     SELECT id, email, split_part(email, '@', 1), now()
+    `INSERT INTO users (id, auth_subject, email, nickname, registered_at)
+     SELECT id, 'email:' || email, email, split_part(email, '@', 1), now()
      FROM unnest($1::uuid[], $2::text[]) AS member (id, email)`,
     [memberIndexes.map(getMemberId), memberIndexes.map(getMemberEmail)],
   );

@@ -3,9 +3,10 @@ import path from 'node:path';
 
 import { execa, type ExecaChildProcess } from 'execa';
 
-import { type CleanupStack, SetupError } from '../../dev/stack/command';
+import type { CleanupStack } from '../../dev/stack/command';
 import { createTemporaryDirectory } from '../../dev/stack/files';
 import { loopbackHost } from '../../dev/stack/httpServer';
+import { requireProgram } from '../../dev/stack/programs';
 import { findFreePort } from '../../dev/stack/stack';
 import { waitUntil } from '../../dev/stack/waitUntil';
 
@@ -23,9 +24,8 @@ interface InstanceSettings {
 
 /** Returns the directory of initdb, postgres and pg_dump, which Debian keeps off PATH. */
 export async function findProgramDirectory(): Promise<string> {
-  const { stdout, failed } = await execa('pg_config', ['--bindir'], { reject: false });
-  if (failed) throw new SetupError("pg_config is not on PATH. Add PostgreSQL's bin directory.");
-  return stdout;
+  requireProgram('pg_config', "Add PostgreSQL's bin directory.");
+  return (await execa('pg_config', ['--bindir'])).stdout;
 }
 
 /** PostgreSQL refuses to run as root, so root runs it as `nobody`. */

@@ -2,11 +2,11 @@ import { rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { execa } from 'execa';
-import which from 'which';
 
-import { type CleanupStack, SetupError } from '../../dev/stack/command';
+import type { CleanupStack } from '../../dev/stack/command';
 import { createTemporaryDirectory } from '../../dev/stack/files';
 import { loopbackHost } from '../../dev/stack/httpServer';
+import { requireProgram } from '../../dev/stack/programs';
 import { findFreePort } from '../../dev/stack/stack';
 import { waitUntil } from '../../dev/stack/waitUntil';
 import { bucketName, s3Keys } from './s3';
@@ -17,9 +17,7 @@ const s3Config = {
 
 /** Starts SeaweedFS on loopback with an empty bucket, and returns the URL of its S3 gateway. */
 export async function startSeaweedFs(cleanup: CleanupStack): Promise<string> {
-  if (!(await which('weed', { nothrow: true }))) {
-    throw new SetupError('weed is not on PATH. Install SeaweedFS, or pass --project=core.');
-  }
+  requireProgram('weed', 'Install SeaweedFS, or pass --project=core.');
   const directory = createTemporaryDirectory(cleanup);
   const configPath = path.join(directory, 's3.json');
   writeFileSync(configPath, JSON.stringify(s3Config));

@@ -3,14 +3,13 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { execa } from 'execa';
-import which from 'which';
 
 import { startOpenIdProvider } from '../../dev/openIdProvider';
-import { prepareSeedTemplate, startSeededStack } from '../../dev/screenshots/seedTemplate';
 import { type CleanupStack, runCommand, SetupError, withCleanup } from '../../dev/stack/command';
 import { selectValues } from '../../dev/stack/commandLine';
 import { createTemporaryDirectory } from '../../dev/stack/files';
-import { loopbackHost } from '../../dev/stack/httpServer';
+import { requireProgram } from '../../dev/stack/programs';
+import { prepareSeedTemplate, startSeededStack } from '../../dev/stack/seedTemplate';
 import { buildServer } from '../../dev/stack/serverBuild';
 import type { Stack } from '../../dev/stack/stack';
 import { grantRole, signIn, type User } from '../../dev/stack/users';
@@ -56,17 +55,14 @@ runCommand(async () => {
     allowPositionals: true,
   });
   const accounts = selectValues(['member', 'staff'], values.account);
-  if (!(await which('schemathesis', { nothrow: true }))) {
-    throw new SetupError('schemathesis is not on PATH. Install it: pipx install schemathesis.');
-  }
+  requireProgram('schemathesis', 'Install it as docs/resilience.md describes.');
   await buildServer();
   const template = await prepareSeedTemplate();
 
   const failedAccounts: string[] = [];
   for (const account of accounts) {
     const hasPassed = await withCleanup(async (cleanup) => {
-      const openIdProvider = await startOpenIdProvider({ host: loopbackHost });
-      cleanup.defer(openIdProvider.stop);
+      const openIdProvider = await startOpenIdProvider(cleanup);
       const stack = await startSeededStack(cleanup, template, openIdProvider.serverEnvironment);
       return runSchemathesis(cleanup, stack, await signInByAccount[account](stack), positionals);
     });

@@ -3,16 +3,16 @@ import path from 'node:path';
 
 import type { SeedIds } from '../seed/context';
 import { runSeed } from '../seed/seed';
-import { type CleanupStack, withCleanup } from '../stack/command';
+import { type CleanupStack, withCleanup } from './command';
 import {
   createTemporaryDatabase,
   dropDatabase,
   getDatabaseUrl,
   prepareTemplateDatabase,
-} from '../stack/database';
-import { createTemporaryDirectory, hashFiles, listFiles, removeDirectory } from '../stack/files';
-import { localDirectory } from '../stack/paths';
-import { type Stack, startStack } from '../stack/stack';
+} from './database';
+import { createTemporaryDirectory, hashFiles, listFiles, removeDirectory } from './files';
+import { localDirectory } from './paths';
+import { type Stack, startStack } from './stack';
 
 const templateDirectory = path.join(localDirectory, 'seed-template');
 const templateMediaDirectory = path.join(templateDirectory, 'media');
