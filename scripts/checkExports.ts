@@ -10,7 +10,8 @@ const platforms = ['ios', 'android'];
 
 /** A source map lists each source by its path from the project root, with a leading slash. */
 const entrySource = '/index.tsx';
-const forbiddenSourcePattern = /^\/(bench|dev|e2e|scripts|test)\/|^\/(app|src)\/.*\.test\.tsx?$/;
+const forbiddenSourcePattern =
+  /^\/(bench|dev|e2e|resilience|scripts|test)\/|^\/(app|src)\/.*\.test\.tsx?$/;
 
 function checkBundle(outputDirectory: string, platform: string): void {
   const metadata = JSON.parse(readFileSync(path.join(outputDirectory, 'metadata.json'), 'utf8'));
