@@ -16,7 +16,7 @@ export default defineConfig<object, WorkerOptions>({
     {
       name: 'seaweedfs',
       use: { s3Server: 'seaweedfs' },
-      testMatch: ['mediaStore.spec.ts', 'processes.spec.ts'],
+      testMatch: ['mediaStore.spec.ts', 'processes.spec.ts', 'reportedPhotos.spec.ts'],
     },
   ],
 });

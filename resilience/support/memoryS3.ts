@@ -6,8 +6,8 @@ import { loopbackHost, startHttpServer } from '../../dev/stack/httpServer';
 import { bucketName } from './s3';
 
 /**
- * Starts a stand-in for S3's PutObject, GetObject and DeleteObjects, and returns its URL. It checks
- * no signature: the `seaweedfs` project runs the same tests against a real server.
+ * Starts a stand-in for S3's PutObject, CopyObject, GetObject and DeleteObjects, and returns its
+ * URL. It checks no signature: the `seaweedfs` project runs the same tests on a real server.
  */
 export async function startMemoryS3(cleanup: CleanupStack): Promise<string> {
   const objects = new Map<string, Buffer>();
@@ -19,11 +19,22 @@ export async function startMemoryS3(cleanup: CleanupStack): Promise<string> {
     return `<DeleteResult>${results.join('')}</DeleteResult>`;
   }
 
+  /** `copySource` is `<bucket>/<key>`. Returns the status code. */
+  function copyObject(copySource: string, key: string): number {
+    const content = objects.get(copySource.slice(`${bucketName}/`.length));
+    if (!content) return 404;
+    objects.set(key, content);
+    return 200;
+  }
+
   async function handleRequest(request: IncomingMessage, response: ServerResponse): Promise<void> {
     const key = String(request.url).slice(`/${bucketName}/`.length);
     const body = await buffer(request);
     response.setHeader('ETag', '"unused"');
-    if (request.method === 'PUT') {
+    const copySource = request.headers['x-amz-copy-source'];
+    if (copySource) {
+      response.writeHead(copyObject(String(copySource), key)).end();
+    } else if (request.method === 'PUT') {
       objects.set(key, body);
       response.end();
     } else if (request.method === 'POST') {
