@@ -1,28 +1,27 @@
-import { requestCode, verifyCode } from '@/api/generated/sdk.gen';
+import { getAccount, refreshSession, requestCode, verifyCode } from '@/api/generated/sdk.gen';
 
 import { waitForJobs } from '../dev/stack/jobs';
-import { startMailCatcher } from '../dev/stack/mailCatcher';
+import { type MailCatcher, startMailCatcher } from '../dev/stack/mailCatcher';
 import type { Stack } from '../dev/stack/stack';
-import { createApiClient } from '../dev/stack/users';
+import { createApiClient, signIn } from '../dev/stack/users';
 import { listWinnerMailRecipients, prepareDraw, winnerEmails } from './support/draws';
 import { FaultProxy } from './support/faultProxy';
 import { serviceFaults } from './support/faults';
 import { expect, test as baseTest } from './support/fixtures';
 import { waitForJobFailure, waitForJobsAndRetries } from './support/jobs';
 import { runLoadThroughFault } from './support/load';
+import { getMemberEmail } from './support/members';
 
-const test = baseTest.extend<{ setup: { stack: Stack; smtp: FaultProxy } }>({
-  setup: async ({ cleanup, startServer }, use) => {
-    const mailCatcher = await startMailCatcher(cleanup);
-    const smtp = await FaultProxy.start(cleanup, mailCatcher.smtpUrl);
-    const stack = await startServer({ mailCatcher, environment: { SMTP_URL: smtp.url } });
-    await use({ stack, smtp });
-  },
+const test = baseTest.extend<{ mailCatcher: MailCatcher; smtp: FaultProxy; stack: Stack }>({
+  mailCatcher: async ({ cleanup }, use) => use(await startMailCatcher(cleanup)),
+  smtp: async ({ cleanup, mailCatcher }, use) =>
+    use(await FaultProxy.start(cleanup, mailCatcher.smtpUrl)),
+  stack: async ({ startServer, mailCatcher, smtp }, use) =>
+    use(await startServer({ mailCatcher, environment: { SMTP_URL: smtp.url } })),
 });
 
 for (const { name, createFault } of serviceFaults) {
-  test(`every acknowledged code signs in when SMTP was ${name}`, async ({ setup }) => {
-    const { stack, smtp } = setup;
+  test(`every acknowledged code signs in when SMTP was ${name}`, async ({ stack, smtp }) => {
     const client = createApiClient(stack.apiUrl);
     async function sendRequest(index: number): Promise<string> {
       const email = `visitor${index}@example.com`;
@@ -47,7 +46,20 @@ for (const { name, createFault } of serviceFaults) {
   });
 }
 
-test('each winner gets one mail after SMTP was down', async ({ setup: { stack, smtp } }) => {
+test('a session is refreshed while SMTP is down', async ({ stack, smtp }) => {
+  const { session } = await signIn(stack, getMemberEmail(0));
+  smtp.refuseConnections();
+
+  const { data: tokens } = await refreshSession({
+    client: createApiClient(stack.apiUrl),
+    body: { refreshToken: session.refreshToken },
+  });
+
+  const client = createApiClient(stack.apiUrl, tokens.accessToken);
+  expect((await getAccount({ client })).data.id).toBe(session.user.id);
+});
+
+test('each winner gets one mail after SMTP was down', async ({ stack, smtp }) => {
   const requestDraw = await prepareDraw(stack, 10);
   smtp.refuseConnections();
   await requestDraw();
@@ -59,7 +71,7 @@ test('each winner gets one mail after SMTP was down', async ({ setup: { stack, s
   await expect.poll(() => listWinnerMailRecipients(stack)).toEqual(winnerEmails);
 });
 
-test('each winner gets one mail from a slow SMTP server', async ({ setup: { stack, smtp } }) => {
+test('each winner gets one mail from a slow SMTP server', async ({ stack, smtp }) => {
   const requestDraw = await prepareDraw(stack, 10);
   // A mail takes five replies or more, which together exceed the 8 s timeout of a sign-in mail.
   smtp.delayResponses(1700);

@@ -9,20 +9,22 @@ import { getMember } from './support/members';
 import { uploadSmallPhoto } from './support/photos';
 import { buildS3Environment } from './support/s3';
 
-const test = baseTest.extend<{ setup: { stack: Stack; store: FaultProxy; member: User } }>({
-  setup: async ({ cleanup, startServer, s3Url }, use) => {
-    const store = await FaultProxy.start(cleanup, s3Url);
-    const stack = await startServer({ environment: buildS3Environment(store.url) });
-    await use({ stack, store, member: await getMember(stack, 0) });
-  },
+const test = baseTest.extend<{ store: FaultProxy; stack: Stack; member: User }>({
+  store: async ({ cleanup, s3Url }, use) => use(await FaultProxy.start(cleanup, s3Url)),
+  stack: async ({ startServer, store }, use) =>
+    use(await startServer({ environment: buildS3Environment(store.url) })),
+  member: async ({ stack }, use) => use(await getMember(stack, 0)),
 });
 
 for (const { name, createFault } of serviceFaults) {
-  test(`every acknowledged upload is served after the store was ${name}`, async ({ setup }) => {
-    const sendRequest = (): Promise<string> => uploadSmallPhoto(setup.member);
+  test(`every acknowledged upload is served after the store was ${name}`, async ({
+    store,
+    member,
+  }) => {
+    const sendRequest = (): Promise<string> => uploadSmallPhoto(member);
 
     const workload = { sendRequest, clientCount: 2, phaseLength: 2 };
-    const outcome = await runLoadThroughFault(workload, createFault(setup.store));
+    const outcome = await runLoadThroughFault(workload, createFault(store));
 
     expect(outcome.failures).toEqual([
       {
@@ -34,18 +36,17 @@ for (const { name, createFault } of serviceFaults) {
   });
 }
 
-test('a photo is unavailable, not missing, while the store is down', async ({ setup }) => {
-  const url = await uploadSmallPhoto(setup.member);
+test('a photo is unavailable, not missing, while the store is down', async ({ store, member }) => {
+  const url = await uploadSmallPhoto(member);
 
-  setup.store.refuseConnections();
+  store.refuseConnections();
   const response = await fetch(url);
 
   expect(response.status).toBe(503);
   expect(response.headers.get('Cache-Control')).toBe('no-store');
 });
 
-test('an expired photo is deleted once the store is back', async ({ setup }) => {
-  const { stack, store, member } = setup;
+test('an expired photo is deleted once the store is back', async ({ stack, store, member }) => {
   const url = await uploadSmallPhoto(member);
   await stack.database.query("UPDATE images SET released_at = now() - interval '2 days'");
   store.refuseConnections();
