@@ -7,7 +7,9 @@ import {
   type WebPreview,
 } from '../../dev/stack/browser';
 import { withCleanup } from '../../dev/stack/command';
+import { createTemporaryDatabase } from '../../dev/stack/database';
 import { Factory } from '../../dev/stack/factory';
+import { migrateDatabase } from '../../dev/stack/migrations';
 import { type Stack, startStack } from '../../dev/stack/stack';
 import { signIn, type User } from '../../dev/stack/users';
 
@@ -23,7 +25,13 @@ interface TestFixtures {
   openApp: (user: User | null, path?: string, options?: AppOptions) => Promise<Page>;
 }
 
-export const test = baseTest.extend<TestFixtures, { webPreview: WebPreview }>({
+interface WorkerFixtures {
+  webPreview: WebPreview;
+  /** A migrated database, which is faster to copy than the migrations are to apply. */
+  templateUrl: string;
+}
+
+export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   launchOptions: [({}, use) => use(getLaunchOptions()), { scope: 'worker' }],
 
   webPreview: [
@@ -31,10 +39,24 @@ export const test = baseTest.extend<TestFixtures, { webPreview: WebPreview }>({
     { scope: 'worker' },
   ],
 
-  stack: ({ webPreview }, use, testInfo) =>
+  templateUrl: [
+    ({}, use) =>
+      withCleanup(async (cleanup) => {
+        const templateUrl = await createTemporaryDatabase(cleanup);
+        await migrateDatabase(templateUrl);
+        await use(templateUrl);
+      }),
+    { scope: 'worker' },
+  ],
+
+  stack: ({ webPreview, templateUrl }, use, testInfo) =>
     withCleanup(async (cleanup) => {
-      const logPath = testInfo.outputPath('server.log');
-      await use(await startStack(cleanup, { logPath, environment: webPreview.serverEnvironment }));
+      const stack = await startStack(cleanup, {
+        databaseUrl: await createTemporaryDatabase(cleanup, templateUrl),
+        logPath: testInfo.outputPath('server.log'),
+        environment: webPreview.serverEnvironment,
+      });
+      await use(stack);
     }),
 
   factory: ({ stack }, use) => use(new Factory(stack)),
