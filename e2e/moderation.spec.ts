@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { createModerationAction, createPost } from '@/api/generated/sdk.gen';
+import { createModerationAction } from '@/api/generated/sdk.gen';
 
-import { uploadArtwork } from '../dev/stack/users';
 import { clickButton, clickDialogButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 
@@ -19,13 +18,9 @@ test('acceptance check 11: three reports hide a post and put it in the queue', a
   openApp,
 }) => {
   test.slow();
-  const publishPost = async (nickname: string, caption: string) => {
-    const author = await factory.createMember(nickname);
-    const photoUrls = [await uploadArtwork(author, 'posts/outfit-01-1.webp')];
-    return (await createPost({ client: author.client, body: { caption, photoUrls } })).data;
-  };
-  await publishPost('yuna.k', 'Cream on cream');
-  const { id } = await publishPost('daily.deal', 'Everything 70% off');
+  await factory.createPost(await factory.createMember('yuna.k'));
+  const spammer = await factory.createMember('daily.deal');
+  const { id } = await factory.createPost(spammer, { caption: 'Everything 70% off' });
   const page = await openApp(await factory.createStaff('moderator'), '/style');
   await expect(page.getByText('daily.deal')).toBeVisible();
 
