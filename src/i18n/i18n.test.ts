@@ -98,6 +98,16 @@ describe('useFormat', () => {
     expect(result.current.formatRelativeDay(instant)).toBe(expected);
   });
 
+  test.each([
+    ['en', 'Yesterday · KST'],
+    ['ko', '어제 · KST'],
+  ] as const)('marks a day heading as KST in %s', async (language, expected) => {
+    await languagePreference.set(language);
+    const { result } = renderHook(useFormat);
+
+    expect(result.current.formatDayHeading('2027-01-09T14:59:59Z')).toBe(expected);
+  });
+
   test('follows a language change', async () => {
     const { result } = renderHook(useFormat);
 

@@ -30,6 +30,8 @@ interface Formatters {
   formatDateTimeRange: (start: Instant, end: Instant) => string;
   /** `Today`, `Yesterday` or the date. */
   formatRelativeDay: (instant: Instant) => string;
+  /** `Today · KST`, above entries that show only their time of day. */
+  formatDayHeading: (instant: Instant) => string;
   /** `Now`, `12 min ago`, `3 hours ago`, `2 days ago`, and the date after a week. */
   formatRelativeTime: (instant: Instant) => string;
 }
@@ -65,6 +67,7 @@ export function useFormat(): Formatters {
     formatDateRange: (start, end) => formatDateRange(start, end, language, Date.now()),
     formatDateTimeRange: (start, end) => formatDateTimeRange(start, end, language, Date.now()),
     formatRelativeDay: (instant) => formatRelativeDay(instant, language, t),
+    formatDayHeading: (instant) => `${formatRelativeDay(instant, language, t)} · KST`,
     formatRelativeTime: (instant) => formatRelativeTime(instant, language, t),
   };
 }

@@ -52,7 +52,7 @@ function ListEnd(): ReactElement {
 
 export function NotificationsScreen(): ReactElement {
   const { t } = useTranslation('notifications');
-  const { formatRelativeDay, formatRelativeTime } = useFormat();
+  const { formatDayHeading, formatRelativeTime } = useFormat();
   const now = useServerTime(millisecondsInMinute);
   const list = useNotificationList();
   const openNotification = useOpenNotification();
@@ -72,7 +72,7 @@ export function NotificationsScreen(): ReactElement {
             tone="secondary"
             style={[styles.day, previousItem && styles.laterDay]}
           >
-            {formatRelativeDay(createdAt)}
+            {formatDayHeading(createdAt)}
           </Text>
         )}
         <NotificationRow

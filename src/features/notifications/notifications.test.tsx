@@ -13,7 +13,7 @@ function refuseRequest(): never {
 }
 
 describe('the notification list', () => {
-  test('groups rows by day and shows earlier times in Korea time', async () => {
+  test('groups rows by day in Korea time, and marks each day KST', async () => {
     notificationState.items = [
       buildNotification({ id: 'third', createdAt: '2020-03-01T15:10:00Z' }),
       buildNotification({ id: 'second', createdAt: '2020-03-01T14:50:00Z' }),
@@ -22,11 +22,11 @@ describe('the notification list', () => {
 
     await renderApp({ url: '/notifications' });
 
-    const labels = await screen.findAllByText(/^(Mar \d, 2020|\d\d:\d\d)$/);
+    const labels = await screen.findAllByText(/^(Mar \d, 2020 · KST|\d\d:\d\d)$/);
     expect(labels.map((label) => label.props.children)).toEqual([
-      'Mar 2, 2020',
+      'Mar 2, 2020 · KST',
       '00:10',
-      'Mar 1, 2020',
+      'Mar 1, 2020 · KST',
       '23:50',
       '11:00',
     ]);

@@ -3,7 +3,7 @@ export const notifications = {
   markAllRead: 'Mark all read',
   rowLabel: '{{body}}, {{time}}',
   unreadRowLabel: 'Unread: {{body}}, {{time}}',
-  retention: 'Notifications are kept for 90 days. Times are in KST.',
+  retention: 'Notifications are kept for 90 days.',
   empty: {
     title: 'No notifications yet',
     message: 'Follow brands and creators to hear about their new collabs first.',

@@ -5,7 +5,7 @@ export const notifications: Translation<'notifications'> = {
   markAllRead: '모두 읽음',
   rowLabel: '{{body}}, {{time}}',
   unreadRowLabel: '읽지 않음: {{body}}, {{time}}',
-  retention: '알림은 90일 동안 보관돼요. 한국 시간 기준이에요.',
+  retention: '알림은 90일 동안 보관돼요.',
   empty: {
     title: '아직 알림이 없어요',
     message: '브랜드와 크리에이터를 팔로우하면 새 소식을 가장 먼저 알려 드려요.',

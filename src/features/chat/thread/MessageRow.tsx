@@ -24,13 +24,13 @@ interface MessageRowProps extends TimelineEntry {
 
 export function MessageRow(props: MessageRowProps): ReactElement {
   const { thread, message, startsDay } = props;
-  const { formatRelativeDay } = useFormat();
+  const { formatDayHeading } = useFormat();
   const { formatMessage } = useThreadLabels(thread);
   return (
     <View>
       {startsDay && (
         <Text variant="captionStrong" tone="secondary" align="center" style={styles.separator}>
-          {formatRelativeDay(message.createdAt)}
+          {formatDayHeading(message.createdAt)}
         </Text>
       )}
       {message.systemEvent ? (
