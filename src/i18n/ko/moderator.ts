@@ -141,13 +141,13 @@ export const moderator: Translation<'moderator'> = {
     effect:
       '이 단어가 들어간 새 콘텐츠는 검토 대기로 넘어와요. 운영자가 조치하기 전까지는 그대로 공개돼요.',
     matching: '대소문자와 띄어쓰기는 구분하지 않고, 다른 단어에 포함된 경우도 찾아요.',
-    new: '등록',
+    new: '추가',
     add: '단어 추가',
     text: '단어 또는 문구',
     placeholder: '예: 대리 응모',
     submit: '추가',
     added: '{{date}} 추가',
-    empty: '아직 등록한 단어가 없어요',
+    empty: '아직 추가한 단어가 없어요',
     removal: {
       label: '{{text}} 삭제',
       title: '‘{{text}}’ 단어를 삭제할까요?',
