@@ -68,7 +68,7 @@ pub(super) async fn register_user(
          WHERE id = $1 AND deleted_at IS NULL AND (registered_at IS NULL OR nickname = $2)",
         user_id,
         nickname.as_str(),
-        legal::TERMS_VERSION,
+        legal::TERMS_VERSION.to_string(),
     )
     .execute(connection)
     .await;

@@ -1,6 +1,7 @@
 //! A source file in `documents/` is a subset of Markdown: a `# ` title, then `## ` sections of
 //! one-line paragraphs followed by `- ` list items. `{operator}` stands for the operator's name.
 
+use chrono::NaiveDate;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
@@ -63,7 +64,7 @@ impl LegalDocument {
         Self {
             name,
             title: title.trim_end().to_owned(),
-            subtitle: format!("{} {TERMS_VERSION}", language.select("Effective", "시행일")),
+            subtitle: format_effective_date(TERMS_VERSION, language),
             sections: parts
                 .map(|source| parse_section(source, operator))
                 .collect(),
@@ -71,6 +72,11 @@ impl LegalDocument {
             operator_email: operator.email.clone(),
         }
     }
+}
+
+fn format_effective_date(date: NaiveDate, language: Language) -> String {
+    let format = language.select("Effective %B %-d, %Y", "시행일 %Y년 %-m월 %-d일");
+    date.format(format).to_string()
 }
 
 /// The first line of `source` is the heading.
@@ -88,4 +94,22 @@ fn parse_section(source: &str, operator: &Operator) -> LegalSection {
         }
     }
     section
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[test]
+    fn formats_the_effective_date_for_each_language() {
+        let date = "2027-03-02".parse().unwrap();
+
+        let subtitles =
+            [Language::En, Language::Ko].map(|language| format_effective_date(date, language));
+
+        assert_eq!(
+            subtitles,
+            ["Effective March 2, 2027", "시행일 2027년 3월 2일"]
+        );
+    }
 }

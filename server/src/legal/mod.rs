@@ -4,6 +4,7 @@ mod document;
 mod operator;
 mod routes;
 
+use chrono::NaiveDate;
 use utoipa_actix_web::service_config::ServiceConfig;
 
 pub use operator::Operator;
@@ -11,7 +12,7 @@ pub use routes::LanguageQuery;
 
 /// The date on which the files in `documents/` took effect. Registration stores it with the
 /// consent, so change it whenever their text changes.
-pub const TERMS_VERSION: &str = "2027-01-01";
+pub const TERMS_VERSION: NaiveDate = NaiveDate::from_ymd_opt(2027, 1, 10).expect("a valid date");
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config

@@ -25,7 +25,7 @@ async fn the_consent_is_stored_with_its_time_and_version() {
     let version: String = app
         .query_scalar("SELECT terms_version FROM users WHERE registered_at > created_at")
         .await;
-    assert_eq!(version, twofold_server::legal::TERMS_VERSION);
+    assert_eq!(version, twofold_server::legal::TERMS_VERSION.to_string());
 }
 
 #[tokio::test]
