@@ -12,6 +12,8 @@ use super::particles::select_particle;
 use crate::language::{Language, LocalizedText};
 use crate::validation::format_thousands;
 
+const NO_BREAK_SPACE: &str = "\u{a0}";
+
 /// The wording of a notification, declared as a constant by the feature that sends it.
 ///
 /// In a pattern, `**` encloses emphasized text, `{name}` is a parameter, `{actor}` is the actor's
@@ -115,7 +117,9 @@ impl Parameter {
             (Self::Text(text), _) => text.clone(),
             (Self::PriceKrw(price), Language::En) => format!("₩{}", format_thousands(*price)),
             (Self::PriceKrw(price), Language::Ko) => format!("{}원", format_thousands(*price)),
-            (Self::Time(time), _) => format_korea_time(*time, language),
+            (Self::Time(time), _) => {
+                format_korea_time(*time, language).replace(' ', NO_BREAK_SPACE)
+            }
         }
     }
 }
@@ -193,9 +197,17 @@ mod tests {
     fn formats_a_time_in_korea_time() {
         let time = "2027-01-14T15:30:00Z".parse().unwrap();
 
-        let times = [Language::En, Language::Ko]
-            .map(|language| render("{value}", language, Parameter::Time(time)).text);
+        let times = [Language::En, Language::Ko].map(|language| format_korea_time(time, language));
 
         assert_eq!(times, ["Jan 15, 00:30 KST", "1월 15일 00:30(KST)"]);
+    }
+
+    #[test]
+    fn prevents_a_line_break_inside_a_time() {
+        let time = "2027-01-14T15:30:00Z".parse().unwrap();
+
+        let body = render("Claim by {value}", Language::En, Parameter::Time(time));
+
+        assert_eq!(body.text, "Claim by Jan\u{a0}15,\u{a0}00:30\u{a0}KST");
     }
 }

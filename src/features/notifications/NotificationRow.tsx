@@ -50,7 +50,7 @@ export function NotificationRow({
     >
       <SenderPicture notification={notification} />
       <View style={styles.texts}>
-        <Text numberOfLines={5} style={styles.body}>
+        <Text style={styles.body}>
           {bodySegments.map(({ text, isEmphasized }, index) => (
             <Text key={index} variant={isEmphasized ? 'bodyStrong' : 'body'} style={styles.body}>
               {text}
