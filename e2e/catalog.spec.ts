@@ -16,6 +16,18 @@ test('acceptance check 1: a new member’s Following is empty and leads to Disco
   await expect(page.getByRole('button', { name: 'Follow Hanul Athletic' })).toBeVisible();
 });
 
+test('the Follow button keeps its width when it is toggled', async ({ factory, openApp }) => {
+  await factory.createBrand('Hanul Athletic');
+  const page = await openApp(await factory.createMember(), '/discover');
+  const button = page.getByRole('button', { name: /^Follow(ing)? Hanul/, includeHidden: true });
+  const initialWidth = await button.evaluate((element) => element.clientWidth);
+
+  await button.click();
+
+  await expect(button).toHaveAttribute('aria-label', 'Following Hanul Athletic');
+  await expect(button).toHaveJSProperty('clientWidth', initialWidth);
+});
+
 test('acceptance check 10: offline, Home shows cached collabs and Like is disabled', async ({
   factory,
   openApp,

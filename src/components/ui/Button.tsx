@@ -24,6 +24,8 @@ const DISABLED_COLORS: ColorPair = { fill: 'surfaceMuted', tone: 'secondary' };
 
 interface ButtonProps {
   label: string;
+  /** The label of a toggle's other state. The button fits both, so toggling keeps its width. */
+  alternateLabel?: string;
   /** When this returns a promise, the button is busy until the promise settles. */
   onPress: () => unknown;
   variant?: keyof typeof VARIANT_COLORS;
@@ -40,6 +42,7 @@ interface ButtonProps {
 
 export function Button({
   label,
+  alternateLabel,
   onPress,
   variant = 'primary',
   size = 'regular',
@@ -55,6 +58,10 @@ export function Button({
   const showsSpinner = isBusy || isPending;
   const isSmall = size === 'small';
   const { fill, tone } = disabled && !showsSpinner ? DISABLED_COLORS : VARIANT_COLORS[variant];
+  const labelProps = {
+    variant: isSmall ? 'labelStrong' : 'button',
+    maxFontSizeMultiplier: maxFontScales.compact,
+  } as const;
 
   return (
     <Pressable
@@ -73,16 +80,15 @@ export function Button({
       >
         <View style={[styles.content, showsSpinner && styles.hidden]}>
           {icon && <Icon icon={icon} size={isSmall ? 16 : 20} tone={tone} />}
-          <Text
-            variant={isSmall ? 'labelStrong' : 'button'}
-            tone={tone}
-            align="center"
-            maxFontSizeMultiplier={maxFontScales.compact}
-            style={styles.label}
-          >
+          <Text {...labelProps} tone={tone} align="center" style={styles.label}>
             {label}
           </Text>
         </View>
+        {!!alternateLabel && (
+          <Text {...labelProps} aria-hidden style={[styles.hidden, styles.collapsed]}>
+            {alternateLabel}
+          </Text>
+        )}
         {showsSpinner && <Spinner tone={tone} style={StyleSheet.absoluteFill} />}
       </View>
     </Pressable>
@@ -137,4 +143,5 @@ const useStyles = createStyles(({ colors }) => ({
   },
   label: { flexShrink: 1 },
   hidden: { opacity: 0 },
+  collapsed: { height: 0, overflow: 'hidden' },
 }));

@@ -32,6 +32,7 @@ export function FollowButton({
   return (
     <Button
       label={t(isFollowing ? 'following' : 'follow')}
+      alternateLabel={t(isFollowing ? 'follow' : 'following')}
       aria-label={t(isFollowing ? 'followingName' : 'followName', { name })}
       variant={isFollowing ? 'secondary' : 'primary'}
       size={size}
