@@ -64,16 +64,20 @@ export function StateView({
   const mainAction = canRetry
     ? { label: t('actions.tryAgain'), onPress: onRetry }
     : (action ?? defaultAction);
+  // A compact state is below other content, where a short window has no room for both the
+  // illustration and the action.
+  const showsIllustration = !(isCompact && isWindowShort && mainAction);
 
   return (
     <View style={[styles.container, isCompact && styles.compactContainer]}>
-      {illustration ?? (
-        <StateIllustration
-          icon={icon ?? DEFAULT_ICONS[kind]}
-          palette={kind === 'empty' ? 'accent' : 'neutral'}
-          width={isCompact || isWindowShort ? 156 : 248}
-        />
-      )}
+      {showsIllustration &&
+        (illustration ?? (
+          <StateIllustration
+            icon={icon ?? DEFAULT_ICONS[kind]}
+            palette={kind === 'empty' ? 'accent' : 'neutral'}
+            width={isCompact || isWindowShort ? 156 : 248}
+          />
+        ))}
       <View style={styles.texts}>
         <Text role="heading" variant={isCompact ? 'heading' : 'title'} align="center">
           {title ?? t(`states.${kind}.title`)}

@@ -1,21 +1,16 @@
 import { router } from 'expo-router';
-import Copy from 'lucide-react-native/icons/copy';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
-import Truck from 'lucide-react-native/icons/truck';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Claim } from '@/api/generated/types.gen';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { copyText } from '@/components/ui/copyText';
-import { Icon } from '@/components/ui/Icon';
-import { IconButton } from '@/components/ui/IconButton';
-import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import type { ClaimProps } from '@/features/events/claim/claimProps';
 import { ClaimSteps } from '@/features/events/claim/ClaimSteps';
 import { AddressRow, PickupLocationRow } from '@/features/events/claim/PrizeTerms';
+import { TrackingNumberRow } from '@/features/events/claim/TrackingNumberRow';
 import { TicketCard } from '@/features/events/detail/TicketCard';
 import { useClaimStatus } from '@/features/events/phase';
 import { joinDetails } from '@/lib/text';
@@ -68,23 +63,7 @@ function DeliveryCard({ claim }: { claim: Claim }): ReactElement | null {
 
   return (
     <Card>
-      {!!trackingNumber && (
-        <ListRow
-          isCompact
-          leading={<Icon icon={Truck} tone="secondary" />}
-          title={trackingNumber}
-          subtitle={t('trackingNumber')}
-          action={
-            <IconButton
-              icon={Copy}
-              label={t('copyTrackingNumber')}
-              variant="secondary"
-              size="small"
-              onPress={() => copyText(trackingNumber)}
-            />
-          }
-        />
-      )}
+      {!!trackingNumber && <TrackingNumberRow trackingNumber={trackingNumber} />}
       {delivery && (
         <AddressRow
           address={[delivery.address, delivery.addressDetail, delivery.postalCode]

@@ -128,6 +128,7 @@ function SizesField({ control }: { control: EventFormControl }): ReactElement {
         name="sizes"
         label={t('sizes')}
         placeholder={t('sizesPlaceholder')}
+        multiline
         isOptional
       />
       <ChipRow isScrollable>
