@@ -19,7 +19,7 @@ import { ListingBrowser } from '@/features/market/browse/ListingBrowser';
 import { useMarketLinks } from '@/features/market/useMarketLinks';
 import { useSearchText } from '@/lib/useSearchText';
 
-/** Below this window width the header has no room for the label of the Sell button. */
+/** Below this window width, at the default text size, the header has no room for the label of the Sell button. */
 const MIN_WIDTH_FOR_SELL_LABEL = 360;
 
 export function MarketScreen(): ReactElement {
@@ -59,7 +59,7 @@ export function MarketScreen(): ReactElement {
 
 function MarketActions({ onSearch }: { onSearch: () => void }): ReactElement {
   const { t } = useTranslation('market');
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const links = useMarketLinks();
   const sellProps = {
     icon: Plus,
@@ -75,7 +75,7 @@ function MarketActions({ onSearch }: { onSearch: () => void }): ReactElement {
         label={t('menu')}
         onPress={() => showActionMenu({ title: t('menu'), actions: links })}
       />
-      {width < MIN_WIDTH_FOR_SELL_LABEL ? (
+      {width < MIN_WIDTH_FOR_SELL_LABEL * fontScale ? (
         <IconButton {...sellProps} variant="primary" size="small" />
       ) : (
         <Button {...sellProps} size="small" />
