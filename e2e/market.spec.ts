@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { createListingAlert } from '@/api/generated/sdk.gen';
+
 import { clickButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { chooseFromLibrary } from './support/photos';
@@ -86,4 +88,20 @@ test('a keyword, a size and a sort combine into one list', async ({ factory, ope
   await page.getByRole('radio', { name: 'Lowest price' }).click();
 
   await expect(page.getByRole('link')).toHaveText([/₩215,000/, /₩248,000/]);
+});
+
+test('an open sheet fills a window that becomes smaller than it', async ({ factory, openApp }) => {
+  const brand = await factory.createBrand('Hanul Athletic');
+  const collab = await factory.createPublishedCollab(brand, { title: 'Tiger High' });
+  const member = await factory.createMember();
+  await createListingAlert({ client: member.client, body: { collabId: collab.id } });
+  const page = await openApp(member, '/listings/alerts');
+  await page.getByRole('button', { name: /^Tiger High/ }).click();
+  const priceField = page.getByRole('textbox', { name: 'Maximum price' });
+  await expect(priceField).toBeInViewport({ ratio: 1 });
+
+  await page.setViewportSize({ width: 320, height: 692 });
+
+  const heading = page.getByRole('heading', { name: 'Listing alert', exact: true });
+  await expect.poll(async () => (await heading.boundingBox())?.y).toBeLessThan(100);
 });

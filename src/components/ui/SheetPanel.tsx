@@ -21,6 +21,12 @@ const FULL_SNAP_POINTS = ['100%'];
 /** A drag starts after this vertical distance, which leaves horizontal scrolling to the content. */
 const DRAG_THRESHOLDS: [number, number] = [-8, 8];
 
+/**
+ * After a window resize, as in split screen, the library ignores a move to position 0 and leaves
+ * the sheet partly open. The tallest content-sized sheet therefore stops at this position.
+ */
+const MIN_SHEET_POSITION = 1;
+
 export interface SheetProps {
   isOpen: boolean;
   /** Called for the Close button, the backdrop, a swipe, Android back and `dismissOverlays`. */
@@ -53,10 +59,11 @@ export function SheetPanel({
   children,
 }: SheetProps): ReactElement {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
+  const topInset = useSafeAreaInsets().top + spacing.sm;
   const bottomOffset = useBottomOffset();
   const sheetRef = useRef<BottomSheet>(null);
   const [footerHeight, setFooterHeight] = useState(0);
+  const [maxHeight, setMaxHeight] = useState<number>();
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
   const isTopSheet = useIsTopSheet(isOpen);
@@ -75,6 +82,9 @@ export function SheetPanel({
       aria-modal={isTopSheet}
       aria-hidden={!isTopSheet}
       onAccessibilityEscape={onClose}
+      onLayout={(event) =>
+        setMaxHeight(event.nativeEvent.layout.height - topInset - MIN_SHEET_POSITION)
+      }
       style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
     >
       <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]}>
@@ -88,9 +98,10 @@ export function SheetPanel({
           accessibilityLabel={null}
           animatedIndex={animatedIndex}
           animationConfigs={ANIMATION}
-          topInset={top + spacing.sm}
+          topInset={topInset}
           snapPoints={isFull ? FULL_SNAP_POINTS : undefined}
           enableDynamicSizing={!isFull}
+          maxDynamicContentSize={maxHeight}
           enableContentPanningGesture={!isFull}
           enablePanDownToClose={canSwipeToClose}
           activeOffsetY={DRAG_THRESHOLDS}
