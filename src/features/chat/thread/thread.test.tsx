@@ -262,29 +262,19 @@ describe('sending', () => {
 });
 
 describe('presentation', () => {
-  test('shows times in Korea time, and marks each day KST', async () => {
-    storeMessage(thread, { text: 'Hello', createdAt: '2020-03-01T14:50:00Z' });
-    storeMessage(thread, { text: 'Still there?', createdAt: '2020-03-01T15:10:00Z' });
+  test('a day separator follows midnight in Korea and is marked KST', async () => {
+    storeMessage(thread, { text: 'Hello', createdAt: '2020-03-01T14:59:00Z' });
+    storeMessage(thread, { text: 'Still there?', createdAt: '2020-03-01T15:00:00Z' });
 
     await renderThread();
 
     const labels = screen.getAllByText(/^(Mar \d, 2020 · KST|\d\d:\d\d)$/);
     expect(labels.map((label) => label.props.children)).toEqual([
       'Mar 2, 2020 · KST',
-      '00:10',
+      '00:00',
       'Mar 1, 2020 · KST',
-      '23:50',
+      '23:59',
     ]);
-  });
-
-  test('a day separator follows midnight in Korea', async () => {
-    storeMessage(thread, { text: '#1', createdAt: '2025-03-01T14:59:00Z' });
-    storeMessage(thread, { text: '#2', createdAt: '2025-03-01T15:00:00Z' });
-
-    await renderThread();
-
-    expect(screen.getByText('Mar 1, 2025')).toBeOnTheScreen();
-    expect(screen.getByText('Mar 2, 2025')).toBeOnTheScreen();
   });
 
   test('only a received message shows its safety notice', async () => {
