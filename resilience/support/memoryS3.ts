@@ -6,8 +6,8 @@ import { loopbackHost, startHttpServer } from '../../dev/stack/httpServer';
 import { bucketName } from './s3';
 
 /**
- * Starts a stand-in for S3's PutObject, CopyObject, GetObject and DeleteObjects, and returns its
- * URL. It checks no signature: the `seaweedfs` project runs the same tests on a real server.
+ * Starts a stand-in for S3's PutObject, CopyObject, GetObject, HeadObject and DeleteObjects, and
+ * returns its URL. It checks no signature: the `seaweedfs` project uses a real server.
  */
 export async function startMemoryS3(cleanup: CleanupStack): Promise<string> {
   const objects = new Map<string, Buffer>();
@@ -22,7 +22,8 @@ export async function startMemoryS3(cleanup: CleanupStack): Promise<string> {
   /** `copySource` is `<bucket>/<key>`. Returns the status code. */
   function copyObject(copySource: string, key: string): number {
     const content = objects.get(copySource.slice(`${bucketName}/`.length));
-    if (!content) return 404;
+    // SeaweedFS answers 400 here, and AWS 404.
+    if (!content) return 400;
     objects.set(key, content);
     return 200;
   }
@@ -40,8 +41,9 @@ export async function startMemoryS3(cleanup: CleanupStack): Promise<string> {
     } else if (request.method === 'POST') {
       response.end(deleteObjects(body.toString()));
     } else {
-      response.statusCode = objects.has(key) ? 200 : 404;
-      response.end(objects.get(key));
+      const content = objects.get(key);
+      response.writeHead(content ? 200 : 404, { 'Content-Length': content?.length ?? 0 });
+      response.end(content);
     }
   }
 

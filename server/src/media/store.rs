@@ -40,8 +40,10 @@ impl MediaStore {
         for file in [ImageFile::Full, ImageFile::Thumbnail] {
             let [public_path, private_path] = [ImagePurpose::Public, ImagePurpose::Chat]
                 .map(|purpose| build_path(ImageKey { id, purpose }, file));
-            match self.0.rename(&public_path, &private_path).await {
-                Ok(()) | Err(object_store::Error::NotFound { .. }) => {}
+            // SeaweedFS answers the copy of a missing object with 400, so look it up first.
+            match self.0.head(&public_path).await {
+                Ok(_) => self.0.rename(&public_path, &private_path).await?,
+                Err(object_store::Error::NotFound { .. }) => {}
                 Err(error) => return Err(error),
             }
         }
