@@ -12,7 +12,7 @@ import { catalogState } from './api/handlers/catalog';
 import { eventState } from './api/handlers/events';
 import { marketState } from './api/handlers/market';
 import { postState } from './api/handlers/posts';
-import { paginate } from './api/paginate';
+import { buildPage } from './api/buildPage';
 import { api } from './api/server';
 import { buildCollab } from './builders/catalog';
 import { buildArticle, buildPicksItem, buildPicksSection } from './builders/editorial';
@@ -59,7 +59,7 @@ beforeEach(() => {
   ];
   api.on('getConfig', () => ({ socketUrl: 'http://socket.test', serverTime, socialProviders: [] }));
   api.on('listFollowingFeed', () =>
-    paginate(posts.map((post) => ({ id: post.id, type: 'post' as const, post }))),
+    buildPage(posts.map((post) => ({ id: post.id, type: 'post' as const, post }))),
   );
   const banner = buildPicksItem({ collab: collabs[0], image: buildImage() });
   api.on('getPicks', () => ({

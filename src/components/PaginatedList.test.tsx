@@ -1,4 +1,4 @@
-import { paginate } from '@test/api/paginate';
+import { buildPage } from '@test/api/buildPage';
 import { api, HttpError } from '@test/api/server';
 import { buildAccount } from '@test/builders/account';
 import { advanceTime, renderApp } from '@test/renderApp';
@@ -30,7 +30,7 @@ function serveUsers(userCount: number) {
     ...buildAccount(),
     nickname: `user${index + 1}`,
   }));
-  api.on('listUsers', ({ query }) => paginate(users, query.page));
+  api.on('listUsers', ({ query }) => buildPage(users, query.page));
 }
 
 function failNextRequest(status: number) {

@@ -9,7 +9,7 @@ import { getServerTime } from '@/api/serverClock';
 import type { FieldBinding } from '@/components/form/fieldBinding';
 import type { FieldProps } from '@/components/ui/Field';
 import { SelectField } from '@/components/ui/SelectField';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 import { useServices } from '@/services/ServicesContext';
 import { spacing } from '@/theme/tokens';
 

@@ -41,6 +41,8 @@ export function Header({ title, actions, onBack, isOnPhoto = false }: HeaderProp
             role="heading"
             variant={onBack ? 'heading' : 'title'}
             numberOfLines={1}
+            adjustsFontSizeToFit
+            minimumFontScale={0.75}
             maxFontSizeMultiplier={maxFontScales.compact}
           >
             {title}

@@ -14,7 +14,7 @@ import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { Thumbnail } from '@/components/ui/Thumbnail';
 import { formatPartnerNames, useReleaseLabel } from '@/features/collabs/labels';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 import { createStyles } from '@/theme/createStyles';
 import { spacing } from '@/theme/tokens';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Article } from '@/api/generated/types.gen';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 
 /** `Jan 15 · 3 min read`. A draft has the reading time only. */
 export function useDateline({

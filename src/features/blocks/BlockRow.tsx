@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { confirmAction } from '@/components/ui/Confirmation';
 import { ListRow } from '@/components/ui/ListRow';
 import { useUnblockMutation } from '@/features/blocks/queries';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 import { useIsOnline } from '@/query/online';
 
 export function BlockRow({ block }: { block: UserBlock }): ReactElement {

@@ -9,7 +9,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { useBlockActions } from '@/features/blocks/useBlockActions';
 import { useReportActions } from '@/features/moderation/useReportActions';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 import { joinDetails } from '@/lib/text';
 
 export function ChatPartnerRow({ partner }: { partner: ChatPartner }): ReactElement {

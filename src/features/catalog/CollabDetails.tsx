@@ -8,7 +8,7 @@ import type { Collab } from '@/api/generated/types.gen';
 import { InfoRow } from '@/components/ui/InfoRow';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 
 export function CollabDetails({ collab }: { collab: Collab }): ReactElement {
   const { t } = useTranslation('collabs');

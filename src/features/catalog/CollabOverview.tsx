@@ -13,7 +13,7 @@ import { getCategoryName } from '@/features/collabs/categories';
 import { ReleaseLine } from '@/features/collabs/ReleaseLine';
 import { DiscountedPrice } from '@/features/picks/DiscountedPrice';
 import { useLanguage } from '@/i18n/i18n';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 import { spacing } from '@/theme/tokens';
 
 /** The title, release date, price and partners. */

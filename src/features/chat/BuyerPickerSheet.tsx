@@ -11,7 +11,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { TextLink } from '@/components/ui/TextLink';
 import { useThreadList } from '@/features/chat/queries';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 import { joinDetails } from '@/lib/text';
 
 interface BuyerOptionsProps {

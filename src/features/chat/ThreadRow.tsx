@@ -14,7 +14,7 @@ import { Thumbnail } from '@/components/ui/Thumbnail';
 import { useCurrentUser } from '@/features/auth/SessionProvider';
 import { useThreadLabels } from '@/features/chat/labels';
 import { cacheThread } from '@/features/chat/queries';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 import { joinDetails } from '@/lib/text';
 import { createStyles } from '@/theme/createStyles';
 import { AVATAR_RADIUS_RATIO, radii, spacing } from '@/theme/tokens';

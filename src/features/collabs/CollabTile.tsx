@@ -10,7 +10,7 @@ import { Pressable } from '@/components/ui/Pressable';
 import { Scrim } from '@/components/ui/Scrim';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 import { radii, spacing } from '@/theme/tokens';
 
 const TILE_ASPECT_RATIO = 3 / 4;

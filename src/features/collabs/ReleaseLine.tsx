@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { CollabSummary } from '@/api/generated/types.gen';
 import { Text } from '@/components/ui/Text';
 import { useReleaseLabel } from '@/features/collabs/labels';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 import { spacing } from '@/theme/tokens';
 
 interface ReleaseLineProps {

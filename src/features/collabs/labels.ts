@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { CollabSummary } from '@/api/generated/types.gen';
 import { useServerTimeSelector } from '@/api/serverClock';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 
 /** `Brand × Artist` */
 export function formatPartnerNames({ partners }: Pick<CollabSummary, 'partners'>): string {

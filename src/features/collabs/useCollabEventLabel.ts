@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { CollabEvent } from '@/api/generated/types.gen';
 import { useServerTimeSelector } from '@/api/serverClock';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 import { formatDday } from '@/lib/dates';
 
 /** `Raffle Jan 14` until it opens, then `Raffle D-3`. Null without an event and once it has ended. */

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Claim, EventSummary } from '@/api/generated/types.gen';
 import { joinDetails } from '@/lib/text';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 
 interface EventLabels {
   /** `Free gift` or `Right to buy · ₩179,000` */

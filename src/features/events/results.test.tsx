@@ -1,4 +1,4 @@
-import { paginate } from '@test/api/paginate';
+import { buildPage } from '@test/api/buildPage';
 import { eventState } from '@test/api/handlers/events';
 import { api, HttpError } from '@test/api/server';
 import { buildCollab } from '@test/builders/catalog';
@@ -61,7 +61,7 @@ describe('the winners', () => {
   });
 
   test('from the waitlist have their own list', async () => {
-    api.on('listWinners', () => paginate([winner]));
+    api.on('listWinners', () => buildPage([winner]));
     await openResult({ promotionCount: 1 });
 
     await pressButton('1 prize passed to the next in line');

@@ -1,5 +1,5 @@
 import { catalogState } from '@test/api/handlers/catalog';
-import { paginate } from '@test/api/paginate';
+import { buildPage } from '@test/api/buildPage';
 import { api, HttpError } from '@test/api/server';
 import { buildAccount } from '@test/builders/account';
 import { buildBrand, buildCollab } from '@test/builders/catalog';
@@ -101,7 +101,7 @@ describe('Like', () => {
   test('also shows in another cached feed', async () => {
     const collab = catalogState.collabs[0]!;
     api.on('listFollowingFeed', () =>
-      paginate([{ id: collab.id, type: 'collab' as const, collab }]),
+      buildPage([{ id: collab.id, type: 'collab' as const, collab }]),
     );
     await renderApp();
     await screen.findByText('Runner');
@@ -115,7 +115,7 @@ describe('Like', () => {
 
   test('stays when a page that was already loading arrives', async () => {
     api.on('listCollabs', () =>
-      respondLater().then(() => paginate([buildCollab({ title: 'Cap' })])),
+      respondLater().then(() => buildPage([buildCollab({ title: 'Cap' })])),
     );
     api.once('listCollabs', () => ({ items: catalogState.collabs, nextCursor: 'second' }));
     await renderApp();

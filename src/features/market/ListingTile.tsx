@@ -13,7 +13,7 @@ import { Pressable } from '@/components/ui/Pressable';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useListingLabels } from '@/features/market/labels';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 import { joinDetails } from '@/lib/text';
 import { ListingStatusBadge } from '@/features/market/ListingStatusBadge';
 import { SaveButton } from '@/features/market/SaveButton';

@@ -8,7 +8,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { useDisputeMutation, useDisputeQuery } from '@/features/moderation/queries';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 import { useIsOnline } from '@/query/online';
 
 /** For the buyer: the state of their dispute. Renders nothing without one. */

@@ -1,7 +1,7 @@
 import { moderationState } from '@test/api/handlers/moderation';
 import { postState } from '@test/api/handlers/posts';
 import { tradeState } from '@test/api/handlers/trades';
-import { paginate } from '@test/api/paginate';
+import { buildPage } from '@test/api/buildPage';
 import { api, HttpError } from '@test/api/server';
 import { buildAccount } from '@test/builders/account';
 import { buildImage } from '@test/builders/image';
@@ -206,7 +206,7 @@ describe('Studio', () => {
       createdAt: '2026-01-06T02:00:00Z',
     };
     api.on('listModerationActions', () =>
-      paginate([{ ...entry, action: 'hide' as const, reason: 'No advertising.' }]),
+      buildPage([{ ...entry, action: 'hide' as const, reason: 'No advertising.' }]),
     );
 
     await renderApp({ user: moderator, url: '/studio/moderation/log' });
@@ -238,7 +238,7 @@ describe('Studio', () => {
 
   test('a duplicate term shows its error beside the field', async () => {
     const message = 'This term is already on the list.';
-    api.on('listModerationTerms', ({ query }) => paginate([], query.page));
+    api.on('listModerationTerms', ({ query }) => buildPage([], query.page));
     api.on('createModerationTerm', () => {
       throw new HttpError(409, 'term_exists', 'Check the term.', { text: message });
     });

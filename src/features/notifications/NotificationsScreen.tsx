@@ -16,7 +16,7 @@ import { NotificationRow, NotificationRowSkeleton } from '@/features/notificatio
 import { useNotificationList } from '@/features/notifications/queries';
 import { useMarkReadMutation, useUnreadNotificationCount } from '@/features/push/queries';
 import { useOpenNotification } from '@/features/push/useOpenNotification';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 import { countKoreaDays, formatTime } from '@/lib/dates';
 import { useIsOnline } from '@/query/online';
 import { spacing } from '@/theme/tokens';

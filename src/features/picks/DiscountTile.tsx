@@ -9,7 +9,7 @@ import { Photo } from '@/components/ui/Photo';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { getDiscountedPrice } from '@/features/picks/labels';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 import { radii, spacing } from '@/theme/tokens';
 
 interface DiscountTileProps {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { getDiscountedPrice } from '@/features/picks/labels';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 
 interface DiscountedPriceProps {
   /** The collab's title, as part of the accessible name. */

@@ -10,7 +10,7 @@ import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { Thumbnail } from '@/components/ui/Thumbnail';
 import { formatPartnerNames } from '@/features/collabs/labels';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 import { spacing } from '@/theme/tokens';
 
 const MAX_HIGHLIGHTED_RANK = 3;

@@ -5,7 +5,7 @@ import { Icon, type IconComponent } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import type { Action } from '@/components/ui/types';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 import { sizes, spacing } from '@/theme/tokens';
 import { maxFontScales } from '@/theme/typography';
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { PostCard } from '@/api/generated/types.gen';
 import { Avatar } from '@/components/ui/Avatar';
 import { ListRow } from '@/components/ui/ListRow';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 
 interface PostAuthorRowProps {
   post: PostCard;

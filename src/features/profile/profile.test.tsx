@@ -4,7 +4,7 @@ import { buildEntry } from '@test/builders/entry';
 import { buildEvent } from '@test/builders/event';
 import { buildListing } from '@test/builders/listing';
 import { profileState } from '@test/api/handlers/profiles';
-import { paginate } from '@test/api/paginate';
+import { buildPage } from '@test/api/buildPage';
 import { api } from '@test/api/server';
 import { buildAccount } from '@test/builders/account';
 import { buildCollab } from '@test/builders/catalog';
@@ -25,7 +25,7 @@ test.each([
 test('Liked lists the records of the chosen type', async () => {
   const collab = buildCollab({ title: 'Moon Runner' });
   const item = { id: collab.id, type: 'collab', collab, post: null, article: null } as const;
-  api.on('listMyLikes', ({ query }) => paginate(query.type === 'collab' ? [item] : []));
+  api.on('listMyLikes', ({ query }) => buildPage(query.type === 'collab' ? [item] : []));
   await renderApp({ url: '/me' });
 
   fireEvent.press(screen.getByRole('tab', { name: 'Liked' }));
@@ -94,7 +94,7 @@ test('a follower list offers Follow for everyone but the current user', async ()
   const [user, profile] = [buildAccount({ nickname: 'jun' }), buildProfile()];
   profileState.profiles = [profile];
   api.on('listFollowers', () =>
-    paginate([buildProfile({ id: user.id, nickname: 'jun' }), buildProfile({ nickname: 'yuna' })]),
+    buildPage([buildProfile({ id: user.id, nickname: 'jun' }), buildProfile({ nickname: 'yuna' })]),
   );
   await renderApp({ url: `/users/${profile.id}`, user });
 
@@ -120,7 +120,7 @@ test.each([
   'Discover explains a suggestion with "$expectedText"',
   async ({ expectedText, ...interests }) => {
     api.on('listSuggestedUsers', () =>
-      paginate([{ ...buildProfile(), ...interests, recentImages: [] }]),
+      buildPage([{ ...buildProfile(), ...interests, recentImages: [] }]),
     );
 
     await renderApp({ url: '/discover?filter=member' });

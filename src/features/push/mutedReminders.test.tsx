@@ -1,5 +1,5 @@
 import { catalogState } from '@test/api/handlers/catalog';
-import { paginate } from '@test/api/paginate';
+import { buildPage } from '@test/api/buildPage';
 import { api } from '@test/api/server';
 import { buildCollab } from '@test/builders/catalog';
 import { createFakeServices } from '@test/fakeServices';
@@ -15,7 +15,7 @@ async function openSettings({ isReleaseEnabled }: { isReleaseEnabled: boolean })
   const releaseAt = new Date(Date.now() + 3_600_000).toISOString();
   catalogState.collabs = [buildCollab({ id: 'runner', hasReminder: true, releaseAt })];
   api.on('listNotificationPreferences', () =>
-    paginate([{ kind: 'release', enabled: isReleaseEnabled }]),
+    buildPage([{ kind: 'release', enabled: isReleaseEnabled }]),
   );
   const services = createFakeServices();
   await services.push.permission.set('granted');

@@ -13,7 +13,7 @@ import { HiddenBanner } from '@/features/moderation/HiddenBanner';
 import { useReportActions } from '@/features/moderation/useReportActions';
 import { openReviews } from '@/features/reviews/openReviews';
 import { Stars } from '@/features/reviews/Stars';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 import { joinDetails } from '@/lib/text';
 import { useIsOnline } from '@/query/online';
 import { createStyles } from '@/theme/createStyles';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Trade, TrustProfile } from '@/api/generated/types.gen';
 import { useServerTime } from '@/api/serverClock';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 import { getKoreaDate } from '@/lib/dates';
 import { joinDetails } from '@/lib/text';
 

@@ -1,5 +1,5 @@
 import { catalogState } from '@test/api/handlers/catalog';
-import { paginate } from '@test/api/paginate';
+import { buildPage } from '@test/api/buildPage';
 import { api } from '@test/api/server';
 import { buildCollab } from '@test/builders/catalog';
 import { advanceTime, pressButton, renderApp } from '@test/renderApp';
@@ -87,7 +87,7 @@ test('one recent search can be removed', async () => {
 
 test('opening a result records the search', async () => {
   catalogState.collabs = [buildCollab({ title: 'Moon Runner' })];
-  api.on('searchCollabs', () => paginate(catalogState.collabs));
+  api.on('searchCollabs', () => buildPage(catalogState.collabs));
   await renderApp({ url: '/search' });
   await typeQuery('query');
   await typeQuery('query moon');

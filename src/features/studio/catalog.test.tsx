@@ -2,7 +2,7 @@ import { findById } from '@test/api/findById';
 import { catalogState } from '@test/api/handlers/catalog';
 import { sessionState } from '@test/api/handlers/session';
 import { addManagedBrand } from '@test/api/handlers/studio';
-import { paginate } from '@test/api/paginate';
+import { buildPage } from '@test/api/buildPage';
 import { api, HttpError } from '@test/api/server';
 import { buildAccount } from '@test/builders/account';
 import { buildBrand, buildCollab, sneakersCategory } from '@test/builders/catalog';
@@ -284,7 +284,7 @@ describe('categories', () => {
   test('a moved category is saved in the new order', async () => {
     const bags = { ...sneakersCategory, id: buildId(), name: 'Bags' };
     catalogState.categories.push(bags);
-    api.on('reorderCategories', () => paginate([bags, sneakersCategory]));
+    api.on('reorderCategories', () => buildPage([bags, sneakersCategory]));
     await renderApp({ user: admin, url: '/studio/categories' });
 
     await pressButton('Change order');
@@ -313,7 +313,7 @@ describe('roles', () => {
   const staffMember = { ...admin, nickname: 'operator' };
 
   async function openRolesSheet() {
-    api.on('listStaff', () => paginate([staffMember]));
+    api.on('listStaff', () => buildPage([staffMember]));
     await renderApp({ user: admin, url: '/studio/roles' });
     await pressButton(/operator/);
   }

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { paginate } from '@test/api/paginate';
+import { buildPage } from '@test/api/buildPage';
 import { api, HttpError, LostResponseError } from '@test/api/server';
 import { buildAccount } from '@test/builders/account';
 import { buildArticle, buildManagedItem, buildManagedSection } from '@test/builders/editorial';
@@ -221,7 +221,7 @@ describe('a failed first save of an article', () => {
 describe('arranging Picks', () => {
   test('a refused order is rolled back', async () => {
     const sections = ['Tops', 'Bags'].map((title) => buildManagedSection({ title }));
-    api.on('listManagedPicksSections', () => paginate(sections));
+    api.on('listManagedPicksSections', () => buildPage(sections));
     api.on('reorderPicksSections', () => {
       throw new HttpError(409, 'section_order_outdated', 'Check the order.');
     });

@@ -2,7 +2,7 @@ import { findById } from '@test/api/findById';
 import { catalogState } from '@test/api/handlers/catalog';
 import { eventState } from '@test/api/handlers/events';
 import { addManagedBrand } from '@test/api/handlers/studio';
-import { paginate } from '@test/api/paginate';
+import { buildPage } from '@test/api/buildPage';
 import { api, HttpError } from '@test/api/server';
 import { buildCollab } from '@test/builders/catalog';
 import { buildEvent, buildManagedClaim, type TestEvent } from '@test/builders/event';
@@ -36,7 +36,7 @@ describe('the event form', () => {
     ];
     const managedFields = { createdAt: pastSchedule.startsAt, notifiedCount: 0 };
     api.on('listManagedCollabs', () =>
-      paginate(catalogState.collabs.map((collab) => ({ ...collab, ...managedFields }))),
+      buildPage(catalogState.collabs.map((collab) => ({ ...collab, ...managedFields }))),
     );
     await renderApp({ user, url });
   }
@@ -273,7 +273,7 @@ describe('managing an event', () => {
 
 describe('claims', () => {
   function openClaims(claim: ManagedClaim, fulfillmentMethod: FulfillmentMethod = 'pickup') {
-    api.on('listClaims', () => paginate([claim]));
+    api.on('listClaims', () => buildPage([claim]));
     return openOwnEvent(
       { title: '문 러너 / 265', state: 'announced', fulfillmentMethod },
       '/claims',

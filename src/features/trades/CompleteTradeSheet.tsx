@@ -16,7 +16,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Thumbnail } from '@/components/ui/Thumbnail';
 import { useListingLabels } from '@/features/market/labels';
 import { useCompleteTradeMutation } from '@/features/trades/queries';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 import { joinDetails } from '@/lib/text';
 
 const completionSchema = v.object({ priceKrw: createPriceSchema(limits.TradeCompletion.priceKrw) });

@@ -8,7 +8,7 @@ import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { Thumbnail } from '@/components/ui/Thumbnail';
 import { ReviewPrompt, type ReviewPromptProps } from '@/features/trades/ReviewPrompt';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 import { joinDetails } from '@/lib/text';
 import { createStyles } from '@/theme/createStyles';
 import { spacing } from '@/theme/tokens';

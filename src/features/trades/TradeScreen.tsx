@@ -23,7 +23,7 @@ import { DisputeNotice, DisputeSection } from '@/features/moderation/DisputeSect
 import { openReviews } from '@/features/reviews/openReviews';
 import { useTradeQuery } from '@/features/trades/queries';
 import { TradeReviews } from '@/features/trades/TradeReviews';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 import { joinDetails } from '@/lib/text';
 import { radii } from '@/theme/tokens';
 

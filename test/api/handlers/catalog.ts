@@ -1,6 +1,6 @@
 import { sneakersCategory, type TestBrand, type TestCollab } from '../../builders/catalog';
 import { findById } from '../findById';
-import { paginate } from '../paginate';
+import { buildPage } from '../buildPage';
 import type { Handlers } from '../server';
 import { defineState } from '../state';
 
@@ -11,13 +11,13 @@ export const catalogState = defineState(() => ({
 }));
 
 export const handlers: Handlers = {
-  listCategories: () => paginate(catalogState.categories),
-  listBrands: ({ query }) => paginate(catalogState.brands, query.page),
-  listFollowedBrands: () => paginate(catalogState.brands.filter((brand) => brand.isFollowing)),
+  listCategories: () => buildPage(catalogState.categories),
+  listBrands: ({ query }) => buildPage(catalogState.brands, query.page),
+  listFollowedBrands: () => buildPage(catalogState.brands.filter((brand) => brand.isFollowing)),
   getBrand: ({ path }) => findById(catalogState.brands, path.id),
-  listCollabs: ({ query }) => paginate(catalogState.collabs, query.page),
+  listCollabs: ({ query }) => buildPage(catalogState.collabs, query.page),
   getCollab: ({ path }) => findById(catalogState.collabs, path.id),
-  listFollowingFeed: () => paginate([]),
+  listFollowingFeed: () => buildPage([]),
   recordCollabView: () => undefined,
   setCollabReminder: () => undefined,
   deleteCollabReminder: () => undefined,

@@ -2,7 +2,7 @@ import type { Message, Thread } from '@/api/generated/types.gen';
 
 import { buildThread } from '../../builders/chat';
 import { findById } from '../findById';
-import { paginate } from '../paginate';
+import { buildPage } from '../buildPage';
 import type { Handlers } from '../server';
 import { defineState } from '../state';
 import { marketState } from './market';
@@ -22,7 +22,7 @@ export const handlers: Handlers = {
     return thread;
   },
   listThreads: ({ query: { listingId, page } }) =>
-    paginate(
+    buildPage(
       chatState.threads.filter((thread) => !listingId || thread.listingId === listingId),
       page,
     ),
@@ -32,7 +32,7 @@ export const handlers: Handlers = {
   }),
   listMessages: ({ path, query: { afterSequence, page } }) => {
     const messages = chatState.messages.filter((message) => message.threadId === path.id);
-    return paginate(
+    return buildPage(
       afterSequence === undefined ? messages.reverse() : messages.slice(Number(afterSequence)),
       page,
     );

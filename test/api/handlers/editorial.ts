@@ -1,9 +1,9 @@
-import { paginate } from '../paginate';
+import { buildPage } from '../buildPage';
 import type { Handlers } from '../server';
 
 export const handlers: Handlers = {
-  listArticles: () => paginate([]),
-  listManagedArticles: () => paginate([]),
-  listManagedPicksSections: () => paginate([]),
+  listArticles: () => buildPage([]),
+  listManagedArticles: () => buildPage([]),
+  listManagedPicksSections: () => buildPage([]),
   getPicks: () => ({ sections: [], articles: [] }),
 };

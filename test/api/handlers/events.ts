@@ -1,7 +1,7 @@
 import type { EntryWithEvent, EventDetail } from '@/api/generated/types.gen';
 
 import { findById } from '../findById';
-import { paginate } from '../paginate';
+import { buildPage } from '../buildPage';
 import type { Handlers } from '../server';
 import { defineState } from '../state';
 
@@ -16,11 +16,11 @@ function filterByState(state: string | undefined) {
 
 export const handlers: Handlers = {
   listEvents: ({ query }) => ({
-    ...paginate(filterByState(query.state), query.page),
+    ...buildPage(filterByState(query.state), query.page),
     counts: { open: filterByState('open').length, upcoming: filterByState('upcoming').length },
   }),
   getEvent: ({ path }) => findById(eventState.events, path.id),
-  listMyEntries: ({ query }) => paginate(eventState.entries, query.page),
+  listMyEntries: ({ query }) => buildPage(eventState.entries, query.page),
   setEventReminder: () => undefined,
   deleteEventReminder: () => undefined,
 };

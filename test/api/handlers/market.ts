@@ -7,7 +7,7 @@ import type {
 
 import { buildListing, buildListingAlert } from '../../builders/listing';
 import { findById } from '../findById';
-import { paginate } from '../paginate';
+import { buildPage } from '../buildPage';
 import type { Handlers } from '../server';
 import { defineState } from '../state';
 
@@ -22,10 +22,10 @@ function filterByStatus(status: ListingStatus | null | undefined) {
 }
 
 export const handlers: Handlers = {
-  listListings: ({ query }) => paginate(filterByStatus(query.status), query.page),
+  listListings: ({ query }) => buildPage(filterByStatus(query.status), query.page),
   countListings: ({ query }) => ({ count: filterByStatus(query.status).length, isCapped: false }),
   listMyListings: ({ query }) => ({
-    ...paginate(filterByStatus(query.status), query.page),
+    ...buildPage(filterByStatus(query.status), query.page),
     counts: {
       active: filterByStatus('active').length,
       reserved: filterByStatus('reserved').length,
@@ -33,9 +33,9 @@ export const handlers: Handlers = {
     },
   }),
   listUserListings: ({ path }) =>
-    paginate(marketState.listings.filter((listing) => listing.sellerId === path.id)),
-  listSavedListings: () => paginate(marketState.listings.filter((listing) => listing.isSaved)),
-  listListablePrizes: () => paginate(marketState.prizes),
+    buildPage(marketState.listings.filter((listing) => listing.sellerId === path.id)),
+  listSavedListings: () => buildPage(marketState.listings.filter((listing) => listing.isSaved)),
+  listListablePrizes: () => buildPage(marketState.prizes),
   getListing: ({ path }) => findById(marketState.listings, path.id),
   createListing: ({ body }) => {
     const listing = buildListing({ title: body.title, priceKrw: body.priceKrw });
@@ -50,7 +50,7 @@ export const handlers: Handlers = {
   },
   saveListing: () => undefined,
   unsaveListing: () => undefined,
-  listListingAlerts: () => paginate(marketState.alerts),
+  listListingAlerts: () => buildPage(marketState.alerts),
   createListingAlert: ({ body }) => buildListingAlert(body),
   updateListingAlert: ({ path, body }) =>
     Object.assign(findById(marketState.alerts, path.id), body),

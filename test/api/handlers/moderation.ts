@@ -2,7 +2,7 @@ import type { ModerationCase } from '@/api/generated/types.gen';
 
 import { buildId } from '../../builders/id';
 import { buildRestriction } from '../../builders/moderation';
-import { paginate } from '../paginate';
+import { buildPage } from '../buildPage';
 import type { Handlers } from '../server';
 import { defineState } from '../state';
 
@@ -32,7 +32,7 @@ export const handlers: Handlers = {
     ...moderationState.restriction,
     appeal: { ...body, state: 'pending', response: null, createdAt },
   }),
-  listModerationQueue: ({ query }) => paginate(moderationState.cases, query.page),
+  listModerationQueue: ({ query }) => buildPage(moderationState.cases, query.page),
   countModerationQueue: () => ({ reports: moderationState.cases.length, disputes: 0, appeals: 0 }),
   createModerationAction: ({ body }) => ({
     ...body,

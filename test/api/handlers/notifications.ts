@@ -1,13 +1,13 @@
 import type { Notification } from '@/api/generated/types.gen';
 
-import { paginate } from '../paginate';
+import { buildPage } from '../buildPage';
 import type { Handlers } from '../server';
 import { defineState } from '../state';
 
 export const notificationState = defineState(() => ({ items: [] as Notification[] }));
 
 export const handlers: Handlers = {
-  listNotifications: ({ query }) => paginate(notificationState.items, query?.page),
+  listNotifications: ({ query }) => buildPage(notificationState.items, query?.page),
   getUnreadNotificationCount: () => ({
     count: notificationState.items.filter((item) => item.readAt === null).length,
   }),
@@ -16,7 +16,7 @@ export const handlers: Handlers = {
       if (!ids || ids.includes(item.id)) item.readAt ??= new Date().toISOString();
     }
   },
-  listNotificationPreferences: () => paginate([{ kind: 'new_collab', enabled: true }]),
+  listNotificationPreferences: () => buildPage([{ kind: 'new_collab', enabled: true }]),
   setNotificationPreference: ({ path, body }) => ({ kind: path.kind, enabled: body.enabled }),
   registerPushToken: () => undefined,
   setDeviceReminder: () => undefined,

@@ -2,7 +2,7 @@ import type { Comment, Post } from '@/api/generated/types.gen';
 
 import { buildComment, buildPost } from '../../builders/post';
 import { findById } from '../findById';
-import { paginate } from '../paginate';
+import { buildPage } from '../buildPage';
 import type { Handlers } from '../server';
 import { defineState } from '../state';
 
@@ -10,12 +10,12 @@ export const postState = defineState(() => ({ posts: [] as Post[], comments: [] 
 
 export const handlers: Handlers = {
   listPosts: ({ query: { collabId, page } }) =>
-    paginate(
+    buildPage(
       postState.posts.filter((post) => !collabId || post.taggedCollabIds.includes(collabId)),
       page,
     ),
   listUserPosts: ({ path, query }) =>
-    paginate(
+    buildPage(
       postState.posts.filter((post) => post.authorId === path.id),
       query.page,
     ),
@@ -29,7 +29,7 @@ export const handlers: Handlers = {
   deletePost: ({ path }) => {
     postState.posts = postState.posts.filter((post) => post.id !== path.id);
   },
-  listComments: ({ query }) => paginate(postState.comments, query.page),
+  listComments: ({ query }) => buildPage(postState.comments, query.page),
   createComment: ({ path, body }) => {
     const comment = buildComment({ ...body, postId: path.id });
     postState.comments.push(comment);

@@ -1,6 +1,6 @@
 import type { ChatPartner, UserBlock } from '@/api/generated/types.gen';
 
-import { paginate } from '../paginate';
+import { buildPage } from '../buildPage';
 import type { Handlers } from '../server';
 import { defineState } from '../state';
 
@@ -10,8 +10,8 @@ export const privacyState = defineState(() => ({
 }));
 
 export const handlers: Handlers = {
-  listBlocks: ({ query }) => paginate(privacyState.blocks, query.page),
-  listChatPartners: ({ query }) => paginate(privacyState.chatPartners, query.page),
+  listBlocks: ({ query }) => buildPage(privacyState.blocks, query.page),
+  listChatPartners: ({ query }) => buildPage(privacyState.chatPartners, query.page),
   blockUser: () => undefined,
   unblockUser: ({ path }) => {
     privacyState.blocks = privacyState.blocks.filter((block) => block.userId !== path.userId);

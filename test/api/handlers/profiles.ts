@@ -2,7 +2,7 @@ import type { Profile } from '@/api/generated/types.gen';
 
 import { buildProfile } from '../../builders/profile';
 import { findById } from '../findById';
-import { paginate } from '../paginate';
+import { buildPage } from '../buildPage';
 import type { Handlers } from '../server';
 import { defineState } from '../state';
 import { sessionState } from './session';
@@ -15,8 +15,8 @@ export const handlers: Handlers = {
     const ownProfile = buildProfile({ ...account, nickname: account.nickname ?? '' });
     return findById([...profileState.profiles, ownProfile], path.id);
   },
-  listFollowers: () => paginate([]),
-  listFollowedUsers: () => paginate([]),
-  listMyLikes: () => paginate([]),
-  listSuggestedUsers: () => paginate([]),
+  listFollowers: () => buildPage([]),
+  listFollowedUsers: () => buildPage([]),
+  listMyLikes: () => buildPage([]),
+  listSuggestedUsers: () => buildPage([]),
 };

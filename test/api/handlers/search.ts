@@ -1,10 +1,10 @@
-import { paginate } from '../paginate';
+import { buildPage } from '../buildPage';
 import type { Handlers } from '../server';
 
 export const handlers: Handlers = {
-  searchCollabs: () => paginate([]),
-  searchBrands: () => paginate([]),
-  searchPosts: () => paginate([]),
-  searchListings: () => paginate([]),
-  searchUsers: () => paginate([]),
+  searchCollabs: () => buildPage([]),
+  searchBrands: () => buildPage([]),
+  searchPosts: () => buildPage([]),
+  searchListings: () => buildPage([]),
+  searchUsers: () => buildPage([]),
 };

@@ -1,6 +1,6 @@
 import { buildAccount } from '../../builders/account';
 import { buildBrand } from '../../builders/catalog';
-import { paginate } from '../paginate';
+import { buildPage } from '../buildPage';
 import type { Handlers } from '../server';
 import { catalogState } from './catalog';
 
@@ -12,10 +12,10 @@ export function addManagedBrand() {
 }
 
 export const handlers: Handlers = {
-  listManagedCollabs: () => paginate([]),
-  listManagedEvents: () => paginate([]),
-  listStaff: () => paginate([]),
-  listClaims: () => paginate([]),
+  listManagedCollabs: () => buildPage([]),
+  listManagedEvents: () => buildPage([]),
+  listStaff: () => buildPage([]),
+  listClaims: () => buildPage([]),
   getStudioEventSummary: () => ({
     entryCount: 0,
     deliveredPercent: null,

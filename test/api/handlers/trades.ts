@@ -7,7 +7,7 @@ import {
   buildTrustProfile,
 } from '../../builders/trade';
 import { findById } from '../findById';
-import { paginate } from '../paginate';
+import { buildPage } from '../buildPage';
 import type { Handlers } from '../server';
 import { defineState } from '../state';
 
@@ -19,7 +19,7 @@ export const tradeState = defineState(() => ({
 
 export const handlers: Handlers = {
   listMyTrades: ({ query }) =>
-    paginate(
+    buildPage(
       tradeState.trades.filter((trade) => !query.role || trade.role === query.role),
       query.page,
     ),
@@ -31,7 +31,7 @@ export const handlers: Handlers = {
   listUserReviews: ({ path, query }) => {
     const { reviews } = tradeState;
     return {
-      ...paginate(
+      ...buildPage(
         reviews.filter((review) => review.rating <= (query.maxRating ?? 5)),
         query.page,
       ),

@@ -13,7 +13,7 @@ import { SafetyNotice } from '@/features/chat/thread/SafetyNotice';
 import type { TimelineEntry } from '@/features/chat/thread/timeline';
 import { useMessageMenu } from '@/features/chat/thread/useMessageMenu';
 import { HiddenBanner } from '@/features/moderation/HiddenBanner';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 import { formatTime } from '@/lib/dates';
 import { joinDetails } from '@/lib/text';
 import { spacing } from '@/theme/tokens';

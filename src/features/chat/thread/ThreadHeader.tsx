@@ -12,7 +12,7 @@ import { useThreadLabels } from '@/features/chat/labels';
 import { useListingLabels } from '@/features/market/labels';
 import { ListingStatusBadge } from '@/features/market/ListingStatusBadge';
 import { ThreadTradeAction } from '@/features/trades/ThreadTradeAction';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 import { joinDetails } from '@/lib/text';
 import { createStyles } from '@/theme/createStyles';
 import { spacing } from '@/theme/tokens';

@@ -307,10 +307,17 @@ describe('presentation', () => {
     expect(await screen.findByText(/^This member was suspended/)).toBeOnTheScreen();
   });
 
-  test('a hidden partner has no name or profile, and can be reported and blocked', async () => {
+  test('a hidden partner has no name', async () => {
+    thread.partner = null;
+
+    await renderThread();
+
+    expect(screen.getByText('Unavailable member')).toBeOnTheScreen();
+  });
+
+  test('the menu of a hidden partner offers report and block, but no profile', async () => {
     thread.partner = null;
     await renderThread();
-    expect(screen.getByText('Unavailable member')).toBeOnTheScreen();
 
     await pressButton('More');
 

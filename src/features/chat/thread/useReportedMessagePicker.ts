@@ -5,7 +5,7 @@ import { showActionMenu } from '@/components/ui/ActionMenu';
 import { useCurrentUser } from '@/features/auth/SessionProvider';
 import { useThreadLabels } from '@/features/chat/labels';
 import { showReportSheet } from '@/features/moderation/ReportSheet';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 
 /** Returns the function that asks which received message to report, or null when `messages` has none. */
 export function useReportedMessagePicker(thread: Thread, messages: Message[]): (() => void) | null {

@@ -12,7 +12,7 @@ import { EventBadges } from '@/features/events/cards/EventBadges';
 import { useEventLabels } from '@/features/events/labels';
 import { useEventPhase } from '@/features/events/phase';
 import { useRefetchOnTransition } from '@/features/events/queries';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 import { radii, spacing } from '@/theme/tokens';
 
 const PHOTO_SIZE = 100;

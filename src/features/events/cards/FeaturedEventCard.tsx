@@ -16,7 +16,7 @@ import { formatFinalCountdown } from '@/features/events/countdown';
 import { useEventLabels } from '@/features/events/labels';
 import { useEventPhase } from '@/features/events/phase';
 import { useRefetchOnTransition } from '@/features/events/queries';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 import { fixedColors } from '@/theme/colors';
 import { radii, spacing } from '@/theme/tokens';
 import { maxFontScales } from '@/theme/typography';

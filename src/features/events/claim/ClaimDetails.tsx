@@ -14,7 +14,7 @@ import { TrackingNumberRow } from '@/features/events/claim/TrackingNumberRow';
 import { TicketCard } from '@/features/events/detail/TicketCard';
 import { useClaimStatus } from '@/features/events/phase';
 import { joinDetails } from '@/lib/text';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 
 /** What the winner needs in each claim status: the pickup code, the address or the tracking number. */
 export function ClaimDetails({ event, claim }: ClaimProps): ReactElement | null {

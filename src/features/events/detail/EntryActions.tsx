@@ -18,7 +18,7 @@ import {
   useEventReminderMutation,
   useWithdrawEntryMutation,
 } from '@/features/events/queries';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 import { useIsOnline } from '@/query/online';
 import { spacing } from '@/theme/tokens';
 

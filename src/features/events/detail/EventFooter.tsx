@@ -10,7 +10,7 @@ import type { EventPhaseProps } from '@/features/events/detail/EventOverview';
 import { FooterAction } from '@/features/events/detail/FooterAction';
 import type { SizeSelectionProps } from '@/features/events/detail/SizeField';
 import { ResultAction } from '@/features/events/result/ResultAction';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 
 export function EventFooter({
   phase,

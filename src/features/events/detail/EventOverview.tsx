@@ -20,7 +20,7 @@ import { DdayBadge } from '@/features/events/cards/EventBadges';
 import { Countdown } from '@/features/events/detail/Countdown';
 import { useEventLabels } from '@/features/events/labels';
 import type { EventPhase } from '@/features/events/phase';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 import { formatNumber } from '@/lib/numbers';
 import { sizes, spacing } from '@/theme/tokens';
 

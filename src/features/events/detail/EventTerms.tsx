@@ -15,7 +15,7 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { CollabRow } from '@/features/collabs/CollabRow';
 import { PaymentNotice, PickupLocationRow } from '@/features/events/claim/PrizeTerms';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 
 export function NoticesSection({ event }: { event: EventDetail }): ReactElement | null {
   const { t } = useTranslation('events');

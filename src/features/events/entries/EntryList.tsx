@@ -13,7 +13,7 @@ import { useEventLabels } from '@/features/events/labels';
 import { isForfeited, useClaimStatus, useEventPhase } from '@/features/events/phase';
 import { useEntryList } from '@/features/events/queries';
 import { joinDetails } from '@/lib/text';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 import { spacing } from '@/theme/tokens';
 
 /** The member's entries, with the wins that need action first. */

@@ -11,7 +11,7 @@ import { FooterAction } from '@/features/events/detail/FooterAction';
 import { useEventLabels } from '@/features/events/labels';
 import { isForfeited, useClaimStatus } from '@/features/events/phase';
 import { ListingAlertSheet } from '@/features/market/alerts/ListingAlertSheet';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 import { useServices } from '@/services/ServicesContext';
 
 /** The main button of an announced event. */

@@ -16,7 +16,7 @@ import { playHaptic } from '@/components/ui/haptics';
 import { Photo } from '@/components/ui/Photo';
 import { Text } from '@/components/ui/Text';
 import { Confetti } from '@/features/events/result/Confetti';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 import { joinDetails } from '@/lib/text';
 import { useUserStorage } from '@/query/useStoredValue';
 import { colorsByScheme, fixedColors } from '@/theme/colors';

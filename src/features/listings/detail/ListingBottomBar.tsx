@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { StartChatButton } from '@/features/chat/StartChatButton';
 import type { ListingSectionProps } from '@/features/listings/detail/sectionProps';
 import { SaveButton } from '@/features/market/SaveButton';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 import { spacing } from '@/theme/tokens';
 import { maxFontScales } from '@/theme/typography';
 

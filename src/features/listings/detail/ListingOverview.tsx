@@ -10,7 +10,7 @@ import { SellerButtons } from '@/features/listings/selling/SellerButtons';
 import { useListingLabels } from '@/features/market/labels';
 import { joinDetails } from '@/lib/text';
 import { ListingStatusBadge } from '@/features/market/ListingStatusBadge';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 import { spacing } from '@/theme/tokens';
 
 const BUTTON_NAMES = ['edit', 'changePrice', 'reserve', 'reactivate'] as const;

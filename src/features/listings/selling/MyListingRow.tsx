@@ -13,7 +13,7 @@ import { SellerButtons } from '@/features/listings/selling/SellerButtons';
 import type { SellerAction } from '@/features/listings/selling/useSellerActions';
 import { useListingLabels } from '@/features/market/labels';
 import { joinDetails } from '@/lib/text';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 import { createStyles } from '@/theme/createStyles';
 import { spacing } from '@/theme/tokens';
 

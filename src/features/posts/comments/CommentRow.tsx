@@ -10,7 +10,7 @@ import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { HiddenBanner } from '@/features/moderation/HiddenBanner';
 import { useCommentActions } from '@/features/posts/comments/useCommentActions';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 import { sizes, spacing } from '@/theme/tokens';
 
 interface CommentRowProps {

@@ -25,7 +25,7 @@ import {
   useUnpublishArticleMutation,
 } from '@/features/studio/articles/queries';
 import { PublicationButtons } from '@/features/studio/shared/PublicationButtons';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 import { useIsOnline } from '@/query/online';
 
 const NOTICE_APPEARANCES = {

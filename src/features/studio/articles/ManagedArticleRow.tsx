@@ -6,7 +6,7 @@ import type { ManagedArticle } from '@/api/generated/types.gen';
 import { Badge } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
 import { Thumbnail } from '@/components/ui/Thumbnail';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 
 const STATUS_TONES = { draft: 'neutral', scheduled: 'warning', published: 'success' } as const;
 

@@ -12,7 +12,7 @@ import { StyleSheet, View } from 'react-native';
 import type { DeliveryDetails, FulfillmentMethod, ManagedClaim } from '@/api/generated/types.gen';
 import { Icon, type IconComponent } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 import { spacing } from '@/theme/tokens';
 
 interface ManagedClaimDetailsProps {

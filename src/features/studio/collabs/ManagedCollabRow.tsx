@@ -6,7 +6,7 @@ import type { CollabStatus, ManagedCollab } from '@/api/generated/types.gen';
 import { Badge, type BadgeTone } from '@/components/ui/Badge';
 import { CollabRow } from '@/features/collabs/CollabRow';
 import { formatPartnerNames } from '@/features/collabs/labels';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 
 const STATUS_TONES: Record<CollabStatus, BadgeTone> = {
   draft: 'neutral',

@@ -23,7 +23,7 @@ import { useManagedCollabQuery } from '@/features/studio/collabs/queries';
 import { BrandGuard } from '@/features/studio/shared/BrandGuard';
 import { PreviewSection, PreviewSkeleton } from '@/features/studio/shared/PreviewSection';
 import { useManagedBrand } from '@/features/studio/shared/useManagedBrand';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 import { formatNumber } from '@/lib/numbers';
 import { useRefreshEntity } from '@/query/useRefreshEntity';
 import { spacing } from '@/theme/tokens';

@@ -8,7 +8,7 @@ import { confirmAction } from '@/components/ui/Confirmation';
 import { playHaptic } from '@/components/ui/haptics';
 import { useEventPhase } from '@/features/events/phase';
 import { useRunDrawMutation } from '@/features/studio/events/queries';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 import { useIsOnline } from '@/query/online';
 
 /** Runs the draw after a confirmation, then opens the winners. */

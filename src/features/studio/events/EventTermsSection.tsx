@@ -14,7 +14,7 @@ import { InfoRow } from '@/components/ui/InfoRow';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { useEventLabels } from '@/features/events/labels';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 
 export function EventTermsSection({ event }: { event: EventDetail }): ReactElement {
   const { t } = useTranslation('studio', { keyPrefix: 'events' });

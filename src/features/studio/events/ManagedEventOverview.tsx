@@ -15,7 +15,7 @@ import { Text } from '@/components/ui/Text';
 import { Thumbnail } from '@/components/ui/Thumbnail';
 import type { EventPhase } from '@/features/events/phase';
 import { EventPhaseBadge } from '@/features/studio/events/EventPhaseBadge';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 import { formatNumber } from '@/lib/numbers';
 import { spacing } from '@/theme/tokens';
 

@@ -7,7 +7,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Thumbnail } from '@/components/ui/Thumbnail';
 import { useEventPhase } from '@/features/events/phase';
 import { EventPhaseBadge } from '@/features/studio/events/EventPhaseBadge';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 
 export function ManagedEventRow({ event }: { event: ManagedEvent }): ReactElement {
   const { t } = useTranslation('studio', { keyPrefix: 'events' });

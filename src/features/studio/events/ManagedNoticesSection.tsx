@@ -10,7 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { useCreateNoticeMutation } from '@/features/studio/events/queries';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 import { useIsOnline } from '@/query/online';
 
 export function ManagedNoticesSection({ event }: { event: EventDetail }): ReactElement {

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { useListingLabels } from '@/features/market/labels';
 import { PriceChart } from '@/features/trades/prices/PriceChart';
 import { usePriceHistoryQuery } from '@/features/trades/queries';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 import { joinDetails } from '@/lib/text';
 
 const LISTED_TRADE_COUNT = 3;

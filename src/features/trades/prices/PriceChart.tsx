@@ -11,7 +11,7 @@ import {
   computeChartLayout,
   findNearestIndex,
 } from '@/features/trades/prices/chartLayout';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 import { joinDetails } from '@/lib/text';
 import { useTheme } from '@/theme/ThemeProvider';
 import { spacing } from '@/theme/tokens';

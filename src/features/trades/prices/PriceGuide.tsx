@@ -6,7 +6,7 @@ import { limits } from '@/api/generated/limits.gen';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { usePriceHistoryQuery } from '@/features/trades/queries';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 import { radii, spacing } from '@/theme/tokens';
 
 const PRICE_STEP = limits.NewListing.priceKrw.multipleOf;

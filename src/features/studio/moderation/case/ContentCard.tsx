@@ -10,7 +10,7 @@ import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { useImageHeaders } from '@/features/chat/thread/useImageHeaders';
 import { Stars } from '@/features/reviews/Stars';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 import { radii, spacing } from '@/theme/tokens';
 
 const PHOTO_HEIGHT = 176;

@@ -11,7 +11,7 @@ import { Section } from '@/components/ui/Section';
 import { StatRow } from '@/components/ui/StatRow';
 import { ACTION_ICONS, selectMainActions } from '@/features/studio/moderation/actions';
 import { AuditRow } from '@/features/studio/moderation/log/AuditRow';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 import { formatNumber } from '@/lib/numbers';
 import { useIsOnline } from '@/query/online';
 

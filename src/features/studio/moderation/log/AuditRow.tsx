@@ -8,7 +8,7 @@ import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { ACTION_ICONS, isPenalty } from '@/features/studio/moderation/actions';
 import { openCase } from '@/features/studio/moderation/openCase';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 import { joinDetails } from '@/lib/text';
 import { spacing } from '@/theme/tokens';
 

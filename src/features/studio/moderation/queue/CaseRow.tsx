@@ -19,7 +19,7 @@ import { Thumbnail } from '@/components/ui/Thumbnail';
 import { CaseBadges } from '@/features/studio/moderation/CaseBadges';
 import { hasPrivateImages } from '@/features/studio/moderation/caseSelectors';
 import { openCase } from '@/features/studio/moderation/openCase';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 import { joinDetails } from '@/lib/text';
 import { spacing } from '@/theme/tokens';
 

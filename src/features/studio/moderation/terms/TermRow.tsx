@@ -8,7 +8,7 @@ import { confirmAction } from '@/components/ui/Confirmation';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { useDeleteTermMutation } from '@/features/studio/moderation/queries';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 import { useIsOnline } from '@/query/online';
 import { spacing } from '@/theme/tokens';
 

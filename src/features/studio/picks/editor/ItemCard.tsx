@@ -29,7 +29,7 @@ import {
   type SectionControl,
 } from '@/features/studio/picks/editor/sectionForm';
 import { MoveButtons } from '@/features/studio/shared/MoveButtons';
-import { useFormat } from '@/i18n/useFormat';
+import { useFormat } from '@/components/useFormat';
 import { spacing } from '@/theme/tokens';
 
 const STATUS_TONES = {

@@ -3,6 +3,7 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
+import { getServerTime } from '@/api/serverClock';
 import { useLanguage } from '@/i18n/i18n';
 import {
   countKoreaDays,
@@ -37,7 +38,7 @@ interface Formatters {
 }
 
 function formatRelativeDay(instant: Instant, language: Language, t: TFunction): string {
-  const now = Date.now();
+  const now = getServerTime();
   const dayCount = countKoreaDays(instant, now);
   if (dayCount === 0) return t('time.today');
   if (dayCount === 1) return t('time.yesterday');
@@ -45,7 +46,7 @@ function formatRelativeDay(instant: Instant, language: Language, t: TFunction): 
 }
 
 function formatRelativeTime(instant: Instant, language: Language, t: TFunction): string {
-  const now = Date.now();
+  const now = getServerTime();
   const minuteCount = differenceInMinutes(now, instant);
   if (minuteCount < 1) return t('time.now');
   if (minuteCount < 60) return t('time.minutesAgo', { count: minuteCount });
@@ -62,10 +63,10 @@ export function useFormat(): Formatters {
   return {
     formatCompactCount: (count) => formatCompactCount(count, language),
     formatWon: (priceKrw) => formatWon(priceKrw, language),
-    formatDate: (instant) => formatDate(instant, language, Date.now()),
-    formatDateTime: (instant) => formatDateTime(instant, language, Date.now()),
-    formatDateRange: (start, end) => formatDateRange(start, end, language, Date.now()),
-    formatDateTimeRange: (start, end) => formatDateTimeRange(start, end, language, Date.now()),
+    formatDate: (instant) => formatDate(instant, language, getServerTime()),
+    formatDateTime: (instant) => formatDateTime(instant, language, getServerTime()),
+    formatDateRange: (start, end) => formatDateRange(start, end, language, getServerTime()),
+    formatDateTimeRange: (start, end) => formatDateTimeRange(start, end, language, getServerTime()),
     formatRelativeDay: (instant) => formatRelativeDay(instant, language, t),
     formatDayHeading: (instant) => `${formatRelativeDay(instant, language, t)} · KST`,
     formatRelativeTime: (instant) => formatRelativeTime(instant, language, t),
