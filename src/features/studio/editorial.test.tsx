@@ -71,6 +71,24 @@ describe('the article editor', () => {
     expect((await AsyncStorage.getAllKeys()).filter((key) => key.includes('article'))).toEqual([]);
   });
 
+  test('creates one draft when it is closed during the first save', async () => {
+    const draft = buildArticle({ status: 'draft', publishedAt: null });
+    let respond = () => {};
+    api.on('createArticle', () => new Promise((resolve) => (respond = () => resolve(draft))));
+    api.on('updateArticle', () => ({ ...draft, version: 2 }));
+    const app = await renderApp({ user, url: '/studio/articles/new' });
+    await typeAndAutosave('Title', 'Seoul');
+    await pressButton('Back');
+    await pressButton('Save draft');
+    respond();
+    await advanceTime(100);
+
+    await app.restart('/studio/articles/new');
+    await advanceTime(1500);
+
+    expect(api.getRequests('createArticle')).toHaveLength(1);
+  });
+
   test('saves text that was typed during a save', async () => {
     const { article } = await openEditor();
     api.once('updateArticle', async () => {
@@ -204,6 +222,16 @@ describe('a failed first save of an article', () => {
     await typeAndAutosave('Title', 'Seoul motifs');
 
     expect(listCreatedTitles()).toEqual(['Seoul', 'Seoul motifs']);
+  });
+
+  test('is not repeated for a later article after its text was cleared', async () => {
+    const app = await failFirstSave();
+    await typeAndAutosave('Title', '');
+    await app.restart();
+
+    await typeAndAutosave('Title', 'Eaves');
+
+    expect(listCreatedTitles()).toEqual(['Seoul', 'Eaves']);
   });
 
   test('is not repeated after Discard', async () => {

@@ -24,12 +24,13 @@ import { useArticleEffects } from '@/features/studio/articles/queries';
 import { isVersionConflict } from '@/features/studio/shared/ConflictPanel';
 import { getDraftKey } from '@/query/draftStorage';
 import { useIsOnline } from '@/query/online';
-import type { UserStorage } from '@/query/userStorage';
+import { parseStoredJson, type UserStorage } from '@/query/userStorage';
 import { useUserStorage } from '@/query/useStoredValue';
 import { useWriteMutation, type WriteMutation } from '@/query/useWriteMutation';
 
 const AUTOSAVE_DELAY_MS = 1000;
 const NEW_ARTICLE_DRAFT_NAME = 'new-article';
+const NEW_ARTICLE_DRAFT_KEY = getDraftKey(NEW_ARTICLE_DRAFT_NAME);
 
 export interface ArticleFormState {
   form: ArticleForm;
@@ -59,6 +60,10 @@ export function useArticleForm(article: Article | null): ArticleFormState {
   useEffect(() => {
     if (wasCreated) renameNewArticleDraft(storage, draftName);
   }, [storage, wasCreated, draftName]);
+  useEffect(() => {
+    // Without its input, a pending create belongs to an abandoned article.
+    if (!article && !storage.getItem(NEW_ARTICLE_DRAFT_KEY)) clearPendingCreate(storage);
+  }, [storage, article]);
   useDiscardWarning(isDirty, () => {
     form.reset();
     if (!base) clearPendingCreate(storage);
@@ -72,10 +77,15 @@ export function useArticleForm(article: Article | null): ArticleFormState {
 
 /** Moves the stored input that the first save did not include to `draftName`. */
 function renameNewArticleDraft(storage: UserStorage, draftName: string): void {
-  const previousKey = getDraftKey(NEW_ARTICLE_DRAFT_NAME);
-  const json = storage.getItem(previousKey);
+  const json = storage.getItem(NEW_ARTICLE_DRAFT_KEY);
   if (json) storage.setItem(getDraftKey(draftName), json);
-  storage.removeItem(previousKey);
+  storage.removeItem(NEW_ARTICLE_DRAFT_KEY);
+}
+
+/** Links the stored input to `base`. The form cannot, if its screen closed during the save. */
+function storeNewArticleBase(storage: UserStorage, base: Article): void {
+  const values = parseStoredJson<ArticleValues>(storage.getItem(NEW_ARTICLE_DRAFT_KEY));
+  if (values) storage.setItem(NEW_ARTICLE_DRAFT_KEY, JSON.stringify({ ...values, base }));
 }
 
 async function saveChanges({ id, version }: Article, body: NewArticle): Promise<Article> {
@@ -103,6 +113,7 @@ function useSaveMutation(form: ArticleForm): WriteMutation<Article> {
       const { base } = values;
       const body = await buildArticleBody(values, uploadPhoto);
       const article = base ? await saveChanges(base, body) : await saveNewArticle(body);
+      if (!base) storeNewArticleBase(storage, article);
       form.setValue('base', article);
       // Text typed during the request differs from these defaults, so it keeps the form dirty.
       form.resetDefaultValues({ ...values, base: article });
