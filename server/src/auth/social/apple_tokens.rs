@@ -39,7 +39,7 @@ pub async fn store_token(
 }
 
 /// Revokes and deletes the tokens of deleted accounts and of abandoned sign-ins. Without Apple's
-/// settings, it only deletes them.
+/// settings, it only deletes them. A token that Apple refuses stays, and fails the task at its end.
 async fn revoke_unused_tokens(state: Data<AppState>) -> anyhow::Result<()> {
     let client = OpenIdClient::read(SocialProvider::Apple, &state.config)?;
     // A sign-in can still link its identity until its code and its link token have expired.
@@ -52,9 +52,13 @@ async fn revoke_unused_tokens(state: Data<AppState>) -> anyhow::Result<()> {
     )
     .fetch_all(&state.background_pool)
     .await?;
+    let mut result = Ok(());
     for token in tokens {
-        if let Some(client) = &client {
-            client.revoke_refresh_token(&token.refresh_token).await?;
+        if let Some(client) = &client
+            && let Err(error) = client.revoke_refresh_token(&token.refresh_token).await
+        {
+            result = Err(error);
+            continue;
         }
         sqlx::query!(
             "DELETE FROM apple_tokens WHERE issuer = $1 AND subject = $2 AND refresh_token = $3",
@@ -65,5 +69,5 @@ async fn revoke_unused_tokens(state: Data<AppState>) -> anyhow::Result<()> {
         .execute(&state.background_pool)
         .await?;
     }
-    Ok(())
+    result
 }

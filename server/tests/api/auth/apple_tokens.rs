@@ -1,4 +1,4 @@
-use wiremock::matchers::path;
+use wiremock::matchers::{body_string_contains, path};
 use wiremock::{Mock, ResponseTemplate};
 
 use super::provider::{CLIENT_ID, REFRESH_TOKEN, SocialFixture};
@@ -56,21 +56,27 @@ async fn a_revoked_token_is_deleted() {
 }
 
 #[tokio::test]
-async fn a_token_stays_when_apple_refuses_its_revocation() {
+async fn only_a_token_that_apple_refuses_stays() {
     let fixture = SocialFixture::start("apple").await;
-    sign_in_and_delete_account(&fixture).await;
-    backdate_tokens(&fixture.app).await;
+    let app = &fixture.app;
+    for subject in ["subject-1", "subject-2"] {
+        fixture.authorize(json!({ "sub": subject })).await;
+    }
+    app.execute_sql("UPDATE apple_tokens SET refresh_token = 'other' WHERE subject = 'subject-2'")
+        .await;
+    backdate_tokens(app).await;
     Mock::given(path("/revoke"))
-        .respond_with(ResponseTemplate::new(503))
+        .and(body_string_contains(REFRESH_TOKEN))
+        .respond_with(ResponseTemplate::new(400))
         .with_priority(1)
         .mount(&fixture.server)
         .await;
 
-    let enqueue_task = "INSERT INTO jobs (kind) VALUES ('revoke_apple_tokens')";
-    fixture.app.execute_sql(enqueue_task).await;
-    fixture.app.wait_for_job_failure().await;
+    app.execute_sql("INSERT INTO jobs (kind) VALUES ('revoke_apple_tokens')")
+        .await;
+    app.wait_for_job_failure().await;
 
-    assert_eq!(count_tokens(&fixture.app).await, 1);
+    assert_eq!(count_tokens(app).await, 1);
 }
 
 #[tokio::test]
