@@ -87,6 +87,18 @@ describe('pagination', () => {
     expect(screen.getByText('newest')).toBeOnTheScreen();
   });
 
+  test('a next page that a refetch cancels is requested again', async () => {
+    await renderList();
+    await screen.findByText('20 loaded');
+    api.once('listUsers', () => new Promise(() => {}));
+    scrollToEnd();
+    await advanceTime(100);
+
+    pullToRefresh();
+
+    expect(await screen.findByText('25 loaded')).toBeOnTheScreen();
+  });
+
   test('pull to refresh reloads only the first page', async () => {
     await renderList();
     await screen.findByText('20 loaded');

@@ -9,6 +9,8 @@ import {
 
 import { keepFirstPage } from '@/query/persistence';
 
+const MAX_PAGE_ATTEMPTS = 5;
+
 interface CursorPage<Item> {
   items: Item[];
   nextCursor?: string | null;
@@ -43,7 +45,18 @@ export function useCursorList<
     initialPageParam: {} as PageParam,
     getNextPageParam: (page) => page.nextCursor as PageParam | null,
   });
-  const { hasNextPage, isFetchingNextPage, isRefetching } = query;
+
+  // A request joins a running refetch, and a new refetch cancels it. Neither adds a page, and the
+  // list reports its end only once, so the request is repeated.
+  async function loadNextPage(): Promise<void> {
+    if (!query.hasNextPage || query.isFetchingNextPage) return;
+    const pageCount = query.data?.pages.length;
+    for (let attemptIndex = 0; attemptIndex < MAX_PAGE_ATTEMPTS; attemptIndex++) {
+      const { data, hasNextPage, isError } = await query.fetchNextPage({ cancelRefetch: false });
+      if (isError || !hasNextPage || data?.pages.length !== pageCount) return;
+    }
+  }
+
   return {
     items: query.data?.pages.flatMap((page) => page.items) ?? [],
     query,
@@ -51,11 +64,6 @@ export function useCursorList<
       queryClient.setQueryData<unknown>(options.queryKey, keepFirstPage);
       return query.refetch();
     },
-    loadNextPage: async () => {
-      if (!hasNextPage || isFetchingNextPage) return;
-      // Cancelling a running refetch would leave its pages outdated, so the next page waits for it.
-      if (isRefetching) await query.refetch({ cancelRefetch: false });
-      await query.fetchNextPage({ cancelRefetch: false });
-    },
+    loadNextPage,
   };
 }
