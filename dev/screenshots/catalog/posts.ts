@@ -20,7 +20,7 @@ const openPhotoSources = pressButtons(({ photos }) => [matchPrefix(photos.addPho
 const addPhotos = runInOrder(
   openPhotoSources,
   chooseFromLibrary('posts/outfit-01-1.webp', 'posts/outfit-01-2.webp'),
-  ({ page, strings }) => page.getByText(strings.photos.reorderHint).waitFor(),
+  ({ page }) => page.getByText('2 / 10').waitFor(),
 );
 const writeCaption = fillField(({ posts }) => posts.form.caption, 'Sunday in Seochon');
 const pressBack = pressButtons(({ common }) => [common.actions.back]);
